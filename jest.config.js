@@ -1,0 +1,28 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+
+const nodeProject = {
+  testEnvironment: 'node',
+  transform: { '\\.tsx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+  moduleNameMapper,
+};
+
+module.exports = {
+  // The first screen test transforms React Native, which is slow with a cold cache.
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+      testPathIgnorePatterns: ['/test/emulator/'],
+    },
+    {
+      displayName: 'screens',
+      preset: 'jest-expo',
+      setupFilesAfterEnv: ['<rootDir>/test/support/setupScreens.ts'],
+      testMatch: ['<rootDir>/test/**/*.test.tsx'],
+      moduleNameMapper,
+    },
+    { ...nodeProject, displayName: 'emulator', testMatch: ['<rootDir>/test/emulator/**/*.test.ts'] },
+  ],
+};
