@@ -1,0 +1,90 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { isValid } from 'date-fns/isValid';
+import { isWeekend } from 'date-fns/isWeekend';
+import { parseISO } from 'date-fns/parseISO';
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+
+/** A calendar date as `YYYY-MM-DD`. String order is date order. */
+export type IsoDate = string;
+
+/** Both bounds are inclusive. */
+export interface DateRange {
+  startDate: IsoDate;
+  endDate: IsoDate;
+}
+
+/** Older Android versions reject the current name, `Europe/Kyiv`. */
+export const KYIV_TIME_ZONE = 'Europe/Kiev';
+
+export function isIsoDate(text: string): boolean {
+  return /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
+}
+
+/** The calendar date of `localDate` in the phone's time zone. */
+export function toIsoDate(localDate: Date): IsoDate {
+  return formatISO(localDate, { representation: 'date' });
+}
+
+/** `month` is 1 to 12. The result is not validated; see `isIsoDate`. */
+export function buildIsoDate(year: number, month: number, day: number): IsoDate {
+  return `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
+}
+
+export function getKyivDate(instant: Date): IsoDate {
+  return formatInTimeZone(instant, KYIV_TIME_ZONE, 'yyyy-MM-dd');
+}
+
+/** The instant at which Kyiv's clocks show `time` (`HH:mm:ss`) on `date`. */
+export function getKyivInstant(date: IsoDate, time = '00:00:00'): Date {
+  return fromZonedTime(`${date}T${time}`, KYIV_TIME_ZONE);
+}
+
+export function getYear(date: IsoDate): number {
+  return Number(date.slice(0, 4));
+}
+
+/** Returns 1 to 12. */
+export function getMonth(date: IsoDate): number {
+  return Number(date.slice(5, 7));
+}
+
+export function shiftDays(date: IsoDate, dayCount: number): IsoDate {
+  return toIsoDate(addDays(parseISO(date), dayCount));
+}
+
+export function shiftMonths(date: IsoDate, monthCount: number): IsoDate {
+  return toIsoDate(addMonths(parseISO(date), monthCount));
+}
+
+/** Negative when `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}
+
+export function isWeekendDate(date: IsoDate): boolean {
+  return isWeekend(parseISO(date));
+}
+
+export function getEarlierDate(left: IsoDate, right: IsoDate): IsoDate {
+  return left < right ? left : right;
+}
+
+export function getLaterDate(left: IsoDate, right: IsoDate): IsoDate {
+  return left > right ? left : right;
+}
+
+export function isDateInRange(date: IsoDate, range: DateRange): boolean {
+  return range.startDate <= date && date <= range.endDate;
+}
+
+/** Reads a date typed into a form: `DD.MM.YYYY` with any separator or none, or a pasted `YYYY-MM-DD`. */
+export function parseDateInput(text: string): IsoDate | undefined {
+  const trimmedText = text.trim();
+  const match = /^(\d{1,2})\D+(\d{1,2})\D+(\d{4})$/.exec(trimmedText) ?? /^(\d{2})(\d{2})(\d{4})$/.exec(trimmedText);
+  const date = match ? buildIsoDate(Number(match[3]), Number(match[2]), Number(match[1])) : trimmedText;
+  return isIsoDate(date) ? date : undefined;
+}

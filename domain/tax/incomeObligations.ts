@@ -1,0 +1,90 @@
+import { sumBy } from '../collections';
+import { intersectRanges } from '../dateRanges';
+import { getLaterDate, type DateRange } from '../dates';
+import { getQuarterRange, QUARTER_NUMBERS, type QuarterNumber } from '../periods';
+import { getTaxRegime } from '../profiles/getTaxRegime';
+import { buildObligation } from './obligation';
+import type { CalculatedObligation, RateLine, TaxInput } from './types';
+import { calculateYearToDateTotals, sumIncome, type YearToDateTotals } from './yearToDateTotals';
+
+interface QuarterTotals {
+  quarter: QuarterNumber;
+  period: DateRange;
+  totals: YearToDateTotals;
+  isGroup3: boolean;
+}
+
+function listQuarterTotals(input: TaxInput): QuarterTotals[] {
+  return QUARTER_NUMBERS.map((quarter) => {
+    const period = getQuarterRange({ year: input.ruleYear.year, quarter });
+    const totals = calculateYearToDateTotals(input, period.endDate);
+    return { quarter, period, totals, isGroup3: totals.group3Ranges.some((range) => intersectRanges(range, period)) };
+  });
+}
+
+/** The lines that have a base. The current group 3 rate is listed even with no income. */
+function listSingleTaxLines(input: TaxInput, { period, totals, isGroup3 }: QuarterTotals): RateLine[] {
+  const currentLine = getTaxRegime(input.taxRegimes, period.endDate).vatPayer ? totals.vatPayerTax : totals.standardTax;
+  return [totals.standardTax, totals.vatPayerTax, totals.excessTax].filter(
+    (line) => line.baseMinor !== 0 || (isGroup3 && line === currentLine),
+  );
+}
+
+/** Income from before a move to group 3 is part of the base only where it exceeded a limit. */
+function getIncomeRange(totals: YearToDateTotals, lines: RateLine[]): DateRange {
+  if (lines.some((line) => line.base === 'excessIncome')) return totals.range;
+  return { startDate: (totals.group3Ranges.at(0) ?? totals.range).startDate, endDate: totals.range.endDate };
+}
+
+function calculateCumulativeTax(
+  kind: 'singleTax' | 'military',
+  input: TaxInput,
+  quarters: QuarterTotals[],
+): CalculatedObligation[] {
+  const { ruleYear, filedTotals, dailyIncomes, regDate } = input;
+  const obligations: CalculatedObligation[] = [];
+  let previousMinor = 0;
+
+  for (const quarterTotals of quarters) {
+    const { quarter, period, totals, isGroup3 } = quarterTotals;
+    const lines = kind === 'singleTax' ? listSingleTaxLines(input, quarterTotals) : [totals.military];
+    const yearToDateMinor = sumBy(lines, (line) => line.resultMinor);
+    const filedYearToDateMinor = filedTotals?.find((filed) => filed.quarter === quarter)?.[`${kind}Minor`];
+    const amountMinor = (filedYearToDateMinor ?? yearToDateMinor) - previousMinor;
+    if (!isGroup3 && amountMinor <= 0) continue;
+
+    obligations.push(
+      buildObligation({
+        kind,
+        period,
+        deadlineRule: 'quarterlyTax',
+        amountMinor,
+        calcTrace: {
+          formula: 'cumulative',
+          ruleYear: ruleYear.year,
+          legalReference: ruleYear.legalReferences[kind === 'singleTax' ? 'incomeSingleTax' : 'military'],
+          incomeRange: getIncomeRange(totals, lines),
+          quarterIncomeMinor: sumIncome(dailyIncomes, {
+            ...period,
+            startDate: getLaterDate(period.startDate, regDate),
+          }),
+          lines,
+          yearToDateMinor,
+          filedYearToDateMinor,
+          previousMinor,
+        },
+      }),
+    );
+    previousMinor += amountMinor;
+  }
+  return obligations;
+}
+
+/** The quarterly taxes on income: single tax and levy of group 3, and any group's tax on income above its limit. */
+export function calculateIncomeTaxes(input: TaxInput): CalculatedObligation[] {
+  const quarters = listQuarterTotals(input);
+  return [
+    ...calculateCumulativeTax('singleTax', input, quarters),
+    ...calculateCumulativeTax('military', input, quarters),
+  ];
+}

@@ -1,0 +1,48 @@
+export const common = {
+  appName: 'Lichba',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  done: 'Done',
+  next: 'Next',
+  save: 'Save',
+  saved: 'Saved',
+  delete: 'Delete',
+  retry: 'Try again',
+  choose: 'Choose',
+  show: 'Show',
+  hide: 'Hide',
+  datePlaceholder: 'DD.MM.YYYY',
+  openCalendar: 'Calendar: {{field}}',
+  tabs: { Home: 'Home', Transactions: 'Transactions', Reports: 'Reports', Register: 'Register', Settings: 'Settings' },
+  discard: { title: 'Leave without saving?', message: 'What you entered will not be saved.', confirm: 'Leave' },
+  crash: {
+    title: 'This screen could not be shown',
+    message: 'Your data is safe. Try again, and update the app if it keeps happening.',
+  },
+  startup: {
+    title: 'Your data could not be opened',
+    erase: 'Erase data and start again',
+    eraseTitle: 'Erase all data?',
+    eraseMessage:
+      'Profiles, transactions, returns and receipts will be gone from this phone for good. You can import statements again, and filed returns stay in the tax cabinet.',
+    eraseConfirm: 'Erase for good',
+  },
+  errors: {
+    unexpected: 'Something went wrong. Try again.',
+    offline: 'No connection. Check your internet and try again.',
+    timeout: 'The server did not answer in time. Try again a little later.',
+    storageFull: 'The phone is out of storage. Free some space and try again.',
+    linkNotOpened: 'Could not open {{url}}',
+    databaseUnreadable:
+      'The file with your data cannot be read. Nothing has been deleted. Restart the phone and try again.',
+    databaseKeyMissing:
+      'The data is encrypted with a key that is not on this phone. This happens after the app is moved from another device. Nothing has been deleted.',
+    databaseTooNew: 'The data was saved by a newer version of Lichba. Update the app to open it.',
+    required: 'Fill in this field',
+    invalidDate: 'Enter the date as DD.MM.YYYY',
+    futureDate: 'This date is in the future',
+    invalidAmount: 'Enter an amount, such as 1 250,50',
+    zeroAmount: 'The amount must be above zero',
+  },
+};
