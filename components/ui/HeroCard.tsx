@@ -1,0 +1,29 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, radii, spacing } from '@/constants/theme';
+
+interface Props {
+  /** Keep small text on the left, where the gradient is dark. */
+  children: ReactNode;
+  testID?: string;
+}
+
+export function HeroCard({ children, testID }: Props) {
+  return (
+    <LinearGradient
+      colors={[colors.heroStart, colors.heroEnd]}
+      locations={[0.25, 1]}
+      start={{ x: 0, y: 0.5 }}
+      end={{ x: 1, y: 0.5 }}
+      style={styles.card}
+      testID={testID}
+    >
+      {children}
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radii.card, padding: spacing.xl, gap: spacing.md },
+});

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, tones, type Tone } from '@/constants/theme';
+import { Icon, type IconName } from './Icon';
+
+interface Props {
+  icon: IconName;
+  tone?: Tone;
+  /** `small` and `medium` are rounded squares; the others are circles. */
+  size?: keyof typeof sizes.tile;
+}
+
+const ICON_SIZES = { small: 'medium', medium: 'medium', row: 'medium', large: 'large', hero: 'hero' } as const;
+
+export function IconTile({ icon, tone = 'accent', size = 'row' }: Props) {
+  const shape = {
+    width: sizes.tile[size],
+    height: sizes.tile[size],
+    borderRadius: size === 'small' || size === 'medium' ? radii.tile : radii.round,
+    backgroundColor: colors[tones[tone].background],
+  };
+
+  return (
+    <View style={[styles.tile, shape]}>
+      <Icon name={icon} size={ICON_SIZES[size]} color={tones[tone].foreground} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center' },
+});

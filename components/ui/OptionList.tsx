@@ -1,0 +1,52 @@
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { ListRow } from './ListRow';
+import { RowGroup } from './RowGroup';
+import { Touchable } from './Touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+  icon?: IconName;
+}
+
+export interface ChoiceProps<Value> {
+  options: Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+/** Radio rows in one card. */
+export function OptionList<Value extends string | number>({ options, value, onChange }: ChoiceProps<Value>) {
+  return (
+    <RowGroup>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            accessibilityHint={option.description}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+          >
+            <ListRow
+              title={option.label}
+              subtitle={option.description}
+              leading={option.icon && <IconTile icon={option.icon} size="medium" />}
+              trailing={
+                <Icon
+                  name={isSelected ? 'check-circle' : 'circle'}
+                  size="large"
+                  color={isSelected ? 'accentText' : 'controlBorder'}
+                />
+              }
+            />
+          </Touchable>
+        );
+      })}
+    </RowGroup>
+  );
+}

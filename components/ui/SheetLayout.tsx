@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  children: ReactNode;
+  /** Pinned under the scrolling content. */
+  footer?: ReactNode;
+  onClose: () => void;
+}
+
+/** The scrim and panel shared by `BottomSheet` and `SheetScreen`. */
+export function SheetLayout({ title, subtitle, children, footer, onClose }: SheetProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}>
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onClose()}
+        style={StyleSheet.absoluteFill}
+      />
+      <View onAccessibilityEscape={onClose} testID="sheet" style={[styles.panel, { paddingBottom: insets.bottom }]}>
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <AppText role="heading" variant="header">
+              {title}
+            </AppText>
+            {subtitle ? (
+              <AppText variant="note" color="muted">
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
+          <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+        </View>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  panel: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.screen,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  titles: { flex: 1 },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+    borderTopWidth: sizes.border,
+    borderTopColor: colors.border,
+  },
+});

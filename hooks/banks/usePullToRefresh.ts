@@ -1,0 +1,3 @@
+export function usePullToRefresh(): { isRefreshing: boolean; onRefresh: () => void } | undefined {
+  return undefined;
+}

@@ -1,0 +1,31 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { AppError } from '@/domain/errors';
+import type { AppDependencies } from '@/services/dependencies';
+import { useDependencies } from './useDependencies';
+
+/**
+ * Runs the module-level `task` at launch and on each return from the background.
+ * An `AppError`, such as being offline, is dropped: the task stores any status that the user should see.
+ */
+export function useForegroundTask(task: (dependencies: AppDependencies) => unknown): void {
+  const dependencies = useDependencies();
+
+  useEffect(() => {
+    async function runTask() {
+      try {
+        await task(dependencies);
+      } catch (error) {
+        if (!(error instanceof AppError)) dependencies.logError(error);
+      }
+    }
+
+    void runTask();
+    let isInBackground = false;
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active' && isInBackground) void runTask();
+      if (state !== 'inactive') isInBackground = state === 'background';
+    });
+    return () => subscription.remove();
+  }, [dependencies, task]);
+}
