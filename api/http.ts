@@ -1,0 +1,47 @@
+import { AppError } from '@/domain/errors';
+
+export interface HttpRequest {
+  method?: 'GET' | 'POST';
+  headers?: Record<string, string>;
+  body?: string | Uint8Array<ArrayBuffer>;
+  signal?: AbortSignal;
+}
+
+/** The part of the standard `fetch` that the clients use. */
+export type Fetch = (
+  url: string,
+  request: HttpRequest,
+) => Promise<Pick<Response, 'status' | 'headers' | 'arrayBuffer'>>;
+
+export interface HttpResponse {
+  status: number;
+  headers: Headers;
+  bytes: Uint8Array;
+}
+
+const DEFAULT_TIMEOUT_MS = 30_000;
+
+/**
+ * Sends one request and reads the whole reply, whatever its status. Throws `common.errors.timeout` or
+ * `common.errors.offline`; after either, the server may or may not have received the request.
+ */
+export async function sendRequest(
+  fetch: Fetch,
+  url: string,
+  { timeoutMs = DEFAULT_TIMEOUT_MS, ...request }: Omit<HttpRequest, 'signal'> & { timeoutMs?: number } = {},
+): Promise<HttpResponse> {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), timeoutMs);
+  try {
+    const response = await fetch(url, { ...request, signal: controller.signal });
+    return { status: response.status, headers: response.headers, bytes: new Uint8Array(await response.arrayBuffer()) };
+  } catch (cause) {
+    // Only the host is named: a path or query can hold an account number.
+    const { host } = new URL(url);
+    throw controller.signal.aborted
+      ? new AppError('common.errors.timeout', `sendRequest: no reply from ${host} (timeoutMs=${timeoutMs})`, { cause })
+      : new AppError('common.errors.offline', `sendRequest: connection to ${host} failed`, { cause });
+  } finally {
+    clearTimeout(timer);
+  }
+}

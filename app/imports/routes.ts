@@ -1,0 +1,7 @@
+import type { ScreenRegistry } from '../navigation/screenRegistry';
+
+export type ImportRoutes = {
+  ImportFile: undefined;
+};
+
+export const importScreens: ScreenRegistry<ImportRoutes> = {};

@@ -1,0 +1,7 @@
+import type { ScreenRegistry } from '../navigation/screenRegistry';
+
+export type ReportRoutes = {
+  Filing: { obligationId: string };
+};
+
+export const reportScreens: ScreenRegistry<ReportRoutes> = {};

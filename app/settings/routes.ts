@@ -1,0 +1,5 @@
+import type { ScreenRegistry } from '../navigation/screenRegistry';
+
+export type SettingsRoutes = { Reminders: undefined };
+
+export const settingsScreens: ScreenRegistry<SettingsRoutes> = {};

@@ -1,0 +1,19 @@
+import { useAccountSession } from '@/hooks/account/useAccountSession';
+import { useAutomaticSync } from '@/hooks/banks/useAutomaticSync';
+import { useDailyCabinetCheck } from '@/hooks/cabinet/useDailyCabinetCheck';
+import { useOfflineUpload } from '@/hooks/register/useOfflineUpload';
+import { usePendingFilings } from '@/hooks/reports/usePendingFilings';
+import { useMissingRateRetry } from '@/hooks/transactions/useMissingRateRetry';
+import { useDateRollover } from '@/hooks/useDateRollover';
+
+/** The work that runs for all profiles while the app is open, whichever screen is shown. */
+export function AutomaticTasks() {
+  useDateRollover();
+  useAccountSession();
+  useAutomaticSync();
+  useMissingRateRetry();
+  useDailyCabinetCheck();
+  usePendingFilings();
+  useOfflineUpload();
+  return null;
+}

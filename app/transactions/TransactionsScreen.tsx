@@ -1,0 +1,3 @@
+export function TransactionsScreen() {
+  return null;
+}

@@ -1,0 +1,64 @@
+CREATE TABLE `profiles` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`tax_id` text NOT NULL,
+	`reg_date` text NOT NULL,
+	`has_employees` integer NOT NULL,
+	`tax_office_code` text NOT NULL,
+	`tax_regimes` text NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `secret_keys` (
+	`key` text PRIMARY KEY NOT NULL,
+	`profile_id` text NOT NULL,
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `settings` (
+	`key` text PRIMARY KEY NOT NULL,
+	`value` text
+);
+--> statement-breakpoint
+CREATE TABLE `sources` (
+	`id` text PRIMARY KEY NOT NULL,
+	`profile_id` text NOT NULL,
+	`provider` text NOT NULL,
+	`name` text NOT NULL,
+	`iban` text,
+	`currency` text NOT NULL,
+	`coverage_start_date` text,
+	`coverage_end_date` text,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `transactions` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`profile_id` text NOT NULL,
+	`source_id` text NOT NULL,
+	`external_id` text NOT NULL,
+	`date` text NOT NULL,
+	`amount_minor` integer NOT NULL,
+	`currency` text NOT NULL,
+	`counterparty` text NOT NULL,
+	`counterparty_tax_id` text,
+	`counterparty_iban` text,
+	`description` text NOT NULL,
+	`mcc` integer,
+	`budget_code` text,
+	`is_cash` integer DEFAULT false NOT NULL,
+	`klass` text NOT NULL,
+	`klass_manual` integer DEFAULT false NOT NULL,
+	`needs_review` integer DEFAULT false NOT NULL,
+	`category` text,
+	`rate_used` text,
+	`rate_date` text,
+	`amount_uah_minor` integer,
+	`taxable_minor` integer,
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`source_id`) REFERENCES `sources`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `transactions_external_id` ON `transactions` (`source_id`,`external_id`);--> statement-breakpoint
+CREATE INDEX `transactions_daily_income` ON `transactions` (`profile_id`,`date`,`taxable_minor`);

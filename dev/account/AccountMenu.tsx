@@ -1,0 +1,5 @@
+import type { DevMenuProps } from '../menu/devMenuProps';
+
+export function AccountMenu(_props: DevMenuProps) {
+  return null;
+}

@@ -1,0 +1,70 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import type { AuthenticationResult, DeviceDependencies, OutputFile } from '@/services/device';
+import { createDevClock } from '../device/clock';
+import { createKeyValueStore, createSecureStoreStandIn } from '../device/keyValueStore';
+import type { DevStorage } from '../storage';
+
+/** What a test sets before it acts, and what the app did to the phone. */
+export interface PhoneState {
+  /** The result of the next file picker; undefined cancels it. */
+  fileToPick?: { name: string; bytes: Uint8Array };
+  authenticationResult: AuthenticationResult;
+  canOpenUrls: boolean;
+  clipboardText: string;
+  openedUrls: string[];
+  sharedFiles: OutputFile[];
+  printedPages: string[];
+  hapticCount: number;
+  reviewRequestCount: number;
+}
+
+/** A phone for tests and benchmarks. Its clock is frozen, and a rendered "PDF" is the HTML's bytes. */
+export function createNodeDevice(storage: DevStorage) {
+  const phone: PhoneState = {
+    authenticationResult: 'confirmed',
+    canOpenUrls: true,
+    clipboardText: '',
+    openedUrls: [],
+    sharedFiles: [],
+    printedPages: [],
+    hapticCount: 0,
+    reviewRequestCount: 0,
+  };
+
+  const device = {
+    appVersion: '1.0.0',
+    logError: (error) => console.error(error),
+    clock: createDevClock(storage, () => 0),
+    random: { createId: randomUUID, getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)) },
+    secureStore: createSecureStoreStandIn(storage),
+    cache: createKeyValueStore(storage, 'cache'),
+    files: {
+      async pickFile() {
+        const file = phone.fileToPick;
+        return (
+          file && { name: file.name, byteCount: file.bytes.length, readBytes: async () => new Uint8Array(file.bytes) }
+        );
+      },
+      shareFile: async (file) => void phone.sharedFiles.push(file),
+    },
+    printer: {
+      renderPdf: async (html) => new Uint8Array(Buffer.from(html)),
+      printHtml: async (html) => void phone.printedPages.push(html),
+    },
+    clipboard: {
+      copyText: async (text) => void (phone.clipboardText = text),
+      readText: async () => phone.clipboardText,
+    },
+    links: {
+      async openUrl(url) {
+        if (phone.canOpenUrls) phone.openedUrls.push(url);
+        return phone.canOpenUrls;
+      },
+    },
+    haptics: { signalSuccess: () => void (phone.hapticCount += 1) },
+    biometrics: { authenticateUser: async () => phone.authenticationResult },
+    storeReview: { requestReview: async () => void (phone.reviewRequestCount += 1) },
+  } satisfies DeviceDependencies;
+
+  return { device, phone };
+}

@@ -1,0 +1,3 @@
+declare module 'sql.js/dist/*' {
+  export { default } from 'sql.js';
+}

@@ -1,0 +1,11 @@
+import * as SecureStore from 'expo-secure-store';
+import type { KeyValueStore } from '@/services/device';
+
+// Never copied to another device or a backup, and readable by background work once the phone has been unlocked.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const secureStore: KeyValueStore = {
+  getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+  removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+};

@@ -1,0 +1,82 @@
+// Usage: npm run screenshots -- [FLOW...] [--width 320|390|430]... [--language uk|en]... [--font-scale 1.3]
+//                               [--full-height] [--skip-build]
+// Each file in flows/ exports runFlow(session). The run fails when a flow throws or the page logs an error.
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import type { Browser } from 'playwright-core';
+import { z } from 'zod';
+import { LANGUAGES } from '@/domain/settings';
+import { launchBrowser } from '../launchBrowser';
+import { buildPreview, servePreview } from './previewServer';
+import { openSession, type Session, type Variant } from './session';
+
+const HEIGHT_BY_WIDTH = { 320: 568, 390: 844, 430: 932 };
+const FLOW_DIRECTORY = path.join(__dirname, 'flows');
+
+const { values: options, positionals } = parseArgs({
+  allowPositionals: true,
+  options: {
+    width: { type: 'string', multiple: true, default: ['390'] },
+    language: { type: 'string', multiple: true, default: ['uk'] },
+    'font-scale': { type: 'string', default: '1' },
+    'full-height': { type: 'boolean', default: false },
+    'skip-build': { type: 'boolean', default: false },
+  },
+});
+
+function listVariants(): Variant[] {
+  const widths = z.enum(['320', '390', '430']).array().parse(options.width);
+  const languages = z.enum(LANGUAGES).array().parse(options.language);
+  const fontScale = Number(options['font-scale']);
+  return languages.flatMap((language) =>
+    widths.map((width) => ({
+      language,
+      fontScale,
+      viewport: { width: Number(width), height: HEIGHT_BY_WIDTH[width] },
+      isFullHeight: options['full-height'],
+      outputDirectory: `screenshots/${language}-${width}${fontScale === 1 ? '' : `-x${fontScale}`}`,
+    })),
+  );
+}
+
+/** Resolves to the flow's errors. */
+async function runFlowVariant(browser: Browser, url: string, flowName: string, variant: Variant): Promise<string[]> {
+  const { runFlow }: { runFlow: (session: Session) => Promise<void> } = await import(
+    path.join(FLOW_DIRECTORY, `${flowName}.ts`)
+  );
+  const session = await openSession(browser, url, variant);
+  try {
+    await session.launchApp();
+    await runFlow(session);
+    return session.consoleErrors;
+  } catch (error) {
+    await session.captureScreen(`${flowName}-failure`);
+    return [...session.consoleErrors, String(error)];
+  } finally {
+    await session.page.close();
+  }
+}
+
+async function runFlows(): Promise<void> {
+  const flowNames =
+    positionals.length > 0 ? positionals : readdirSync(FLOW_DIRECTORY).map((file) => path.parse(file).name);
+  const variants = listVariants();
+  if (!options['skip-build']) buildPreview();
+  const { url, stopServer } = await servePreview();
+  const browser = await launchBrowser();
+
+  for (const variant of variants) {
+    for (const flowName of flowNames) {
+      const errors = await runFlowVariant(browser, url, flowName, variant);
+      console.log(
+        [`${errors.length > 0 ? 'FAIL' : 'ok'} ${flowName} -> ${variant.outputDirectory}`, ...errors].join('\n  '),
+      );
+      if (errors.length > 0) process.exitCode = 1;
+    }
+  }
+  await browser.close();
+  stopServer();
+}
+
+void runFlows();

@@ -1,0 +1,30 @@
+import { selectCoverage } from '@/db/coverage';
+import { countMissingRateRows, countUnreviewedRows } from '@/db/incomeTotals';
+import { selectProfile } from '@/db/profiles';
+import { intersectRanges } from '@/domain/dateRanges';
+import { shiftDays, type DateRange } from '@/domain/dates';
+import { findStatementGaps, type StatementGap } from '@/domain/tax/statementGaps';
+import type { CoreDependencies } from '../dependencies';
+import { getToday } from '../getToday';
+
+/** The reasons why the income of a period may be wrong. */
+export interface IncomeCompleteness {
+  gaps: StatementGap[];
+  missingRateCount: number;
+  unreviewedCount: number;
+}
+
+export function getIncomeCompleteness(
+  dependencies: CoreDependencies,
+  profileId: string,
+  range: DateRange,
+): IncomeCompleteness {
+  const { database } = dependencies;
+  const { regDate } = selectProfile(database, profileId);
+  const elapsedRange = intersectRanges(range, { startDate: regDate, endDate: shiftDays(getToday(dependencies), -1) });
+  return {
+    gaps: elapsedRange ? findStatementGaps(elapsedRange, selectCoverage(database, profileId)) : [],
+    missingRateCount: countMissingRateRows(database, profileId, range),
+    unreviewedCount: countUnreviewedRows(database, profileId, range),
+  };
+}

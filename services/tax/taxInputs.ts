@@ -1,0 +1,30 @@
+import { selectDailyIncomes } from '@/db/incomeTotals';
+import { selectProfile } from '@/db/profiles';
+import { calculateObligations } from '@/domain/tax/calculateObligations';
+import { RULE_YEARS, type RuleYear } from '@/domain/tax/ruleYears';
+import type { TaxInput } from '@/domain/tax/types';
+import { cacheUntilDataChanges } from '../cacheUntilDataChanges';
+import type { CoreDependencies } from '../dependencies';
+import { getFiledTotals } from '../filings/getFiledTotals';
+
+/** Taxable income by day, for all dates, in date order. */
+export const getDailyIncomes = cacheUntilDataChanges(({ database }, profileId) =>
+  selectDailyIncomes(database, profileId),
+);
+
+export function getTaxInput(dependencies: CoreDependencies, profileId: string, ruleYear: RuleYear): TaxInput {
+  const { regDate, hasEmployees, taxRegimes } = selectProfile(dependencies.database, profileId);
+  return {
+    regDate,
+    hasEmployees,
+    taxRegimes,
+    ruleYear,
+    dailyIncomes: getDailyIncomes(dependencies, profileId),
+    filedTotals: getFiledTotals(dependencies, profileId, ruleYear.year),
+  };
+}
+
+/** The obligations of every rule year, before payments. */
+export const getCalculatedObligations = cacheUntilDataChanges((dependencies, profileId) =>
+  RULE_YEARS.flatMap((ruleYear) => calculateObligations(getTaxInput(dependencies, profileId, ruleYear))),
+);

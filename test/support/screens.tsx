@@ -1,0 +1,49 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { App } from '@/app/App';
+import { navigationRef } from '@/app/navigation/navigationRef';
+import { SystemDatePicker } from '@/components/ui/SystemDatePicker';
+
+const appStateListeners = new Set();
+
+jest.spyOn(AppState, 'addEventListener').mockImplementation((type, listener) => {
+  if (type === 'change') appStateListeners.add(listener);
+  return { remove: () => appStateListeners.delete(listener) };
+});
+
+/** Renders the whole app over `environment` and waits for its first screen. */
+export async function renderApp(environment, appProps = {}) {
+  render(
+    <App
+      loadDependencies={async () => environment.dependencies}
+      eraseDatabase={async () => {}}
+      DatePicker={SystemDatePicker}
+      {...appProps}
+    />,
+  );
+  await act(async () => {});
+}
+
+export async function openScreen(routeName, params = undefined) {
+  await act(async () => navigationRef.navigate(routeName, params));
+}
+
+/** Presses the last enabled match, which is the topmost one when a sheet lies over a screen. */
+export async function pressControl(name, role = 'button') {
+  const controls = await screen.findAllByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(controls.at(-1)));
+}
+
+export async function fillField(label, text) {
+  const fields = await screen.findAllByLabelText(label);
+  await act(async () => fireEvent.changeText(fields.at(-1), text));
+}
+
+export async function setAppState(state) {
+  await act(async () => [...appStateListeners].forEach((listener) => listener(state)));
+}
+
+export async function resumeApp() {
+  await setAppState('background');
+  await setAppState('active');
+}
