@@ -6,7 +6,6 @@ const CACHE_NAME = 'lichba-dev';
 const FILE_URL = '/lichba.db';
 
 export async function openBrowserDatabase() {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro resolves an asset to its URL.
   const sqlJs = await initSqlJs({ locateFile: () => require('sql.js/dist/sql-wasm-browser.wasm') });
   const cache = await caches.open(CACHE_NAME);
   const storedFile = await cache.match(FILE_URL);

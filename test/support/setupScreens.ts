@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot use imports. */
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
