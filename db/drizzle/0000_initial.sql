@@ -1,3 +1,11 @@
+CREATE TABLE `cabinet_snapshots` (
+	`profile_id` text PRIMARY KEY NOT NULL,
+	`fetched_at` integer NOT NULL,
+	`items` text NOT NULL,
+	`payer_card` text NOT NULL,
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `profiles` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -18,6 +26,20 @@ CREATE TABLE `secret_keys` (
 CREATE TABLE `settings` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text
+);
+--> statement-breakpoint
+CREATE TABLE `signature_keys` (
+	`profile_id` text PRIMARY KEY NOT NULL,
+	`secret_key` text NOT NULL,
+	`owner_name` text NOT NULL,
+	`owner_tax_id` text NOT NULL,
+	`issuer_name` text NOT NULL,
+	`subject_key_id` text NOT NULL,
+	`valid_from` integer NOT NULL,
+	`valid_to` integer NOT NULL,
+	`signing_certificate` text NOT NULL,
+	`agreement_certificate` text,
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE TABLE `sources` (
