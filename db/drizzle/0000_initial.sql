@@ -6,6 +6,35 @@ CREATE TABLE `cabinet_snapshots` (
 	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `import_duplicates` (
+	`import_id` integer NOT NULL,
+	`transaction_id` integer NOT NULL,
+	PRIMARY KEY(`import_id`, `transaction_id`),
+	FOREIGN KEY (`import_id`) REFERENCES `imports`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`transaction_id`) REFERENCES `transactions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `import_duplicates_transaction` ON `import_duplicates` (`transaction_id`);--> statement-breakpoint
+CREATE TABLE `import_sources` (
+	`import_id` integer NOT NULL,
+	`source_id` text NOT NULL,
+	PRIMARY KEY(`import_id`, `source_id`),
+	FOREIGN KEY (`import_id`) REFERENCES `imports`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`source_id`) REFERENCES `sources`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `imports` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`profile_id` text NOT NULL,
+	`status` text NOT NULL,
+	`file_name` text NOT NULL,
+	`row_count` integer NOT NULL,
+	`coverage_start_date` text NOT NULL,
+	`coverage_end_date` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `profiles` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,

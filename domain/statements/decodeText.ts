@@ -1,0 +1,20 @@
+import { Buffer } from 'buffer';
+import { detect } from 'chardet';
+import { decode } from 'iconv-lite';
+
+/** chardet scans its input once per encoding that it knows, so it gets a sample. */
+const SAMPLE_BYTE_COUNT = 4096;
+
+/** Decodes a bank's file or reply and drops its BOM. The only non-Unicode encoding that banks use is windows-1251. */
+export function decodeText(bytes: Uint8Array): string {
+  // Leading ASCII is the same in both encodings and would fill the sample with no evidence.
+  const sampleStart = Math.max(
+    0,
+    bytes.findIndex((byte) => byte > 0x7f),
+  );
+  const encoding = detect(bytes.subarray(sampleStart, sampleStart + SAMPLE_BYTE_COUNT));
+  return decode(
+    Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength),
+    encoding?.startsWith('UTF') ? encoding : 'windows-1251',
+  );
+}
