@@ -1,3 +1,5 @@
+import type { ReminderType } from './reminders/planReminders';
+
 export const LANGUAGES = ['uk', 'en'] as const;
 
 export type Language = (typeof LANGUAGES)[number];
@@ -8,7 +10,7 @@ export interface Settings {
   /** Null until the user has made the onboarding choice. */
   analyticsOn: boolean | null;
   remindersOn: boolean;
-  reminderTypes: { start: boolean; minus3: boolean; lastDay: boolean };
+  reminderTypes: Record<ReminderType, boolean>;
   appLock: boolean;
   /** Successful operations since the rating prompt was last shown. */
   successCount: number;

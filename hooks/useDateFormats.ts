@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { createDateFormats, type DateFormats } from '@/utils/format';
+import { useLanguage } from './useLanguage';
 
 export function useDateFormats(): DateFormats {
-  const { language } = useTranslation().i18n;
-  return useMemo(() => createDateFormats(language === 'en' ? 'en' : 'uk'), [language]);
+  const language = useLanguage();
+  return useMemo(() => createDateFormats(language), [language]);
 }

@@ -3,7 +3,9 @@ import { countMissingRateRows, countUnreviewedRows } from '@/db/incomeTotals';
 import { selectProfile } from '@/db/profiles';
 import { intersectRanges } from '@/domain/dateRanges';
 import { shiftDays, type DateRange } from '@/domain/dates';
+import { getObligationPeriod } from '@/domain/tax/obligation';
 import { findStatementGaps, type StatementGap } from '@/domain/tax/statementGaps';
+import type { CalculatedObligation } from '@/domain/tax/types';
 import type { CoreDependencies } from '../dependencies';
 import { getToday } from '../getToday';
 
@@ -27,4 +29,17 @@ export function getIncomeCompleteness(
     missingRateCount: countMissingRateRows(database, profileId, range),
     unreviewedCount: countUnreviewedRows(database, profileId, range),
   };
+}
+
+/** False while more income can still raise the amount: the quarter is running, or its income is not all known. */
+export function isAmountFinal(
+  dependencies: CoreDependencies,
+  profileId: string,
+  obligation: CalculatedObligation,
+): boolean {
+  const { calcTrace, windowStartDate } = obligation;
+  if (calcTrace.formula !== 'cumulative' || calcTrace.filedYearToDateMinor !== undefined) return true;
+  if (getToday(dependencies) < windowStartDate) return false;
+  const { gaps, missingRateCount } = getIncomeCompleteness(dependencies, profileId, getObligationPeriod(obligation));
+  return gaps.length === 0 && missingRateCount === 0;
 }
