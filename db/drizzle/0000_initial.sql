@@ -1,3 +1,33 @@
+CREATE TABLE `bank_accounts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`connection_id` text NOT NULL,
+	`account_id` text NOT NULL,
+	`iban` text NOT NULL,
+	`currency` text NOT NULL,
+	`source_id` text,
+	`is_available` integer DEFAULT true NOT NULL,
+	`sync_state` text NOT NULL,
+	`last_sync_at` integer,
+	FOREIGN KEY (`connection_id`) REFERENCES `bank_connections`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`source_id`) REFERENCES `sources`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `bank_accounts_iban` ON `bank_accounts` (`connection_id`,`iban`,`currency`);--> statement-breakpoint
+CREATE TABLE `bank_connections` (
+	`id` text PRIMARY KEY NOT NULL,
+	`profile_id` text NOT NULL,
+	`provider` text NOT NULL,
+	`owner_name` text NOT NULL,
+	`personal_ibans` text NOT NULL,
+	`status` text DEFAULT 'ok' NOT NULL,
+	`error_code` text,
+	`failure_count` integer DEFAULT 0 NOT NULL,
+	`retry_at` integer,
+	`next_request_at` integer,
+	`accounts_loaded_at` integer,
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `cabinet_snapshots` (
 	`profile_id` text PRIMARY KEY NOT NULL,
 	`fetched_at` integer NOT NULL,
