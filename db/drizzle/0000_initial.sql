@@ -65,6 +65,24 @@ CREATE TABLE `imports` (
 	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `obligation_marks` (
+	`profile_id` text NOT NULL,
+	`obligation_id` text NOT NULL,
+	`origin` text NOT NULL,
+	`date` text NOT NULL,
+	`amount_minor` integer NOT NULL,
+	PRIMARY KEY(`profile_id`, `obligation_id`),
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `payment_links` (
+	`transaction_id` integer PRIMARY KEY NOT NULL,
+	`profile_id` text NOT NULL,
+	`obligation_id` text,
+	FOREIGN KEY (`transaction_id`) REFERENCES `transactions`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `profiles` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -74,6 +92,18 @@ CREATE TABLE `profiles` (
 	`tax_office_code` text NOT NULL,
 	`tax_regimes` text NOT NULL,
 	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `recipient_accounts` (
+	`profile_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`origin` text NOT NULL,
+	`date` text NOT NULL,
+	`iban` text NOT NULL,
+	`recipient_name` text NOT NULL,
+	`recipient_code` text NOT NULL,
+	PRIMARY KEY(`profile_id`, `kind`),
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE TABLE `secret_keys` (

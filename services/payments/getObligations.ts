@@ -21,6 +21,7 @@ export function getObligations(dependencies: CoreDependencies, profileId: string
     ...obligation,
     profileId,
     paidMinor: 0,
+    allocations: [],
     remainingMinor: Math.max(0, obligation.amountMinor),
     status: getStatus(obligation),
   }));
