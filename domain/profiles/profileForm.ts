@@ -9,6 +9,9 @@ import type { TaxRegime } from './types';
 /** Ukraine has registered sole proprietors since 1991. */
 const EARLIEST_REG_DATE = '1991-01-01';
 const MAX_NAME_LENGTH = 120;
+/** The office codes that the tax service's return schemas accept. */
+const TAX_OFFICE_CODE_PATTERN =
+  /^(0[1-9]\d{2}|1\d{3}|2[0-8]\d{2}|3070|3[1-5]00|9001|9191|9393|9494|9900|9911|9970|999[1-9])$/;
 
 const removeWhitespace = (text: string) => text.replace(/\s/g, '');
 const normalizeName = (text: string) => text.replace(/\s+/g, ' ').trim().replace(/^ФОП /i, '');
@@ -17,8 +20,8 @@ const normalizeName = (text: string) => text.replace(/\s+/g, ' ').trim().replace
 export const taxOfficeCodeField = z
   .string()
   .transform(removeWhitespace)
-  .refine((code) => /^(\d{3,4})?$/.test(code), withErrorCode('profile.errors.taxOfficeCode'))
-  .transform((code) => code && code.padStart(4, '0'));
+  .transform((code) => (code.length === 3 ? `0${code}` : code))
+  .refine((code) => code === '' || TAX_OFFICE_CODE_PATTERN.test(code), withErrorCode('profile.errors.taxOfficeCode'));
 
 export function createProfileDetailsSchema(today: IsoDate) {
   return z.object({

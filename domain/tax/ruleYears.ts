@@ -20,7 +20,16 @@ export interface RuleYear {
   militaryPct: number;
   esvPct: number;
   limits: Record<TaxGroup, number>;
-  wages: { incomeTaxPct: number; militaryPct: number; esvPct: number; esvMaxBase: number };
+  wages: {
+    incomeTaxPct: number;
+    militaryPct: number;
+    esvPct: number;
+    disabilityEsvPct: number;
+    esvMaxBase: number;
+    /** The basic tax social allowance (ПСП), and the highest monthly wage that it applies to. */
+    socialAllowance: number;
+    socialAllowanceMaxWage: number;
+  };
   employerReturnPeriod: 'month' | 'quarter';
   legalReferences: typeof STANDING_REFERENCES & { minWageAndSubsistence: string };
 }
@@ -51,7 +60,15 @@ export const RULE_YEARS: readonly RuleYear[] = [
     militaryPct: 1,
     esvPct: 22,
     limits: { 1: 1_336_000_00, 2: 6_672_000_00, 3: 9_336_000_00 },
-    wages: { incomeTaxPct: 18, militaryPct: 5, esvPct: 22, esvMaxBase: 160_000_00 },
+    wages: {
+      incomeTaxPct: 18,
+      militaryPct: 5,
+      esvPct: 22,
+      esvMaxBase: 160_000_00,
+      disabilityEsvPct: 8.41,
+      socialAllowance: 1_514_00,
+      socialAllowanceMaxWage: 4_240_00,
+    },
     employerReturnPeriod: 'month',
     legalReferences: { ...STANDING_REFERENCES, minWageAndSubsistence: 'Закон № 4059-IX, ст. 7, 8' },
   },
@@ -69,7 +86,15 @@ export const RULE_YEARS: readonly RuleYear[] = [
     militaryPct: 1,
     esvPct: 22,
     limits: { 1: 1_444_049_00, 2: 7_211_598_00, 3: 10_091_049_00 },
-    wages: { incomeTaxPct: 18, militaryPct: 5, esvPct: 22, esvMaxBase: 172_940_00 },
+    wages: {
+      incomeTaxPct: 18,
+      militaryPct: 5,
+      esvPct: 22,
+      esvMaxBase: 172_940_00,
+      disabilityEsvPct: 8.41,
+      socialAllowance: 1_664_00,
+      socialAllowanceMaxWage: 4_660_00,
+    },
     employerReturnPeriod: 'quarter',
     legalReferences: {
       ...STANDING_REFERENCES,

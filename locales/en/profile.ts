@@ -78,7 +78,7 @@ export const profile = {
     duplicateTaxId: 'A profile with this tax ID already exists.',
     earlyRegDate: 'Check the year of registration',
     regDateAfterChange: 'The registration date is after a change of group or rate. Delete that change first.',
-    taxOfficeCode: 'The code must have 4 digits',
+    taxOfficeCode: 'There is no such code. It is 4 digits: region, then district',
     localRate: 'Enter a rate from 0 to the maximum for your group',
     groupChangeMidQuarter: 'A group can change only from the first month of a quarter.',
     paidPackageRequired: 'Several proprietors need a subscription.',

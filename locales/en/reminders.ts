@@ -1,1 +1,33 @@
-export const reminders = { title: 'Reminders' };
+export const reminders = {
+  title: 'Reminders',
+  titles: { start: 'A new period has begun', minus3: '3 days to the deadline', lastDay: 'Today is the last day' },
+  lines: {
+    return: '{{title}}: file {{deadline}}',
+    payment: '{{title}}: {{amount}} {{deadline}}',
+    minimumPayment: '{{title}}: at least {{amount}} {{deadline}}',
+    unknownPayment: '{{title}}: {{deadline}}. Update your statement to see the amount',
+  },
+  enabled: 'Remind me of deadlines',
+  enabledNote: 'At 9:00, with amounts. Never for what is paid.',
+  types: { start: 'When a period starts', minus3: '3 days before', lastDay: 'On the last day' },
+  typeNotes: {
+    start: 'As soon as the amount is known',
+    minus3: 'In time to pay without a rush',
+    lastDay: 'Also on Friday, for a weekend deadline',
+  },
+  upcoming: 'Coming up',
+  emptyTitle: 'No reminders yet',
+  emptyMessage: 'The calculated periods have no deadline left to remind you of.',
+  on: 'On',
+  off: 'Off',
+  request: {
+    title: 'Remind you of deadlines?',
+    message: 'We will send the amount 3 days ahead and on the last day.',
+    action: 'Turn on reminders',
+  },
+  denied: {
+    title: 'Notifications are not allowed',
+    message: 'The phone shows no reminder until you allow notifications for Lichba.',
+    action: 'Open phone settings',
+  },
+};
