@@ -8,6 +8,7 @@ import { ToastHost } from '@/components/ui/ToastHost';
 import { i18n } from '@/locales/i18n';
 import { AutomaticTasks } from './startup/AutomaticTasks';
 import { ErrorBoundary } from './startup/ErrorBoundary';
+import { LockGate } from './startup/LockGate';
 import { ProfileGate } from './startup/ProfileGate';
 import { StartupGate, type StartupProps } from './startup/StartupGate';
 
@@ -25,7 +26,9 @@ export function App({ DatePicker, children, ...startupProps }: Props) {
             <StatusBar style="dark" />
             <ErrorBoundary>
               <StartupGate {...startupProps}>
-                <ProfileGate />
+                <LockGate>
+                  <ProfileGate />
+                </LockGate>
                 <AutomaticTasks />
                 {children}
               </StartupGate>

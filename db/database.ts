@@ -25,3 +25,8 @@ export function migrateDatabase(database: Database, migrations: string[][] = bun
   }
   database.run(sql`PRAGMA foreign_keys = ON`);
 }
+
+/** Rewrites the file, so that deleted rows do not remain in its free pages. */
+export function compactDatabase(database: Database): void {
+  database.run(sql`VACUUM`);
+}

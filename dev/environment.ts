@@ -7,7 +7,6 @@ import { prepareStorage } from '@/services/prepareStorage';
 import { createAccountStandIns } from './account/standIns';
 import { createBankStandIns } from './banks/standIns';
 import { createCabinetStandIns } from './cabinet/standIns';
-import { createPaymentStandIns } from './payments/standIns';
 import { createRateStandIns } from './rates/standIns';
 import { createRegisterStandIns } from './register/standIns';
 import type { DevContext } from './devContext';
@@ -32,7 +31,6 @@ export async function createEnvironment({ database, device, notifier, storage, c
   const account = createAccountStandIns(context);
   const banks = createBankStandIns(context);
   const cabinet = createCabinetStandIns(context);
-  const payments = createPaymentStandIns(context);
   const rates = createRateStandIns(context);
   const register = createRegisterStandIns(context);
 
@@ -41,13 +39,12 @@ export async function createEnvironment({ database, device, notifier, storage, c
     ...account.dependencies,
     ...banks.dependencies,
     ...cabinet.dependencies,
-    ...payments.dependencies,
     ...rates.dependencies,
     ...register.dependencies,
     ...createOverrides?.(context),
   };
   await prepareStorage(dependencies);
-  return { dependencies, clock: device.clock, network, storage, account, banks, cabinet, payments, rates, register };
+  return { dependencies, clock: device.clock, network, storage, account, banks, cabinet, rates, register };
 }
 
 export type DevEnvironment = Awaited<ReturnType<typeof createEnvironment>>;

@@ -41,3 +41,7 @@ export function listQuarterRanges(year: number): DateRange[] {
 export function shiftQuarters(quarter: Quarter, quarterCount: number): Quarter {
   return getQuarter(shiftMonths(getQuarterRange(quarter).startDate, quarterCount * 3));
 }
+
+export function isSameQuarter(left: Quarter, right: Quarter): boolean {
+  return left.year === right.year && left.quarter === right.quarter;
+}

@@ -17,9 +17,13 @@ const CYRILLIC_BY_LATIN_HOMOGLYPH: Record<string, string> = {
 
 const MIXED_SCRIPT_PATTERN = /[а-яіїєґ]'?[a-zï]|[a-zï]'?[а-яіїєґ]/;
 
-function replaceHomoglyphs(word: string): string {
-  if (!MIXED_SCRIPT_PATTERN.test(word)) return word;
+/** `word` is in lower case. */
+export function replaceLatinHomoglyphs(word: string): string {
   return word.replace(/[a-zï]/g, (letter) => CYRILLIC_BY_LATIN_HOMOGLYPH[letter] ?? letter);
+}
+
+function foldWord(word: string): string {
+  return MIXED_SCRIPT_PATTERN.test(word) ? replaceLatinHomoglyphs(word) : word;
 }
 
 /**
@@ -32,5 +36,5 @@ export function foldText(text: string): string {
     .replace(/[’ʼ‘`´]/g, "'")
     .replace(/\s{2,}|[^\S ]/g, ' ')
     .trim();
-  return MIXED_SCRIPT_PATTERN.test(folded) ? folded.replace(/[a-zïа-яіїєґ']+/g, replaceHomoglyphs) : folded;
+  return MIXED_SCRIPT_PATTERN.test(folded) ? folded.replace(/[a-zïа-яіїєґ']+/g, foldWord) : folded;
 }

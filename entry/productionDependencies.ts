@@ -9,7 +9,6 @@ import { prepareStorage } from '@/services/prepareStorage';
 import { createAccountDependencies } from './account';
 import { createBankDependencies } from './banks';
 import { createCabinetDependencies } from './cabinet';
-import { createPaymentDependencies } from './payments';
 import { createRateDependencies } from './rates';
 import { createRegisterDependencies } from './register';
 
@@ -26,7 +25,6 @@ async function createDependencies(): Promise<AppDependencies> {
     ...createAccountDependencies(core, fetch),
     ...createBankDependencies(core, fetch),
     ...createCabinetDependencies(core, fetch),
-    ...createPaymentDependencies(core, fetch),
     ...createRateDependencies(core, fetch),
     ...createRegisterDependencies(core, fetch),
   };

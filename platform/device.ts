@@ -5,7 +5,9 @@ import { File } from 'expo-file-system';
 import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
 import * as Print from 'expo-print';
+import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import * as StoreReview from 'expo-store-review';
+import { Platform } from 'react-native';
 import type { DeviceDependencies, Printer } from '@/services/device';
 import { biometrics } from './biometrics';
 import { files } from './files';
@@ -56,6 +58,12 @@ export const device: DeviceDependencies = {
     signalSuccess: () => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(logError),
   },
   biometrics,
+  appSwitcher: {
+    // Android takes its preview before the app can draw a cover, so it needs FLAG_SECURE, which blocks screenshots too.
+    async setPreviewHidden(isHidden) {
+      if (Platform.OS === 'android') await (isHidden ? preventScreenCaptureAsync() : allowScreenCaptureAsync());
+    },
+  },
   storeReview: {
     async requestReview() {
       if (await StoreReview.isAvailableAsync()) await StoreReview.requestReview();

@@ -2,7 +2,6 @@ import type { Database } from '@/db/database';
 import type { AccountDependencies } from './account/dependencies';
 import type { BankDependencies } from './banks/dependencies';
 import type { CabinetDependencies } from './cabinet/dependencies';
-import type { PaymentDependencies } from './payments/dependencies';
 import type { RateDependencies } from './rates/dependencies';
 import type { RegisterDependencies } from './register/dependencies';
 import type { DataChanges } from './dataChanges';
@@ -21,6 +20,5 @@ export type AppDependencies = CoreDependencies &
   AccountDependencies &
   BankDependencies &
   CabinetDependencies &
-  PaymentDependencies &
   RateDependencies &
   RegisterDependencies;

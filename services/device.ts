@@ -66,6 +66,10 @@ export interface Biometrics {
   authenticateUser(promptMessage: string): Promise<AuthenticationResult>;
 }
 
+export interface AppSwitcher {
+  setPreviewHidden(isHidden: boolean): Promise<void>;
+}
+
 export interface StoreReview {
   requestReview(): Promise<void>;
 }
@@ -86,5 +90,6 @@ export interface DeviceDependencies {
   links: Links;
   haptics: Haptics;
   biometrics: Biometrics;
+  appSwitcher: AppSwitcher;
   storeReview: StoreReview;
 }

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { FloatingTabBar } from '@/components/navigation/FloatingTabBar';
 import type { IconName } from '@/components/ui/Icon';
+import { useNotificationNavigation } from '@/hooks/reminders/useNotificationNavigation';
 import { HomeScreen } from '../home/HomeScreen';
 import { RegisterScreen } from '../register/RegisterScreen';
 import { ReportsScreen } from '../reports/ReportsScreen';
@@ -22,6 +23,7 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
 
 export function TabNavigator() {
   const { t } = useTranslation();
+  useNotificationNavigation();
 
   return (
     <Tabs.Navigator

@@ -1,12 +1,96 @@
 import { useTranslation } from 'react-i18next';
-import { IndependenceNotice } from '@/components/onboarding/IndependenceNotice';
+import { PermissionNotice } from '@/components/reminders/PermissionNotice';
+import { DeveloperNotices } from '@/components/settings/DeveloperNotices';
+import { EraseDataButton } from '@/components/settings/EraseDataButton';
+import { ProprietorCard } from '@/components/settings/ProprietorCard';
+import { SettingsLink } from '@/components/settings/SettingsLink';
+import { AppText } from '@/components/ui/AppText';
+import { IconTile } from '@/components/ui/IconTile';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { LANGUAGE_NAMES } from '@/constants/languages';
+import { LANGUAGES, type Language } from '@/domain/settings';
+import { usePaidAccess } from '@/hooks/account/usePaidAccess';
+import { useAction } from '@/hooks/useAction';
+import { useDependencies } from '@/hooks/useDependencies';
+import { useSettings } from '@/hooks/useSettings';
+import { setAppLock } from '@/services/appLock';
+import { changeLanguage, updateSettings } from '@/services/settings';
+
+const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function SettingsScreen() {
   const { t } = useTranslation();
+  const dependencies = useDependencies();
+  const { language, analyticsOn, appLock } = useSettings();
+  const hasPaidAccess = usePaidAccess();
+  const toggleLock = useAction((isOn: boolean) => setAppLock(dependencies, isOn));
+  const toggleAnalytics = useAction((isOn: boolean) => updateSettings(dependencies, { analyticsOn: isOn }));
+  const selectLanguage = useAction((value: Language) => changeLanguage(dependencies, value));
+
   return (
     <Screen title={t('common.tabs.Settings')}>
-      <IndependenceNotice />
+      <ProprietorCard />
+      <PermissionNotice permission="denied" />
+      <Section title={t('settings.sections.taxes')} variant="label">
+        <RowGroup>
+          <SettingsLink route="TaxRegimes" icon="layers" title={t('profile.regimes.title')} />
+          <SettingsLink route="RecipientAccounts" icon="hash" title={t('settings.recipientAccounts')} />
+          <SettingsLink route="Reminders" icon="bell" title={t('reminders.title')} />
+        </RowGroup>
+      </Section>
+      <Section title={t('settings.sections.connections')} variant="label">
+        <RowGroup>
+          <SettingsLink route="Banks" icon="credit-card" title={t('settings.banks')} />
+          <SettingsLink route="SignatureKey" icon="key" title={t('settings.signatureKey')} />
+        </RowGroup>
+      </Section>
+      <Section title={t('settings.sections.app')} variant="label">
+        <RowGroup>
+          <SettingsLink
+            route="Account"
+            icon="star"
+            title={t('settings.subscription')}
+            subtitle={t(hasPaidAccess ? 'settings.paid' : 'settings.free')}
+          />
+          <SwitchRow
+            leading={<IconTile icon="lock" size="medium" />}
+            title={t('settings.lock.title')}
+            subtitle={t('settings.lock.note')}
+            value={appLock}
+            onChange={toggleLock.run}
+          />
+          <SwitchRow
+            leading={<IconTile icon="bar-chart-2" size="medium" />}
+            title={t('onboarding.privacy.analytics')}
+            subtitle={t('onboarding.privacy.analyticsNote')}
+            value={analyticsOn === true}
+            onChange={toggleAnalytics.run}
+          />
+        </RowGroup>
+      </Section>
+      <Section title={t('settings.sections.language')} variant="label">
+        <SegmentedControl
+          label={t('settings.sections.language')}
+          options={LANGUAGE_OPTIONS}
+          value={language}
+          onChange={selectLanguage.run}
+        />
+      </Section>
+      <Section title={t('settings.sections.about')} variant="label">
+        <RowGroup>
+          <SettingsLink route="Disclaimer" icon="info" title={t('settings.disclaimer.title')} />
+          <SettingsLink route="Privacy" icon="eye-off" title={t('settings.privacy.title')} />
+        </RowGroup>
+      </Section>
+      <DeveloperNotices />
+      <EraseDataButton />
+      <AppText variant="note" color="muted" align="center">
+        {t('settings.version', { version: dependencies.appVersion })}
+      </AppText>
     </Screen>
   );
 }

@@ -5,10 +5,9 @@ import { useDependencies } from '@/hooks/useDependencies';
 import { useSettings } from '@/hooks/useSettings';
 import { updateSettings } from '@/services/settings';
 import { Button } from '../ui/Button';
-import { IconTile } from '../ui/IconTile';
-import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
 import { SwitchRow } from '../ui/SwitchRow';
+import { LocalDataCard } from './LocalDataCard';
 import { StepLayout } from './StepLayout';
 
 interface Props {
@@ -35,18 +34,7 @@ export function PrivacyStep({ stepCount, onBack, onNext }: Props) {
       onBack={onBack}
       footer={<Button label={t('common.next')} onPress={saveChoice.run} />}
     >
-      <RowGroup>
-        <ListRow
-          leading={<IconTile icon="lock" />}
-          title={t('onboarding.privacy.database')}
-          subtitle={t('onboarding.privacy.databaseNote')}
-        />
-        <ListRow
-          leading={<IconTile icon="key" />}
-          title={t('onboarding.privacy.secrets')}
-          subtitle={t('onboarding.privacy.secretsNote')}
-        />
-      </RowGroup>
+      <LocalDataCard />
       <RowGroup>
         <SwitchRow
           title={t('onboarding.privacy.analytics')}

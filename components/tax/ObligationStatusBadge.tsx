@@ -41,6 +41,7 @@ export function ObligationStatusBadge({ obligation }: Props) {
         label: paidMinor > 0 ? t('tax.status.overduePartly', { amount }) : t('tax.status.overdue'),
       };
     }
+    if (status === 'partly' && remainingMinor === 0) return { icon: 'check', label: t('tax.status.paidSoFar') };
     if (status === 'partly') return { tone: 'warning', icon: 'pie-chart', label: t('tax.status.partly', { amount }) };
     if (!isWindowOpen) return { icon: 'calendar', label: t('tax.status.upcoming') };
 

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '@/constants/theme';
 
 interface Props {
-  /** Keep small text on the left, where the gradient is dark. */
   children: ReactNode;
   testID?: string;
 }
@@ -26,4 +25,9 @@ export function HeroCard({ children, testID }: Props) {
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.card, padding: spacing.xl, gap: spacing.md },
+});
+
+export const heroStyles = StyleSheet.create({
+  /** Keeps small text on the left, where the gradient is dark enough for a contrast of 4.5. */
+  smallText: { maxWidth: '80%' },
 });

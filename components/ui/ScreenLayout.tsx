@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '@/constants/theme';
@@ -12,11 +12,20 @@ export interface ScreenLayoutProps {
   /** False when the content is a list that scrolls itself; pad its end with `useBottomInset`. */
   isScrollable?: boolean;
   refresh?: { isRefreshing: boolean; onRefresh: () => void };
+  scrollRef?: Ref<ScrollView>;
   testID?: string;
 }
 
 /** Keeps a screen's content clear of the notch, the home bar, the tab bar and the keyboard. */
-export function ScreenLayout({ header, children, footer, isScrollable = true, refresh, testID }: ScreenLayoutProps) {
+export function ScreenLayout({
+  header,
+  children,
+  footer,
+  isScrollable = true,
+  refresh,
+  scrollRef,
+  testID,
+}: ScreenLayoutProps) {
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const refreshControl = refresh && (
@@ -33,6 +42,7 @@ export function ScreenLayout({ header, children, footer, isScrollable = true, re
       <View style={[styles.column, styles.header]}>{header}</View>
       {isScrollable ? (
         <ScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
           refreshControl={refreshControl}

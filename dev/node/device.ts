@@ -14,6 +14,7 @@ export interface PhoneState {
   openedUrls: string[];
   sharedFiles: OutputFile[];
   printedPages: string[];
+  isPreviewHidden: boolean;
   hapticCount: number;
   reviewRequestCount: number;
 }
@@ -27,6 +28,7 @@ export function createNodeDevice(storage: DevStorage) {
     openedUrls: [],
     sharedFiles: [],
     printedPages: [],
+    isPreviewHidden: false,
     hapticCount: 0,
     reviewRequestCount: 0,
   };
@@ -63,6 +65,7 @@ export function createNodeDevice(storage: DevStorage) {
     },
     haptics: { signalSuccess: () => void (phone.hapticCount += 1) },
     biometrics: { authenticateUser: async () => phone.authenticationResult },
+    appSwitcher: { setPreviewHidden: async (isHidden) => void (phone.isPreviewHidden = isHidden) },
     storeReview: { requestReview: async () => void (phone.reviewRequestCount += 1) },
   } satisfies DeviceDependencies;
 

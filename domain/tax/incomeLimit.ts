@@ -15,6 +15,7 @@ export interface LimitUsage {
   usedMinor: number;
   limitMinor: number;
   level: LimitLevel;
+  excessRate: number;
 }
 
 /** Income equal to the limit is allowed. */
@@ -25,8 +26,16 @@ export function getLimitLevel(usedMinor: number, limitMinor: number): LimitLevel
 
 /** The year's income up to `date` against the limit of the group in force on that date. */
 export function calculateLimitUsage(input: TaxInput, date: IsoDate): LimitUsage {
-  const { year, limits } = input.ruleYear;
+  const { year, limits, excessRate } = input.ruleYear;
   const { group } = getTaxRegime(input.taxRegimes, date);
   const { range, incomeMinor: usedMinor } = calculateYearToDateTotals(input, date);
-  return { year, group, range, usedMinor, limitMinor: limits[group], level: getLimitLevel(usedMinor, limits[group]) };
+  return {
+    year,
+    excessRate,
+    group,
+    range,
+    usedMinor,
+    limitMinor: limits[group],
+    level: getLimitLevel(usedMinor, limits[group]),
+  };
 }

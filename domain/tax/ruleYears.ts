@@ -1,3 +1,4 @@
+import { buildIsoDate, type DateRange } from '../dates';
 import type { TaxGroup } from '../profiles/types';
 
 /** One year's figures. Amounts are minor units and rates are percentages. */
@@ -105,6 +106,12 @@ export const RULE_YEARS: readonly RuleYear[] = [
 ];
 
 export const LATEST_RULE_YEAR = RULE_YEARS[RULE_YEARS.length - 1];
+
+/** The dates that have rules. */
+export const RULE_YEARS_RANGE: DateRange = {
+  startDate: buildIsoDate(RULE_YEARS[0].year, 1, 1),
+  endDate: buildIsoDate(LATEST_RULE_YEAR.year, 12, 31),
+};
 
 export function getRuleYear(year: number): RuleYear | undefined {
   return RULE_YEARS.find((ruleYear) => ruleYear.year === year);

@@ -1,6 +1,6 @@
 export const profile = {
   title: 'Proprietor details',
-  caption: 'Proprietor · {{regime}}',
+  caption: 'FOP · {{regime}}',
   group: 'Group {{group}}',
   withVat: 'with VAT',
   withLocalRate: 'rate {{rate}}',

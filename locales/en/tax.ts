@@ -12,6 +12,7 @@ export const tax = {
   dueBySafeDate: 'by {{safeDate}} (legal deadline {{date}})',
   status: {
     paid: 'Paid',
+    paidSoFar: 'Paid on known income',
     filed: 'Filed',
     partly: '{{amount}} left',
     overdue: 'Overdue',
@@ -51,7 +52,6 @@ export const tax = {
       excessIncome: 'Income above the limit',
     },
     incomeAtRate: 'Income taxed at {{rate}}',
-    quarterIncome: 'Of which this quarter: {{amount}}',
     rate: 'Rate',
     rateOrigins: { localCouncil: 'Local council rate', legalMaximum: 'The legal maximum' },
     monthlyAmount: 'Per month',
@@ -62,8 +62,6 @@ export const tax = {
     filedYearToDate: 'In the filed declaration',
     previous: 'Charged for earlier quarters',
     result: 'Amount for the period',
-    paid: 'Paid',
-    remaining: 'Left to pay',
     correctionTitle: 'A corrective declaration is needed',
     correction:
       'Income changed after filing: the tax differs by {{amount}}. File a corrective declaration in the tax cabinet; Lichba does not create them.',
@@ -82,6 +80,10 @@ export const tax = {
       annualReturn: '60 days after the year ends; from a weekend it moves to Monday.',
     },
     ruleYear: 'Rule year',
+    esvExemptions:
+      'Lichba applies no exemptions: for pensioners, people with a disability, the mobilised, or those whose employer pays the contribution.',
+    advanceExemptions:
+      'Lichba applies no exemptions: for a month of leave, a long illness, or an address in a combat area.',
     transactions: 'What makes up the income',
     pay: 'Pay {{amount}}',
     payments: 'Matched payments',

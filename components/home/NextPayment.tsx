@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '@/constants/theme';
+import { useObligationText } from '@/hooks/tax/useObligationText';
+import type { PaymentStep } from '@/services/tax/getNextStep';
+import { capitalizeText, formatMoney } from '@/utils/format';
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { FittedText } from '../ui/FittedText';
+import { heroStyles } from '../ui/HeroCard';
+import { Inline } from '../ui/Inline';
+import { Stack } from '../ui/Stack';
+import { Touchable } from '../ui/Touchable';
+
+interface Props {
+  step: PaymentStep;
+}
+
+export function NextPayment({ step: { obligation, isAmountFinal, sameDayPayments } }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { getTitle, getFullTitle, getDeadlineText, getCountdownText } = useObligationText();
+  const routeParams = { obligationId: obligation.id };
+  const isOverdue = obligation.status === 'overdue';
+  const title = getFullTitle(obligation);
+  const amount = formatMoney(obligation.remainingMinor);
+
+  return (
+    <>
+      <Stack gap="xxs">
+        <Inline isSpread isWrapping gap="xs">
+          <AppText variant="caption" color="onHeroMuted" style={styles.caption}>
+            {t(isOverdue ? 'home.hero.overdue' : 'home.hero.next')}
+          </AppText>
+          <Badge
+            icon={isOverdue ? 'alert-circle' : 'clock'}
+            tone={isOverdue ? 'danger' : 'warning'}
+            label={getCountdownText(obligation)}
+          />
+        </Inline>
+        <Touchable
+          aria-label={t('tax.calculation.open', { title, amount })}
+          onPress={() => navigation.navigate('HowCalculated', routeParams)}
+        >
+          <FittedText variant="hero" color="onHero">
+            {amount}
+          </FittedText>
+        </Touchable>
+        <Stack gap="xxs" style={heroStyles.smallText}>
+          <AppText variant="strong" color="onHero">
+            {title}
+          </AppText>
+          <AppText color="onHeroMuted">{capitalizeText(getDeadlineText(obligation))}</AppText>
+          {!isAmountFinal && (
+            <AppText variant="note" color="onHeroMuted">
+              {t('home.hero.mayRise')}
+            </AppText>
+          )}
+          {sameDayPayments.map((payment) => (
+            <AppText key={payment.id} variant="note" color="onHeroMuted">
+              {t('home.hero.sameDay', { title: getTitle(payment), amount: formatMoney(payment.remainingMinor) })}
+            </AppText>
+          ))}
+        </Stack>
+      </Stack>
+      <Button
+        isCompact
+        label={t('home.hero.pay')}
+        icon="arrow-up-right"
+        onPress={() => navigation.navigate('Pay', routeParams)}
+        style={styles.button}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { textTransform: 'uppercase' },
+  button: { alignSelf: 'flex-start', paddingHorizontal: spacing.xxl },
+});

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '@/hooks/useAction';
+import { useDependencies } from '@/hooks/useDependencies';
+import { eraseAllData } from '@/services/eraseAllData';
+import { Button } from '../ui/Button';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+
+export function EraseDataButton() {
+  const { t } = useTranslation();
+  const dependencies = useDependencies();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const eraseData = useAction(() => eraseAllData(dependencies));
+
+  return (
+    <>
+      <Button
+        label={t('settings.erase.action')}
+        variant="danger"
+        icon="trash-2"
+        isLoading={eraseData.isRunning}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          isDestructive
+          title={t('settings.erase.title')}
+          message={t('settings.erase.message')}
+          confirmLabel={t('settings.erase.confirm')}
+          onConfirm={eraseData.run}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { AppState, Keyboard } from 'react-native';
+import { requestUnlock } from '@/services/appLock';
+import { useLockStore } from '@/store/lockStore';
+import { useAction } from './useAction';
+import { useDependencies } from './useDependencies';
+import { useSettings } from './useSettings';
+
+/** Long enough to copy a payment detail into a bank's app and come back. */
+const LOCK_TIMEOUT_MS = 60_000;
+
+export function useAppLock() {
+  const dependencies = useDependencies();
+  const { clock, appSwitcher, logError } = dependencies;
+  const { appLock } = useSettings();
+  const [isLocked, setIsLocked] = useState(appLock);
+  const [isActive, setIsActive] = useState(true);
+  const isContentHidden = appLock && (isLocked || !isActive);
+
+  const unlockApp = useAction(async () => {
+    if (await requestUnlock(dependencies)) setIsLocked(false);
+  }).run;
+  const promptForUnlock = useEffectEvent(unlockApp);
+
+  useLayoutEffect(() => useLockStore.setState({ isContentHidden }), [isContentHidden]);
+
+  useEffect(() => {
+    if (!isLocked) return;
+    Keyboard.dismiss();
+    void promptForUnlock();
+  }, [isLocked]);
+
+  useEffect(() => {
+    appSwitcher.setPreviewHidden(appLock).catch(logError);
+  }, [appLock, appSwitcher, logError]);
+
+  useEffect(() => {
+    let backgroundTime: number | undefined;
+    const subscription = AppState.addEventListener('change', (state) => {
+      const now = clock.getNow().getTime();
+      setIsActive(state === 'active');
+      if (state === 'background') backgroundTime ??= now;
+      if (state !== 'active' || backgroundTime === undefined) return;
+      // A clock that was set back must not extend the timeout.
+      if (appLock && (now < backgroundTime || now - backgroundTime >= LOCK_TIMEOUT_MS)) setIsLocked(true);
+      backgroundTime = undefined;
+    });
+    return () => subscription.remove();
+  }, [appLock, clock]);
+
+  return { isLocked, isContentHidden, unlockApp };
+}
