@@ -21,7 +21,7 @@ const ALLOWED_IMPORTS = {
   constants: ['domain'],
   locales: [],
   modules: [],
-  functions: [],
+  functions: ['domain'],
 };
 const PRODUCTION_DIRECTORIES = Object.keys(ALLOWED_IMPORTS);
 const PHONE_DIRECTORIES = PRODUCTION_DIRECTORIES.filter((directory) => directory !== 'functions');

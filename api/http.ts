@@ -4,6 +4,7 @@ export interface HttpRequest {
   method?: 'GET' | 'POST';
   headers?: Record<string, string>;
   body?: string | Uint8Array<ArrayBuffer>;
+  redirect?: 'error';
   signal?: AbortSignal;
 }
 

@@ -27,9 +27,6 @@ export interface RuleYear {
     esvPct: number;
     disabilityEsvPct: number;
     esvMaxBase: number;
-    /** The basic tax social allowance (ПСП), and the highest monthly wage that it applies to. */
-    socialAllowance: number;
-    socialAllowanceMaxWage: number;
   };
   employerReturnPeriod: 'month' | 'quarter';
   legalReferences: typeof STANDING_REFERENCES & { minWageAndSubsistence: string };
@@ -67,8 +64,6 @@ export const RULE_YEARS: readonly RuleYear[] = [
       esvPct: 22,
       esvMaxBase: 160_000_00,
       disabilityEsvPct: 8.41,
-      socialAllowance: 1_514_00,
-      socialAllowanceMaxWage: 4_240_00,
     },
     employerReturnPeriod: 'month',
     legalReferences: { ...STANDING_REFERENCES, minWageAndSubsistence: 'Закон № 4059-IX, ст. 7, 8' },
@@ -93,8 +88,6 @@ export const RULE_YEARS: readonly RuleYear[] = [
       esvPct: 22,
       esvMaxBase: 172_940_00,
       disabilityEsvPct: 8.41,
-      socialAllowance: 1_664_00,
-      socialAllowanceMaxWage: 4_660_00,
     },
     employerReturnPeriod: 'quarter',
     legalReferences: {
