@@ -36,6 +36,25 @@ CREATE TABLE `cabinet_snapshots` (
 	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `counterparty_rules` (
+	`profile_id` text NOT NULL,
+	`counterparty_key` text NOT NULL,
+	`direction` text NOT NULL,
+	`klass` text,
+	`category` text,
+	`fee_percent` text,
+	`vat_percent` text,
+	PRIMARY KEY(`profile_id`, `counterparty_key`, `direction`),
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `fx_rates` (
+	`currency` text NOT NULL,
+	`date` text NOT NULL,
+	`rate` text NOT NULL,
+	PRIMARY KEY(`currency`, `date`)
+);
+--> statement-breakpoint
 CREATE TABLE `import_duplicates` (
 	`import_id` integer NOT NULL,
 	`transaction_id` integer NOT NULL,
@@ -106,6 +125,13 @@ CREATE TABLE `recipient_accounts` (
 	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `reclassifications` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`profile_id` text NOT NULL,
+	`counterparty_key` text,
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `secret_keys` (
 	`key` text PRIMARY KEY NOT NULL,
 	`profile_id` text NOT NULL,
@@ -149,27 +175,45 @@ CREATE TABLE `transactions` (
 	`profile_id` text NOT NULL,
 	`source_id` text NOT NULL,
 	`external_id` text NOT NULL,
+	`import_id` integer,
 	`date` text NOT NULL,
 	`amount_minor` integer NOT NULL,
 	`currency` text NOT NULL,
 	`counterparty` text NOT NULL,
 	`counterparty_tax_id` text,
 	`counterparty_iban` text,
+	`account_iban` text,
 	`description` text NOT NULL,
 	`mcc` integer,
 	`budget_code` text,
 	`is_cash` integer DEFAULT false NOT NULL,
-	`klass` text NOT NULL,
-	`klass_manual` integer DEFAULT false NOT NULL,
-	`needs_review` integer DEFAULT false NOT NULL,
-	`category` text,
 	`rate_used` text,
 	`rate_date` text,
+	`klass_manual` integer DEFAULT false NOT NULL,
+	`category_manual` integer DEFAULT false NOT NULL,
+	`manual_taxable_minor` integer,
+	`klass` text NOT NULL,
+	`reason` text NOT NULL,
+	`needs_review` integer DEFAULT false NOT NULL,
+	`category` text,
 	`amount_uah_minor` integer,
+	`fee_minor` integer DEFAULT 0 NOT NULL,
+	`vat_minor` integer DEFAULT 0 NOT NULL,
 	`taxable_minor` integer,
+	`amount_issue` text,
+	`matched_transaction_id` integer,
+	`counterparty_key` text,
+	`search_text` text NOT NULL,
 	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade,
-	FOREIGN KEY (`source_id`) REFERENCES `sources`(`id`) ON UPDATE no action ON DELETE cascade
+	FOREIGN KEY (`source_id`) REFERENCES `sources`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`import_id`) REFERENCES `imports`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `transactions_external_id` ON `transactions` (`source_id`,`external_id`);--> statement-breakpoint
-CREATE INDEX `transactions_daily_income` ON `transactions` (`profile_id`,`date`,`taxable_minor`);
+CREATE INDEX `transactions_import` ON `transactions` (`import_id`);--> statement-breakpoint
+CREATE INDEX `transactions_totals` ON `transactions` (`profile_id`,`date`,`import_id`,`taxable_minor`,`amount_uah_minor`,`klass`,`category`,`is_cash`);--> statement-breakpoint
+CREATE INDEX `transactions_counterparty` ON `transactions` (`profile_id`,`counterparty_key`,`amount_minor`);--> statement-breakpoint
+CREATE INDEX `transactions_tax_and_refund` ON `transactions` (`profile_id`,`klass`,`date`) WHERE klass = 'taxPayment' OR klass = 'refund';--> statement-breakpoint
+CREATE INDEX `transactions_unreviewed` ON `transactions` (`profile_id`,`needs_review`,`date`) WHERE needs_review = 1;--> statement-breakpoint
+CREATE INDEX `transactions_missing_rate` ON `transactions` (`profile_id`,`amount_uah_minor`,`date`) WHERE amount_uah_minor IS NULL;--> statement-breakpoint
+CREATE INDEX `transactions_matched` ON `transactions` (`profile_id`,`matched_transaction_id`) WHERE matched_transaction_id IS NOT NULL;

@@ -1,8 +1,13 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
-import type { TransactionClass } from '@/domain/transactions/types';
+import type { ClassificationReason } from '@/domain/classification/types';
+import type { ExpenseCategory } from '@/domain/transactions/expenseCategories';
+import type { AmountIssue, TransactionClass } from '@/domain/transactions/types';
+import { imports } from './imports';
 import { createProfileIdColumn } from './profiles';
 import { sources } from './sources';
 
+/** `Transaction` in the domain documents the columns. */
 export const transactions = sqliteTable(
   'transactions',
   {
@@ -12,33 +17,70 @@ export const transactions = sqliteTable(
       .notNull()
       .references(() => sources.id, { onDelete: 'cascade' }),
     externalId: text('external_id').notNull(),
+    /** Null for a row that came from no file. */
+    importId: integer('import_id').references(() => imports.id, { onDelete: 'cascade' }),
+
+    // Facts.
     date: text('date').notNull(),
     amountMinor: integer('amount_minor').notNull(),
     currency: text('currency').notNull(),
     counterparty: text('counterparty').notNull(),
     counterpartyTaxId: text('counterparty_tax_id'),
     counterpartyIban: text('counterparty_iban'),
+    accountIban: text('account_iban'),
     description: text('description').notNull(),
     mcc: integer('mcc'),
     budgetCode: text('budget_code'),
     isCash: integer('is_cash', { mode: 'boolean' }).notNull().default(false),
-    klass: text('klass').$type<TransactionClass>().notNull(),
-    klassManual: integer('klass_manual', { mode: 'boolean' }).notNull().default(false),
-    needsReview: integer('needs_review', { mode: 'boolean' }).notNull().default(false),
-    category: text('category'),
     rateUsed: text('rate_used'),
     rateDate: text('rate_date'),
-    /** Null while the exchange rate is missing. */
+
+    // The user's choices.
+    klassManual: integer('klass_manual', { mode: 'boolean' }).notNull().default(false),
+    categoryManual: integer('category_manual', { mode: 'boolean' }).notNull().default(false),
+    manualTaxableMinor: integer('manual_taxable_minor'),
+
+    // Results of `deriveTransaction`, stored so that totals and filters run in SQL.
+    klass: text('klass').$type<TransactionClass>().notNull(),
+    reason: text('reason').$type<ClassificationReason>().notNull(),
+    needsReview: integer('needs_review', { mode: 'boolean' }).notNull().default(false),
+    category: text('category').$type<ExpenseCategory>(),
     amountUahMinor: integer('amount_uah_minor'),
-    /**
-     * What the row adds to taxable income: negative for a deductible refund to a client, 0 for a row that is not
-     * income, and null for income whose exchange rate is missing. Income is the sum of this column.
-     */
+    feeMinor: integer('fee_minor').notNull().default(0),
+    vatMinor: integer('vat_minor').notNull().default(0),
     taxableMinor: integer('taxable_minor'),
+    amountIssue: text('amount_issue').$type<AmountIssue>(),
+    matchedTransactionId: integer('matched_transaction_id'),
+    counterpartyKey: text('counterparty_key'),
+    searchText: text('search_text').notNull(),
   },
   (table) => [
     uniqueIndex('transactions_external_id').on(table.sourceId, table.externalId),
-    // Covers the daily income totals that every tax amount starts from.
-    index('transactions_daily_income').on(table.profileId, table.date, table.taxableMinor),
+    index('transactions_import').on(table.importId),
+    // Orders the list, and covers the totals by day, month, class and category.
+    index('transactions_totals').on(
+      table.profileId,
+      table.date,
+      table.importId,
+      table.taxableMinor,
+      table.amountUahMinor,
+      table.klass,
+      table.category,
+      table.isCash,
+    ),
+    index('transactions_counterparty').on(table.profileId, table.counterpartyKey, table.amountMinor),
+    // The partial indexes hold few rows, so they add little to an import.
+    index('transactions_tax_and_refund')
+      .on(table.profileId, table.klass, table.date)
+      .where(sql`klass = 'taxPayment' OR klass = 'refund'`),
+    index('transactions_unreviewed')
+      .on(table.profileId, table.needsReview, table.date)
+      .where(sql`needs_review = 1`),
+    index('transactions_missing_rate')
+      .on(table.profileId, table.amountUahMinor, table.date)
+      .where(sql`amount_uah_minor IS NULL`),
+    index('transactions_matched')
+      .on(table.profileId, table.matchedTransactionId)
+      .where(sql`matched_transaction_id IS NOT NULL`),
   ],
 );

@@ -1,4 +1,6 @@
+import type { ClassificationReason } from '../classification/types';
 import type { DateRange, IsoDate } from '../dates';
+import type { ExpenseCategory } from './expenseCategories';
 
 export const TRANSACTION_CLASSES = [
   'income',
@@ -31,11 +33,66 @@ export interface StatementRow {
   budgetCode?: string;
 }
 
+/** A `StatementRow`, either as it arrived or as the database returns it, with null for an absent field. */
+export type TransactionFacts = {
+  [Field in keyof StatementRow]: undefined extends StatementRow[Field]
+    ? StatementRow[Field] | null
+    : StatementRow[Field];
+};
+
+/** Why a row's taxable amount may be wrong, or needs action outside the app. */
+export type AmountIssue = 'feeNotStated' | 'vatNotStated' | 'refundUnmatched' | 'refundOfEarlierPeriod';
+
+/** What the user set on one row. Nothing automatic overwrites it. */
+export interface ManualChoices {
+  klassManual: boolean;
+  categoryManual: boolean;
+  manualTaxableMinor: number | null;
+}
+
+/** The stored results of `deriveTransaction`. Amounts are in hryvnia minor units. */
+export interface DerivedFields {
+  counterpartyKey: string | null;
+  searchText: string;
+  klass: TransactionClass;
+  reason: ClassificationReason;
+  needsReview: boolean;
+  /** Set for every expense, and for no other class unless the user chose it. */
+  category: ExpenseCategory | null;
+  /** Signed. Null while the exchange rate is missing. */
+  amountUahMinor: number | null;
+  /** The acquiring fee that was added back to income. */
+  feeMinor: number;
+  /** The VAT that was taken out of income. */
+  vatMinor: number;
+  /**
+   * What the row adds to taxable income: negative for a deductible refund to a client, 0 for a row that is not
+   * income, and null for income whose exchange rate is missing. Income is the sum of this field.
+   */
+  taxableMinor: number | null;
+  amountIssue: AmountIssue | null;
+  /** The debit that this credit reverses, or the receipt that this refund returns. */
+  matchedTransactionId: number | null;
+}
+
+export interface Transaction extends Required<TransactionFacts>, ManualChoices, DerivedFields {
+  id: number;
+  profileId: string;
+  sourceId: string;
+  externalId: string;
+  /** The money did not pass through a bank account: the row was entered by hand or by the register. */
+  isCash: boolean;
+  rateUsed: string | null;
+  /** The day whose official rate is `rateUsed`. Null when the user typed the rate. */
+  rateDate: IsoDate | null;
+}
+
 /** Every present field must match. */
 export interface TransactionFilter {
   range?: DateRange;
   klass?: TransactionClass;
-  category?: string;
+  category?: ExpenseCategory;
+  isCash?: boolean;
   /** Rows that change taxable income, or will once their exchange rate is known. */
   affectsIncome?: boolean;
   hasMissingRate?: boolean;

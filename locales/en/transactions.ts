@@ -1,1 +1,3 @@
-export const transactions = {};
+export const transactions = {
+  errors: { ratesUnavailable: 'The NBU is not responding. Try later or enter the rate yourself.' },
+};

@@ -1,1 +1,3 @@
-export const transactions = {};
+export const transactions = {
+  errors: { ratesUnavailable: 'НБУ зараз не відповідає. Спробуйте пізніше або введіть курс вручну.' },
+};

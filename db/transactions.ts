@@ -1,0 +1,86 @@
+import { and, count, eq, gt, inArray, isNull, lte, notInArray, or } from 'drizzle-orm';
+import { RULE_EXEMPT_REASONS } from '@/domain/transactions/counterpartyRules';
+import type { Direction } from '@/domain/transactions/directions';
+import type { Transaction } from '@/domain/transactions/types';
+import type { Database } from './database';
+import { transactions } from './schema/transactions';
+import { isVisibleTransaction } from './visibleTransactions';
+
+export type NewTransaction = Omit<typeof transactions.$inferInsert, 'id'>;
+
+export function selectTransactions(database: Database, transactionIds: number[]): Transaction[] {
+  return database.select().from(transactions).where(inArray(transactions.id, transactionIds)).all();
+}
+
+export function selectTransaction(
+  database: Database,
+  profileId: string,
+  transactionId: number,
+): Transaction | undefined {
+  return selectTransactions(database, [transactionId]).find((transaction) => transaction.profileId === profileId);
+}
+
+/** Includes the rows of a pending import, which must be current by the time they become visible. */
+export function selectTransactionIds(database: Database, profileId: string, counterpartyKey: string | null): number[] {
+  const hasCounterparty = counterpartyKey === null ? undefined : eq(transactions.counterpartyKey, counterpartyKey);
+  const rows = database
+    .select({ id: transactions.id })
+    .from(transactions)
+    .where(and(eq(transactions.profileId, profileId), hasCounterparty))
+    .all();
+  return rows.map((row) => row.id);
+}
+
+export function selectRowsWithoutRate(database: Database, profileId: string) {
+  return database
+    .select({ id: transactions.id, currency: transactions.currency, date: transactions.date })
+    .from(transactions)
+    .where(and(isVisibleTransaction(profileId), isNull(transactions.amountUahMinor)))
+    .all();
+}
+
+/** The number of stored rows whose class a rule for this counterparty would set. */
+export function countRuleTargets(
+  database: Database,
+  profileId: string,
+  counterpartyKey: string,
+  directions: Direction[],
+): number {
+  const signConditions = { credit: gt(transactions.amountMinor, 0), debit: lte(transactions.amountMinor, 0) };
+  const [{ rowCount }] = database
+    .select({ rowCount: count() })
+    .from(transactions)
+    .where(
+      and(
+        isVisibleTransaction(profileId),
+        eq(transactions.counterpartyKey, counterpartyKey),
+        or(...directions.map((direction) => signConditions[direction])),
+        notInArray(transactions.reason, ['manual', ...RULE_EXEMPT_REASONS]),
+      ),
+    )
+    .all();
+  return rowCount;
+}
+
+export function hasIncomeInSources(database: Database, sourceIds: string[]): boolean {
+  const rows = database
+    .select({ id: transactions.id })
+    .from(transactions)
+    .where(and(inArray(transactions.sourceId, sourceIds), eq(transactions.klass, 'income')))
+    .limit(1)
+    .all();
+  return rows.length > 0;
+}
+
+/** Returns undefined, and changes nothing, when the source already has a row with this `externalId`. */
+export function insertTransaction(database: Database, transaction: NewTransaction): Transaction | undefined {
+  return database.insert(transactions).values(transaction).onConflictDoNothing().returning().all().at(0);
+}
+
+export function updateTransaction(database: Database, transactionId: number, changes: Partial<NewTransaction>): void {
+  database.update(transactions).set(changes).where(eq(transactions.id, transactionId)).run();
+}
+
+export function deleteTransaction(database: Database, transactionId: number): void {
+  database.delete(transactions).where(eq(transactions.id, transactionId)).run();
+}

@@ -1,0 +1,145 @@
+import { HOME_CURRENCY } from '../money';
+import { foldText } from '../text';
+import { getAccountKind } from './accountKinds';
+import { findSubject, type Subject } from './findSubject';
+import { hasTaxCounterparty } from './hasTaxCounterparty';
+import { identifyOwner, type OwnerEvidence } from './identifyOwner';
+import { createPhrasePattern } from './phrasePatterns';
+import type { RowText } from './readRowText';
+import { isReversal } from './reversals';
+import type { ClassifiableRow, Classification, ClassificationContext } from './types';
+import {
+  AMBIGUOUS_PHRASES,
+  CASH_DEPOSIT_PHRASES,
+  EXPLAINED_REFUND_PHRASES,
+  INTEREST_PHRASES,
+  TRADE_PHRASES,
+} from './vocabulary';
+
+const AMBIGUOUS_PATTERN = createPhrasePattern(AMBIGUOUS_PHRASES);
+const CASH_DEPOSIT_PATTERN = createPhrasePattern(CASH_DEPOSIT_PHRASES);
+const EXPLAINED_REFUND_PATTERN = createPhrasePattern(EXPLAINED_REFUND_PHRASES);
+const INTEREST_PATTERN = createPhrasePattern(INTEREST_PHRASES);
+const TRADE_PATTERN = createPhrasePattern(TRADE_PHRASES);
+
+interface Credit {
+  row: ClassifiableRow;
+  text: RowText;
+  context: ClassificationContext;
+  subject: Subject | undefined;
+  ownerEvidence: OwnerEvidence | undefined;
+}
+
+type CreditRule = (credit: Credit) => Classification | undefined;
+
+function isPostedByBank({ row, text }: Credit): boolean {
+  return text.party.isBank || !text.party.key || getAccountKind(row.counterpartyIban) === 'bankInternal';
+}
+
+/** The bank often names the owner as the payer of this row, so it precedes the own-transfer rule. */
+const classifyDistributedReceipt: CreditRule = ({ row }) => {
+  if (row.currency === HOME_CURRENCY || getAccountKind(row.counterpartyIban) !== 'distribution') return undefined;
+  return { klass: 'income', reason: 'fromDistributionAccount', needsReview: false };
+};
+
+const classifyTreasuryRefund: CreditRule = ({ row, subject }) => {
+  // The tax service and the Treasury also buy goods and services.
+  if (subject?.kind === 'sale') return undefined;
+  // The purpose is left out: an accountant's clients name taxes in theirs.
+  if (!hasTaxCounterparty(row, '')) return undefined;
+  return { klass: 'refund', reason: 'treasuryRefund', needsReview: subject?.kind !== 'refund' };
+};
+
+const classifyExchange: CreditRule = (credit) => {
+  const { subject, ownerEvidence } = credit;
+  if (subject?.kind !== 'exchange' || !(subject.isLeading || ownerEvidence || isPostedByBank(credit))) return undefined;
+  return { klass: 'exchange', reason: 'exchangeWording', needsReview: false };
+};
+
+const classifyCashDeposit: CreditRule = ({ text, context, ownerEvidence, subject }) => {
+  if (ownerEvidence === 'ownIban' || subject?.kind === 'loan') return undefined;
+  if (!CASH_DEPOSIT_PATTERN.test(text.purpose)) return undefined;
+  const needsReview = Boolean(context.recordsCashIncome) || !TRADE_PATTERN.test(text.purpose);
+  return { klass: 'income', reason: 'cashDeposit', needsReview };
+};
+
+const classifyOwnTransfer: CreditRule = ({ row, text, subject, ownerEvidence }) => {
+  if (!ownerEvidence || ownerEvidence === 'possibleNamesake') return undefined;
+  const isFromClientAccount = getAccountKind(row.counterpartyIban) === 'client';
+  if (ownerEvidence === 'ownIban' || (ownerEvidence === 'ownTaxId' && isFromClientAccount)) {
+    return { klass: 'ownTransfer', reason: ownerEvidence, needsReview: false };
+  }
+  // Banks post loans, interest, acquiring and SWIFT receipts from internal accounts in the recipient's own name.
+  if (subject?.isLeading && (subject.kind === 'loan' || subject.kind === 'nonTaxable')) return undefined;
+  if (subject?.kind === 'sale' && TRADE_PATTERN.test(text.purpose)) {
+    return { klass: 'income', reason: 'revenueUnderOwnName', needsReview: true };
+  }
+  if (row.currency !== HOME_CURRENCY && !isFromClientAccount && subject?.kind !== 'ownAccount') {
+    return { klass: 'ownTransfer', reason: 'foreignCreditUnderOwnName', needsReview: true };
+  }
+  return { klass: 'ownTransfer', reason: ownerEvidence, needsReview: ownerEvidence === 'ownInitials' };
+};
+
+const classifyOwnAccountCaption: CreditRule = ({ text, subject }) => {
+  if (subject?.kind !== 'ownAccount' || !subject.isLeading || !(text.isCaption || text.party.isBank)) return undefined;
+  if (TRADE_PATTERN.test(text.purpose)) return undefined;
+  return { klass: 'ownTransfer', reason: 'ownAccountWording', needsReview: false };
+};
+
+const classifyLoanOrNonTaxable: CreditRule = ({ text, subject }) => {
+  if (subject?.kind !== 'loan' && subject?.kind !== 'nonTaxable') return undefined;
+  // A bank that pays for goods which a customer bought on credit cites the customer's loan contract.
+  if (!(subject.isLeading || text.party.isBank) || TRADE_PATTERN.test(text.purpose)) return undefined;
+  if (subject.kind === 'loan') return { klass: 'loan', reason: 'loanWording', needsReview: !subject.isLeading };
+  return { klass: 'nonTaxable', reason: 'nonTaxableWording', needsReview: !INTEREST_PATTERN.test(text.purpose) };
+};
+
+const classifyReversal: CreditRule = ({ row, text, context, subject }) => {
+  const debit = context.history?.find((earlierRow) => isReversal(row, earlierRow));
+  if (!debit) return undefined;
+  // A returned payment repeats the debit's purpose; a sale to one's own supplier has a purpose of its own.
+  if (subject?.kind === 'sale' && text.description !== foldText(debit.description)) {
+    return { klass: 'income', reason: 'matchingDebitWithSaleWording', needsReview: true };
+  }
+  return { klass: 'refund', reason: 'matchingDebit', needsReview: subject?.kind !== 'refund' };
+};
+
+const classifyRefundWording: CreditRule = ({ text, subject }) => {
+  if (subject?.kind !== 'refund') return undefined;
+  const isExplained = EXPLAINED_REFUND_PATTERN.test(text.purpose);
+  if (!subject.isLeading && !(isExplained && text.party.isBank)) return undefined;
+  return { klass: 'refund', reason: 'refundWording', needsReview: !isExplained };
+};
+
+const classifyDoubtfulIncome: CreditRule = ({ text, subject, ownerEvidence }) => {
+  if (ownerEvidence) return { klass: 'income', reason: 'possibleNamesake', needsReview: true };
+  const isSale = subject?.kind === 'sale' || subject?.kind === 'fee';
+  if (isSale && subject.isLeading) return undefined;
+  const isAmbiguous = (subject && !isSale) || AMBIGUOUS_PATTERN.test(text.purpose);
+  return isAmbiguous ? { klass: 'income', reason: 'ambiguousWording', needsReview: true } : undefined;
+};
+
+/** Strongest evidence first. */
+const CREDIT_RULES = [
+  classifyDistributedReceipt,
+  classifyTreasuryRefund,
+  classifyExchange,
+  classifyCashDeposit,
+  classifyOwnTransfer,
+  classifyOwnAccountCaption,
+  classifyLoanOrNonTaxable,
+  classifyReversal,
+  classifyRefundWording,
+  classifyDoubtfulIncome,
+];
+
+/** A credit that no rule claims is income: understated income is fined, while overstated income can be corrected. */
+export function classifyCredit(row: ClassifiableRow, text: RowText, context: ClassificationContext): Classification {
+  const subject = findSubject(row, text.purpose);
+  const credit = { row, text, context, subject, ownerEvidence: identifyOwner(row, text.party, context.owner) };
+  for (const applyRule of CREDIT_RULES) {
+    const classification = applyRule(credit);
+    if (classification) return classification;
+  }
+  return { klass: 'income', reason: 'defaultCredit', needsReview: false };
+}

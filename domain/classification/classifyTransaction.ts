@@ -1,0 +1,26 @@
+import { HOME_CURRENCY } from '../money';
+import { getAccountKind } from './accountKinds';
+import { classifyCredit } from './classifyCredit';
+import { classifyDebit } from './classifyDebit';
+import { createPhrasePattern } from './phrasePatterns';
+import { readRowText } from './readRowText';
+import type { ClassifiableRow, Classification, ClassificationContext } from './types';
+import { CARRIED_BALANCE_PHRASES } from './vocabulary';
+
+const CARRIED_BALANCE_PATTERN = createPhrasePattern(CARRIED_BALANCE_PHRASES);
+
+/** Decides a row's class from its own fields and `context`. A caller that has read the row's `text` may pass it. */
+export function classifyTransaction(
+  row: ClassifiableRow,
+  context: ClassificationContext,
+  text = readRowText(row),
+): Classification {
+  // In hryvnias, 2603 is also the account from which utility companies pay their suppliers.
+  if (row.currency !== HOME_CURRENCY && getAccountKind(row.accountIban) === 'distribution') {
+    return { klass: 'ownTransfer', reason: 'distributionAccount', needsReview: false };
+  }
+  if (CARRIED_BALANCE_PATTERN.test(text.description)) {
+    return { klass: 'ownTransfer', reason: 'carriedBalance', needsReview: false };
+  }
+  return row.amountMinor > 0 ? classifyCredit(row, text, context) : classifyDebit(row, text, context);
+}

@@ -1,0 +1,82 @@
+import { replaceLatinHomoglyphs } from '../text';
+import { memoizeByText } from './memoizeByText';
+import { parsePartyName, type PartyName } from './parsePartyName';
+
+/** `similar`: the surname matches and the rest neither confirms nor rules out the owner. */
+export type NameMatch = 'full' | 'initials' | 'similar' | 'none';
+
+// prettier-ignore
+const LATIN_BY_CYRILLIC: Record<string, string> = {
+  а: 'a', б: 'b', в: 'v', г: 'h', ґ: 'h', д: 'd', е: 'e', є: 'e', ё: 'e', э: 'e', ж: 'zh', з: 'z', и: 'i', і: 'i',
+  ї: 'i', й: 'i', ы: 'i', к: 'k', л: 'l', м: 'm', н: 'n', о: 'o', п: 'p', р: 'r', с: 's', т: 't', у: 'u', ф: 'f',
+  х: 'h', ц: 'c', ч: 'ch', ш: 'sh', щ: 'sch', ю: 'iu', я: 'ia',
+};
+
+/** The spellings that differ between transliteration systems, each reduced to one form. */
+const SPELLING_REDUCTIONS: [RegExp, string][] = [
+  [/[yj]/g, 'i'],
+  [/w/g, 'v'],
+  [/x/g, 'ks'],
+  [/kh|gh?/g, 'h'],
+  [/shch/g, 'sch'],
+  [/t[sz]/g, 'c'],
+  [/i+e/g, 'e'],
+  [/ei$/, 'i'],
+  [/(.)\1+/g, '$1'],
+];
+
+/** Equal for `сергій`, `сергей`, `serhii` and `sergiy`. */
+function getPhoneticKey(word: string): string {
+  const latinWord = word.replace(/[^a-z]/g, (letter) => LATIN_BY_CYRILLIC[letter] ?? '');
+  return SPELLING_REDUCTIONS.reduce((key, [pattern, replacement]) => key.replace(pattern, replacement), latinWord);
+}
+
+/** A word in Latin letters is either a transliteration or Cyrillic typed with homoglyphs. */
+const getPhoneticKeys = memoizeByText((word) => [...new Set([word, replaceLatinHomoglyphs(word)])].map(getPhoneticKey));
+
+function compareKeys(word: string, ownerWord: string, isMatch: (key: string, ownerKey: string) => boolean): boolean {
+  return getPhoneticKeys(word).some((key) => getPhoneticKeys(ownerWord).some((ownerKey) => isMatch(key, ownerKey)));
+}
+
+function isSameWord(word: string, ownerWord: string): boolean {
+  return compareKeys(word, ownerWord, (key, ownerKey) => key === ownerKey);
+}
+
+/** A transliterated initial can have two letters: `Yu.`, `Kh.` */
+function isInitial(word: string): boolean {
+  return /^(.|[yi][uae]|[kzsc]h)$/.test(word);
+}
+
+function isWordOrInitial(word: string, ownerWord: string): boolean {
+  if (!isInitial(word) && !isInitial(ownerWord)) return isSameWord(word, ownerWord);
+  return compareKeys(word, ownerWord, (key, ownerKey) => ownerKey.startsWith(key) || key.startsWith(ownerKey));
+}
+
+/** True for the Ukrainian and Russian forms of a name (`Олена`, `Елена`), but also for some different names. */
+function hasSameConsonants(word: string, ownerWord: string): boolean {
+  const removeVowels = (key: string) => key.replace(/[aeiou]/g, '');
+  return compareKeys(word, ownerWord, (key, ownerKey) => removeVowels(key) === removeVowels(ownerKey));
+}
+
+/** The profile holds the surname first. A double surname is hyphenated. */
+const splitOwnerName = memoizeByText((ownerName) => {
+  const { words, foldedText } = parsePartyName(ownerName);
+  const surnameWordCount = foldedText.includes(`${words[0]}-${words[1]}`) ? 2 : 1;
+  return { surnameWords: words.slice(0, surnameWordCount), givenWords: words.slice(surnameWordCount) };
+});
+
+export function matchOwnerName(party: PartyName, ownerName: string): NameMatch {
+  if (party.isCompany) return 'none';
+  const owner = splitOwnerName(ownerName);
+  const givenWords = party.words.filter((word) => !owner.surnameWords.some((surname) => isSameWord(word, surname)));
+  const surnameWordCount = party.words.length - givenWords.length;
+  if (surnameWordCount === 0 || surnameWordCount !== owner.surnameWords.length) return 'none';
+  if (givenWords.length > Math.max(owner.givenWords.length, 2)) return 'none';
+
+  // Either side may omit the patronymic.
+  const pairs = givenWords.slice(0, owner.givenWords.length).map((word, index) => [word, owner.givenWords[index]]);
+  if (pairs.length > 0 && pairs.every(([word, ownerWord]) => isWordOrInitial(word, ownerWord))) {
+    return pairs[0].some(isInitial) ? 'initials' : 'full';
+  }
+  return pairs.every(([word, ownerWord]) => hasSameConsonants(word, ownerWord)) ? 'similar' : 'none';
+}

@@ -1,0 +1,45 @@
+import { foldText } from '../text';
+import { memoizeByText } from './memoizeByText';
+import { createPhrasePattern, splitWords } from './phrasePatterns';
+import { BANK_PHRASES, SETTLEMENT_PHRASES } from './vocabulary';
+
+const PERSON_TITLE_PHRASES = [
+  'фіз* особ* підпр*|физ* лицо предпр*|(приватний )?підприємець|фо п|фоп|спд( фо)?|флп',
+  '(private|individual) entrepreneur|fop|pe|^(від|от|from)',
+];
+
+const COMPANY_FORM_PHRASES = [
+  'товариство з обмеженою відповідальністю|приватне підприємство|((приватне|публічне) )?акціонерне товариство',
+  'тов|тзов|ооо|пп|прат|пат|ат|кп|дп|llc|ltd|inc|corp|gmbh|sarl|bv',
+];
+
+const LEGAL_FORM_PATTERN = new RegExp(createPhrasePattern([...COMPANY_FORM_PHRASES, ...PERSON_TITLE_PHRASES]), 'g');
+const COMPANY_PATTERN = createPhrasePattern(COMPANY_FORM_PHRASES);
+const BANK_PATTERN = createPhrasePattern(BANK_PHRASES);
+const SETTLEMENT_PATTERN = createPhrasePattern(SETTLEMENT_PHRASES);
+
+export interface PartyName {
+  foldedText: string;
+  /** Without the legal form, digits and punctuation. */
+  words: string[];
+  /** Equal for spellings that differ only in case, quotes, legal form or word order. Empty for an empty name. */
+  key: string;
+  isCompany: boolean;
+  isBank: boolean;
+  isPaymentProcessor: boolean;
+}
+
+export const parsePartyName = memoizeByText((name): PartyName => {
+  const foldedText = foldText(name);
+  const words = splitWords(foldedText.replace(LEGAL_FORM_PATTERN, ' '));
+  // `foldText` keeps a Latin `i` that stands alone, as in `Зразок i партнери`.
+  const keyParts = [...words.map((word) => (word === 'i' ? 'і' : word)).sort(), ...(foldedText.match(/\d+/g) ?? [])];
+  return {
+    foldedText,
+    words,
+    key: keyParts.join(' '),
+    isCompany: COMPANY_PATTERN.test(foldedText),
+    isBank: BANK_PATTERN.test(foldedText),
+    isPaymentProcessor: SETTLEMENT_PATTERN.test(foldedText),
+  };
+});

@@ -1,0 +1,23 @@
+import { foldText } from '../text';
+import { parsePartyName, type PartyName } from './parsePartyName';
+import type { ClassifiableRow } from './types';
+
+/** A row's text, folded once for all the rules that read it. */
+export interface RowText {
+  party: PartyName;
+  description: string;
+  /** The text that says what the payment is for. A company's name is never part of it. */
+  purpose: string;
+  /** The row has a single text, as card statements do, and names no separate counterparty. */
+  isCaption: boolean;
+}
+
+export function readRowText(row: Pick<ClassifiableRow, 'counterparty' | 'description'>): RowText {
+  const party = parsePartyName(row.counterparty);
+  const description = foldText(row.description);
+  if (party.isCompany) {
+    return { party, description, purpose: description.replace(party.foldedText, ''), isCaption: false };
+  }
+  const isCaption = !description || description.startsWith(party.foldedText);
+  return { party, description, purpose: description || party.foldedText, isCaption };
+}

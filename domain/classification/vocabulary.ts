@@ -1,0 +1,119 @@
+// The Ukrainian, Russian and English phrases of payment purposes. `createPhrasePattern` defines the syntax.
+
+const FOREIGN_CURRENCY =
+  '((ін|іноз*|иностр*|безгот*|кошт*|[ву] сумі|foreign) ){0,3}(валют*|вал|інвалют*|currency|usd|eur|gbp|pln|chf|дол|доларів|долларов|євро|евро)';
+const FOREIGN_ACCOUNT = '(доларов*|євров*|валютн*|долларов*|usd|eur) (рахун*|сч[её]т*|account)';
+const HOME_ACCOUNT = '(гривнев*|гривен*|uah|hryvnia) (рахун*|сч[её]т*|account)';
+const CONTRACT = '(дог*|угод*)';
+const LOAN =
+  '(позик[аиуо]*|позичк*|мікропозик*|за[её]м|займ[ау]?|(мікро)?кредит(у|ом|а)?|овердрафт*|транш(у|а)? кредит*)';
+const LOAN_CONTRACT = `(кредитн* (${CONTRACT}|кошт*|ліні*|средств*|лини*)|кред ${CONTRACT}|${CONTRACT} ((про|надання|безвідс*|безпроц*|поворотн*|беспроц*) ){0,3}${LOAN})`;
+const REFUND = '(поверн*|повер|пов|возвр|возврат*)';
+const REFUND_CAUSE =
+  '(помилк*|надмір*|надлишк*|зайво|невірн*|невикорист*|подвійн*|незарах*|переплат*|ошибоч*|излишн*|неиспольз*|платіжн* (інстр*|доруч*))';
+
+/** Follows a noun that stands alone, so that `кредит згідно договору` matches and `кредит плюс` does not. */
+const NO_FURTHER_NOUN = `(?=$| ($|(за|по|від|от|на|для|згідно|зг|согласно|відповідно|у|в|з|без|через|of|for|from|to|under|per|ref) ))`;
+
+export const SETTLEMENT_PHRASES = [
+  '(інтернет)?[еэ]квайр*|acquiring|cmps|мерчант*|pos термінал*',
+  'liqpay|лікпей|wayforpay|вей фор пей|fondy|portmone|портмоне|hutko|tranzzo|ipay|easypay|rozetkapay|розетка пей',
+  'novapay|новапей|нова пей|післяплат*|накладен* плат*|прийнят* від населення',
+  '(покриття|відшк*) (за|по) (проведен* )?(тран[сз]акц*|операц*)',
+];
+
+/** Names what was sold, or the document of a sale. */
+export const TRADE_PHRASES = [
+  'за ((надані|виконані|поставлен*|проданий) )?(товар*|послуг*|робот*|услуг*|работ*)',
+  'акт(у|а|ом|ів)?|інвойс*|invoice*|inv|services?|замовлен*|заказ*|накладн*',
+  'виручк*|выручк*|виторг*',
+  ...SETTLEMENT_PHRASES,
+];
+
+export const SALE_PHRASES = ['оплат*|опл|сплат*|(перед|пред|до)о?плат*|аванс*|гонорар*|payment for', ...TRADE_PHRASES];
+
+const CONVERSION_PHRASES = [
+  `(конвертац*|конверсі*|обмін*|обмен*) ${FOREIGN_CURRENCY}`,
+  `конвертаці[яї]( кошт*|${NO_FURTHER_NOUN})|конверсійн* операц*|валютно обмінн*|валютообмінн*|у?мвру?`,
+  '(currency|fx) (exchange|conversion)',
+  `купівл* продаж* ${FOREIGN_CURRENCY}`,
+];
+const CURRENCY_SALE_PHRASES = [
+  ...CONVERSION_PHRASES,
+  `((виручк*|выручк*) (від|от) )?(продаж*|продан*|прод|sale of) ${FOREIGN_CURRENCY}`,
+  '(currency|fx) sale',
+];
+const CURRENCY_PURCHASE_PHRASES = [
+  ...CONVERSION_PHRASES,
+  `(купівл*|куплен*|придбан*|purchase of) ${FOREIGN_CURRENCY}`,
+  'покупк* (иностр* )?валют*|(currency|fx) purchase',
+];
+
+/** A sale can only credit hryvnias or debit foreign currency, and a purchase the reverse. */
+export const EXCHANGE_PHRASES = {
+  homeCredit: [...CURRENCY_SALE_PHRASES, `(з|із|с|from) ${FOREIGN_ACCOUNT}`],
+  foreignDebit: [...CURRENCY_SALE_PHRASES, `(на|to) ${HOME_ACCOUNT}`],
+  homeDebit: [...CURRENCY_PURCHASE_PHRASES, `(на|to) ${FOREIGN_ACCOUNT}`],
+  foreignCredit: [...CURRENCY_PURCHASE_PHRASES, `(з|із|с|from) ${HOME_ACCOUNT}`],
+};
+
+export const LOAN_PHRASES = [
+  `(${REFUND} )?(поворотн*|поворот|повор|пов|зворотн*|возвратн*) ((безвідс*|безпроц*|беспроц*|фін*|фин*) ){0,3}((фін)?доп*|(фин)?помощ*)`,
+  `${REFUND} (фін* доп*|фіндоп*|фин* помощ*|финпомощ*)|(${REFUND} )?б?пфд`,
+  `(${REFUND}|погаш*|[ос]плат*|надан*|видач*|выдач*|предоставлен*|отриман*) ((за|по|згідно|зг|з|частин*|тіла|тела|основн*|борг*|долг*|заборг*|задолж*|сум*|кошт*|безвідс*|безпроц*|беспроц*|надан*) ){0,5}(${LOAN_CONTRACT}|${LOAN})`,
+  LOAN_CONTRACT,
+  `(${LOAN}|loan)${NO_FURTHER_NOUN}`,
+  'loan (disbursement|repayment|agreement|principal)|(repayment|disbursement) of (the )?loan',
+];
+
+/** A refund that states why the money came back. */
+export const EXPLAINED_REFUND_PHRASES = [
+  `${REFUND} ((кошт*|средств*|як|сум*) ){0,2}${REFUND_CAUSE}`,
+  `(скасуван*|відмін[аи]|отмен[аы]|cancell?ation)(?=$|[.:]| (операц*|покупк*|плат*|переказ*|тран[сз]акц*|оплат*|списан*))`,
+  'сторно|сторнуван*|reversal',
+];
+
+export const REFUND_PHRASES = [
+  ...EXPLAINED_REFUND_PHRASES,
+  `${REFUND} ((частин*|залишк*|сплачен*|перерахован*|попередн*|гарантійн*|забезпечувальн*|ден*) ){0,2}(кошт*|грош*|средств*|денег|сум*|плат*|оплат*|(перед|пред)о?плат*|аванс*|товар*|покупк*|переказ*|завдатк*|застав*|внеск*|коміс*|комисс*)`,
+  `(повернення|возврат|refund)${NO_FURTHER_NOUN}`,
+  'refund (payment|order|invoice)|return of (funds|payment)|returned payment|payment returned',
+];
+
+export const NON_TAXABLE_PHRASES = [
+  '([ос]плат* )?((нарах*|начисл*) )?(відсотк*|процент*|проц) (на|за|по|згідно) ((дог*|середн*|строков*|банківськ*) ){0,2}(залиш*|остат*|депозит*|вклад*|позик*)',
+  '(нарах*|капіталіз*|начисл*) (відсотк*|процент*)(?! (від|от|з) )|interest (on|paid|payment|earned)',
+  `(кешбек*|кешбэк*|кэшб[еэ]к*|cashback)${NO_FURTHER_NOUN}`,
+  `дивіденд*|дивиденд*|dividends?|страхов* (відшкодуван*|виплат*|возмещен*)|(мікро)?грант(у|и)?${NO_FURTHER_NOUN}`,
+];
+
+/** Bank interest is the one kind of non-taxable credit that needs no confirmation. */
+export const INTEREST_PHRASES = ['відсотк*|процент*|проц|interest'];
+
+export const FEE_PHRASES = ['коміс*|комисс*|ком|fees?|commission|плата|пен[яі]|штраф*', ...INTEREST_PHRASES];
+
+/** Captions that a bank writes only for transfers between one client's accounts. */
+export const OWN_ACCOUNT_PHRASES = [
+  '(на|з|із|зі) (чорн*|біл*|платинов*|залізн*|жовт*) карт*|(на|с) (ч[её]рн*|бел*) карт*|(to|from) (the )?(black|white) card',
+  '(на|з|із) ((гривнев*|доларов*|євров*) )?рахун* фоп(?=$| для переказу)',
+  '(між|между) (власн*|своїми|своими|собственн*) (рахунк*|счет*|карт*)|between own accounts',
+  '(на|з|із|зі) (сво[юяє]*|свій|свого|власн*) (карт*|рахун*)',
+  '(розміщен*|поповнен*|повернен*) ((кошт*|на|з|сум*|строков*|банківськ*) ){0,3}(депозит*|вклад(у|н*)?)',
+];
+
+/** Words that raise doubt about a credit that matched no phrase in a position that decides its class. */
+export const AMBIGUOUS_PHRASES = [
+  'поверн*|возврат*|refund*|позик*|займ[ау]?|кредит(у|ом)?|loan|(?<!безповоротн* )фін* допомог*|кешбек*|роялті|компенсац*',
+  '(власн*|особист*) кошт*|own funds',
+];
+
+export const CASH_DEPOSIT_PHRASES = [
+  '(внесен*|внесок|поповнен*|здач*|зарах*|прийом*|взнос*|пополнен*) ((рахунк*|карт*|счет*|власн*|кошт*|торг*) ){0,3}(готівк*|наличн*)',
+  '(внесен*|внесок|здач*|взнос*) (торг* )?(виручк*|выручк*|виторг*)|(торг*|готівков*) (виручк*|выручк*)',
+  'інкасац*|інкасован*|cash deposit|через (касу|банкомат|тсо)|термінал* самообслуг*',
+];
+
+export const CARRIED_BALANCE_PHRASES = ['^#?перенесення залишку'];
+
+/** Counterparty names under which a bank posts its own operations. */
+export const BANK_PHRASES = ['*банк|*банку|*bank|пумб|клієнт(а|ів)'];

@@ -1,0 +1,46 @@
+import type { NewTransaction } from '@/db/transactions';
+import { deriveTransaction } from '@/domain/transactions/deriveTransaction';
+import type { StatementRow } from '@/domain/transactions/types';
+import type { AppDependencies } from '../dependencies';
+import { loadRowRates } from '../rates/loadRowRates';
+import { loadDerivationContext } from './loadDerivationContext';
+
+export type PreparedRow = Required<Omit<NewTransaction, 'sourceId' | 'externalId' | 'importId'>>;
+
+/**
+ * Loads the exchange rates that `rows` need, and returns the synchronous function that makes each of them insertable.
+ * A row whose rate cannot be fetched is prepared without one. Call `reconcileTransactions` once the rows are stored.
+ */
+export async function createRowPreparer(
+  dependencies: AppDependencies,
+  profileId: string,
+  rows: readonly StatementRow[],
+): Promise<(row: StatementRow) => PreparedRow> {
+  const { findRate } = await loadRowRates(dependencies, rows);
+  const context = loadDerivationContext(dependencies.database, profileId);
+
+  return (row) => {
+    const fxRate = findRate(row);
+    const rateUsed = fxRate?.rate ?? null;
+    return {
+      profileId,
+      date: row.date,
+      amountMinor: row.amountMinor,
+      currency: row.currency,
+      counterparty: row.counterparty,
+      counterpartyTaxId: row.counterpartyTaxId ?? null,
+      counterpartyIban: row.counterpartyIban ?? null,
+      accountIban: row.accountIban ?? null,
+      description: row.description,
+      mcc: row.mcc ?? null,
+      budgetCode: row.budgetCode ?? null,
+      isCash: false,
+      rateUsed,
+      rateDate: fxRate?.date ?? null,
+      klassManual: false,
+      categoryManual: false,
+      manualTaxableMinor: null,
+      ...deriveTransaction(row, context, { rate: rateUsed }),
+    };
+  };
+}

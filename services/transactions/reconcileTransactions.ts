@@ -1,0 +1,81 @@
+import type { Database } from '@/db/database';
+import {
+  selectClientRefunds,
+  selectMatchedRows,
+  selectReceipts,
+  selectReversalCandidates,
+  selectRowsAffectedByIbans,
+  type MatchingScope,
+} from '@/db/transactionMatching';
+import { selectTransactions, updateTransaction } from '@/db/transactions';
+import { matchReversals } from '@/domain/classification/reversals';
+import { splitIntoBatches } from '@/domain/collections';
+import { deriveTransaction, type DerivationContext, type RowEvidence } from '@/domain/transactions/deriveTransaction';
+import { matchClientRefunds } from '@/domain/transactions/matchClientRefunds';
+import type { DerivedFields, Transaction } from '@/domain/transactions/types';
+import { loadDerivationContext } from './loadDerivationContext';
+
+/** The number of rows or keys in one statement, and the number of rows between two yields to the UI. */
+export const BATCH_SIZE = 250;
+
+/** Derives the stored row's fields again and writes those that changed. */
+export function refreshDerivedFields(
+  database: Database,
+  transaction: Transaction,
+  context: DerivationContext,
+  matches: Omit<RowEvidence, 'rate'> = {},
+): void {
+  const fields = deriveTransaction(transaction, context, { rate: transaction.rateUsed, ...matches });
+  const changes = Object.entries(fields).filter(([name, value]) => transaction[name as keyof DerivedFields] !== value);
+  if (changes.length > 0) updateTransaction(database, transaction.id, Object.fromEntries(changes));
+}
+
+function listCounterpartyKeys(rows: readonly Transaction[]): string[] {
+  return [...new Set(rows.flatMap((row) => row.counterpartyKey ?? []))];
+}
+
+function refreshReversals(database: Database, scope: MatchingScope, context: DerivationContext): void {
+  const debitsByCredit = matchReversals(selectReversalCandidates(database, scope));
+  const creditIds = new Set([...debitsByCredit.keys()].map((credit) => credit.id));
+  for (const row of selectMatchedRows(database, scope)) {
+    if (row.amountMinor > 0 && !creditIds.has(row.id)) refreshDerivedFields(database, row, context);
+  }
+  for (const [credit, reversedDebit] of debitsByCredit)
+    refreshDerivedFields(database, credit, context, { reversedDebit });
+}
+
+function refreshClientRefunds(database: Database, scope: MatchingScope, context: DerivationContext): void {
+  const refunds = selectClientRefunds(database, scope);
+  const receipts = splitIntoBatches(listCounterpartyKeys(refunds), BATCH_SIZE).flatMap((counterpartyKeys) =>
+    selectReceipts(database, { ...scope, counterpartyKeys }),
+  );
+  const matches = matchClientRefunds(refunds, receipts, context.taxRegimes);
+  for (const refund of refunds)
+    refreshDerivedFields(database, refund, context, { refundMatch: matches.get(refund.id) });
+}
+
+/** Matches are computed from all stored rows in `scope`, so they do not depend on the order in which rows arrived. */
+export function refreshMatches(database: Database, scope: MatchingScope, context: DerivationContext): void {
+  // Reversals go first, because a credit that reverses a debit is no receipt that could be refunded.
+  refreshReversals(database, scope, context);
+  refreshClientRefunds(database, scope, context);
+}
+
+/** Run it in the write transaction that changed these rows' facts or manual choices. */
+export function rederiveTransactions(database: Database, profileId: string, transactionIds: number[]): void {
+  const context = loadDerivationContext(database, profileId);
+  const rows = selectTransactions(database, transactionIds);
+  for (const row of rows) refreshDerivedFields(database, row, context);
+  refreshMatches(database, { profileId, counterpartyKeys: listCounterpartyKeys(rows) }, context);
+}
+
+/**
+ * Updates the rows whose class or amount depends on other rows or on the owner's accounts. Run it in the write
+ * transaction that added or removed statement rows or accounts.
+ */
+export function reconcileTransactions(database: Database, profileId: string): void {
+  const context = loadDerivationContext(database, profileId);
+  const affectedRows = selectRowsAffectedByIbans(database, profileId, [...context.owner.ibans]);
+  for (const row of affectedRows) refreshDerivedFields(database, row, context);
+  refreshMatches(database, { profileId }, context);
+}
