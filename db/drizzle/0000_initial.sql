@@ -90,6 +90,7 @@ CREATE TABLE `obligation_marks` (
 	`origin` text NOT NULL,
 	`date` text NOT NULL,
 	`amount_minor` integer NOT NULL,
+	`prior_transaction_ids` text NOT NULL,
 	PRIMARY KEY(`profile_id`, `obligation_id`),
 	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
 );

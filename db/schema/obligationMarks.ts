@@ -11,6 +11,7 @@ export const obligationMarks = sqliteTable(
     origin: text('origin').$type<ObligationMark['origin']>().notNull(),
     date: text('date').notNull(),
     amountMinor: integer('amount_minor').notNull(),
+    priorTransactionIds: text('prior_transaction_ids', { mode: 'json' }).$type<number[]>().notNull(),
   },
   (table) => [primaryKey({ columns: [table.profileId, table.obligationId] })],
 );

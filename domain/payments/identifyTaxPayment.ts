@@ -34,6 +34,9 @@ const PAYROLL_PATTERN = buildWordPattern(
 const OTHER_PAYMENT_PATTERN = buildWordPattern('(?:судов|нерухом|земел|акциз|туристичн)\\S*|додану вартість');
 const FINE_PATTERN = buildWordPattern('штраф\\S*|пен[яіюи]|^[*;| ]*121(?!\\d)');
 
+/** A supplier's «платник єдиного податку» names no payment. */
+const TAX_STATUS_PATTERN = /платник\S* \S+/;
+
 const NO_CONTEXT: PayerContext = { savedAccounts: [], hasEmployees: false };
 
 function getKindByWording(text: string): TaxPaymentKind | undefined {
@@ -88,4 +91,11 @@ export function getTaxPaymentKind(row: Row, { savedAccounts, hasEmployees }: Pay
 /** The tax that a debit pays or a credit returns; undefined when the counterparty is not a tax recipient. */
 export function identifyTaxPayment(row: Row): TaxPaymentKind | undefined {
   return hasTaxRecipient(row) ? getTaxPaymentKind(row, NO_CONTEXT) : undefined;
+}
+
+/** Whether a refund returns a tax payment. A rejected transfer comes back from the bank, quoting its purpose. */
+export function isTaxRefund(row: Row): boolean {
+  if (hasTaxRecipient(row)) return true;
+  const purpose = foldText(row.description).replace(TAX_STATUS_PATTERN, '');
+  return TAX_NAME_PATTERNS.some(({ pattern }) => pattern.test(purpose));
 }

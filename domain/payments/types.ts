@@ -15,8 +15,10 @@ export interface ObligationMark {
   /** `manual` is the user's word; `filing` is a return that the tax service accepted from the app. */
   origin: 'manual' | 'filing';
   date: IsoDate;
-  /** The obligation's whole amount when it was marked. A later increase is still owed. */
+  /** What was paid elsewhere. A later increase of the obligation is still owed. */
   amountMinor: number;
+  /** The payments already allocated when the mark was made, so none of them is the marked payment. */
+  priorTransactionIds: number[];
 }
 
 /** The part of a payment, mark or credit that settles one obligation. */
@@ -52,6 +54,8 @@ export interface TaxTransfer {
   counterpartyTaxId?: string;
   /** The period that the purpose names. */
   period?: DateRange;
+  /** The purpose says that it repays a debt, so it prepays nothing. */
+  isDebtPayment?: boolean;
   /** The user's correction: an obligation's id, or null for a payment that settles nothing. */
   linkedObligationId?: string | null;
 }

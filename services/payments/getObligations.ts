@@ -1,28 +1,54 @@
+import { selectCoverage } from '@/db/coverage';
+import { selectObligationMarks } from '@/db/obligationMarks';
 import { selectProfile } from '@/db/profiles';
-import { sortBy } from '@/domain/collections';
-import { getKyivDate } from '@/domain/dates';
-import type { Obligation, ObligationStatus } from '@/domain/payments/types';
-import type { CalculatedObligation } from '@/domain/tax/types';
+import { selectSources } from '@/db/sources';
+import { getKyivDate, type IsoDate } from '@/domain/dates';
+import { HOME_CURRENCY } from '@/domain/money';
+import { settleObligations } from '@/domain/payments/settleObligations';
+import type { Obligation } from '@/domain/payments/types';
+import { cacheUntilDataChanges } from '../cacheUntilDataChanges';
 import type { CoreDependencies } from '../dependencies';
 import { getToday } from '../getToday';
+import { isAmountFinal } from '../tax/getIncomeCompleteness';
 import { getCalculatedObligations } from '../tax/taxInputs';
+import { getTaxTransfers } from './getTaxTransfers';
 
-/** Every obligation of the profile with its status today, by due date. */
+function loadObligations(dependencies: CoreDependencies, profileId: string, today: IsoDate): Obligation[] {
+  const { database } = dependencies;
+  const { regDate, createdAt } = selectProfile(database, profileId);
+  const coverage = selectCoverage(database, profileId);
+  const homeCurrencySources = selectSources(database, profileId).filter(({ currency }) => currency === HOME_CURRENCY);
+
+  return settleObligations({
+    ...getTaxTransfers(dependencies, profileId),
+    profileId,
+    regDate,
+    today,
+    creationDate: getKyivDate(createdAt),
+    obligations: getCalculatedObligations(dependencies, profileId),
+    marks: selectObligationMarks(database, profileId),
+    coverage: coverage.filter(({ sourceId }) => homeCurrencySources.some(({ id }) => id === sourceId)),
+    isAmountFinal: (obligation) => isAmountFinal(dependencies, profileId, obligation),
+  });
+}
+
+// Keyed by date as well: a background task can outlive midnight with no change to the data.
+const getObligationsByDate = cacheUntilDataChanges(() => new Map<IsoDate, Obligation[]>());
+
+/** Every obligation of the profile with its status today, by due date. Callers share the result: do not mutate it. */
 export function getObligations(dependencies: CoreDependencies, profileId: string): Obligation[] {
   const today = getToday(dependencies);
-  const creationDate = getKyivDate(selectProfile(dependencies.database, profileId).createdAt);
+  const obligationsByDate = getObligationsByDate(dependencies, profileId);
+  const obligations = obligationsByDate.get(today) ?? loadObligations(dependencies, profileId, today);
+  obligationsByDate.set(today, obligations);
+  return obligations;
+}
 
-  function getStatus({ dueDate }: CalculatedObligation): ObligationStatus {
-    if (dueDate >= today) return 'due';
-    return dueDate < creationDate ? 'uncovered' : 'overdue';
-  }
-
-  return sortBy(getCalculatedObligations(dependencies, profileId), ({ dueDate }) => dueDate).map((obligation) => ({
-    ...obligation,
-    profileId,
-    paidMinor: 0,
-    allocations: [],
-    remainingMinor: Math.max(0, obligation.amountMinor),
-    status: getStatus(obligation),
-  }));
+/** Undefined when a change to the profile has removed the obligation. */
+export function findObligation(
+  dependencies: CoreDependencies,
+  profileId: string,
+  obligationId: string,
+): Obligation | undefined {
+  return getObligations(dependencies, profileId).find(({ id }) => id === obligationId);
 }

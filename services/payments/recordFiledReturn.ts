@@ -4,5 +4,11 @@ import type { IsoDate } from '@/domain/dates';
 
 /** Records, inside the caller's write transaction, that the tax service accepted the return on `date`. */
 export function recordFiledReturn(database: Database, profileId: string, obligationId: string, date: IsoDate): void {
-  upsertObligationMark(database, profileId, { obligationId, origin: 'filing', date, amountMinor: 0 });
+  upsertObligationMark(database, profileId, {
+    obligationId,
+    origin: 'filing',
+    date,
+    amountMinor: 0,
+    priorTransactionIds: [],
+  });
 }

@@ -1,0 +1,46 @@
+import { selectPaymentLinks } from '@/db/paymentLinks';
+import { selectProfile } from '@/db/profiles';
+import { selectRecipientAccounts } from '@/db/recipientAccounts';
+import { selectTaxTransferRows, type TaxTransferRow } from '@/db/taxTransfers';
+import { cancelReturnedPayments } from '@/domain/payments/cancelReturnedPayments';
+import { getTaxPaymentKind, isTaxRefund } from '@/domain/payments/identifyTaxPayment';
+import { parsePurpose } from '@/domain/payments/parsePurpose';
+import type { TaxTransfer } from '@/domain/payments/types';
+import { cacheUntilDataChanges } from '../cacheUntilDataChanges';
+
+function getEvidence({ counterparty, description, counterpartyIban, counterpartyTaxId, budgetCode }: TaxTransferRow) {
+  return {
+    counterparty,
+    description,
+    counterpartyIban: counterpartyIban ?? undefined,
+    counterpartyTaxId: counterpartyTaxId ?? undefined,
+    budgetCode: budgetCode ?? undefined,
+  };
+}
+
+/** The profile's tax payments that were not returned, and the refunds of overpayments, in date order. */
+export const getTaxTransfers = cacheUntilDataChanges(({ database }, profileId) => {
+  const { hasEmployees } = selectProfile(database, profileId);
+  const payer = { hasEmployees, savedAccounts: selectRecipientAccounts(database, profileId) };
+  const links = new Map(selectPaymentLinks(database, profileId).map((link) => [link.transactionId, link.obligationId]));
+
+  function buildTransfer(row: TaxTransferRow): TaxTransfer {
+    const evidence = getEvidence(row);
+    return {
+      ...evidence,
+      ...parsePurpose(row.description, row.date),
+      transactionId: row.id,
+      date: row.date,
+      amountMinor: Math.abs(row.amountMinor),
+      kind: getTaxPaymentKind(evidence, payer),
+      linkedObligationId: links.get(row.id),
+    };
+  }
+
+  const rows = selectTaxTransferRows(database, profileId);
+  const debits = rows.filter((row) => row.amountMinor < 0);
+  const credits = rows.filter(
+    (row) => row.amountMinor > 0 && (row.klass === 'taxPayment' || isTaxRefund(getEvidence(row))),
+  );
+  return cancelReturnedPayments(debits.map(buildTransfer), credits.map(buildTransfer));
+});
