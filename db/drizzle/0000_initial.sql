@@ -158,6 +158,13 @@ CREATE TABLE `signature_keys` (
 	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `bank_coverage` (
+	`source_id` text NOT NULL,
+	`coverage_start_date` text NOT NULL,
+	`coverage_end_date` text NOT NULL,
+	FOREIGN KEY (`source_id`) REFERENCES `sources`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `sources` (
 	`id` text PRIMARY KEY NOT NULL,
 	`profile_id` text NOT NULL,
@@ -165,8 +172,6 @@ CREATE TABLE `sources` (
 	`name` text NOT NULL,
 	`iban` text,
 	`currency` text NOT NULL,
-	`coverage_start_date` text,
-	`coverage_end_date` text,
 	`created_at` integer NOT NULL,
 	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
 );

@@ -9,7 +9,14 @@ export const sources = sqliteTable('sources', {
   name: text('name').notNull(),
   iban: text('iban'),
   currency: text('currency').notNull(),
-  coverageStartDate: text('coverage_start_date'),
-  coverageEndDate: text('coverage_end_date'),
   createdAt: integer('created_at', { mode: 'timestamp_ms' }).notNull(),
+});
+
+/** The dates that a bank has supplied for an account. A backfill in progress can leave several separate ranges. */
+export const bankCoverage = sqliteTable('bank_coverage', {
+  sourceId: text('source_id')
+    .notNull()
+    .references(() => sources.id, { onDelete: 'cascade' }),
+  coverageStartDate: text('coverage_start_date').notNull(),
+  coverageEndDate: text('coverage_end_date').notNull(),
 });

@@ -1,0 +1,24 @@
+import { detectColumnsByContents } from './detectColumnsByContents';
+import { detectColumnsByHeader } from './detectColumnsByHeader';
+import { findHeader, type TableHeader } from './findHeader';
+import { readTable } from './readTable';
+import type { ColumnRole, Columns, Table } from './types';
+
+const ESSENTIAL_ROLES: ColumnRole[] = ['date', 'amount', 'credit', 'debit'];
+
+/** A file whose layout is known and whose rows can be read under any mapping. */
+export interface Statement extends TableHeader {
+  table: Table;
+  detectedColumns: Columns;
+  /** No header names the date or the amount, so the user should confirm the columns. */
+  isDetectedByContents: boolean;
+}
+
+export function openStatement(bytes: Uint8Array): Statement {
+  const table = readTable(bytes);
+  const header = findHeader(table);
+  const namedColumns = detectColumnsByHeader(header);
+  const detectedColumns = detectColumnsByContents(header, namedColumns);
+  const isDetectedByContents = ESSENTIAL_ROLES.some((role) => detectedColumns[role] !== namedColumns[role]);
+  return { ...header, table, detectedColumns, isDetectedByContents };
+}

@@ -1,0 +1,41 @@
+import { AppError } from '../errors';
+import { decodeText } from './decodeText';
+import { assertFileSize, assertRowCount, assertUnpackedSize, assertWorkbookSize } from './fileLimits';
+import { readCsvTable } from './readCsvTable';
+import type { Table } from './types';
+
+const SIGNATURES = { pdf: '%PDF', zip: 'PK\x03\x04', xls: '\xd0\xcf\x11\xe0' };
+const TEXT_SAMPLE_LENGTH = 1024;
+
+function loadWorkbookTable(content: Uint8Array | string): Table {
+  const { readWorkbookTable } = require('./readWorkbookTable') as typeof import('./readWorkbookTable');
+  return readWorkbookTable(content);
+}
+
+function readAnyFormat(bytes: Uint8Array): Table {
+  const signature = String.fromCharCode(...bytes.subarray(0, 4));
+  if (signature === SIGNATURES.pdf) throw new AppError('imports.errors.pdfFile', 'readTable: bytes are a PDF');
+  if (signature === SIGNATURES.zip || signature === SIGNATURES.xls) {
+    assertWorkbookSize(bytes.length);
+    if (signature === SIGNATURES.zip) assertUnpackedSize(bytes);
+    return loadWorkbookTable(bytes);
+  }
+
+  const text = decodeText(bytes);
+  if (!/[^\s;,]/.test(text))
+    throw new AppError('imports.errors.emptyFile', `readTable: no content in byteCount=${bytes.length}`);
+  const sample = text.slice(0, TEXT_SAMPLE_LENGTH);
+  if (/[\x00-\x08][^]*[\x00-\x08]/.test(sample))
+    throw new AppError('imports.errors.unsupportedFile', 'readTable: bytes are neither text nor a workbook');
+  if (!sample.trimStart().startsWith('<')) return readCsvTable(text);
+  assertWorkbookSize(bytes.length);
+  return loadWorkbookTable(text.trimStart());
+}
+
+/** Reads a CSV, XLS, XLSX or HTML file. The format comes from the bytes, since banks name HTML files `.xls`. */
+export function readTable(bytes: Uint8Array): Table {
+  assertFileSize(bytes.length);
+  const table = readAnyFormat(bytes);
+  assertRowCount(table.rowCount);
+  return table;
+}
