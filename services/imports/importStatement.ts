@@ -1,0 +1,110 @@
+import { activateImport, insertDuplicateLinks, insertPendingImport } from '@/db/imports';
+import { insertSource, mergeSources } from '@/db/sources';
+import { insertRows } from '@/db/statementRows';
+import { splitIntoBatches, sumBy } from '@/domain/collections';
+import type { DateRange } from '@/domain/dates';
+import { AppError } from '@/domain/errors';
+import type { AppDependencies } from '../dependencies';
+import { assertProfileWritable, writeData } from '../profiles/writeProfileData';
+import { createRowPreparer } from '../transactions/createRowPreparer';
+import { reconcileTransactions } from '../transactions/reconcileTransactions';
+import { deletePendingImports } from './deletePendingImports';
+import { planImport, type AccountPlan, type PlanRequest } from './planImport';
+import { runExclusively } from './runExclusively';
+
+const BATCH_ROW_COUNT = 1000;
+
+export interface ImportRequest extends PlanRequest {
+  fileName: string;
+  /** The dates for which `rows` are the complete statement. */
+  coverage: DateRange;
+  /** Receives the stored fraction of the new rows, 0 to 1. */
+  onProgress?: (fraction: number) => void;
+  signal?: AbortSignal;
+}
+
+export interface ImportSummary {
+  importId: number;
+  newCount: number;
+  duplicateCount: number;
+}
+
+function beginImport({ database, clock }: AppDependencies, request: ImportRequest, plans: AccountPlan[]): number {
+  const { profileId, fileName, rows, coverage } = request;
+  return database.transaction((transaction) => {
+    for (const { source } of plans) insertSource(transaction, source);
+    return insertPendingImport(
+      transaction,
+      {
+        profileId,
+        fileName,
+        rowCount: rows.length,
+        coverageStartDate: coverage.startDate,
+        coverageEndDate: coverage.endDate,
+        createdAt: clock.getNow(),
+      },
+      [...new Set(plans.map(({ source }) => source.id))],
+    );
+  });
+}
+
+async function writeBatches(
+  dependencies: AppDependencies,
+  request: ImportRequest,
+  plans: AccountPlan[],
+  importId: number,
+): Promise<void> {
+  const { database, clock } = dependencies;
+  const { profileId, onProgress, signal } = request;
+  const allNewRows = plans.flatMap((plan) => plan.newRows);
+  const prepareRow = await createRowPreparer(dependencies, profileId, allNewRows);
+  let storedCount = 0;
+
+  for (const { source, newRows, duplicateIds } of plans) {
+    insertDuplicateLinks(database, importId, duplicateIds);
+    for (const batch of splitIntoBatches(newRows, BATCH_ROW_COUNT)) {
+      insertRows(
+        database,
+        batch.map((row, index) =>
+          Object.assign(prepareRow(row), {
+            sourceId: source.id,
+            importId,
+            externalId: `file:${importId}:${storedCount + index}`,
+          }),
+        ),
+      );
+      storedCount += batch.length;
+      onProgress?.(storedCount / allNewRows.length);
+      await clock.sleep(0);
+      if (signal?.aborted)
+        throw new AppError('imports.errors.cancelled', `importStatement: aborted at storedCount=${storedCount}`);
+    }
+  }
+}
+
+/** Stores a file's rows, all or nothing: batches go under a pending import, which one update makes visible. */
+export function importStatement(dependencies: AppDependencies, request: ImportRequest): Promise<ImportSummary> {
+  const { profileId, rows } = request;
+
+  return runExclusively(dependencies.database, async () => {
+    assertProfileWritable(dependencies, profileId);
+    const plans = await planImport(dependencies, request);
+    const importId = beginImport(dependencies, request, plans);
+    try {
+      await writeBatches(dependencies, request, plans, importId);
+      writeData(dependencies, (database) => {
+        activateImport(database, importId);
+        for (const { source, mergedSourceIds } of plans) {
+          for (const mergedSourceId of mergedSourceIds) mergeSources(database, mergedSourceId, source.id);
+        }
+        reconcileTransactions(database, profileId);
+      });
+    } catch (error) {
+      deletePendingImports(dependencies);
+      dependencies.dataChanges.notify();
+      throw error;
+    }
+    const newCount = sumBy(plans, (plan) => plan.newRows.length);
+    return { importId, newCount, duplicateCount: rows.length - newCount };
+  });
+}
