@@ -1,3 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { getChecklistPreview } from '@/domain/payments/checklist';
+import { useActiveProfile } from '@/hooks/useActiveProfile';
+import { useDataQuery } from '@/hooks/useDataQuery';
+import { getChecklist } from '@/services/payments/getChecklist';
+import { Button } from '../ui/Button';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+import { MessageCard } from '../ui/MessageCard';
+import { RowGroup } from '../ui/RowGroup';
+import { Section } from '../ui/Section';
+import { ChecklistRow } from './ChecklistRow';
+
+/** Home's «Що зробити» section. */
 export function Checklist() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const checklist = useDataQuery(getChecklist, useActiveProfile().id);
+
+  if (!checklist) {
+    return (
+      <Section title={t('payments.checklist.title')} testID="checklist">
+        <MessageCard
+          icon="check-square"
+          title={t('payments.checklist.emptyTitle')}
+          message={t('payments.checklist.empty')}
+        >
+          <Button
+            variant="tinted"
+            label={t('payments.checklist.addStatement')}
+            onPress={() => navigation.navigate('Banks')}
+          />
+        </MessageCard>
+      </Section>
+    );
+  }
+
+  const { openItems, doneItems, hiddenOpenCount } = getChecklistPreview(checklist);
+  return (
+    <Section title={t('payments.checklist.title')} testID="checklist">
+      <RowGroup>
+        {openItems.length === 0 && (
+          <ListRow leading={<IconTile icon="sun" tone="success" />} title={t('payments.checklist.emptyGroups.open')} />
+        )}
+        {[...openItems, ...doneItems].map((obligation) => (
+          <ChecklistRow key={obligation.id} obligation={obligation} />
+        ))}
+        <ListRow
+          title={t('payments.checklist.showAll')}
+          titleColor="accentText"
+          subtitle={hiddenOpenCount > 0 ? t('payments.checklist.hiddenOpen', { count: hiddenOpenCount }) : undefined}
+          onPress={() => navigation.navigate('Checklist')}
+        />
+      </RowGroup>
+    </Section>
+  );
 }

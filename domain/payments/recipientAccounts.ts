@@ -5,6 +5,7 @@ import { isValidCompanyCode, isValidUkrainianIban, normalizeIban } from '../iden
 import type { TaxKind } from '../tax/kinds';
 import { BUDGET_CODES, findBudgetCodeInName } from './budgetCodes';
 import { getBudgetCode, isFormerLevyIban, isTreasuryIban } from './getBudgetCode';
+import { toPaymentText } from './toPaymentText';
 import type { RecipientAccount, TaxTransfer } from './types';
 
 /** Law 4908-IX moved the military levy to other accounts for these dates. The accounts after them are not known. */
@@ -41,7 +42,10 @@ export function createRecipientSchema(kind: TaxKind, today: IsoDate) {
     recipientCode: requiredTextField
       .overwrite((code) => code.replace(/\s/g, ''))
       .refine(isValidCompanyCode, withErrorCode('payments.errors.invalidRecipientCode')),
-    recipientName: requiredTextField
+    recipientName: z
+      .string()
+      .overwrite(toPaymentText)
+      .min(1, withErrorCode('common.errors.required'))
       .max(MAX_NAME_LENGTH, withErrorCode('payments.errors.nameTooLong'))
       .refine((name) => isOwnCode(findBudgetCodeInName(name)), withErrorCode('payments.errors.otherTaxName')),
   });
@@ -61,16 +65,16 @@ export function learnRecipientAccount(kind: TaxKind, payments: readonly TaxTrans
     origin: 'statement',
     date: payment.date,
     iban: payment.counterpartyIban,
-    recipientName: payment.counterparty,
+    recipientName: toPaymentText(payment.counterparty),
     recipientCode: payment.counterpartyTaxId ?? '',
   };
 }
 
 function getRecipientStatus(account: RecipientAccount, today: IsoDate): RecipientStatus {
   if (isClosedAccount(account.iban, today)) return 'closed';
+  if (!createRecipientSchema(account.kind, today).safeParse(account).success) return 'incomplete';
   const hasChangedSince = LEVY_CHANGE_DATES.some((changeDate) => account.date < changeDate && changeDate <= today);
-  if (account.kind === 'military' && hasChangedSince) return 'expired';
-  return createRecipientSchema(account.kind, today).safeParse(account).success ? 'ready' : 'incomplete';
+  return account.kind === 'military' && hasChangedSince ? 'expired' : 'ready';
 }
 
 /** The cabinet's account while it is usable; otherwise the more recent of the saved and the last paid one. */

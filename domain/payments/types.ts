@@ -41,6 +41,10 @@ export interface Obligation extends CalculatedObligation {
   allocations: Allocation[];
 }
 
+export interface TaxObligation extends Obligation {
+  kind: TaxKind;
+}
+
 /** A statement row that pays a tax, or returns one. */
 export interface TaxTransfer {
   transactionId: number;

@@ -1,7 +1,8 @@
 import { selectPaymentLinks } from '@/db/paymentLinks';
 import { selectProfile } from '@/db/profiles';
 import { selectRecipientAccounts } from '@/db/recipientAccounts';
-import { selectTaxTransferRows, type TaxTransferRow } from '@/db/taxTransfers';
+import { selectIncomingRefundRows, selectTaxPaymentRows, type TaxTransferRow } from '@/db/taxTransfers';
+import { sortBy } from '@/domain/collections';
 import { cancelReturnedPayments } from '@/domain/payments/cancelReturnedPayments';
 import { getTaxPaymentKind, isTaxRefund } from '@/domain/payments/identifyTaxPayment';
 import { parsePurpose } from '@/domain/payments/parsePurpose';
@@ -37,10 +38,13 @@ export const getTaxTransfers = cacheUntilDataChanges(({ database }, profileId) =
     };
   }
 
-  const rows = selectTaxTransferRows(database, profileId);
-  const debits = rows.filter((row) => row.amountMinor < 0);
-  const credits = rows.filter(
-    (row) => row.amountMinor > 0 && (row.klass === 'taxPayment' || isTaxRefund(getEvidence(row))),
+  const refundRows = selectIncomingRefundRows(database, profileId).filter((row) => isTaxRefund(getEvidence(row)));
+  const rows = sortBy(
+    [...selectTaxPaymentRows(database, profileId), ...refundRows],
+    (row) => row.date,
+    (row) => row.id,
   );
+  const debits = rows.filter((row) => row.amountMinor < 0);
+  const credits = rows.filter((row) => row.amountMinor > 0);
   return cancelReturnedPayments(debits.map(buildTransfer), credits.map(buildTransfer));
 });

@@ -1,0 +1,54 @@
+import { deleteManualMark, upsertObligationMark } from '@/db/obligationMarks';
+import { upsertPaymentLink } from '@/db/paymentLinks';
+import type { IsoDate } from '@/domain/dates';
+import { AppError } from '@/domain/errors';
+import type { AppDependencies } from '../dependencies';
+import { writeProfileData } from '../profiles/writeProfileData';
+import { findObligation } from './getObligations';
+
+/** Makes the payment settle `obligationId` before anything else. */
+export function linkPayment(
+  dependencies: AppDependencies,
+  profileId: string,
+  transactionId: number,
+  obligationId: string,
+): void {
+  writeProfileData(dependencies, profileId, (database) =>
+    upsertPaymentLink(database, { profileId, transactionId, obligationId }),
+  );
+}
+
+/** The payment then settles nothing until it is linked: moved on automatically, it would tick another wrong item. */
+export function unlinkPayment(dependencies: AppDependencies, profileId: string, transactionId: number): void {
+  writeProfileData(dependencies, profileId, (database) =>
+    upsertPaymentLink(database, { profileId, transactionId, obligationId: null }),
+  );
+}
+
+/** Records that the remainder was paid from another account, or the return filed elsewhere, on `date`. */
+export function markObligation(
+  dependencies: AppDependencies,
+  profileId: string,
+  obligationId: string,
+  date: IsoDate,
+): void {
+  const obligation = findObligation(dependencies, profileId, obligationId);
+  if (!obligation || obligation.status === 'paid') {
+    throw new AppError('payments.errors.notOpen', `markObligation: obligationId=${obligationId} is not open`);
+  }
+  const { allocations, remainingMinor } = obligation;
+  const markedMinor = allocations.find(({ origin }) => origin === 'manual')?.amountMinor ?? 0;
+  writeProfileData(dependencies, profileId, (database) =>
+    upsertObligationMark(database, profileId, {
+      obligationId,
+      origin: 'manual',
+      date,
+      amountMinor: markedMinor + remainingMinor,
+      priorTransactionIds: allocations.flatMap(({ transactionId }) => transactionId ?? []),
+    }),
+  );
+}
+
+export function unmarkObligation(dependencies: AppDependencies, profileId: string, obligationId: string): void {
+  writeProfileData(dependencies, profileId, (database) => deleteManualMark(database, profileId, obligationId));
+}

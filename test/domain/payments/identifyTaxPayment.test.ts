@@ -1,0 +1,63 @@
+import { getTaxPaymentKind, identifyTaxPayment, isTaxRefund } from '@/domain/payments/identifyTaxPayment';
+
+const SINGLE_TAX_IBAN = 'UA678999980314010699000013933';
+const UNKNOWN_TREASURY_IBAN = 'UA118999980314999999999000001';
+const BANK_IBAN = 'UA153003350000026009999000104';
+
+const buildRow = (counterparty, description = '', counterpartyIban = undefined) => ({
+  counterparty,
+  description,
+  counterpartyIban,
+});
+
+it.each([
+  ['singleTax', 'Отримувач', 'військовий збір', SINGLE_TAX_IBAN],
+  ['military', '', '', 'UA338999980313111029000020001'],
+  ['esv', '', '', 'UA928999980000355609204021301'],
+  ['singleTax', 'ГУК Львiв/Львівська тг/18050400', '', undefined],
+  ['military', 'ГУК у Тестовiй обл./Тестова обл./11011700', 'єдиний податок', undefined],
+  ['singleTax', 'Казначейство України', '*;101;9900000114;18050400; за 4 квартал', undefined],
+  ['military', 'Казначейство України', 'ВЗ березень', UNKNOWN_TREASURY_IBAN],
+  ['military', 'Казначейство України', 'Вiйськовий збiр платника єдиного податку', undefined],
+  ['esv', 'ГУ ДПС у Тестовій області', '', undefined],
+  ['esv', '', 'Сплата єдиного соціального внеску', undefined],
+  ['payroll', 'ГУК у Тестовій обл./11011000', 'військовий збір', undefined],
+  ['payroll', 'ГУ ДПС у Тестовій області', 'ЄСВ із заробітної плати за травень', undefined],
+  ['other', 'ГУК у Тестовій обл./Тестова ТГ/18010300', '', undefined],
+  ['other', 'ГУК', '121 штраф з єдиного податку', SINGLE_TAX_IBAN],
+  ['unknown', 'Казначейство України', '', undefined],
+  ['unknown', 'Казначейство України', 'ЄП та ВЗ за травень', undefined],
+  [undefined, 'ФОП Умовна', 'За товар, платник єдиного податку', BANK_IBAN],
+  [undefined, 'Тестенко Сергій', 'ЄСВ', undefined],
+  [undefined, 'Гук Олена Іванівна', 'За послуги', undefined],
+  [undefined, 'Гук В. І.', 'За послуги', undefined],
+  [undefined, 'Тестовий університет', 'Оренда аудиторії', UNKNOWN_TREASURY_IBAN],
+  [undefined, 'ТОВ Казначейство Плюс', 'За послуги', BANK_IBAN],
+])('identifies %s for "%s", "%s"', (expected, counterparty, description, iban) => {
+  expect(identifyTaxPayment(buildRow(counterparty, description, iban))).toBe(expected);
+});
+
+it('prefers a saved account to the wording', () => {
+  const savedAccounts = [{ kind: 'military', iban: UNKNOWN_TREASURY_IBAN }];
+
+  expect(getTaxPaymentKind(buildRow('', 'ЄП', UNKNOWN_TREASURY_IBAN), { savedAccounts })).toBe('military');
+});
+
+it('uses the wording for an account that is saved for several taxes', () => {
+  const savedAccounts = ['military', 'singleTax'].map((kind) => ({ kind, iban: UNKNOWN_TREASURY_IBAN }));
+
+  expect(getTaxPaymentKind(buildRow('', 'ЄП', UNKNOWN_TREASURY_IBAN), { savedAccounts })).toBe('singleTax');
+});
+
+it('does not take an employer’s bare payment to the tax office for their own ЄСВ', () => {
+  expect(getTaxPaymentKind(buildRow('ГУ ДПС у Тестовій області'), { savedAccounts: [], hasEmployees: true })).toBe(
+    'unknown',
+  );
+});
+
+it.each([
+  [true, 'Тестовий банк', 'Повернення платежу: 101 військовий збір, рахунок закрито'],
+  [false, 'ФОП Умовна', 'Повернення за товар, платник єдиного податку'],
+])('isTaxRefund is %s for "%s"', (expected, counterparty, description) => {
+  expect(isTaxRefund(buildRow(counterparty, description))).toBe(expected);
+});
