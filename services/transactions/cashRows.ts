@@ -1,0 +1,74 @@
+import type { Database } from '@/db/database';
+import { insertSource, selectSources } from '@/db/sources';
+import { selectCashDeposits } from '@/db/transactionMatching';
+import { insertTransaction } from '@/db/transactions';
+import { HOME_CURRENCY } from '@/domain/money';
+import { deriveTransaction } from '@/domain/transactions/deriveTransaction';
+import type { Transaction } from '@/domain/transactions/types';
+import type { Clock } from '../device';
+import { getCashSourceId, hasCashIncome, type CashProvider } from './cashSources';
+import { loadDerivationContext } from './loadDerivationContext';
+import { rederiveTransactions, refreshDerivedFields } from './reconcileTransactions';
+
+/** `database` may be an open write transaction. */
+interface CashDependencies {
+  database: Database;
+  clock: Clock;
+}
+
+type CashFacts = Pick<Transaction, 'externalId' | 'date' | 'amountMinor' | 'description'>;
+
+/** Runs `write`. If it added the first cash income or removed the last, cash deposits gain or lose their review flag. */
+export function changeCashRows(database: Database, profileId: string, write: () => void): void {
+  const hadCashIncome = hasCashIncome(database, profileId);
+  write();
+  if (hasCashIncome(database, profileId) === hadCashIncome) return;
+  const context = loadDerivationContext(database, profileId);
+  for (const deposit of selectCashDeposits(database, profileId)) refreshDerivedFields(database, deposit, context);
+}
+
+export function insertCashRow(
+  { database, clock }: CashDependencies,
+  profileId: string,
+  provider: CashProvider,
+  fields: CashFacts & Partial<Transaction>,
+): void {
+  const sourceId = getCashSourceId(profileId, provider);
+  const currency = HOME_CURRENCY;
+  if (selectSources(database, profileId).every((source) => source.id !== sourceId)) {
+    // Screens name a cash source by its provider, in the current language.
+    insertSource(database, {
+      id: sourceId,
+      profileId,
+      provider,
+      currency,
+      name: '',
+      iban: null,
+      createdAt: clock.getNow(),
+    });
+  }
+  changeCashRows(database, profileId, () => {
+    const row = { ...fields, profileId, sourceId, currency, counterparty: '', isCash: true };
+    const derivedFields = deriveTransaction(row, loadDerivationContext(database, profileId), { rate: null });
+    const inserted = insertTransaction(database, { ...row, ...derivedFields });
+    if (inserted) rederiveTransactions(database, profileId, [inserted.id]);
+  });
+}
+
+export interface RegisterCashRow extends CashFacts {
+  /** For a refund, whose `amountMinor` is negative: the `externalId` of the sale that it returns. */
+  saleExternalId?: string;
+}
+
+/**
+ * Records a cash sale or refund of the register, inside the caller's write transaction. A repeated `externalId`
+ * changes nothing. A refund reduces income only in the reporting period of its sale.
+ */
+export function recordRegisterCash(
+  dependencies: CashDependencies,
+  profileId: string,
+  { saleExternalId, ...facts }: RegisterCashRow,
+): void {
+  const counterpartyKey = `receipt:${saleExternalId ?? facts.externalId}`;
+  insertCashRow(dependencies, profileId, 'register', { ...facts, counterpartyKey });
+}
