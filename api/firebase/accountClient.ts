@@ -30,6 +30,8 @@ function resolveUser(signIn: Promise<UserCredential>): Promise<AccountUser> {
 
 export function createAccountClient({ auth, firestore, functions }: FirebaseConnection): AccountClient {
   async function callFunction<Reply>(name: string, request: object, replySchema: z.ZodType<Reply>): Promise<Reply> {
+    // When it cannot refresh the ID token, the SDK calls without one, which would read as an ended session.
+    await auth.currentUser?.getIdToken().catch(throwAppError);
     const { data } = await httpsCallable(functions, name)(request).catch(throwAppError);
     return replySchema.parse(data);
   }

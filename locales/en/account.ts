@@ -12,7 +12,6 @@ export const account = {
   paywall: {
     title: 'See more than taxes',
     plan: 'Annual subscription',
-    perYear: 'a year',
     freeTrial: 'First month free',
     loadingPrice: 'Loading the price',
     startTrial: 'Start free trial',
@@ -22,7 +21,6 @@ export const account = {
     alwaysFree: 'Tax calculation, payments, reports and the cash register stay free.',
     renewalTerms:
       'Your {{store}} account is charged. The subscription renews every year until you cancel. To avoid a charge, cancel in your {{store}} account at least a day before the current period ends.',
-    pendingTitle: 'Waiting for the payment',
     pendingMessage: 'Lichba Plus starts as soon as your {{store}} payment is confirmed.',
     activated: 'Lichba Plus is on',
     restore: 'Restore purchase',
@@ -91,7 +89,6 @@ export const account = {
   errors: {
     invalidEmail: 'Enter an address such as name@ukr.net',
     weakPassword: 'This password is too short',
-    incompleteCode: 'Enter all the digits from the message',
     wrongCredentials: 'The e-mail or password is wrong. Check them, or sign in with an e-mailed code.',
     signUpRefused: 'An account could not be created for this address. Sign in with an e-mailed code.',
     accountDisabled: 'This account is blocked.',

@@ -10,6 +10,7 @@ export async function callAccountServer<Result>(
   dependencies: AppDependencies,
   request: (client: AccountClient) => Promise<Result>,
 ): Promise<Result> {
+  const client = dependencies.getAccountClient();
   let timer: ReturnType<typeof setTimeout> | undefined;
   const timeout = new Promise<never>((_resolve, reject) => {
     const message = `callAccountServer: no reply (timeoutMs=${TIMEOUT_MS})`;
@@ -17,9 +18,12 @@ export async function callAccountServer<Result>(
   });
 
   try {
-    return await Promise.race([request(dependencies.getAccountClient()), timeout]);
+    return await Promise.race([request(client), timeout]);
   } catch (error) {
-    if (hasErrorCode(error, 'account.errors.sessionEnded')) await saveSession(dependencies, SIGNED_OUT_SESSION);
+    if (hasErrorCode(error, 'account.errors.sessionEnded')) {
+      await client.signOut();
+      await saveSession(dependencies, SIGNED_OUT_SESSION);
+    }
     throw error;
   } finally {
     clearTimeout(timer);

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { colors, typography } from '@/constants/theme';
+import type { SubscriptionOffer } from '@/services/account/dependencies';
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { FittedText } from '../ui/FittedText';
+import { HeroCard } from '../ui/HeroCard';
+import { Stack } from '../ui/Stack';
+
+interface Props {
+  /** Undefined while it loads. */
+  offer?: SubscriptionOffer;
+}
+
+export function OfferCard({ offer }: Props) {
+  const { t } = useTranslation();
+
+  return (
+    <HeroCard>
+      <Stack gap="xs">
+        <AppText color="onHeroMuted">{t('account.paywall.plan')}</AppText>
+        {offer ? (
+          <FittedText variant="hero" color="onHero">
+            {offer.displayPrice}
+          </FittedText>
+        ) : (
+          <ActivityIndicator
+            aria-label={t('account.paywall.loadingPrice')}
+            color={colors.onHero}
+            style={styles.spinner}
+          />
+        )}
+      </Stack>
+      {offer?.hasFreeTrial && <Badge label={t('account.paywall.freeTrial')} tone="accent" icon="gift" />}
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { height: typography.hero.lineHeight, alignSelf: 'flex-start' },
+});
