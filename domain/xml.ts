@@ -17,6 +17,8 @@ const WINDOWS_1251 = 'windows-1251';
 const CHARACTER_REPLACEMENTS: [RegExp, string][] = [
   [/[ʼʻʹ′´]/g, "'"],
   [/₴/g, 'грн'],
+  // iconv-lite maps U+FFFD to the unassigned byte 0x98, which XML parsers refuse.
+  [/\ufffd/g, '?'],
   [/[\u2010-\u2012\u2212]/g, '-'],
   [/[\u200b-\u200f\u202a-\u202e\u2060\ufe0f\ufeff]/g, ''],
   [/[\u0000-\u001f\u2000-\u200a\u2028\u2029\u202f]/g, ' '],
@@ -47,16 +49,23 @@ export function writeXml(document: XmlElement): string {
   return buildXml(document, (text) => text);
 }
 
+export function encodeWindows1251(text: string): Uint8Array {
+  return Uint8Array.from(iconv.encode(text, WINDOWS_1251));
+}
+
+export function decodeWindows1251(bytes: Uint8Array): string {
+  return iconv.decode(bytes, WINDOWS_1251);
+}
+
 /** The bytes of `document` as the tax service requires them: windows-1251, with that declaration. */
 export function encodeXml(document: XmlElement): Uint8Array {
-  const xml = `<?xml version="1.0" encoding="${WINDOWS_1251}"?>${buildXml(document, replaceCharacters)}`;
-  return Uint8Array.from(iconv.encode(xml, WINDOWS_1251));
+  return encodeWindows1251(`<?xml version="1.0" encoding="${WINDOWS_1251}"?>${buildXml(document, replaceCharacters)}`);
 }
 
 /** False when `encodeXml` would write `?` for a character of `text`, such as an emoji. Forms refuse such text. */
 export function isEncodableText(text: string): boolean {
   const replacedText = replaceCharacters(text);
-  return iconv.decode(iconv.encode(replacedText, WINDOWS_1251), WINDOWS_1251) === replacedText;
+  return decodeWindows1251(encodeWindows1251(replacedText)) === replacedText;
 }
 
 /**
@@ -76,9 +85,13 @@ export function parseXml(xml: string, arrayElementNames: readonly string[] = [])
   }).parse(xml, true);
 }
 
-/** `parseXml` for a file, in the encoding that its declaration names. XML's default is UTF-8. */
-export function decodeXml(bytes: Uint8Array, arrayElementNames?: readonly string[]): unknown {
+/** The text of an XML file, in the encoding that its declaration names. XML's default is UTF-8. */
+export function decodeXmlText(bytes: Uint8Array): string {
   const declaration = iconv.decode(bytes.subarray(0, 100), 'latin1');
   const encoding = /<\?xml[^>]+encoding=["']([\w-]+)/.exec(declaration)?.[1] ?? 'utf-8';
-  return parseXml(iconv.decode(bytes, encoding), arrayElementNames);
+  return iconv.decode(bytes, encoding);
+}
+
+export function decodeXml(bytes: Uint8Array, arrayElementNames?: readonly string[]): unknown {
+  return parseXml(decodeXmlText(bytes), arrayElementNames);
 }

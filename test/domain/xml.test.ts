@@ -28,6 +28,7 @@ describe('encodeXml', () => {
     ['5\u202f₴', '5 грн'],
     ['а\u0000б\nв', 'а б в'],
     ['и\u0306', 'й'],
+    ['а\ufffd', 'а?'],
   ])('replaces the characters of %j that the file cannot hold', (text, expected) => {
     expect(decodeXml(encodeXml({ A: text }))).toEqual({ A: expected });
   });
