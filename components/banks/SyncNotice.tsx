@@ -1,3 +1,7 @@
+import { useBankConnections } from '@/hooks/banks/useBankConnections';
+import { ConnectionNotice } from './ConnectionNotice';
+
+/** One notice for each bank whose sync has stopped. */
 export function SyncNotice() {
-  return null;
+  return useBankConnections().map((connection) => <ConnectionNotice key={connection.id} connection={connection} />);
 }

@@ -1,0 +1,28 @@
+import { selectBankConnection, updateBankConnection } from '@/db/bankConnections';
+import { AppError, hasErrorCode } from '@/domain/errors';
+import type { AppDependencies } from '../dependencies';
+import { writeData } from '../profiles/writeProfileData';
+
+export const RATE_LIMIT_DELAY_MS = 61_000;
+const MAX_RETRY_DELAY_MS = 30 * 60_000;
+
+export const HEALTHY_STATUS = { status: 'ok', errorCode: null, failureCount: 0, retryAt: null } as const;
+
+/** Only the bank's own refusal of the credential stops the sync for good. Any other failure is retried, ever less often. */
+export function recordSyncFailure(dependencies: AppDependencies, connectionId: string, error: unknown): void {
+  const errorCode = error instanceof AppError ? error.code : 'common.errors.unexpected';
+  const isRevoked = hasErrorCode(error, 'banks.errors.credentialRefused', 'banks.errors.accessRestricted');
+  const now = dependencies.clock.getNow().getTime();
+
+  writeData(dependencies, (database) => {
+    const failureCount = selectBankConnection(database, connectionId)?.failureCount ?? 0;
+    const retryDelayMs = Math.min(RATE_LIMIT_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+    updateBankConnection(database, connectionId, {
+      status: isRevoked ? 'revoked' : 'error',
+      errorCode,
+      failureCount: failureCount + 1,
+      retryAt: isRevoked ? null : new Date(now + retryDelayMs),
+      ...(errorCode === 'banks.errors.rateLimited' && { nextRequestAt: new Date(now + RATE_LIMIT_DELAY_MS) }),
+    });
+  });
+}
