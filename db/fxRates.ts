@@ -1,6 +1,6 @@
 import { and, between, eq } from 'drizzle-orm';
 import type { DateRange } from '@/domain/dates';
-import type { FxRate } from '@/domain/rates/types';
+import type { FxRate } from '@/domain/rates/fxRate';
 import type { Database } from './database';
 import { fxRates } from './schema/fxRates';
 

@@ -1,6 +1,6 @@
-import { and, count, eq, gt, inArray, isNull, lte, notInArray, or } from 'drizzle-orm';
-import { RULE_EXEMPT_REASONS } from '@/domain/transactions/counterpartyRules';
-import type { Direction } from '@/domain/transactions/directions';
+import { and, count, eq, gt, inArray, isNull, lte, ne, notInArray, or } from 'drizzle-orm';
+import { getRuleDirections, RULE_EXEMPT_REASONS } from '@/domain/transactions/counterpartyRules';
+import { getDirection } from '@/domain/transactions/directions';
 import type { Transaction } from '@/domain/transactions/types';
 import type { Database } from './database';
 import { transactions } from './schema/transactions';
@@ -39,13 +39,11 @@ export function selectRowsWithoutRate(database: Database, profileId: string) {
     .all();
 }
 
-/** The number of stored rows whose class a rule for this counterparty would set. */
-export function countRuleTargets(
-  database: Database,
-  profileId: string,
-  counterpartyKey: string,
-  directions: Direction[],
-): number {
+/** The number of other stored rows whose class would be set by a rule made from `transaction`. */
+export function countRuleTargets(database: Database, transaction: Transaction): number {
+  const { id, profileId, klass, counterpartyKey } = transaction;
+  if (counterpartyKey === null) return 0;
+  const directions = getRuleDirections(klass, getDirection(transaction));
   const signConditions = { credit: gt(transactions.amountMinor, 0), debit: lte(transactions.amountMinor, 0) };
   const [{ rowCount }] = database
     .select({ rowCount: count() })
@@ -54,6 +52,7 @@ export function countRuleTargets(
       and(
         isVisibleTransaction(profileId),
         eq(transactions.counterpartyKey, counterpartyKey),
+        ne(transactions.id, id),
         or(...directions.map((direction) => signConditions[direction])),
         notInArray(transactions.reason, ['manual', ...RULE_EXEMPT_REASONS]),
       ),

@@ -1,8 +1,8 @@
 import { Buffer } from 'buffer';
 import { z } from 'zod';
-import { isDateInRange, isIsoDate, type DateRange } from '@/domain/dates';
+import { isDateInRange, type DateRange } from '@/domain/dates';
 import { AppError } from '@/domain/errors';
-import type { FxRate } from '@/domain/rates/types';
+import { fxRateSchema, type FxRate } from '@/domain/rates/fxRate';
 import type { RateClient } from '@/services/rates/dependencies';
 import { sendRequest, type Fetch, type HttpResponse } from '../http';
 
@@ -11,20 +11,16 @@ export const NBU_RATES_URL = 'https://bank.gov.ua/NBU_Exchange/exchange_site';
 /** An import waits for its rates, and can finish without them. */
 const DEFAULT_TIMEOUT_MS = 10_000;
 
+// An element's `rate` is per 1, 10, 100 or 1000 units, so `rate_per_unit` is read instead.
 const replySchema = z.array(
-  z.object({
-    cc: z.string().length(3),
-    exchangedate: z
-      .string()
-      .transform((text) => text.split('.').reverse().join('-'))
-      .refine(isIsoDate),
-    // The `rate` field is per 1, 10, 100 or 1000 units.
-    rate_per_unit: z
-      .number()
-      .positive()
-      .transform(String)
-      .pipe(z.string().regex(/^\d+(\.\d+)?$/)),
-  }),
+  z
+    .object({ cc: z.string(), exchangedate: z.string(), rate_per_unit: z.number() })
+    .transform((element) => ({
+      currency: element.cc,
+      date: element.exchangedate.split('.').reverse().join('-'),
+      rate: String(element.rate_per_unit),
+    }))
+    .pipe(fxRateSchema),
 );
 
 function buildUrl({ startDate, endDate }: DateRange, currency: string | undefined): string {
@@ -42,12 +38,7 @@ function parseReply({ status, bytes }: HttpResponse): FxRate[] {
   const code = 'transactions.errors.ratesUnavailable';
   if (status !== 200) throw new AppError(code, `fetchRates: expected status 200, got ${status}`);
   try {
-    const elements = replySchema.parse(JSON.parse(Buffer.from(bytes).toString('utf8')));
-    return elements.map((element) => ({
-      currency: element.cc,
-      date: element.exchangedate,
-      rate: element.rate_per_unit,
-    }));
+    return replySchema.parse(JSON.parse(Buffer.from(bytes).toString('utf8')));
   } catch (cause) {
     throw new AppError(code, 'fetchRates: the reply is not a list of rates', { cause });
   }

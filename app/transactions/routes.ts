@@ -1,5 +1,9 @@
 import type { TransactionFilter } from '@/domain/transactions/types';
 import type { ScreenRegistry } from '../navigation/screenRegistry';
+import { ManualEntryScreen } from './ManualEntryScreen';
+import { ReviewQueueScreen } from './ReviewQueueScreen';
+import { TransactionListScreen } from './TransactionListScreen';
+import { TransactionScreen } from './TransactionScreen';
 
 export type TransactionRoutes = {
   /** A fixed selection of rows, such as those behind an amount. */
@@ -10,4 +14,9 @@ export type TransactionRoutes = {
   ManualEntry: { klass: 'income' | 'expense'; transactionId?: number };
 };
 
-export const transactionScreens: ScreenRegistry<TransactionRoutes> = {};
+export const transactionScreens: ScreenRegistry<TransactionRoutes> = {
+  TransactionList: { component: TransactionListScreen },
+  Transaction: { component: TransactionScreen },
+  ReviewQueue: { component: ReviewQueueScreen },
+  ManualEntry: { component: ManualEntryScreen },
+};

@@ -2,7 +2,7 @@ import { groupBy, sortBy } from '../collections';
 import { countDaysBetween, type IsoDate } from '../dates';
 import { getYearRange } from '../periods';
 import { RULE_YEARS } from '../tax/ruleYears';
-import type { FxRate } from './types';
+import type { FxRate } from './fxRate';
 
 /** For each currency, the rates of consecutive days from `startDate`. Null marks a day without a rate. */
 export type RateTable = Record<string, { startDate: IsoDate; rates: (string | null)[] } | undefined>;

@@ -1,5 +1,5 @@
 import { isWeekendDate, shiftDays, type IsoDate } from '../dates';
-import type { FxRate } from './types';
+import type { FxRate } from './fxRate';
 
 /** Friday for a Saturday or Sunday; otherwise `date`. The NBU publishes a rate for every weekday, holidays included. */
 export function getRateDate(date: IsoDate): IsoDate {

@@ -1,7 +1,7 @@
 import type { ClassificationReason } from '../classification/types';
 import type { Direction } from './directions';
 import type { ExpenseCategory } from './expenseCategories';
-import type { TransactionClass } from './types';
+import type { Transaction, TransactionClass } from './types';
 
 export interface RuleTarget {
   counterpartyKey: string;
@@ -18,6 +18,8 @@ export interface RuleSettings {
   vatPercent: string | null;
 }
 
+export type PercentSetting = 'feePercent' | 'vatPercent';
+
 /** What the user chose for all rows of one counterparty in one direction, future ones included. */
 export type CounterpartyRule = RuleTarget & RuleSettings;
 
@@ -26,6 +28,10 @@ export type CounterpartyRules = ReadonlyMap<string | null, readonly Counterparty
 
 export function findCounterpartyRule(rules: CounterpartyRules, counterpartyKey: string | null, direction: Direction) {
   return rules.get(counterpartyKey)?.find((rule) => rule.direction === direction);
+}
+
+export function canHavePercentRule({ klass, isCash, counterpartyKey }: Transaction): boolean {
+  return klass === 'income' && !isCash && counterpartyKey !== null;
 }
 
 const TWO_WAY_CLASSES: readonly TransactionClass[] = ['ownTransfer', 'exchange', 'loan'];

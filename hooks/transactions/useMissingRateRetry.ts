@@ -1,1 +1,6 @@
-export function useMissingRateRetry(): void {}
+import { retryMissingRates } from '@/services/rates/applyOfficialRates';
+import { useForegroundTask } from '../useForegroundTask';
+
+export function useMissingRateRetry(): void {
+  useForegroundTask(retryMissingRates);
+}

@@ -1,6 +1,6 @@
 import type { DateRange, IsoDate } from '@/domain/dates';
 import type { AppError } from '@/domain/errors';
-import type { FxRate } from '@/domain/rates/types';
+import type { FxRate } from '@/domain/rates/fxRate';
 
 export interface RateClient {
   /** The published rates of `range`, weekends included. Without `currency`, those of all currencies. */

@@ -1,7 +1,7 @@
 import { groupBy } from '@/domain/collections';
 import type { AppError } from '@/domain/errors';
 import { HOME_CURRENCY } from '@/domain/money';
-import type { FxRate } from '@/domain/rates/types';
+import type { FxRate } from '@/domain/rates/fxRate';
 import type { StatementRow } from '@/domain/transactions/types';
 import type { RateDependencies } from './dependencies';
 

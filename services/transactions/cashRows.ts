@@ -1,14 +1,13 @@
 import type { Database } from '@/db/database';
 import { insertSource, selectSources } from '@/db/sources';
-import { selectCashDeposits } from '@/db/transactionMatching';
 import { insertTransaction } from '@/db/transactions';
 import { HOME_CURRENCY } from '@/domain/money';
 import { deriveTransaction } from '@/domain/transactions/deriveTransaction';
 import type { Transaction } from '@/domain/transactions/types';
 import type { Clock } from '../device';
-import { getCashSourceId, hasCashIncome, type CashProvider } from './cashSources';
+import { getCashSourceId, type CashProvider } from './cashSources';
 import { loadDerivationContext } from './loadDerivationContext';
-import { rederiveTransactions, refreshDerivedFields } from './reconcileTransactions';
+import { rederiveTransactions, withCashDepositRefresh } from './reconcileTransactions';
 
 /** `database` may be an open write transaction. */
 interface CashDependencies {
@@ -17,15 +16,6 @@ interface CashDependencies {
 }
 
 type CashFacts = Pick<Transaction, 'externalId' | 'date' | 'amountMinor' | 'description'>;
-
-/** Runs `write`. If it added the first cash income or removed the last, cash deposits gain or lose their review flag. */
-export function changeCashRows(database: Database, profileId: string, write: () => void): void {
-  const hadCashIncome = hasCashIncome(database, profileId);
-  write();
-  if (hasCashIncome(database, profileId) === hadCashIncome) return;
-  const context = loadDerivationContext(database, profileId);
-  for (const deposit of selectCashDeposits(database, profileId)) refreshDerivedFields(database, deposit, context);
-}
 
 export function insertCashRow(
   { database, clock }: CashDependencies,
@@ -47,7 +37,7 @@ export function insertCashRow(
       createdAt: clock.getNow(),
     });
   }
-  changeCashRows(database, profileId, () => {
+  withCashDepositRefresh(database, profileId, () => {
     const row = { ...fields, profileId, sourceId, currency, counterparty: '', isCash: true };
     const derivedFields = deriveTransaction(row, loadDerivationContext(database, profileId), { rate: null });
     const inserted = insertTransaction(database, { ...row, ...derivedFields });

@@ -1,5 +1,6 @@
 import type { Database } from '@/db/database';
 import {
+  selectCashDeposits,
   selectClientRefunds,
   selectMatchedRows,
   selectReceipts,
@@ -13,6 +14,7 @@ import { splitIntoBatches } from '@/domain/collections';
 import { deriveTransaction, type DerivationContext, type RowEvidence } from '@/domain/transactions/deriveTransaction';
 import { matchClientRefunds } from '@/domain/transactions/matchClientRefunds';
 import type { DerivedFields, Transaction } from '@/domain/transactions/types';
+import { hasCashIncome } from './cashSources';
 import { loadDerivationContext } from './loadDerivationContext';
 
 /** The number of rows or keys in one statement, and the number of rows between two yields to the UI. */
@@ -78,4 +80,13 @@ export function reconcileTransactions(database: Database, profileId: string): vo
   const affectedRows = selectRowsAffectedByIbans(database, profileId, [...context.owner.ibans]);
   for (const row of affectedRows) refreshDerivedFields(database, row, context);
   refreshMatches(database, { profileId }, context);
+}
+
+/** Runs `write`. If it added the first cash income or removed the last, cash deposits gain or lose their review flag. */
+export function withCashDepositRefresh(database: Database, profileId: string, write: () => void): void {
+  const hadCashIncome = hasCashIncome(database, profileId);
+  write();
+  if (hasCashIncome(database, profileId) === hadCashIncome) return;
+  const context = loadDerivationContext(database, profileId);
+  for (const deposit of selectCashDeposits(database, profileId)) refreshDerivedFields(database, deposit, context);
 }

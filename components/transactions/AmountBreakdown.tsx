@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import type { Transaction } from '@/domain/transactions/types';
+import { formatDecimal, formatMoney, formatNumericDate, formatSignedMoney } from '@/utils/format';
+import { Card } from '../ui/Card';
+import { ValueRow } from '../ui/ValueRow';
+
+interface Props {
+  transaction: Transaction;
+}
+
+/** The steps from the bank's amount to the row's taxable amount. */
+export function AmountBreakdown({ transaction }: Props) {
+  const { t } = useTranslation();
+  const { rateUsed, rateDate, amountUahMinor, feeMinor, vatMinor, taxableMinor, manualTaxableMinor } = transaction;
+  const hasSteps = rateUsed !== null || feeMinor > 0 || vatMinor > 0;
+
+  return (
+    <Card>
+      {rateUsed !== null && (
+        <ValueRow
+          label={t(rateDate ? 'transactions.amount.officialRate' : 'transactions.amount.manualRate')}
+          note={rateDate ? t('transactions.amount.rateDate', { date: formatNumericDate(rateDate) }) : undefined}
+          value={formatDecimal(rateUsed)}
+        />
+      )}
+      {hasSteps && amountUahMinor !== null && (
+        <ValueRow label={t('transactions.amount.inUah')} value={formatMoney(amountUahMinor)} />
+      )}
+      {feeMinor > 0 && <ValueRow label={t('transactions.amount.fee')} value={formatSignedMoney(feeMinor)} />}
+      {vatMinor > 0 && <ValueRow label={t('transactions.amount.vat')} value={formatSignedMoney(-vatMinor)} />}
+      <ValueRow
+        isTotal
+        label={t('transactions.amount.total')}
+        note={manualTaxableMinor === null ? undefined : t('transactions.notes.manualAmount')}
+        value={taxableMinor === null ? t('transactions.rate.missingBadge') : formatMoney(taxableMinor)}
+        valueColor={taxableMinor === null ? 'warning' : 'text'}
+      />
+    </Card>
+  );
+}

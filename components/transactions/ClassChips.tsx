@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '@/constants/theme';
+import { CLASSES_BY_DIRECTION, getDirection } from '@/domain/transactions/directions';
+import type { Transaction, TransactionClass } from '@/domain/transactions/types';
+import { Chip } from '../ui/Chip';
+
+interface Props {
+  transaction: Transaction;
+  onSelect: (klass: TransactionClass) => void;
+}
+
+export function ClassChips({ transaction, onSelect }: Props) {
+  const { t } = useTranslation();
+
+  return (
+    <View role="radiogroup" aria-label={t('transactions.details.klass')} style={styles.chips}>
+      {CLASSES_BY_DIRECTION[getDirection(transaction)].map((klass) => (
+        <Chip
+          key={klass}
+          label={t(`transactions.classes.${klass}`)}
+          isSelected={klass === transaction.klass}
+          onPress={() => onSelect(klass)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -1,0 +1,104 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, spacing } from '@/constants/theme';
+import type { Transaction, TransactionFilter } from '@/domain/transactions/types';
+import { useActiveProfile } from '@/hooks/useActiveProfile';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useDataQuery } from '@/hooks/useDataQuery';
+import {
+  listTransactionsByMonth,
+  type MonthTotals,
+  type TransactionMonths,
+} from '@/services/transactions/listTransactions';
+import { MessageCard } from '../ui/MessageCard';
+import type { ScreenLayoutProps } from '../ui/ScreenLayout';
+import { MonthHeader } from './MonthHeader';
+import { TransactionRow } from './TransactionRow';
+
+interface Props extends Pick<ScreenLayoutProps, 'refresh'> {
+  filter: TransactionFilter;
+  /** Scrolls with the rows. */
+  header: ReactElement;
+  emptyMessage?: string;
+}
+
+type ListItem =
+  { type: 'month'; totals: MonthTotals } | { type: 'row'; transaction: Transaction; isFirst: boolean; isLast: boolean };
+
+const INITIAL_ROW_LIMIT = 60;
+
+function buildItems(months: TransactionMonths['months']): ListItem[] {
+  return months.flatMap(({ totals, rows }): ListItem[] => [
+    { type: 'month', totals },
+    ...rows.map((transaction, index): ListItem => ({
+      type: 'row',
+      transaction,
+      isFirst: index === 0,
+      isLast: index === rows.length - 1,
+    })),
+  ]);
+}
+
+/** The rows that match `filter`, newest first, one card a month. More are loaded as the user scrolls. */
+export function TransactionList({ filter, header, emptyMessage, refresh }: Props) {
+  const { t } = useTranslation();
+  const bottomInset = useBottomInset();
+  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
+  const { months, hasMore } = useDataQuery(listTransactionsByMonth, useActiveProfile().id, filter, rowLimit);
+  const items = useMemo(() => buildItems(months), [months]);
+
+  function renderItem({ item }: { item: ListItem }) {
+    if (item.type === 'month') return <MonthHeader totals={item.totals} klass={filter.klass} />;
+    return (
+      <View style={[styles.cell, item.isFirst && styles.firstCell, item.isLast && styles.lastCell]}>
+        <TransactionRow transaction={item.transaction} />
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      testID="transaction-list"
+      data={items}
+      renderItem={renderItem}
+      getItemType={(item) => item.type}
+      keyExtractor={(item) => (item.type === 'month' ? item.totals.month : String(item.transaction.id))}
+      // Each query rereads the rows above, so doubling keeps the total work linear.
+      onEndReached={() => hasMore && setRowLimit(rowLimit * 2)}
+      onEndReachedThreshold={2}
+      // Otherwise a row that is added at the top would appear above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshing={refresh?.isRefreshing}
+      onRefresh={refresh?.onRefresh}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={{ paddingBottom: spacing.xl + bottomInset }}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <View style={styles.empty}>
+          <MessageCard icon="search" tone="neutral" title={t('transactions.list.noMatches')} message={emptyMessage} />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    backgroundColor: colors.card,
+    borderWidth: sizes.border,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    borderTopColor: colors.divider,
+  },
+  firstCell: { borderTopColor: colors.border, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  lastCell: {
+    borderBottomWidth: sizes.border,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+  empty: { paddingTop: spacing.md },
+});

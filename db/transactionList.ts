@@ -1,0 +1,101 @@
+import { and, between, count, desc, eq, gte, isNull, ne, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { IsoDate } from '@/domain/dates';
+import { parseAmountInput } from '@/domain/money';
+import { splitSearchTerms } from '@/domain/transactions/searchText';
+import type { Transaction, TransactionFilter } from '@/domain/transactions/types';
+import type { Database } from './database';
+import { transactions } from './schema/transactions';
+import { isVisibleTransaction } from './visibleTransactions';
+
+/** Matches rows that contain every word of `query`, or whose amount or tax ID it is. */
+function matchesSearch(query: string): SQL | undefined {
+  const terms = splitSearchTerms(query);
+  if (terms.length === 0) return undefined;
+  const amountMinor = parseAmountInput(query);
+  // `instr` has no wildcards, so `%` and `_` are searched for literally.
+  const containsTerms = and(...terms.map((term) => sql`instr(${transactions.searchText}, ${term}) > 0`));
+  if (amountMinor === undefined) return containsTerms;
+  return or(
+    containsTerms,
+    sql`abs(${transactions.amountMinor}) = ${amountMinor}`,
+    eq(transactions.counterpartyTaxId, query.trim()),
+  );
+}
+
+export function matchesFilter(profileId: string, filter: TransactionFilter): SQL | undefined {
+  const { date, klass, category, isCash, taxableMinor, amountUahMinor, needsReview } = transactions;
+  return and(
+    isVisibleTransaction(profileId),
+    filter.range && between(date, filter.range.startDate, filter.range.endDate),
+    filter.klass && eq(klass, filter.klass),
+    filter.category && eq(category, filter.category),
+    filter.isCash === undefined ? undefined : eq(isCash, filter.isCash),
+    filter.affectsIncome ? or(ne(taxableMinor, 0), isNull(taxableMinor)) : undefined,
+    filter.hasMissingRate ? isNull(amountUahMinor) : undefined,
+    filter.needsReview ? eq(needsReview, true) : undefined,
+    matchesSearch(filter.searchText ?? ''),
+  );
+}
+
+function sumValues(value: SQLWrapper, condition: SQL = sql`1`): SQL<number> {
+  return sql`coalesce(sum(${value}) filter (where ${condition}), 0)`;
+}
+
+/** Newest first. */
+export function selectLatestTransactions(
+  database: Database,
+  profileId: string,
+  filter: TransactionFilter,
+  rowLimit: number,
+): Transaction[] {
+  return database
+    .select()
+    .from(transactions)
+    .where(matchesFilter(profileId, filter))
+    .orderBy(desc(transactions.date), desc(transactions.id))
+    .limit(rowLimit)
+    .all();
+}
+
+/** Hryvnia totals of the matching rows from `startDate` on. `month` is `YYYY-MM`. */
+export function selectMonthTotals(
+  database: Database,
+  profileId: string,
+  filter: TransactionFilter,
+  startDate: IsoDate,
+) {
+  const { date, klass, taxableMinor, amountUahMinor } = transactions;
+  const month = sql<string>`substr(${date}, 1, 7)`;
+  return database
+    .select({
+      month,
+      taxableMinor: sumValues(taxableMinor),
+      expenseMinor: sumValues(sql`-${amountUahMinor}`, eq(klass, 'expense')),
+      creditMinor: sumValues(amountUahMinor, sql`${amountUahMinor} > 0`),
+      debitMinor: sumValues(sql`-${amountUahMinor}`, sql`${amountUahMinor} < 0`),
+      missingRateCount: sumValues(isNull(amountUahMinor)),
+    })
+    .from(transactions)
+    .where(and(matchesFilter(profileId, filter), gte(date, startDate)))
+    .groupBy(month)
+    .all();
+}
+
+export function selectFilterTotals(database: Database, profileId: string, filter: TransactionFilter) {
+  const { taxableMinor, amountUahMinor, feeMinor, vatMinor, manualTaxableMinor, klass } = transactions;
+  const [totals] = database
+    .select({
+      rowCount: count(),
+      taxableMinor: sumValues(taxableMinor),
+      expenseMinor: sumValues(sql`-${amountUahMinor}`, eq(klass, 'expense')),
+      feeMinor: sumValues(feeMinor),
+      vatMinor: sumValues(vatMinor),
+      refundMinor: sumValues(taxableMinor, eq(klass, 'refund')),
+      manualChangeMinor: sumValues(sql`${manualTaxableMinor} - ${amountUahMinor}`, eq(klass, 'income')),
+      missingRateCount: sumValues(isNull(amountUahMinor)),
+    })
+    .from(transactions)
+    .where(matchesFilter(profileId, filter))
+    .all();
+  return totals;
+}
