@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { AppError } from '@/domain/errors';
 import type { AppDependencies } from '@/services/dependencies';
+import { runInBackground } from '@/services/runInBackground';
 import { useDependencies } from './useDependencies';
 
 /**
@@ -12,18 +12,12 @@ export function useForegroundTask(task: (dependencies: AppDependencies) => unkno
   const dependencies = useDependencies();
 
   useEffect(() => {
-    async function runTask() {
-      try {
-        await task(dependencies);
-      } catch (error) {
-        if (!(error instanceof AppError)) dependencies.logError(error);
-      }
-    }
+    const runTask = () => runInBackground(dependencies, Promise.resolve(dependencies).then(task));
 
-    void runTask();
+    runTask();
     let isInBackground = false;
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active' && isInBackground) void runTask();
+      if (state === 'active' && isInBackground) runTask();
       if (state !== 'inactive') isInBackground = state === 'background';
     });
     return () => subscription.remove();

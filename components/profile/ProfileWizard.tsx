@@ -19,6 +19,7 @@ interface Props {
   /** Steps that came before the wizard, for the progress indicator. */
   precedingStepCount?: number;
   onExit: () => void;
+  onComplete?: () => void;
 }
 
 const STEPS = [
@@ -44,7 +45,7 @@ export function useNewProfileForm() {
   });
 }
 
-export function ProfileWizard({ form, precedingStepCount = 0, onExit }: Props) {
+export function ProfileWizard({ form, precedingStepCount = 0, onExit, onComplete }: Props) {
   const { t } = useTranslation();
   const dependencies = useDependencies();
   const [stepIndex, setStepIndex] = useState(0);
@@ -58,6 +59,7 @@ export function ProfileWizard({ form, precedingStepCount = 0, onExit }: Props) {
     if (!isLastStep) return setStepIndex(stepIndex + 1);
     await form.handleSubmit(({ taxSettings, ...details }) => createProfile(dependencies, details, taxSettings))();
     dependencies.haptics.signalSuccess();
+    onComplete?.();
   });
 
   return (

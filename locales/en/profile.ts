@@ -14,7 +14,10 @@ export const profile = {
       title: 'When did you register?',
       subtitle: 'Taxes and the social contribution start from this date.',
     },
-    regime: { title: 'Which group are you in?', subtitle: 'The group sets your rates and deadlines.' },
+    regime: {
+      title: 'Which group are you in?',
+      subtitle: 'It sets your rates and deadlines. You can add a change of group in Settings.',
+    },
   },
   fields: {
     name: 'Surname, name, patronymic',
@@ -25,8 +28,7 @@ export const profile = {
     regDateHint: 'It is in your state register extract and in the tax cabinet under «Облікові дані платника».',
     taxOfficeCode: 'Tax office code',
     taxOfficeCodeHint: '4 digits, under «Облікові дані платника». Only returns need it, so you can add it later.',
-    groupHint:
-      'Your single tax register extract names the group and rate. If they have changed, add the change in Settings.',
+    groupHint: 'Your single tax register extract names the group and rate.',
     groups: {
       group1: 'Fixed monthly tax, no employees',
       group2: 'Fixed monthly tax, up to 10 employees',

@@ -18,8 +18,6 @@ export const reminders = {
   upcoming: 'Coming up',
   emptyTitle: 'No reminders yet',
   emptyMessage: 'The calculated periods have no deadline left to remind you of.',
-  on: 'On',
-  off: 'Off',
   request: {
     title: 'Remind you of deadlines?',
     message: 'We will send the amount 3 days ahead and on the last day.',

@@ -8,8 +8,12 @@ import type { Profile } from '@/domain/profiles/types';
 import { hasPaidAccess } from '../account/entitlement';
 import type { AppDependencies, CoreDependencies } from '../dependencies';
 import { getSettings, updateSettings } from '../settings';
+import { reclassifyProfile } from '../transactions/reclassifyProfile';
 import { removeProfileSecret } from './secrets';
 import { writeData, writeProfileData } from './writeProfileData';
+
+/** The fields that automatic classification reads. */
+const CLASSIFICATION_FIELDS = ['name', 'taxId', 'regDate'] as const;
 
 export function listProfiles({ database }: CoreDependencies): Profile[] {
   return selectProfiles(database);
@@ -56,10 +60,15 @@ export function createProfile(
   return profile;
 }
 
-export function updateProfileDetails(dependencies: AppDependencies, profileId: string, details: ProfileDetails): void {
+export async function updateProfileDetails(
+  dependencies: AppDependencies,
+  profileId: string,
+  details: ProfileDetails,
+): Promise<void> {
+  const previous = selectProfile(dependencies.database, profileId);
   writeProfileData(dependencies, profileId, (database) => {
     assertUniqueTaxId(database, profileId, details.taxId);
-    const [firstRegime, ...laterRegimes] = selectProfile(database, profileId).taxRegimes;
+    const [firstRegime, ...laterRegimes] = previous.taxRegimes;
     if (laterRegimes.some((regime) => regime.startDate <= details.regDate)) {
       throw new AppError(
         'profile.errors.regDateAfterChange',
@@ -69,10 +78,15 @@ export function updateProfileDetails(dependencies: AppDependencies, profileId: s
     const taxRegimes = [{ ...firstRegime, startDate: details.regDate }, ...laterRegimes];
     updateProfile(database, profileId, { ...details, taxRegimes });
   });
+  if (CLASSIFICATION_FIELDS.some((field) => previous[field] !== details[field]))
+    await reclassifyProfile(dependencies, profileId);
 }
 
-/** Removes the profile with all its rows and secrets. Secrets go first, so an interruption leaves none orphaned. */
+/** Removes the profile with its rows, secrets and notifications. Secrets go first, so that none is orphaned. */
 export async function removeProfile(dependencies: AppDependencies, profileId: string): Promise<void> {
   for (const key of selectSecretKeys(dependencies.database, profileId)) await removeProfileSecret(dependencies, key);
   writeData(dependencies, (database) => deleteProfile(database, profileId));
+  for (const id of await dependencies.notifier.getPendingIds()) {
+    if (id.includes(profileId)) await dependencies.notifier.cancelNotification(id);
+  }
 }

@@ -5,6 +5,7 @@ import { AppError } from '@/domain/errors';
 import { getQuarter, getQuarterRange } from '@/domain/periods';
 import type { TaxRegime } from '@/domain/profiles/types';
 import type { AppDependencies } from '../dependencies';
+import { reclassifyProfile } from '../transactions/reclassifyProfile';
 import { writeProfileData } from './writeProfileData';
 
 function assertGroupsChangeByQuarter(taxRegimes: TaxRegime[]): void {
@@ -19,12 +20,12 @@ function assertGroupsChangeByQuarter(taxRegimes: TaxRegime[]): void {
   }
 }
 
-function replaceTaxRegime(
+async function replaceTaxRegime(
   dependencies: AppDependencies,
   profileId: string,
   startDate: IsoDate,
   replacements: TaxRegime[],
-): void {
+): Promise<void> {
   writeProfileData(dependencies, profileId, (database) => {
     const otherRegimes = selectProfile(database, profileId).taxRegimes.filter(
       (regime) => regime.startDate !== startDate,
@@ -33,14 +34,16 @@ function replaceTaxRegime(
     assertGroupsChangeByQuarter(taxRegimes);
     updateProfile(database, profileId, { taxRegimes });
   });
+  // The regime decides whether VAT is taken out of a receipt, and which refunds reduce income.
+  await reclassifyProfile(dependencies, profileId);
 }
 
 /** Adds `regime`, or replaces the one with the same `startDate`. */
-export function saveTaxRegime(dependencies: AppDependencies, profileId: string, regime: TaxRegime): void {
-  replaceTaxRegime(dependencies, profileId, regime.startDate, [regime]);
+export function saveTaxRegime(dependencies: AppDependencies, profileId: string, regime: TaxRegime): Promise<void> {
+  return replaceTaxRegime(dependencies, profileId, regime.startDate, [regime]);
 }
 
 /** `startDate` names a change, never the regime that starts at registration. */
-export function removeTaxRegime(dependencies: AppDependencies, profileId: string, startDate: IsoDate): void {
-  replaceTaxRegime(dependencies, profileId, startDate, []);
+export function removeTaxRegime(dependencies: AppDependencies, profileId: string, startDate: IsoDate): Promise<void> {
+  return replaceTaxRegime(dependencies, profileId, startDate, []);
 }

@@ -2,7 +2,7 @@ import type { Database } from '@/db/database';
 import { selectProfiles } from '@/db/profiles';
 import { AppError } from '@/domain/errors';
 import { hasPaidAccess } from '../account/entitlement';
-import type { AppDependencies } from '../dependencies';
+import type { AppDependencies, CoreDependencies } from '../dependencies';
 
 /** Without the paid package, only the profile that was created first can be changed. */
 export function isProfileReadOnly(dependencies: AppDependencies, profileId: string): boolean {
@@ -20,7 +20,7 @@ export function assertProfileWritable(dependencies: AppDependencies, profileId: 
  * record what has already happened elsewhere, such as a server's reply, which must be kept in a read-only profile too.
  */
 export function writeData<Result>(
-  { database, dataChanges }: AppDependencies,
+  { database, dataChanges }: CoreDependencies,
   write: (database: Database) => Result,
 ): Result {
   const result = database.transaction(write);

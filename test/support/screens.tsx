@@ -24,14 +24,21 @@ export async function renderApp(environment, appProps = {}) {
   await act(async () => {});
 }
 
+/** The tab navigator updates its state from a timer, which would otherwise fire outside act(). */
+function finishTabTransition() {
+  return act(() => new Promise((resolve) => setTimeout(resolve, 120)));
+}
+
 export async function openScreen(routeName, params = undefined) {
   await act(async () => navigationRef.navigate(routeName, params));
+  if (routeName === 'Tabs') await finishTabTransition();
 }
 
 /** Presses the last enabled match, which is the topmost one when a sheet lies over a screen. */
 export async function pressControl(name, role = 'button') {
   const controls = await screen.findAllByRole(role, { name, disabled: false });
   await act(async () => fireEvent.press(controls.at(-1)));
+  if (role === 'tab') await finishTabTransition();
 }
 
 export async function fillField(label, text) {

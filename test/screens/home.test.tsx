@@ -1,0 +1,130 @@
+import { screen } from '@testing-library/react-native';
+import { createTestEnvironment } from '../support/environment';
+import { chooseQuarter, getHero, getPeriodRow } from '../support/home';
+import { openScreen, renderApp, resumeApp } from '../support/screens';
+import { buildRow, importFixture, importRows } from '../support/statements';
+import { payObligations } from '../support/taxPayments';
+
+const SINCE_JULY = { coverage: { startDate: '2026-07-01', endDate: '2026-10-12' } };
+
+describe('the hero card', () => {
+  it('shows the nearest payment with its date and the days left', async () => {
+    await renderApp(await createTestEnvironment());
+
+    expect(getHero()).toHaveTextContent(/Залишилося 7 днів5 707,02 ₴ЄСВ за III квартал 2026До 19 жовтня/);
+  });
+
+  it('counts down to the Friday before a weekend deadline', async () => {
+    await renderApp(await createTestEnvironment({ group: 2, date: '2026-12-15' }));
+
+    expect(getHero()).toHaveTextContent(/Залишилося 3 дні/);
+  });
+
+  it('turns overdue when the app resumes after the deadline', async () => {
+    const environment = await createTestEnvironment();
+    await renderApp(environment);
+    environment.clock.setDate('2026-10-20', '00:00:01');
+    await resumeApp();
+
+    expect(getHero()).toHaveTextContent(/Прострочений платіж/);
+  });
+
+  it('says that all is paid and names the next date', async () => {
+    const environment = await createTestEnvironment({ group: 2, regDate: '2026-09-10' });
+    await payObligations(environment, ({ windowStartDate }) => windowStartDate === '2026-10-01');
+    await renderApp(environment);
+
+    expect(getHero()).toHaveTextContent(/Усе сплачено.*листопад 2026, до 20 листопада/);
+  });
+
+  it('does not claim that all is paid when no statement shows it', async () => {
+    await renderApp(await createTestEnvironment({ date: '2026-11-02' }));
+
+    expect(getHero()).toHaveTextContent(/^Додайте виписку/);
+  });
+});
+
+describe('in January 2027', () => {
+  it('shows what is owed for Q4 2026', async () => {
+    await renderApp(await createTestEnvironment({ date: '2027-01-07' }));
+
+    expect(getHero()).toHaveTextContent(/5 707,02 ₴ЄСВ за IV квартал 2026До 19 січня/);
+  });
+
+  it('tells group 2 that its advances are owed although 2027 has no rules', async () => {
+    await renderApp(await createTestEnvironment({ date: '2027-01-07', group: 2 }));
+
+    expect(screen.getByText(/не рахує періоди 2027 року.*щомісяця до 20 числа/)).toBeOnTheScreen();
+  });
+
+  it('calculates nothing for Q1 2027', async () => {
+    await renderApp(await createTestEnvironment({ date: '2027-01-07' }));
+    await chooseQuarter('I квартал 2027');
+
+    expect(screen.getByTestId('period-card')).not.toHaveTextContent(/₴/);
+  });
+});
+
+it('shows no debt for a past quarter to someone who has imported nothing', async () => {
+  await renderApp(await createTestEnvironment());
+  await chooseQuarter('II квартал 2025');
+
+  expect(getPeriodRow('esv:2025-04-01:2025-06-30')).toHaveTextContent(/Немає виписки за цей період/);
+  expect(screen.queryByText(/Простроч/)).toBeNull();
+});
+
+it('names the dates that the statement of a quarter lacks', async () => {
+  const environment = await createTestEnvironment();
+  await importRows(environment, [buildRow({ date: '2026-08-03' })], {
+    coverage: { startDate: '2026-07-01', endDate: '2026-08-31' },
+  });
+  await renderApp(environment);
+
+  expect(screen.getByText('Немає виписки за 01.09.2026 – 30.09.2026.')).toBeOnTheScreen();
+});
+
+it('adds the acquiring fee back to the income of a PrivatBank statement', async () => {
+  const environment = await createTestEnvironment();
+  await importFixture(environment, 'privatbank-cp1251.csv');
+  await renderApp(environment);
+  await chooseQuarter('II квартал 2026');
+
+  expect(screen.getByTestId('quarter-income')).toHaveTextContent(/117 345,67 ₴/);
+});
+
+it('reports income that is dated before registration', async () => {
+  const environment = await createTestEnvironment({ regDate: '2026-08-10' });
+  await importRows(environment, [buildRow({ date: '2026-08-03', amountMinor: 900_00 })]);
+  await renderApp(environment);
+
+  expect(screen.getByText(/900,00 ₴ датовано раніше за реєстрацію/)).toBeOnTheScreen();
+});
+
+describe('the income limit', () => {
+  async function renderGroup1Income(amountMinor) {
+    const environment = await createTestEnvironment({ group: 1 });
+    await importRows(environment, [buildRow({ date: '2026-08-03', amountMinor })], SINCE_JULY);
+    await renderApp(environment);
+  }
+
+  it('warns at 90%', async () => {
+    await renderGroup1Income(1_400_000_00);
+
+    expect(screen.getByText(/До ліміту залишилося 44 049,00 ₴/)).toBeOnTheScreen();
+  });
+
+  it('alerts above the limit', async () => {
+    await renderGroup1Income(1_454_049_00);
+
+    expect(screen.getByText('Ліміт перевищено на 10 000,00 ₴')).toBeOnTheScreen();
+  });
+
+  it('explains the tax on the excess', async () => {
+    await renderGroup1Income(1_454_049_00);
+    await openScreen('HowCalculated', { obligationId: 'singleTax:2026-07-01:2026-09-30' });
+
+    expect(screen.getByTestId('formula')).toHaveTextContent(
+      /Дохід понад ліміт.*10 000,00 ₴Ставка× 15%Сума за період1 500,00 ₴/,
+    );
+  });
+});

@@ -1,0 +1,143 @@
+import { format } from 'date-fns/format';
+import { FREELANCER, SHOP_OWNER } from '@/dev/demo/profiles';
+import { toIsoDate } from '@/domain/dates';
+import { createProfile } from '@/services/profiles/profiles';
+import { rescheduleReminders } from '@/services/reminders/rescheduleReminders';
+import { changeLanguage, updateSettings } from '@/services/settings';
+import { createTestEnvironment } from '../../support/environment';
+import { buildRow, importRows } from '../../support/statements';
+import { payObligations } from '../../support/taxPayments';
+
+async function createPermittedEnvironment(overrides = {}) {
+  const environment = await createTestEnvironment(overrides);
+  environment.notifier.setPermission('granted');
+  return environment;
+}
+
+/** Reschedules, then lists the notifications whose body matches `pattern`, with plain spaces. */
+async function listScheduled({ dependencies, notifier }, pattern = /./) {
+  await rescheduleReminders(dependencies);
+  return notifier
+    .listNotifications()
+    .map((notification) => ({
+      ...notification,
+      date: toIsoDate(notification.fireAt),
+      body: notification.body.replaceAll('\u00a0', ' '),
+    }))
+    .filter(({ body }) => pattern.test(body));
+}
+
+it('reminds at 09:00 on the first day, three days before and on the last day', async () => {
+  const notifications = await listScheduled(await createPermittedEnvironment(), /ЄСВ за IV/);
+
+  expect(notifications.map(({ fireAt }) => format(fireAt, 'yyyy-MM-dd HH:mm'))).toEqual([
+    '2027-01-01 09:00',
+    '2027-01-16 09:00',
+    '2027-01-19 09:00',
+  ]);
+});
+
+it('adds the Friday before a weekend deadline', async () => {
+  const notifications = await listScheduled(await createPermittedEnvironment({ group: 2 }), /за грудень/);
+
+  expect(notifications.map(({ date }) => date)).toEqual(['2026-12-01', '2026-12-17', '2026-12-18', '2026-12-20']);
+});
+
+it('names all that is due on a day in one notification, with amounts', async () => {
+  const notifications = await listScheduled(await createPermittedEnvironment({ group: 2 }));
+
+  expect(notifications.filter(({ date }) => date === '2026-10-20')).toMatchObject([
+    {
+      title: 'Сьогодні останній день',
+      body: 'Єдиний податок за жовтень 2026: 1 729,40 ₴ до 20 жовтня\nВійськовий збір за жовтень 2026: 864,70 ₴ до 20 жовтня',
+    },
+  ]);
+});
+
+it('reminds of a group 3 tax whose income is unknown', async () => {
+  const [notification] = await listScheduled(await createPermittedEnvironment(), /Єдиний податок за III/);
+
+  expect(notification.body).toContain('до 19 листопада. Оновіть виписку');
+});
+
+it.each([
+  ['2026-09-30', 'III квартал 2026: 500,00 ₴'],
+  ['2026-08-31', 'III квартал 2026: щонайменше 500,00 ₴'],
+])('updates the amount after a statement that ends on %s', async (endDate, expected) => {
+  const environment = await createPermittedEnvironment();
+  await rescheduleReminders(environment.dependencies);
+  await importRows(environment, [buildRow({ date: '2026-08-03', amountMinor: 10_000_00 })], {
+    coverage: { startDate: '2026-07-01', endDate },
+  });
+
+  expect((await listScheduled(environment, /Єдиний податок за III/))[0].body).toContain(expected);
+});
+
+it('cancels the reminders of a paid obligation', async () => {
+  const environment = await createPermittedEnvironment();
+  await rescheduleReminders(environment.dependencies);
+  await payObligations(environment, ({ dueDate }) => dueDate === '2026-10-19');
+
+  expect(await listScheduled(environment, /ЄСВ за III/)).toEqual([]);
+});
+
+it('follows the language', async () => {
+  const environment = await createPermittedEnvironment();
+  await rescheduleReminders(environment.dependencies);
+  await changeLanguage(environment.dependencies, 'en');
+
+  expect((await listScheduled(environment))[0].body).toBe('Social contribution for Q3 2026: 5 707,02 ₴ by 19 October');
+});
+
+it('leaves out the types that are turned off', async () => {
+  const environment = await createPermittedEnvironment();
+  updateSettings(environment.dependencies, { reminderTypes: { start: false, minus3: false, lastDay: true } });
+
+  expect(await listScheduled(environment, /ЄСВ за IV/)).toMatchObject([{ date: '2027-01-19' }]);
+});
+
+it('cancels everything when reminders are turned off', async () => {
+  const environment = await createPermittedEnvironment();
+  await rescheduleReminders(environment.dependencies);
+  updateSettings(environment.dependencies, { remindersOn: false });
+
+  expect(await listScheduled(environment)).toEqual([]);
+});
+
+it('schedules nothing without permission', async () => {
+  const environment = await createTestEnvironment();
+  environment.notifier.setPermission('denied');
+
+  expect(await listScheduled(environment)).toEqual([]);
+});
+
+it('makes no native call for an unchanged reminder', async () => {
+  const { dependencies, notifier } = await createPermittedEnvironment();
+  await rescheduleReminders(dependencies);
+  const scheduleNotification = jest.spyOn(notifier, 'scheduleNotification');
+  await rescheduleReminders(dependencies);
+
+  expect(scheduleNotification).not.toHaveBeenCalled();
+});
+
+describe('with two group 2 profiles and two years ahead', () => {
+  let notifications;
+
+  beforeAll(async () => {
+    const environment = await createPermittedEnvironment({ group: 2, date: '2025-01-02' });
+    await environment.account.setPaidAccess(true);
+    createProfile(environment.dependencies, SHOP_OWNER, { group: 2, vatPayer: false });
+    notifications = await listScheduled(environment);
+  });
+
+  it('keeps only 50 pending', () => {
+    expect(notifications).toHaveLength(50);
+  });
+
+  it('starts with the nearest day, once for each profile', () => {
+    expect(notifications.filter(({ date }) => date === '2025-01-17').map(({ title }) => title)).toEqual([
+      `До строку 3 дні · ${FREELANCER.name}`,
+      `До строку 3 дні · ${SHOP_OWNER.name}`,
+    ]);
+  });
+});
