@@ -36,6 +36,14 @@ CREATE TABLE `cabinet_snapshots` (
 	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `column_mappings` (
+	`profile_id` text NOT NULL,
+	`header_key` text NOT NULL,
+	`mapping` text NOT NULL,
+	PRIMARY KEY(`profile_id`, `header_key`),
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `counterparty_rules` (
 	`profile_id` text NOT NULL,
 	`counterparty_key` text NOT NULL,

@@ -65,8 +65,8 @@ export function inferConventions(
       .find(Boolean),
   );
   return {
-    getDateOrder: () => dateOrder ?? getProvenDateOrder(),
-    getDecimalSeparator: () => decimalSeparator ?? getProvenSeparator(),
+    getDateOrder: () => getProvenDateOrder() ?? dateOrder,
+    getDecimalSeparator: () => getProvenSeparator() ?? decimalSeparator,
     getUnconvertedCurrency: createEvidenceGetter(statement, findUnconvertedCurrency),
     headerCurrency: findCurrency(amountIndexes.map((index) => statement.headers[index]).join(' ')),
     debitSign: debits.filter((amount) => amount < 0).length > debits.filter((amount) => amount > 0).length ? -1 : 1,

@@ -57,11 +57,12 @@ export type Columns = Partial<Record<ColumnRole, number>>;
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
-/** How to read a file. Each optional field is inferred from the file when absent. */
+/** How to read a file. */
 export interface ColumnMapping {
   columns: Columns;
-  /** The account currency of every row. */
+  /** The account currency of every row, whatever the file says. */
   currency?: string;
+  /** The two formats apply where the file's own rows do not prove one. */
   dateOrder?: DateOrder;
   decimalSeparator?: DecimalSeparator;
 }

@@ -33,6 +33,7 @@ export const imports = {
     title: 'Columns',
     showAll: 'Other columns',
     none: 'Not in the file',
+    fromParties: 'Payer or recipient',
     fromDescription: 'From the purpose',
     unnamed: 'Column {{number}}',
     roles: {
@@ -106,7 +107,7 @@ export const imports = {
     show: 'See the rows',
     row: 'Row {{rowNumber}}: {{cause}}',
     sheet: 'Sheet “{{sheetName}}”',
-    more: 'And {{count}} more',
+    more: 'Show more',
     causes: {
       invalidDate: 'the date cannot be read',
       ambiguousDate: 'day and month cannot be told apart',
@@ -164,6 +165,7 @@ export const imports = {
     tooManyRows: 'The file has over {{thousands}} thousand rows. Request several statements for shorter periods.',
     cancelled: 'The import was stopped. No transaction was added.',
     coverageStartsLate: 'The file has earlier transactions',
+    coverageReversed: 'The last day is before the first',
     coverageEndsEarly: 'The file has later transactions',
   },
 };

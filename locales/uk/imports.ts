@@ -35,6 +35,7 @@ export const imports = {
     title: 'Стовпці',
     showAll: 'Інші стовпці',
     none: 'Немає у файлі',
+    fromParties: 'Платник або отримувач',
     fromDescription: 'З призначення',
     unnamed: 'Стовпець {{number}}',
     roles: {
@@ -109,7 +110,7 @@ export const imports = {
     show: 'Переглянути рядки',
     row: 'Рядок {{rowNumber}}: {{cause}}',
     sheet: 'Аркуш «{{sheetName}}»',
-    more: 'І ще {{count}}',
+    more: 'Показати ще',
     causes: {
       invalidDate: 'не вдалося прочитати дату',
       ambiguousDate: 'незрозуміло, де день, а де місяць',
@@ -170,6 +171,7 @@ export const imports = {
     tooManyRows: 'У файлі понад {{thousands}} тисяч рядків. Замовте кілька виписок за коротші періоди.',
     cancelled: 'Імпорт зупинено. Жодної операції не додано.',
     coverageStartsLate: 'У файлі є раніші операції',
+    coverageReversed: 'Останній день раніший за перший',
     coverageEndsEarly: 'У файлі є пізніші операції',
   },
 };

@@ -3,24 +3,21 @@ import { insertSource, mergeSources } from '@/db/sources';
 import { insertRows } from '@/db/statementRows';
 import { splitIntoBatches, sumBy } from '@/domain/collections';
 import type { DateRange } from '@/domain/dates';
-import { AppError } from '@/domain/errors';
 import type { AppDependencies } from '../dependencies';
 import { assertProfileWritable, writeData } from '../profiles/writeProfileData';
 import { createRowPreparer } from '../transactions/createRowPreparer';
 import { reconcileTransactions } from '../transactions/reconcileTransactions';
 import { deletePendingImports } from './deletePendingImports';
 import { planImport, type AccountPlan, type PlanRequest } from './planImport';
+import { reportProgress, type ProgressOptions } from './reportProgress';
 import { runExclusively } from './runExclusively';
 
 const BATCH_ROW_COUNT = 1000;
 
-export interface ImportRequest extends PlanRequest {
+export interface ImportRequest extends PlanRequest, ProgressOptions {
   fileName: string;
   /** The dates for which `rows` are the complete statement. */
   coverage: DateRange;
-  /** Receives the stored fraction of the new rows, 0 to 1. */
-  onProgress?: (fraction: number) => void;
-  signal?: AbortSignal;
 }
 
 export interface ImportSummary {
@@ -54,10 +51,9 @@ async function writeBatches(
   plans: AccountPlan[],
   importId: number,
 ): Promise<void> {
-  const { database, clock } = dependencies;
-  const { profileId, onProgress, signal } = request;
+  const { database } = dependencies;
   const allNewRows = plans.flatMap((plan) => plan.newRows);
-  const prepareRow = await createRowPreparer(dependencies, profileId, allNewRows);
+  const prepareRow = await createRowPreparer(dependencies, request.profileId, allNewRows);
   let storedCount = 0;
 
   for (const { source, newRows, duplicateIds } of plans) {
@@ -74,10 +70,7 @@ async function writeBatches(
         ),
       );
       storedCount += batch.length;
-      onProgress?.(storedCount / allNewRows.length);
-      await clock.sleep(0);
-      if (signal?.aborted)
-        throw new AppError('imports.errors.cancelled', `importStatement: aborted at storedCount=${storedCount}`);
+      await reportProgress(dependencies, request, storedCount / allNewRows.length);
     }
   }
 }

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { useDateFormats } from '@/hooks/useDateFormats';
+import type { ImportRecord } from '@/services/imports/importHistory';
+import { capitalizeText } from '@/utils/format';
+import { AppText } from '../ui/AppText';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+import { RowGroup } from '../ui/RowGroup';
+import { UndoImportButton } from './UndoImportButton';
+
+interface Props {
+  record: ImportRecord;
+}
+
+export function ImportRecordCard({ record }: Props) {
+  const { t } = useTranslation();
+  const { formatDateTime, formatPeriod } = useDateFormats();
+  const { id, fileName, rowCount, sourceNames, coverageStartDate, coverageEndDate, createdAt } = record;
+
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<IconTile icon="file-text" />}
+        title={capitalizeText(formatPeriod({ startDate: coverageStartDate, endDate: coverageEndDate }))}
+      >
+        <AppText variant="note" color="secondary">
+          {[t('imports.operationCount', { count: rowCount }), ...sourceNames].join(' · ')}
+        </AppText>
+        <AppText variant="note" color="muted" numberOfLines={1} ellipsizeMode="middle">
+          {fileName}
+        </AppText>
+        <AppText variant="note" color="muted">
+          {t('imports.history.importedAt', { dateTime: formatDateTime(createdAt) })}
+        </AppText>
+      </ListRow>
+      <UndoImportButton importId={id} accessibilityLabel={t('imports.undo.actionForFile', { fileName })} />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,51 @@
+import { selectColumnMapping, upsertColumnMapping } from '@/db/columnMappings';
+import type { DateRange } from '@/domain/dates';
+import { assertFileSize } from '@/domain/statements/fileLimits';
+import type { AppDependencies, CoreDependencies } from '../dependencies';
+import type { PickedFile } from '../device';
+import { assertProfileWritable } from '../profiles/writeProfileData';
+import { importStatement, type ImportSummary } from './importStatement';
+import type { ImportPreview, StatementFile } from './previewImport';
+import type { ProgressOptions } from './reportProgress';
+
+export async function openStatementFile(
+  { database, clock }: CoreDependencies,
+  profileId: string,
+  pickedFile: PickedFile,
+): Promise<StatementFile> {
+  assertFileSize(pickedFile.byteCount);
+  const bytes = await pickedFile.readBytes();
+  // A workbook is read in one step, so the progress screen must be drawn first.
+  await clock.sleep(0);
+  const { openStatement } =
+    require('@/domain/statements/openStatement') as typeof import('@/domain/statements/openStatement');
+  const statement = openStatement(bytes);
+  return {
+    profileId,
+    name: pickedFile.name,
+    statement,
+    rememberedMapping: selectColumnMapping(database, profileId, statement.headers),
+  };
+}
+
+/** Imports the previewed rows, and remembers a mapping that the user changed or had to confirm. */
+export function importStatementFile(
+  dependencies: AppDependencies,
+  { profileId, name, statement, rememberedMapping }: StatementFile,
+  { rows, columnMapping, accountChoice, titleAccount }: ImportPreview,
+  options: ProgressOptions & { coverage: DateRange },
+): Promise<ImportSummary> {
+  assertProfileWritable(dependencies, profileId);
+  const isChanged = JSON.stringify(columnMapping) !== JSON.stringify({ columns: statement.detectedColumns });
+  if (isChanged || rememberedMapping || statement.isDetectedByContents) {
+    upsertColumnMapping(dependencies.database, profileId, statement.headers, columnMapping);
+  }
+  return importStatement(dependencies, {
+    profileId,
+    fileName: name,
+    rows,
+    accountChoice,
+    emptyAccount: titleAccount,
+    ...options,
+  });
+}
