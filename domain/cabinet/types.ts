@@ -1,4 +1,5 @@
 import type { IsoDate } from '../dates';
+import type { RecipientDetails } from '../payments/types';
 import type { TaxGroup } from '../profiles/types';
 import type { TaxKind } from '../tax/kinds';
 
@@ -27,7 +28,6 @@ export interface TaxAccount {
   /** Absent for a tax that the app does not calculate. */
   kind?: TaxKind;
   name: string;
-  taxOfficeCode: string;
   taxOfficeName: string;
   assessedMinor: number;
   paidMinor: number;
@@ -35,7 +35,7 @@ export interface TaxAccount {
   penaltyMinor: number;
   overpayMinor: number;
   /** Where this tax is paid. */
-  recipient?: { iban: string; name: string; code: string };
+  recipient?: RecipientDetails;
 }
 
 export interface CabinetSnapshot {

@@ -17,8 +17,42 @@ export interface PrivateKey {
 
 export interface PublicKey {
   degree: CurveDegree;
-  /** The compressed point, little-endian. */
+  /** The compressed point, little-endian, in as many bytes as the field needs. */
   point: Uint8Array;
+}
+
+/** An X.509 certificate of a DSTU 4145 key. */
+export interface Certificate {
+  der: Uint8Array;
+  /** DER elements, which CMS copies byte for byte. */
+  issuer: Uint8Array;
+  serialNumber: Uint8Array;
+  /** The hash family that the issuer signed with. The holder signs with the same one. */
+  hashName: HashName;
+  publicKey: PublicKey;
+  ownerName: string;
+  issuerName: string;
+  /** Absent in a seal. People without a tax ID have their passport number here. */
+  taxId?: string;
+  /** Such as `NTRUA-43005393`. */
+  organizationId?: string;
+  /** Lower-case hex. */
+  subjectKeyId: string;
+  validFrom: Date;
+  validTo: Date;
+  canSign: boolean;
+  canAgreeKeys: boolean;
+  timestampUrl?: string;
+}
+
+export interface Credential {
+  privateKey: PrivateKey;
+  certificate: Certificate;
+}
+
+export interface Credentials {
+  signing: Credential;
+  agreement?: Credential;
 }
 
 /** What the app shows and checks about an imported key. It holds nothing secret. */
