@@ -20,7 +20,7 @@ export function PayScreen({ route }: ScreenProps<{ obligationId: string }>) {
   const { getFullTitle } = useObligationText();
   const obligation = useDataQuery(findObligation, useActiveProfile().id, route.params.obligationId);
 
-  useEffect(() => void trackEvent(dependencies, 'payOpened'), [dependencies]);
+  useEffect(() => trackEvent(dependencies, 'payOpened'), [dependencies]);
 
   if (!obligation || !isTaxKind(obligation.kind)) {
     return (

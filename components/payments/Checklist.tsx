@@ -4,37 +4,18 @@ import { getChecklistPreview } from '@/domain/payments/checklist';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
 import { useDataQuery } from '@/hooks/useDataQuery';
 import { getChecklist } from '@/services/payments/getChecklist';
-import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
-import { MessageCard } from '../ui/MessageCard';
 import { RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
 import { ChecklistRow } from './ChecklistRow';
 
-/** Home's «Що зробити» section. */
+/** Home's «Що зробити» section. It is absent until the profile has a source of transactions. */
 export function Checklist() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const checklist = useDataQuery(getChecklist, useActiveProfile().id);
-
-  if (!checklist) {
-    return (
-      <Section title={t('payments.checklist.title')} testID="checklist">
-        <MessageCard
-          icon="check-square"
-          title={t('payments.checklist.emptyTitle')}
-          message={t('payments.checklist.empty')}
-        >
-          <Button
-            variant="tinted"
-            label={t('payments.checklist.addStatement')}
-            onPress={() => navigation.navigate('Banks')}
-          />
-        </MessageCard>
-      </Section>
-    );
-  }
+  if (!checklist) return null;
 
   const { openItems, doneItems, hiddenOpenCount } = getChecklistPreview(checklist);
   return (

@@ -1,10 +1,13 @@
 import { sortBy } from '../collections';
 import { findUncoveredRanges, intersectRanges } from '../dateRanges';
-import { getYear, shiftMonths, type DateRange, type IsoDate } from '../dates';
+import { countDaysBetween, getYear, shiftMonths, type DateRange, type IsoDate } from '../dates';
 import { getObligationPeriod } from '../tax/obligation';
 import { getRuleYear } from '../tax/ruleYears';
 import { getRemainingAmount, isCoveredByStatements, isSameAmount, TOLERANCE_MINOR, type Balance } from './balance';
 import type { TaxTransfer } from './types';
+
+/** A bank books a transfer made on Friday evening on Monday. */
+const BOOKING_DELAY_DAY_COUNT = 3;
 
 /** Money that is still to be allocated. Every allocation is subtracted from it, so nothing counts twice. */
 interface Funds {
@@ -98,6 +101,15 @@ function allocateToPeriod(funds: Funds, period: DateRange, balances: readonly Ba
   if (findUncoveredRanges(period, calculatedPeriods).length > 0) funds.availableMinor = 0;
 }
 
+/** The statement row of a marked payment must replace the mark before an older debt can take it. */
+function allocateToMarks(funds: Funds, balances: readonly Balance[]): void {
+  for (const balance of balances) {
+    if (!balance.mark || !canBeMarkedPayment(funds, balance)) continue;
+    const isNearMarkDate = Math.abs(countDaysBetween(balance.mark.date, funds.date)) <= BOOKING_DELAY_DAY_COUNT;
+    if (isNearMarkDate || isCurrentBalance(funds, balance)) allocateFunds(funds, balance, true);
+  }
+}
+
 /** Whether a payment with no period is for the last period before the first rule year, or an earlier one. */
 function precedesRuleYears({ date, isSurplus }: Funds, { obligation }: Balance, regDate: IsoDate): boolean {
   if (isSurplus || getRuleYear(getYear(regDate)) || date >= obligation.windowStartDate) return false;
@@ -135,7 +147,7 @@ function listCredits(balances: readonly Balance[]): Funds[] {
 
 /**
  * Allocates the `payments` of one tax to its `balances`, which it mutates; both are in date order. The passes take the
- * strongest evidence first: the user's links, then named periods, then all that is left, oldest obligation first.
+ * strongest evidence first: the user's links, named periods, marks, then what is left, oldest obligation first.
  */
 export function allocatePayments(
   balances: readonly Balance[],
@@ -151,6 +163,9 @@ export function allocatePayments(
   }
   for (const funds of paymentFunds) {
     if (!funds.isSurplus && funds.payment.period) allocateToPeriod(funds, funds.payment.period, balances);
+  }
+  for (const funds of paymentFunds) {
+    if (!funds.isSurplus) allocateToMarks(funds, balances);
   }
 
   const refundFunds = refunds.map(createFunds);

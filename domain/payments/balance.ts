@@ -1,6 +1,6 @@
 import { sortBy, sumBy } from '../collections';
 import { findUncoveredRanges } from '../dateRanges';
-import { getLaterDate, shiftDays, shiftMonths, type DateRange, type IsoDate } from '../dates';
+import { shiftDays, shiftMonths, type DateRange, type IsoDate } from '../dates';
 import type { CalculatedObligation } from '../tax/types';
 import type { Allocation, ObligationMark } from './types';
 
@@ -9,9 +9,6 @@ export const TOLERANCE_MINOR = 1_00;
 
 /** A payment this many days after a deadline is still taken to be for that deadline. */
 const GRACE_DAY_COUNT = 7;
-
-/** A bank books a transfer made on Friday evening on Monday. */
-const BOOKING_DELAY_DAY_COUNT = 3;
 
 /** One obligation while payments are being allocated to it. */
 export interface Balance {
@@ -45,7 +42,6 @@ export function createBalance(
   const markedMinor = Math.min(mark?.amountMinor ?? 0, amountMinor);
   const isCoveredFrom = (startDate: IsoDate) =>
     findUncoveredRanges({ startDate, endDate: dueDate }, coverage).length === 0;
-  const graceEndDate = shiftDays(dueDate, GRACE_DAY_COUNT);
   return {
     obligation,
     openMinor: amountMinor - markedMinor,
@@ -55,7 +51,7 @@ export function createBalance(
     isAmountIncomplete,
     isWindowCovered: isCoveredFrom(windowStartDate),
     isPeriodCovered: isCoveredFrom(periodStart),
-    graceEndDate: mark ? getLaterDate(graceEndDate, shiftDays(mark.date, BOOKING_DELAY_DAY_COUNT)) : graceEndDate,
+    graceEndDate: shiftDays(dueDate, GRACE_DAY_COUNT),
     nextWindowStartDate: shiftMonths(windowStartDate, obligation.deadlineRule === 'monthlyAdvance' ? 1 : 3),
   };
 }

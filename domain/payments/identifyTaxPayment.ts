@@ -26,7 +26,7 @@ const LEADING_TAX_NAME_PATTERN = new RegExp(
   `^[^а-яіїєґa-z]*(?:[соу]плата )?(?:${Object.values(TAX_NAMES).join('|')}|пдфо)(?![а-яіїєґ])`,
 );
 // «Гук» is also a surname, so the abbreviation counts only before a preposition or a slash-separated name.
-const TREASURY_PATTERN = /^г?ук(?: [ув] |[ .][^/]*\/|\/)|казначейств|дксу/;
+const TREASURY_PATTERN = /^г?ук(?: [ув] |[ .][^/]*\/|\/)|^(?:державн\S+ )?казначейств|казначейськ\S+ служб|дксу/;
 const TAX_OFFICE_PATTERN = /^(?:гу ?|головне управління )?д[пф][сі](?: [ув] | україни|$)|податков\S+ (?:служб|інспекц)/;
 const PAYROLL_PATTERN = buildWordPattern(
   'пдфо|ндфл|з/?п|(?:зарплат|заробітн|заработн|найман|працівник|співробітник)\\S*|на доходи фіз\\S*|оплат\\S+ праці',
@@ -34,15 +34,20 @@ const PAYROLL_PATTERN = buildWordPattern(
 const OTHER_PAYMENT_PATTERN = buildWordPattern('(?:судов|нерухом|земел|акциз|туристичн)\\S*|додану вартість');
 const FINE_PATTERN = buildWordPattern('штраф\\S*|пен[яіюи]|^[*;| ]*121(?!\\d)');
 
-/** A supplier's «платник єдиного податку» names no payment. */
-const TAX_STATUS_PATTERN = /платник\S* \S+/;
+/** «Платник єдиного податку» describes the payer, not the payment. */
+const TAX_STATUS_PATTERN = /платник\S* (?:[єе]дин\S*|[єе]п)/;
 
 const NO_CONTEXT: PayerContext = { savedAccounts: [], hasEmployees: false };
 
+function listNamedTaxes(text: string): TaxKind[] {
+  const paymentText = text.replace(TAX_STATUS_PATTERN, '');
+  return TAX_NAME_PATTERNS.filter(({ pattern }) => pattern.test(paymentText)).map(({ kind }) => kind);
+}
+
 function getKindByWording(text: string): TaxPaymentKind | undefined {
   if (PAYROLL_PATTERN.test(text)) return 'payroll';
-  const matches = TAX_NAME_PATTERNS.filter(({ pattern }) => pattern.test(text));
-  if (matches.length > 0) return matches.length === 1 ? matches[0].kind : 'unknown';
+  const kinds = listNamedTaxes(text);
+  if (kinds.length > 0) return kinds.length === 1 ? kinds[0] : 'unknown';
   return OTHER_PAYMENT_PATTERN.test(text) ? 'other' : undefined;
 }
 
@@ -95,7 +100,5 @@ export function identifyTaxPayment(row: Row): TaxPaymentKind | undefined {
 
 /** Whether a refund returns a tax payment. A rejected transfer comes back from the bank, quoting its purpose. */
 export function isTaxRefund(row: Row): boolean {
-  if (hasTaxRecipient(row)) return true;
-  const purpose = foldText(row.description).replace(TAX_STATUS_PATTERN, '');
-  return TAX_NAME_PATTERNS.some(({ pattern }) => pattern.test(purpose));
+  return hasTaxRecipient(row) || listNamedTaxes(foldText(row.description)).length > 0;
 }

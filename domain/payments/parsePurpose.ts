@@ -1,4 +1,12 @@
-import { getMonth, getYear, parseDateInput, type DateRange, type IsoDate } from '../dates';
+import {
+  getEarlierDate,
+  getLaterDate,
+  getMonth,
+  getYear,
+  parseDateInput,
+  type DateRange,
+  type IsoDate,
+} from '../dates';
 import { getMonthRange, getYearRange } from '../periods';
 import { foldText } from '../text';
 import type { TaxTransfer } from './types';
@@ -10,29 +18,34 @@ interface Mention {
   endIndex: number;
 }
 
-const MONTH_STEMS = [
-  'січ|янв',
-  'лют|фев',
-  'бер(?:ез|(?![а-я]))|март(?![а-я]{2})',
-  'квіт|апр',
-  'трав|ма[йя](?![а-я])',
-  'черв(?!о)|июн',
-  'лип|июл',
-  'серп|авг',
-  'вер(?:ес|(?![а-я]))|сент',
-  'жовт|окт',
-  'листоп|нояб',
-  'груд|дек(?:аб|(?![а-я]))',
+/** Ukrainian and Russian names in their usual cases and abbreviations. */
+const MONTH_NAMES = [
+  'січ(?:ень|ня|ні)?|янв(?:ар[ья])?',
+  'лют(?:ий|ого|ому)?|фев(?:р|рал[ья])?',
+  'бер(?:ез|езень|езня|езні)?|марта?',
+  'квіт(?:ень|ня|ні)?|апр(?:ел[ья])?',
+  'трав(?:ень|ня|ні)?|ма[йя]',
+  'черв(?:ень|ня|ні)?|июн[ья]?',
+  'лип(?:ень|ня|ні)?|июл[ья]?',
+  'серп(?:ень|ня|ні)?|авг(?:уста?)?',
+  'вер(?:ес|есень|есня|есні)?|сент(?:ябр[ья])?',
+  'жовт(?:ень|ня|ні)?|окт(?:ябр[ья])?',
+  'листоп(?:ад[аіу]?)?|нояб(?:р[ья])?',
+  'груд(?:ень|ня|ні)?|дек(?:абр[ья])?',
 ];
 // Roman numerals are typed with Latin and Cyrillic letters alike.
 const QUARTER_NAMES = ['1|[iі]|перш[а-я]+', '2|[iі]{2}|друг[а-я]+', '3|[iі]{3}|трет[а-яі]+', '4|[iі1]v|четверт[а-я]+'];
 
 const WORD_START = '(?:^|[^а-яіїєґa-z\\d])';
 const ORDINAL_SUFFIX = '(?:-?(?:и?й|го))?';
-const QUARTER_LIST_TAIL = `(?: ?(?:[-–,]|та|і) ?(?:${QUARTER_NAMES.join('|')})${ORDINAL_SUFFIX}){0,3}`;
+const QUARTER_LIST_TAIL = `(?:(?: ?[-–,] ?| та | і )(?:${QUARTER_NAMES.join('|')})${ORDINAL_SUFFIX}){0,3}`;
 
 const MENTION_PATTERNS = [
-  ...MONTH_STEMS.map((stem, index) => ({ source: `(?:${stem})`, startMonth: index + 1, endMonth: index + 1 })),
+  ...MONTH_NAMES.map((name, index) => ({
+    source: `(?:${name})(?![а-яіїєґ])`,
+    startMonth: index + 1,
+    endMonth: index + 1,
+  })),
   ...QUARTER_NAMES.map((name, index) => ({
     source: `(?:(?:${name})${ORDINAL_SUFFIX}(?=${QUARTER_LIST_TAIL}[ .-]?кв(?!іт))|q${index + 1}\\b)`,
     startMonth: index * 3 + 1,
@@ -48,6 +61,8 @@ const DATE_RANGE_PATTERN = new RegExp(`(${DATE})[ р.]*(?:по|до|[-–]) ?(${
 const DOCUMENT_DATE_PATTERN = new RegExp(`${DATE}|від \\d{1,2} \\S+(?: 20\\d{2})?`, 'g');
 const NUMERIC_MONTH_PATTERN = /\b(?:(0?[1-9]|1[0-2])[-–])?(0?[1-9]|1[0-2])(?=[./]20\d{2}\b)/g;
 const YEAR_PATTERN = /\b20(\d{2})\b|\b(\d{2}) ?р(?![а-нп-я])/;
+/** A name can be a month: «ФОП Лютий». */
+const PAYER_NAME_PATTERN = /ФОП(?: [А-ЯІЇЄҐ][а-яіїєґ'’]{2,})+/;
 const DEBT_PATTERN = /^[*;| ]*140\b|борг|недоїмк/;
 
 /** Without a year, a period that starts more than this many months after the payment is last year's. */
@@ -75,6 +90,10 @@ function findMentions(text: string): Mention[] {
   return [...namedMentions, ...numericMentions].sort((left, right) => left.endIndex - right.endIndex);
 }
 
+function getMentionRange({ startMonth, endMonth }: Mention, year: number): DateRange {
+  return { startDate: getMonthRange(year, startMonth).startDate, endDate: getMonthRange(year, endMonth).endDate };
+}
+
 function findDateRange(text: string): DateRange | undefined {
   const [startDate, endDate] = DATE_RANGE_PATTERN.exec(text)?.slice(1).map(parseDateInput) ?? [];
   return startDate && endDate && startDate <= endDate ? { startDate, endDate } : undefined;
@@ -88,20 +107,23 @@ function findNamedPeriod(text: string, paymentDate: IsoDate): DateRange | undefi
 
   const first = mentions[0];
   const last = mentions[mentions.length - 1];
-  const yearOffset = first.startMonth > last.endMonth ? 1 : 0;
   const lastYear = findYear(text.slice(last.endIndex));
+  // «грудень-січень» crosses a year end; «лютий та січень» is only out of order.
+  const yearOffset = first.startMonth - last.endMonth > 6 ? 1 : 0;
   const startYear =
     findYear(text.slice(first.endIndex, last.endIndex)) ??
     (lastYear === undefined ? (firstYear ?? inferYear(first.startMonth, paymentDate)) : lastYear - yearOffset);
+  const firstRange = getMentionRange(first, startYear);
+  const lastRange = getMentionRange(last, lastYear ?? startYear + yearOffset);
   return {
-    startDate: getMonthRange(startYear, first.startMonth).startDate,
-    endDate: getMonthRange(Math.max(lastYear ?? 0, startYear + yearOffset), last.endMonth).endDate,
+    startDate: getEarlierDate(firstRange.startDate, lastRange.startDate),
+    endDate: getLaterDate(firstRange.endDate, lastRange.endDate),
   };
 }
 
 /** What the purpose line of a tax payment says about the obligations that it pays. */
 export function parsePurpose(purpose: string, paymentDate: IsoDate): Pick<TaxTransfer, 'period' | 'isDebtPayment'> {
-  const text = foldText(purpose);
+  const text = foldText(purpose.replace(PAYER_NAME_PATTERN, ''));
   return {
     period: findDateRange(text) ?? findNamedPeriod(text.replace(DOCUMENT_DATE_PATTERN, ' '), paymentDate),
     isDebtPayment: DEBT_PATTERN.test(text),

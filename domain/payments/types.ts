@@ -17,7 +17,7 @@ export interface ObligationMark {
   date: IsoDate;
   /** What was paid elsewhere. A later increase of the obligation is still owed. */
   amountMinor: number;
-  /** The payments already allocated when the mark was made, so none of them is the marked payment. */
+  /** The payments that already settled this or an earlier obligation, so none of them is the marked payment. */
   priorTransactionIds: number[];
 }
 

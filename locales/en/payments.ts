@@ -1,8 +1,6 @@
 export const payments = {
   checklist: {
     title: 'What to do',
-    emptyTitle: 'The list is empty for now',
-    empty: 'Add a statement, and Lichba will tick what is paid by itself.',
     addStatement: 'Add a statement',
     showAll: 'Full list',
     hiddenOpen_one: '{{count}} more open item',
@@ -20,7 +18,7 @@ export const payments = {
       'Lichba cannot see whether these were done, so it does not count them as debts. Add a statement or mark them by hand.',
   },
   allocations: {
-    statement: 'Payment of {{date}}',
+    statement: 'Paid on {{date}}',
     credit: 'Tax recalculated on {{date}}',
     manual: 'From another account {{date}}',
     manualFiling: 'Filed elsewhere {{date}}',

@@ -1,8 +1,6 @@
 export const payments = {
   checklist: {
     title: 'Що зробити',
-    emptyTitle: 'Список поки порожній',
-    empty: 'Додайте виписку — і Лічба сама позначатиме, що вже сплачено.',
     addStatement: 'Додати виписку',
     showAll: 'Увесь список',
     hiddenOpen_one: 'Ще {{count}} невиконаний пункт',
@@ -24,7 +22,7 @@ export const payments = {
       'Лічба не бачить, чи ці пункти виконано, тому не вважає їх боргом. Додайте виписку або позначте їх вручну.',
   },
   allocations: {
-    statement: 'Платіж від {{date}}',
+    statement: 'Сплачено {{date}}',
     credit: 'Перерахунок податку від {{date}}',
     manual: 'З іншого рахунку {{date}}',
     manualFiling: 'Подано поза Лічбою {{date}}',

@@ -4,7 +4,7 @@ import type { IsoDate } from '@/domain/dates';
 import { AppError } from '@/domain/errors';
 import type { AppDependencies } from '../dependencies';
 import { writeProfileData } from '../profiles/writeProfileData';
-import { findObligation } from './getObligations';
+import { findObligation, getObligations } from './getObligations';
 
 /** Makes the payment settle `obligationId` before anything else. */
 export function linkPayment(
@@ -36,7 +36,10 @@ export function markObligation(
   if (!obligation || obligation.status === 'paid') {
     throw new AppError('payments.errors.notOpen', `markObligation: obligationId=${obligationId} is not open`);
   }
-  const { allocations, remainingMinor } = obligation;
+  const { kind, dueDate, allocations, remainingMinor } = obligation;
+  const priorTransactionIds = getObligations(dependencies, profileId)
+    .filter((other) => other.kind === kind && other.dueDate <= dueDate)
+    .flatMap((other) => other.allocations.flatMap(({ transactionId }) => transactionId ?? []));
   const markedMinor = allocations.find(({ origin }) => origin === 'manual')?.amountMinor ?? 0;
   writeProfileData(dependencies, profileId, (database) =>
     upsertObligationMark(database, profileId, {
@@ -44,7 +47,7 @@ export function markObligation(
       origin: 'manual',
       date,
       amountMinor: markedMinor + remainingMinor,
-      priorTransactionIds: allocations.flatMap(({ transactionId }) => transactionId ?? []),
+      priorTransactionIds,
     }),
   );
 }

@@ -1,0 +1,78 @@
+import { TEST_RECIPIENTS } from '@/dev/payments/taxPaymentRows';
+import type { Session } from '../session';
+
+const ESV = { obligationId: 'esv:2026-07-01:2026-09-30' };
+const TOAST_DURATION_MS = 3000;
+
+async function pasteAccount({ page, t, pressControl }: Session, iban: string): Promise<void> {
+  const { recipientName, recipientCode } = TEST_RECIPIENTS.esv;
+  await page.evaluate((text) => navigator.clipboard.writeText(text), `${recipientName}\n${recipientCode}\n${iban}`);
+  await pressControl(t('payments.form.paste'));
+}
+
+/** `.ci/checks/20-payment-qr-screenshot.sh` decodes the two `pay-qr-*` images. */
+async function captureFirstPayment(session: Session): Promise<void> {
+  const { page, t, loadDemo, openScreen, pressControl, captureScreen } = session;
+  await loadDemo('empty');
+  await openScreen('Pay', ESV);
+  await captureScreen('pay-no-account');
+  await pressControl(t('payments.accounts.add'));
+  await pasteAccount(session, 'UA153003350000026009999000104');
+  await captureScreen('recipient-form-error');
+  await pasteAccount(session, TEST_RECIPIENTS.esv.iban);
+  await pressControl(t('common.save'));
+  await page.waitForTimeout(TOAST_DURATION_MS);
+  await captureScreen('pay-qr-003');
+  await pressControl(t('payments.qr.formatName', { format: '002' }), 'radio');
+  await captureScreen('pay-qr-002');
+  await pressControl(t('common.close'));
+
+  await openScreen('Settlement', { obligationId: 'esv:2026-04-01:2026-06-30' });
+  await captureScreen('settlement-uncovered');
+  await pressControl(t('common.back'));
+}
+
+async function captureChecklist({
+  page,
+  t,
+  loadDemo,
+  openScreen,
+  pressControl,
+  captureScreen,
+}: Session): Promise<void> {
+  await loadDemo('shop');
+  await page.getByTestId('checklist').evaluate((element) => element.scrollIntoView());
+  await captureScreen('checklist-home');
+  await pressControl(t('payments.checklist.showAll'));
+  await page.getByText(t('payments.checklist.groups.done'), { exact: true }).click();
+  await captureScreen('checklist-done');
+  await page.getByTestId('singleTax:2026-08-01:2026-08-31').last().click();
+  await captureScreen('settlement-paid');
+  await pressControl(t('common.back'));
+
+  await openScreen('Settlement', ESV);
+  await pressControl(t('payments.link.title'));
+  await captureScreen('settlement-link');
+  await pressControl(t('common.close'));
+  await pressControl(t('payments.markPaid.title'));
+  await captureScreen('settlement-mark');
+  await pressControl(t('common.close'));
+}
+
+async function captureNewYear({ t, setDate, openScreen, pressControl, captureScreen }: Session): Promise<void> {
+  await setDate('2027-01-07');
+  await openScreen('RecipientAccounts');
+  await captureScreen('recipient-accounts');
+  await openScreen('Pay', { obligationId: 'military:2026-12-01:2026-12-31' });
+  await captureScreen('pay-expired-account');
+  await pressControl(t('common.close'));
+
+  await openScreen('Pay', ESV);
+  await captureScreen('pay-overdue');
+}
+
+export async function runFlow(session: Session): Promise<void> {
+  await captureFirstPayment(session);
+  await captureChecklist(session);
+  await captureNewYear(session);
+}
