@@ -61,7 +61,6 @@ export const transactions = sqliteTable(
     index('transactions_totals').on(
       table.profileId,
       table.date,
-      table.importId,
       table.taxableMinor,
       table.amountUahMinor,
       table.klass,

@@ -4,6 +4,7 @@ import { getAccountKind } from './accountKinds';
 import { findSubject, type Subject } from './findSubject';
 import { hasTaxCounterparty } from './hasTaxCounterparty';
 import { identifyOwner, type OwnerEvidence } from './identifyOwner';
+import { isExchange } from './isExchange';
 import { createPhrasePattern } from './phrasePatterns';
 import type { RowText } from './readRowText';
 import { isReversal } from './reversals';
@@ -13,6 +14,7 @@ import {
   CASH_DEPOSIT_PHRASES,
   EXPLAINED_REFUND_PHRASES,
   INTEREST_PHRASES,
+  REPAYABLE_AID_PHRASES,
   TRADE_PHRASES,
 } from './vocabulary';
 
@@ -20,6 +22,7 @@ const AMBIGUOUS_PATTERN = createPhrasePattern(AMBIGUOUS_PHRASES);
 const CASH_DEPOSIT_PATTERN = createPhrasePattern(CASH_DEPOSIT_PHRASES);
 const EXPLAINED_REFUND_PATTERN = createPhrasePattern(EXPLAINED_REFUND_PHRASES);
 const INTEREST_PATTERN = createPhrasePattern(INTEREST_PHRASES);
+const REPAYABLE_AID_PATTERN = createPhrasePattern(REPAYABLE_AID_PHRASES);
 const TRADE_PATTERN = createPhrasePattern(TRADE_PHRASES);
 
 interface Credit {
@@ -31,10 +34,6 @@ interface Credit {
 }
 
 type CreditRule = (credit: Credit) => Classification | undefined;
-
-function isPostedByBank({ row, text }: Credit): boolean {
-  return text.party.isBank || !text.party.key || getAccountKind(row.counterpartyIban) === 'bankInternal';
-}
 
 /** The bank often names the owner as the payer of this row, so it precedes the own-transfer rule. */
 const classifyDistributedReceipt: CreditRule = ({ row }) => {
@@ -50,10 +49,12 @@ const classifyTreasuryRefund: CreditRule = ({ row, subject }) => {
   return { klass: 'refund', reason: 'treasuryRefund', needsReview: subject?.kind !== 'refund' };
 };
 
-const classifyExchange: CreditRule = (credit) => {
-  const { subject, ownerEvidence } = credit;
-  if (subject?.kind !== 'exchange' || !(subject.isLeading || ownerEvidence || isPostedByBank(credit))) return undefined;
-  return { klass: 'exchange', reason: 'exchangeWording', needsReview: false };
+const classifyExchange: CreditRule = ({ row, text, subject, ownerEvidence }) => {
+  const isCertain = isExchange(row, text, subject, ownerEvidence);
+  // A counterparty that is no company may be one of the bank's internal accounts, which have arbitrary names.
+  const isLikely =
+    subject?.kind === 'exchange' && subject.isLeading && !text.party.isCompany && row.currency === HOME_CURRENCY;
+  return isCertain || isLikely ? { klass: 'exchange', reason: 'exchangeWording', needsReview: !isCertain } : undefined;
 };
 
 const classifyCashDeposit: CreditRule = ({ text, context, ownerEvidence, subject }) => {
@@ -88,8 +89,9 @@ const classifyOwnAccountCaption: CreditRule = ({ text, subject }) => {
 
 const classifyLoanOrNonTaxable: CreditRule = ({ text, subject }) => {
   if (subject?.kind !== 'loan' && subject?.kind !== 'nonTaxable') return undefined;
+  if (!subject.isLeading && !text.party.isBank && !REPAYABLE_AID_PATTERN.test(text.purpose)) return undefined;
   // A bank that pays for goods which a customer bought on credit cites the customer's loan contract.
-  if (!(subject.isLeading || text.party.isBank) || TRADE_PATTERN.test(text.purpose)) return undefined;
+  if (TRADE_PATTERN.test(text.purpose)) return undefined;
   if (subject.kind === 'loan') return { klass: 'loan', reason: 'loanWording', needsReview: !subject.isLeading };
   return { klass: 'nonTaxable', reason: 'nonTaxableWording', needsReview: !INTEREST_PATTERN.test(text.purpose) };
 };
@@ -115,7 +117,8 @@ const classifyDoubtfulIncome: CreditRule = ({ text, subject, ownerEvidence }) =>
   if (ownerEvidence) return { klass: 'income', reason: 'possibleNamesake', needsReview: true };
   const isSale = subject?.kind === 'sale' || subject?.kind === 'fee';
   if (isSale && subject.isLeading) return undefined;
-  const isAmbiguous = (subject && !isSale) || AMBIGUOUS_PATTERN.test(text.purpose);
+  // A bank that credits money without naming a sale is seldom paying for one.
+  const isAmbiguous = (!isSale && (subject || text.party.isBank)) || AMBIGUOUS_PATTERN.test(text.purpose);
   return isAmbiguous ? { klass: 'income', reason: 'ambiguousWording', needsReview: true } : undefined;
 };
 

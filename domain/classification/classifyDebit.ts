@@ -1,7 +1,9 @@
+import { isTreasuryIban } from '../payments/getBudgetCode';
 import { findSubject } from './findSubject';
-import { identifyOwner } from './identifyOwner';
-import type { RowText } from './readRowText';
 import { hasTaxCounterparty } from './hasTaxCounterparty';
+import { identifyOwner } from './identifyOwner';
+import { isExchange } from './isExchange';
+import type { RowText } from './readRowText';
 import type { ClassifiableRow, Classification, ClassificationContext } from './types';
 
 function findDebitClass(
@@ -12,17 +14,19 @@ function findDebitClass(
   if (hasTaxCounterparty(row)) return { klass: 'taxPayment', reason: 'taxRecipient' };
 
   const subject = findSubject(row, text.purpose);
-  if (subject?.kind === 'exchange') return { klass: 'exchange', reason: 'exchangeWording' };
+  const ownerEvidence = identifyOwner(row, text.party, owner);
+  // A VAT payer's electronic account at the Treasury is in their own name.
+  if (ownerEvidence && isTreasuryIban(row.counterpartyIban ?? ''))
+    return { klass: 'taxPayment', reason: 'taxRecipient' };
+  if (isExchange(row, text, subject, ownerEvidence)) return { klass: 'exchange', reason: 'exchangeWording' };
   // A bank books a loan on an account in the borrower's own name.
   if (subject?.kind === 'loan' && subject.isLeading) return { klass: 'loan', reason: 'loanWording' };
-
-  const ownerEvidence = identifyOwner(row, text.party, owner);
   if (ownerEvidence && ownerEvidence !== 'possibleNamesake') return { klass: 'ownTransfer', reason: ownerEvidence };
 
   if (subject?.kind === 'ownAccount' && (text.isCaption || text.party.isBank)) {
     return { klass: 'ownTransfer', reason: 'ownAccountWording' };
   }
-  if (subject?.kind === 'loan') return { klass: 'loan', reason: 'loanWording' };
+  if (subject?.kind === 'loan' && text.party.isBank) return { klass: 'loan', reason: 'loanWording' };
   if (subject?.kind === 'refund') return { klass: 'refund', reason: 'refundWording' };
   return { klass: 'expense', reason: 'defaultDebit' };
 }

@@ -1,9 +1,9 @@
+import { memoize } from '../memoize';
 import { isValidTaxId } from '../identifiers';
-import { memoizeByText } from './memoizeByText';
 import { parsePartyName } from './parsePartyName';
 import type { ClassifiableRow } from './types';
 
-const isPersonalTaxId = memoizeByText(isValidTaxId);
+const isPersonalTaxId = memoize(isValidTaxId);
 
 /**
  * Identifies a counterparty across rows; null when the row names none. A company goes by its name and not its code,

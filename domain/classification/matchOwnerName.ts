@@ -1,5 +1,5 @@
+import { memoize } from '../memoize';
 import { replaceLatinHomoglyphs } from '../text';
-import { memoizeByText } from './memoizeByText';
 import { parsePartyName, type PartyName } from './parsePartyName';
 
 /** `similar`: the surname matches and the rest neither confirms nor rules out the owner. */
@@ -32,7 +32,9 @@ function getPhoneticKey(word: string): string {
 }
 
 /** A word in Latin letters is either a transliteration or Cyrillic typed with homoglyphs. */
-const getPhoneticKeys = memoizeByText((word) => [...new Set([word, replaceLatinHomoglyphs(word)])].map(getPhoneticKey));
+const getPhoneticKeys = memoize((word: string) =>
+  [...new Set([word, replaceLatinHomoglyphs(word)])].map(getPhoneticKey),
+);
 
 function compareKeys(word: string, ownerWord: string, isMatch: (key: string, ownerKey: string) => boolean): boolean {
   return getPhoneticKeys(word).some((key) => getPhoneticKeys(ownerWord).some((ownerKey) => isMatch(key, ownerKey)));
@@ -47,8 +49,9 @@ function isInitial(word: string): boolean {
   return /^(.|[yi][uae]|[kzsc]h)$/.test(word);
 }
 
-function isWordOrInitial(word: string, ownerWord: string): boolean {
-  if (!isInitial(word) && !isInitial(ownerWord)) return isSameWord(word, ownerWord);
+/** A bank's field length can cut a patronymic anywhere. A cut first name could be another name: `Ян`, `Яна`. */
+function isWordOrAbbreviation(word: string, ownerWord: string, isPatronymic: boolean): boolean {
+  if (!isPatronymic && !isInitial(word) && !isInitial(ownerWord)) return isSameWord(word, ownerWord);
   return compareKeys(word, ownerWord, (key, ownerKey) => ownerKey.startsWith(key) || key.startsWith(ownerKey));
 }
 
@@ -59,7 +62,7 @@ function hasSameConsonants(word: string, ownerWord: string): boolean {
 }
 
 /** The profile holds the surname first. A double surname is hyphenated. */
-const splitOwnerName = memoizeByText((ownerName) => {
+const splitOwnerName = memoize((ownerName: string) => {
   const { words, foldedText } = parsePartyName(ownerName);
   const surnameWordCount = foldedText.includes(`${words[0]}-${words[1]}`) ? 2 : 1;
   return { surnameWords: words.slice(0, surnameWordCount), givenWords: words.slice(surnameWordCount) };
@@ -75,7 +78,7 @@ export function matchOwnerName(party: PartyName, ownerName: string): NameMatch {
 
   // Either side may omit the patronymic.
   const pairs = givenWords.slice(0, owner.givenWords.length).map((word, index) => [word, owner.givenWords[index]]);
-  if (pairs.length > 0 && pairs.every(([word, ownerWord]) => isWordOrInitial(word, ownerWord))) {
+  if (pairs.length > 0 && pairs.every(([word, ownerWord], index) => isWordOrAbbreviation(word, ownerWord, index > 0))) {
     return pairs[0].some(isInitial) ? 'initials' : 'full';
   }
   return pairs.every(([word, ownerWord]) => hasSameConsonants(word, ownerWord)) ? 'similar' : 'none';

@@ -1,5 +1,5 @@
+import { memoize } from '../memoize';
 import { foldText } from '../text';
-import { memoizeByText } from './memoizeByText';
 import { createPhrasePattern, splitWords } from './phrasePatterns';
 import { BANK_PHRASES, SETTLEMENT_PHRASES } from './vocabulary';
 
@@ -29,7 +29,7 @@ export interface PartyName {
   isPaymentProcessor: boolean;
 }
 
-export const parsePartyName = memoizeByText((name): PartyName => {
+export const parsePartyName = memoize((name: string): PartyName => {
   const foldedText = foldText(name);
   const words = splitWords(foldedText.replace(LEGAL_FORM_PATTERN, ' '));
   // `foldText` keeps a Latin `i` that stands alone, as in `Зразок i партнери`.

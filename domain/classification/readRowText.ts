@@ -15,9 +15,11 @@ export interface RowText {
 export function readRowText(row: Pick<ClassifiableRow, 'counterparty' | 'description'>): RowText {
   const party = parsePartyName(row.counterparty);
   const description = foldText(row.description);
+  // Banks abbreviate «відсотки» as `%%`.
+  const purpose = description.replace('%%', ' відсотки ');
   if (party.isCompany) {
-    return { party, description, purpose: description.replace(party.foldedText, ''), isCaption: false };
+    return { party, description, purpose: purpose.replace(party.foldedText, ''), isCaption: false };
   }
   const isCaption = !description || description.startsWith(party.foldedText);
-  return { party, description, purpose: description || party.foldedText, isCaption };
+  return { party, description, purpose: purpose || party.foldedText, isCaption };
 }

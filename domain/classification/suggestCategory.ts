@@ -1,5 +1,5 @@
+import { memoize } from '../memoize';
 import type { ExpenseCategory } from '../transactions/expenseCategories';
-import { memoizeByText } from './memoizeByText';
 import { createPhraseFinder } from './phrasePatterns';
 import type { RowText } from './readRowText';
 
@@ -55,7 +55,7 @@ const findGeneralCategory = createPhraseFinder({
   ],
 });
 
-const findCategoryByName = memoizeByText((foldedName) => ({ category: findSpecificCategory(foldedName)?.kind }));
+const findCategoryByName = memoize((foldedName: string) => ({ category: findSpecificCategory(foldedName)?.kind }));
 
 export function suggestCategory(mcc: number | null | undefined, { purpose, party }: RowText): ExpenseCategory {
   return (

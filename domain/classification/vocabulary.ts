@@ -1,19 +1,21 @@
 // The Ukrainian, Russian and English phrases of payment purposes. `createPhrasePattern` defines the syntax.
 
-const FOREIGN_CURRENCY =
-  '((ін|іноз*|иностр*|безгот*|кошт*|[ву] сумі|foreign) ){0,3}(валют*|вал|інвалют*|currency|usd|eur|gbp|pln|chf|дол|доларів|долларов|євро|евро)';
+const CURRENCY_NOUN = '(валют*|вал|ів|інвалют*|currency|fx|usd|eur|gbp|pln|chf|cad|дол|долар*|доллар*|євро|евро)';
+const FOREIGN_CURRENCY = `((ін|іноз*|иностр*|безгот*|кошт*|[ву] сумі|foreign) ){0,3}${CURRENCY_NOUN}`;
 const FOREIGN_ACCOUNT = '(доларов*|євров*|валютн*|долларов*|usd|eur) (рахун*|сч[её]т*|account)';
 const HOME_ACCOUNT = '(гривнев*|гривен*|uah|hryvnia) (рахун*|сч[её]т*|account)';
+/** Any adjective or participle in the genitive, as in `повернення гарантійного платежу`. */
+const ADJECTIVE = '*(ого|ої|их|ой|ых)';
 const CONTRACT = '(дог*|угод*)';
 const LOAN =
   '(позик[аиуо]*|позичк*|мікропозик*|за[её]м|займ[ау]?|(мікро)?кредит(у|ом|а)?|овердрафт*|транш(у|а)? кредит*)';
 const LOAN_CONTRACT = `(кредитн* (${CONTRACT}|кошт*|ліні*|средств*|лини*)|кред ${CONTRACT}|${CONTRACT} ((про|надання|безвідс*|безпроц*|поворотн*|беспроц*) ){0,3}${LOAN})`;
-const REFUND = '(поверн*|повер|пов|возвр|возврат*)';
+const REFUND = '(поверн*|поверта*|повер|пов|возвр|возврат*)';
 const REFUND_CAUSE =
   '(помилк*|надмір*|надлишк*|зайво|невірн*|невикорист*|подвійн*|незарах*|переплат*|ошибоч*|излишн*|неиспольз*|платіжн* (інстр*|доруч*))';
 
 /** Follows a noun that stands alone, so that `кредит згідно договору` matches and `кредит плюс` does not. */
-const NO_FURTHER_NOUN = `(?=$| ($|(за|по|від|от|на|для|згідно|зг|согласно|відповідно|у|в|з|без|через|of|for|from|to|under|per|ref) ))`;
+const NO_FURTHER_NOUN = `(?=$|[.,:;]|\\s[-–—]| ($|(за|по|від|от|на|для|згідно|зг|согласно|відповідно|у|в|з|без|через|of|for|from|to|under|per|ref) ))`;
 
 export const SETTLEMENT_PHRASES = [
   '(інтернет)?[еэ]квайр*|acquiring|cmps|мерчант*|pos термінал*',
@@ -22,11 +24,12 @@ export const SETTLEMENT_PHRASES = [
   '(покриття|відшк*) (за|по) (проведен* )?(тран[сз]акц*|операц*)',
 ];
 
-/** Names what was sold, or the document of a sale. */
+/** Names what was sold or done, or the document of a sale. */
 export const TRADE_PHRASES = [
-  'за ((надані|виконані|поставлен*|проданий) )?(товар*|послуг*|робот*|услуг*|работ*)',
+  'за ((надані|виконані|поставлен*|проданий) )?(товар*|послуг*|робот*|ремонт*|лікуван*|навчан*|услуг*|работ*)|(згідно|зг) (з )?рах*',
   'акт(у|а|ом|ів)?|інвойс*|invoice*|inv|services?|замовлен*|заказ*|накладн*',
-  'виручк*|выручк*|виторг*',
+  'виручк*|выручк*|виторг*|[ву] (оплату|розстрочку)|споживч*|покуп(ець|ц*)|частинами',
+  'розробк*|консульт*|підготовк*|супров*|аналіз*|development|consulting|drafting|milestone',
   ...SETTLEMENT_PHRASES,
 ];
 
@@ -34,14 +37,14 @@ export const SALE_PHRASES = ['оплат*|опл|сплат*|(перед|пре�
 
 const CONVERSION_PHRASES = [
   `(конвертац*|конверсі*|обмін*|обмен*) ${FOREIGN_CURRENCY}`,
-  `конвертаці[яї]( кошт*|${NO_FURTHER_NOUN})|конверсійн* операц*|валютно обмінн*|валютообмінн*|у?мвру?`,
+  `конвертаці[яї]( кошт*|${NO_FURTHER_NOUN})|конверсійн* операц*|валютно обмінн*|валютообмінн*|у?мвру?|міжбанку?|міжбанківськ* (валютн* )?ринк*`,
   '(currency|fx) (exchange|conversion)',
   `купівл* продаж* ${FOREIGN_CURRENCY}`,
 ];
 const CURRENCY_SALE_PHRASES = [
   ...CONVERSION_PHRASES,
   `((виручк*|выручк*) (від|от) )?(продаж*|продан*|прод|sale of) ${FOREIGN_CURRENCY}`,
-  '(currency|fx) sale',
+  '(currency|fx) sale|^продаж uah',
 ];
 const CURRENCY_PURCHASE_PHRASES = [
   ...CONVERSION_PHRASES,
@@ -52,17 +55,31 @@ const CURRENCY_PURCHASE_PHRASES = [
 /** A sale can only credit hryvnias or debit foreign currency, and a purchase the reverse. */
 export const EXCHANGE_PHRASES = {
   homeCredit: [...CURRENCY_SALE_PHRASES, `(з|із|с|from) ${FOREIGN_ACCOUNT}`],
-  foreignDebit: [...CURRENCY_SALE_PHRASES, `(на|to) ${HOME_ACCOUNT}`],
+  foreignDebit: [...CURRENCY_SALE_PHRASES, '(на|для) продаж*', `(на|to) ${HOME_ACCOUNT}`],
   homeDebit: [...CURRENCY_PURCHASE_PHRASES, `(на|to) ${FOREIGN_ACCOUNT}`],
   foreignCredit: [...CURRENCY_PURCHASE_PHRASES, `(з|із|с|from) ${HOME_ACCOUNT}`],
 };
 
+/** In a bank's own text, one of each in any order names an exchange. */
+export const EXCHANGE_WORDS = {
+  actions: [
+    'прода*|реалізац*|купівл*|куплен*|придбан*|конверт*|конверс*|обмін*|обмен*|sale|sold|sell|bought|conversion|exchange',
+  ],
+  currencies: [CURRENCY_NOUN],
+};
+
+export const REPAYABLE_AID_PHRASES = [
+  '(фін* )?(доп(омог*|ом)?|помощ*) (на )?(поворотн*|зворотн*|возвратн*)',
+  `(${REFUND} (частин* |${ADJECTIVE} ){0,2})?(поворотн*|поворот|повор|пов|зворотн*|возвратн*) ((безвідс*|безпроц*|беспроц*|фін*|фин*) ){0,3}((фін)?доп(омог*|ом)?|(фин)?помощ*)`,
+];
+
 export const LOAN_PHRASES = [
-  `(${REFUND} )?(поворотн*|поворот|повор|пов|зворотн*|возвратн*) ((безвідс*|безпроц*|беспроц*|фін*|фин*) ){0,3}((фін)?доп*|(фин)?помощ*)`,
-  `${REFUND} (фін* доп*|фіндоп*|фин* помощ*|финпомощ*)|(${REFUND} )?б?пфд`,
-  `(${REFUND}|погаш*|[ос]плат*|надан*|видач*|выдач*|предоставлен*|отриман*) ((за|по|згідно|зг|з|частин*|тіла|тела|основн*|борг*|долг*|заборг*|задолж*|сум*|кошт*|безвідс*|безпроц*|беспроц*|надан*) ){0,5}(${LOAN_CONTRACT}|${LOAN})`,
+  ...REPAYABLE_AID_PHRASES,
+  '[ву] (борг|позику|долг)',
+  `${REFUND} (фін* доп(омог*|ом)?|фіндоп(омог*|ом)?|фин* помощ*|финпомощ*)|(${REFUND} )?б?пфд`,
+  `(${REFUND}|погаш*|[ос]плат*|надан*|видач*|выдач*|предоставлен*|отриман*) ((за|по|згідно|зг|з|частин*|тіла|тела|основн*|борг*|долг*|заборг*|задолж*|сум*|кошт*|безвідс*|${ADJECTIVE}) ){0,5}(${LOAN_CONTRACT}|${LOAN})`,
   LOAN_CONTRACT,
-  `(${LOAN}|loan)${NO_FURTHER_NOUN}`,
+  `(${LOAN}|(interest free |(short|long) term )?loan)${NO_FURTHER_NOUN}`,
   'loan (disbursement|repayment|agreement|principal)|(repayment|disbursement) of (the )?loan',
 ];
 
@@ -70,14 +87,15 @@ export const LOAN_PHRASES = [
 export const EXPLAINED_REFUND_PHRASES = [
   `${REFUND} ((кошт*|средств*|як|сум*) ){0,2}${REFUND_CAUSE}`,
   `(скасуван*|відмін[аи]|отмен[аы]|cancell?ation)(?=$|[.:]| (операц*|покупк*|плат*|переказ*|тран[сз]акц*|оплат*|списан*))`,
-  'сторно|сторнуван*|reversal',
+  '(помилков*|ошибочн*) (отриман*|зарахован*|перерахован*|сплачен*|полученн*|перечисленн*)',
+  'сторно|сторнуван*|reversal|chargeback|чарджбек',
 ];
 
 export const REFUND_PHRASES = [
   ...EXPLAINED_REFUND_PHRASES,
-  `${REFUND} ((частин*|залишк*|сплачен*|перерахован*|попередн*|гарантійн*|забезпечувальн*|ден*) ){0,2}(кошт*|грош*|средств*|денег|сум*|плат*|оплат*|(перед|пред)о?плат*|аванс*|товар*|покупк*|переказ*|завдатк*|застав*|внеск*|коміс*|комисс*)`,
+  `${REFUND} ((частин*|залишк*|ден|${ADJECTIVE}) ){0,2}(кошт*|грош*|средств*|денег|сум*|плат*|оплат*|(перед|пред)о?плат*|аванс*|товар*|покупк*|переказ*|завдатк*|вартост*|стоимост*|різниц*|застав*|забезпечен*|внеск*|коміс*|комисс*)`,
   `(повернення|возврат|refund)${NO_FURTHER_NOUN}`,
-  'refund (payment|order|invoice)|return of (funds|payment)|returned payment|payment returned',
+  'refund (payment|order|invoice)|(*payment|order|subscription|fee) refund$|return of (funds|payment)|returned payment|payment returned',
 ];
 
 export const NON_TAXABLE_PHRASES = [
@@ -97,13 +115,13 @@ export const OWN_ACCOUNT_PHRASES = [
   '(на|з|із|зі) (чорн*|біл*|платинов*|залізн*|жовт*) карт*|(на|с) (ч[её]рн*|бел*) карт*|(to|from) (the )?(black|white) card',
   '(на|з|із) ((гривнев*|доларов*|євров*) )?рахун* фоп(?=$| для переказу)',
   '(між|между) (власн*|своїми|своими|собственн*) (рахунк*|счет*|карт*)|between own accounts',
-  '(на|з|із|зі) (сво[юяє]*|свій|свого|власн*) (карт*|рахун*)',
+  '(на|з|із|зі|поповнен*) (сво[юяє]*|свій|свого|власн*|особист*) ((поточн*|картков*|валютн*) )?(карт*|рахун*)',
   '(розміщен*|поповнен*|повернен*) ((кошт*|на|з|сум*|строков*|банківськ*) ){0,3}(депозит*|вклад(у|н*)?)',
 ];
 
 /** Words that raise doubt about a credit that matched no phrase in a position that decides its class. */
 export const AMBIGUOUS_PHRASES = [
-  'поверн*|возврат*|refund*|позик*|займ[ау]?|кредит(у|ом)?|loan|(?<!безповоротн* )фін* допомог*|кешбек*|роялті|компенсац*',
+  'поверн*|поверта*|возврат*|refund*|позик*|займ[ау]?|кредит(у|ом)?|loan|(?<!безповоротн* )фін* допомог*|кешбек*|роялті|компенсац*',
   '(власн*|особист*) кошт*|own funds',
 ];
 
@@ -116,4 +134,4 @@ export const CASH_DEPOSIT_PHRASES = [
 export const CARRIED_BALANCE_PHRASES = ['^#?перенесення залишку'];
 
 /** Counterparty names under which a bank posts its own operations. */
-export const BANK_PHRASES = ['*банк|*банку|*bank|пумб|клієнт(а|ів)'];
+export const BANK_PHRASES = ['*банк|*банку|*bank|пумб', `(продаж*|купівл*) (uah|${FOREIGN_CURRENCY})`];
