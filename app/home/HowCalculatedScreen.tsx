@@ -5,6 +5,7 @@ import { CumulativeNotices } from '@/components/tax/CumulativeNotices';
 import { DeadlineDetails } from '@/components/tax/DeadlineDetails';
 import { FixedFormula } from '@/components/tax/FixedFormula';
 import { ObligationStatusBadge } from '@/components/tax/ObligationStatusBadge';
+import { IncomePreview } from '@/components/transactions/IncomePreview';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
@@ -16,7 +17,7 @@ import { ValueRow } from '@/components/ui/ValueRow';
 import { useObligationText } from '@/hooks/tax/useObligationText';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
 import { useDataQuery } from '@/hooks/useDataQuery';
-import { getObligations } from '@/services/payments/getObligations';
+import { findObligation } from '@/services/payments/getObligations';
 import { formatMoney } from '@/utils/format';
 import type { ScreenProps } from '../navigation/screenRegistry';
 
@@ -24,7 +25,7 @@ export function HowCalculatedScreen({ route: { params } }: ScreenProps<{ obligat
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getFullTitle } = useObligationText();
-  const obligation = useDataQuery(getObligations, useActiveProfile().id).find(({ id }) => id === params.obligationId);
+  const obligation = useDataQuery(findObligation, useActiveProfile().id, params.obligationId);
 
   if (!obligation) {
     return (
@@ -60,6 +61,7 @@ export function HowCalculatedScreen({ route: { params } }: ScreenProps<{ obligat
           <ObligationStatusBadge obligation={obligation} />
         </ListRow>
       </RowGroup>
+      {calcTrace.formula === 'cumulative' && <IncomePreview range={calcTrace.incomeRange} />}
       <DeadlineDetails obligation={obligation} />
     </SheetScreen>
   );

@@ -5,6 +5,7 @@ import { useOfflineUpload } from '@/hooks/register/useOfflineUpload';
 import { useReminders } from '@/hooks/reminders/useReminders';
 import { usePendingFilings } from '@/hooks/reports/usePendingFilings';
 import { useMissingRateRetry } from '@/hooks/transactions/useMissingRateRetry';
+import { usePendingReclassifications } from '@/hooks/transactions/usePendingReclassifications';
 import { useDateRollover } from '@/hooks/useDateRollover';
 
 /** The work that runs for all profiles while the app is open, whichever screen is shown. */
@@ -14,6 +15,7 @@ export function AutomaticTasks() {
   useAccountSession();
   useAutomaticSync();
   useMissingRateRetry();
+  usePendingReclassifications();
   useDailyCabinetCheck();
   usePendingFilings();
   useOfflineUpload();

@@ -1,6 +1,7 @@
 import { navigationRef } from '@/app/navigation/navigationRef';
 import type { IsoDate } from '@/domain/dates';
 import type { Language } from '@/domain/settings';
+import { refreshReminders } from '@/hooks/reminders/useReminders';
 import { changeLanguage } from '@/services/settings';
 import { createEmulatorOverrides } from '../account/emulatorOverrides';
 import { loadDemo, type DemoName } from '../demo/loadDemo';
@@ -37,7 +38,12 @@ export async function createPreview() {
     ...environment,
     notifier,
     navigationRef,
-    loadDemo: (name: DemoName) => loadDemo(environment, name),
+    async loadDemo(name: DemoName) {
+      const profileId = await loadDemo(environment, name);
+      notifier.setPermission(name === 'empty' ? 'undetermined' : 'granted');
+      await refreshReminders(dependencies);
+      return profileId;
+    },
     setLanguage: (language: Language) => changeLanguage(dependencies, language),
     setDate(date: IsoDate) {
       device.clock.setDate(date);
