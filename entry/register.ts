@@ -1,7 +1,8 @@
+import { createFiscalClient } from '@/api/fiscal/fiscalClient';
 import type { Fetch } from '@/api/http';
 import type { RegisterDependencies } from '@/services/register/dependencies';
 import type { CoreDependencies } from '@/services/dependencies';
 
-export function createRegisterDependencies(_core: CoreDependencies, _fetch: Fetch): RegisterDependencies {
-  return {};
+export function createRegisterDependencies(core: CoreDependencies, fetch: Fetch): RegisterDependencies {
+  return { fiscalClient: createFiscalClient(fetch, core.random) };
 }

@@ -36,6 +36,21 @@ CREATE TABLE `cabinet_snapshots` (
 	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `cash_registers` (
+	`profile_id` text PRIMARY KEY NOT NULL,
+	`details` text NOT NULL,
+	`is_test_mode` integer NOT NULL,
+	`rounding_step_minor` integer NOT NULL,
+	`next_local_number` integer DEFAULT 1 NOT NULL,
+	`clock_offset_ms` integer DEFAULT 0 NOT NULL,
+	`last_document_time` integer DEFAULT 0 NOT NULL,
+	`offline_credentials` text,
+	`offline_session` text,
+	`offline_usage` text,
+	`rejected_receipt` text,
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `column_mappings` (
 	`profile_id` text NOT NULL,
 	`header_key` text NOT NULL,
@@ -53,6 +68,17 @@ CREATE TABLE `counterparty_rules` (
 	`fee_percent` text,
 	`vat_percent` text,
 	PRIMARY KEY(`profile_id`, `counterparty_key`, `direction`),
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `fiscal_outbox` (
+	`profile_id` text NOT NULL,
+	`local_number` integer NOT NULL,
+	`shift_id` text NOT NULL,
+	`receipt_id` text,
+	`document` text NOT NULL,
+	`xml` blob NOT NULL,
+	PRIMARY KEY(`profile_id`, `local_number`),
 	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
@@ -111,6 +137,20 @@ CREATE TABLE `payment_links` (
 	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `products` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`profile_id` text NOT NULL,
+	`name` text NOT NULL,
+	`folded_name` text NOT NULL,
+	`unit` text NOT NULL,
+	`price_minor` integer NOT NULL,
+	`vat_percent` integer,
+	`is_vat_payer` integer NOT NULL,
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `products_name` ON `products` (`profile_id`,`folded_name`);--> statement-breakpoint
+CREATE INDEX `products_recent` ON `products` (`profile_id`);--> statement-breakpoint
 CREATE TABLE `profiles` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -122,6 +162,28 @@ CREATE TABLE `profiles` (
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `receipts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`profile_id` text NOT NULL,
+	`shift_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`items` text NOT NULL,
+	`payment` text NOT NULL,
+	`total_minor` integer NOT NULL,
+	`rounding_step_minor` integer NOT NULL,
+	`provided_minor` integer,
+	`refund_of` text,
+	`status` text NOT NULL,
+	`issued_at` integer NOT NULL,
+	`fiscal_no` text,
+	`is_issued_offline` integer DEFAULT false NOT NULL,
+	`previous_hash` text,
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`shift_id`) REFERENCES `shifts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `receipts_shift` ON `receipts` (`shift_id`);--> statement-breakpoint
+CREATE INDEX `receipts_refund_of` ON `receipts` (`refund_of`);--> statement-breakpoint
 CREATE TABLE `recipient_accounts` (
 	`profile_id` text NOT NULL,
 	`kind` text NOT NULL,
@@ -152,6 +214,22 @@ CREATE TABLE `settings` (
 	`value` text
 );
 --> statement-breakpoint
+CREATE TABLE `shifts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`profile_id` text NOT NULL,
+	`register` text NOT NULL,
+	`is_test` integer NOT NULL,
+	`status` text NOT NULL,
+	`opened_at` integer NOT NULL,
+	`closed_at` integer,
+	`opening_fiscal_no` text NOT NULL,
+	`opening_cash_minor` integer NOT NULL,
+	`z_number` text,
+	`z_totals` text,
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `shifts_status` ON `shifts` (`profile_id`,`status`);--> statement-breakpoint
 CREATE TABLE `signature_keys` (
 	`profile_id` text PRIMARY KEY NOT NULL,
 	`secret_key` text NOT NULL,

@@ -1,1 +1,52 @@
-export function useOfflineUpload(): void {}
+import { useEffect } from 'react';
+import { AppError } from '@/domain/errors';
+import type { AppDependencies } from '@/services/dependencies';
+import { listProfiles } from '@/services/profiles/profiles';
+import { isConnectionFailure } from '@/services/register/fiscalClient';
+import { hasUnsentDocuments, syncRegister } from '@/services/register/syncRegister';
+import { updateRegisterSyncState, useRegisterSyncStore } from '@/store/registerSyncStore';
+import { useDependencies } from '../useDependencies';
+import { useForegroundTask } from '../useForegroundTask';
+
+const RETRY_INTERVAL_MS = 10_000;
+
+/** A refusal is unlikely to clear by itself, and each attempt signs the receipts again. */
+const RETRY_AFTER_REFUSAL_MS = 15 * 60_000;
+
+/** `syncRegister` with its progress and failure published to the screens. */
+export async function uploadReceipts(dependencies: AppDependencies, profileId: string): Promise<void> {
+  updateRegisterSyncState(profileId, { isRunning: true, failure: undefined });
+  try {
+    await syncRegister(dependencies, profileId, (progress) => updateRegisterSyncState(profileId, { progress }));
+  } catch (error) {
+    const failure = { error, time: dependencies.clock.getNow().getTime() };
+    if (!isConnectionFailure(error)) updateRegisterSyncState(profileId, { failure });
+    throw error;
+  } finally {
+    updateRegisterSyncState(profileId, { isRunning: false, progress: undefined });
+  }
+}
+
+async function uploadAllProfiles(dependencies: AppDependencies, refusalDelayMs = 0): Promise<void> {
+  for (const { id: profileId } of listProfiles(dependencies)) {
+    const { isRunning, failure } = useRegisterSyncStore.getState()[profileId] ?? {};
+    const isDelayed = failure && dependencies.clock.getNow().getTime() - failure.time < refusalDelayMs;
+    if (isRunning || isDelayed || !hasUnsentDocuments(dependencies, profileId)) continue;
+    try {
+      await uploadReceipts(dependencies, profileId);
+    } catch (error) {
+      if (!(error instanceof AppError)) dependencies.logError(error);
+    }
+  }
+}
+
+/** Sends unsent documents at launch, on resume, and periodically: only a request shows that the server is back. */
+export function useOfflineUpload(): void {
+  const dependencies = useDependencies();
+  useForegroundTask(uploadAllProfiles);
+
+  useEffect(() => {
+    const timer = setInterval(() => uploadAllProfiles(dependencies, RETRY_AFTER_REFUSAL_MS), RETRY_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [dependencies]);
+}

@@ -1,1 +1,5 @@
-export type RegisterDependencies = object;
+import type { FiscalClient } from './fiscalClient';
+
+export interface RegisterDependencies {
+  fiscalClient: FiscalClient;
+}

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { CartEditor } from '@/components/register/CartEditor';
+import { ProvidedCashField } from '@/components/register/ProvidedCashField';
+import { Button } from '@/components/ui/Button';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { Inline } from '@/components/ui/Inline';
+import { Screen } from '@/components/ui/Screen';
+import { Stack } from '@/components/ui/Stack';
+import { ValueRow } from '@/components/ui/ValueRow';
+import { opacities } from '@/constants/theme';
+import { sumBy } from '@/domain/collections';
+import { parseProvidedCash } from '@/domain/register/forms';
+import { calculateCost, roundCash } from '@/domain/register/receipts';
+import { PAYMENT_METHODS, type CartItem, type PaymentMethod } from '@/domain/register/types';
+import { useReceiptAction } from '@/hooks/register/useReceiptAction';
+import { useActiveProfile } from '@/hooks/useActiveProfile';
+import { useDataQuery } from '@/hooks/useDataQuery';
+import { getOpenShift, getRegister } from '@/services/register/queries';
+import { issueSale } from '@/services/register/receipts';
+import { formatMoney } from '@/utils/format';
+
+export function NewReceiptScreen() {
+  const { t } = useTranslation();
+  const profileId = useActiveProfile().id;
+  const roundingStepMinor = useDataQuery(getRegister, profileId)?.roundingStepMinor ?? 1;
+  const isTest = useDataQuery(getOpenShift, profileId)?.isTest;
+  const [items, setItems] = useState<CartItem[]>([]);
+  const [providedText, setProvidedText] = useState('');
+  const [chosenPayment, setChosenPayment] = useState<PaymentMethod>();
+  const saleAction = useReceiptAction(issueSale);
+
+  const subtotalMinor = sumBy(items, calculateCost);
+  const cashTotalMinor = roundCash(subtotalMinor, roundingStepMinor);
+  const { providedMinor, errorCode } = parseProvidedCash(providedText, cashTotalMinor);
+
+  function completeSale(payment: PaymentMethod) {
+    setChosenPayment(payment);
+    void saleAction.run({ items, payment, providedMinor });
+  }
+
+  const footer = (
+    <>
+      <ValueRow isTotal label={t('register.total')} value={formatMoney(subtotalMinor)} />
+      {cashTotalMinor !== subtotalMinor && (
+        <ValueRow label={t('register.sale.roundedTotal')} value={formatMoney(cashTotalMinor)} />
+      )}
+      <Inline>
+        {PAYMENT_METHODS.map((payment) => (
+          <Button
+            key={payment}
+            label={t(`register.payments.${payment}`)}
+            isLoading={saleAction.isRunning && payment === chosenPayment}
+            isDisabled={items.length === 0 || saleAction.isRunning || (payment === 'cash' && errorCode !== undefined)}
+            onPress={() => completeSale(payment)}
+            style={styles.paymentButton}
+          />
+        ))}
+      </Inline>
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('register.sale.title')}
+      subtitle={isTest ? t('register.testMode.title') : undefined}
+      footer={footer}
+    >
+      <Stack gap="xl" style={saleAction.isRunning && styles.locked}>
+        <CartEditor items={items} onChange={setItems} />
+        {items.length > 0 && (
+          <ProvidedCashField totalMinor={cashTotalMinor} text={providedText} onChangeText={setProvidedText} />
+        )}
+      </Stack>
+      <DiscardGuard hasChanges={items.length > 0 && !saleAction.isRunning && !saleAction.hasSucceeded} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  paymentButton: { flex: 1 },
+  locked: { pointerEvents: 'none', opacity: opacities.disabled },
+});

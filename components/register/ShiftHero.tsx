@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { getShiftEndTime, SHIFT_WARNING_MS } from '@/domain/register/timeLimits';
+import { getNetTakings } from '@/domain/register/totals';
+import type { ShiftReport } from '@/services/register/queries';
+import { formatMoney } from '@/utils/format';
+import { formatDuration } from '@/utils/registerText';
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { FittedText } from '../ui/FittedText';
+import { HeroCard, heroStyles } from '../ui/HeroCard';
+import { Inline } from '../ui/Inline';
+import { Stack } from '../ui/Stack';
+
+interface Props {
+  report: ShiftReport;
+  /** Shows the time left in the shift. */
+  time?: number;
+  children?: ReactNode;
+}
+
+export function ShiftHero({ report: { shift, totals, cashMinor }, time, children }: Props) {
+  const { t } = useTranslation();
+  const remainingMs = time === undefined ? 0 : getShiftEndTime(shift) - time;
+
+  return (
+    <HeroCard testID="shift-hero">
+      <Stack gap="xxs">
+        <Inline isSpread isWrapping gap="xs">
+          <AppText variant="caption" color="onHeroMuted" style={styles.caption}>
+            {t('register.shift.takings')}
+          </AppText>
+          {remainingMs > 0 && (
+            <Badge
+              icon="clock"
+              tone={remainingMs <= SHIFT_WARNING_MS ? 'danger' : 'warning'}
+              label={t('register.shift.timeLeft', { duration: formatDuration(t, remainingMs) })}
+            />
+          )}
+        </Inline>
+        <FittedText variant="hero" color="onHero">
+          {formatMoney(getNetTakings(totals))}
+        </FittedText>
+        <AppText color="onHeroMuted" style={heroStyles.smallText}>
+          {t('register.shift.saleCount', { count: totals.sales.receiptCount })}
+          {' · '}
+          {t('register.shift.cashBalance', { amount: formatMoney(cashMinor) })}
+        </AppText>
+      </Stack>
+      {children}
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { textTransform: 'uppercase' },
+});

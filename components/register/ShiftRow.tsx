@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { getKyivDate } from '@/domain/dates';
+import { formatKyivTime } from '@/domain/register/documents';
+import { getNetTakings } from '@/domain/register/totals';
+import { useDateFormats } from '@/hooks/useDateFormats';
+import type { ShiftSummary } from '@/services/register/queries';
+import { formatMoney } from '@/utils/format';
+import { Badge } from '../ui/Badge';
+import { ListRow } from '../ui/ListRow';
+
+interface Props {
+  summary: ShiftSummary;
+}
+
+export function ShiftRow({ summary: { shift, totals } }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate } = useDateFormats();
+  const hours = [shift.openedAt, shift.closedAt].flatMap((instant) =>
+    instant ? formatKyivTime(instant, 'HH:mm') : [],
+  );
+
+  return (
+    <ListRow
+      title={formatDate(getKyivDate(shift.openedAt))}
+      subtitle={`${hours.join('–')} · ${t('register.shift.saleCount', { count: totals.sales.receiptCount })}`}
+      value={formatMoney(getNetTakings(totals))}
+      onPress={() => navigation.navigate('ShiftReport', { shiftId: shift.id })}
+    >
+      {shift.status === 'open' && <Badge tone="success" icon="unlock" label={t('register.shift.openBadge')} />}
+      {shift.isTest && <Badge tone="warning" icon="tool" label={t('register.testMode.title')} />}
+    </ListRow>
+  );
+}

@@ -1,0 +1,62 @@
+import { toString as renderQrCode } from 'qrcode';
+import { sumBy } from '@/domain/collections';
+import { escapeHtml } from '@/utils/escapeHtml';
+import type { CoreDependencies } from '../dependencies';
+
+export interface PrintLine {
+  text: string;
+  /** Shown opposite `text`. A line without it is centred. */
+  value?: string;
+  isBold?: boolean;
+}
+
+/** A receipt or report as the screen, the printer and the shared file all show it. */
+export interface Printout {
+  fileName: string;
+  sections: PrintLine[][];
+  verificationUrl?: string;
+  /** Follows the QR code. */
+  footer: PrintLine[];
+}
+
+// In points. The page is an 80 mm paper roll.
+const PAGE_WIDTH = 227;
+const LINE_HEIGHT = 15;
+const MARGINS_AND_QR_HEIGHT = 260;
+const LINE_CHARACTER_COUNT = 26;
+
+const STYLES = `@page{margin:0}
+body{max-width:280px;margin:0 auto;padding:12px;font:11px/14px sans-serif;overflow-wrap:anywhere}
+section{padding:6px 0;border-bottom:1px dashed}
+p{margin:0;text-align:center}
+.pair{display:flex;justify-content:space-between;gap:8px;text-align:left}
+.pair span+span{white-space:nowrap}
+.bold{font-weight:700}
+svg{display:block;width:150px;margin:4px auto;break-inside:avoid}`;
+
+function renderLine({ text, value, isBold }: PrintLine): string {
+  const classNames = [value !== undefined && 'pair', isBold && 'bold'].filter(Boolean).join(' ');
+  return `<p class="${classNames}"><span>${escapeHtml(text)}</span><span>${escapeHtml(value ?? '')}</span></p>`;
+}
+
+async function renderHtml({ sections, verificationUrl, footer }: Printout): Promise<string> {
+  const body = [
+    ...sections.map((lines) => `<section>${lines.map(renderLine).join('')}</section>`),
+    verificationUrl ? await renderQrCode(verificationUrl, { type: 'svg' }) : '',
+    ...footer.map(renderLine),
+  ];
+  return `<!DOCTYPE html><html lang="uk"><meta charset="utf-8"><style>${STYLES}</style><body>${body.join('')}</body></html>`;
+}
+
+export async function sendToPrinter({ printer }: CoreDependencies, printout: Printout): Promise<void> {
+  await printer.printHtml(await renderHtml(printout));
+}
+
+export async function shareAsPdf({ printer, files }: CoreDependencies, printout: Printout): Promise<void> {
+  const lineCount = sumBy([...printout.sections.flat(), ...printout.footer], ({ text, value = '' }) =>
+    Math.ceil((text.length + value.length) / LINE_CHARACTER_COUNT),
+  );
+  const pageSize = { width: PAGE_WIDTH, height: MARGINS_AND_QR_HEIGHT + lineCount * LINE_HEIGHT };
+  const bytes = await printer.renderPdf(await renderHtml(printout), pageSize);
+  await files.shareFile({ name: printout.fileName, mimeType: 'application/pdf', bytes });
+}

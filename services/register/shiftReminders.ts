@@ -1,0 +1,41 @@
+import { startOfMinute } from 'date-fns/startOfMinute';
+import { selectCashRegister } from '@/db/cashRegisters';
+import { selectProfiles } from '@/db/profiles';
+import { findOpenShift } from '@/db/shifts';
+import { getShiftEndTime, SHIFT_WARNING_MS } from '@/domain/register/timeLimits';
+import { i18n } from '@/locales/i18n';
+import type { CoreDependencies } from '../dependencies';
+import type { ScheduledNotification } from '../reminders/notifier';
+
+const ID_PREFIX = 'shift:';
+
+export function listShiftReminders({ database, clock }: CoreDependencies): ScheduledNotification[] {
+  return selectProfiles(database).flatMap(({ id: profileId }) => {
+    const shift = findOpenShift(database, profileId);
+    if (!shift) return [];
+    const { clockOffsetMs } = selectCashRegister(database, profileId);
+    // The offset varies by milliseconds with each request, which must not count as a new reminder.
+    const fireAt = startOfMinute(getShiftEndTime(shift) - SHIFT_WARNING_MS - clockOffsetMs);
+    if (fireAt <= clock.getNow()) return [];
+    return {
+      id: ID_PREFIX + profileId,
+      fireAt,
+      title: i18n.t('register.reminder.title'),
+      body: i18n.t('register.reminder.body', { point: shift.register.pointName }),
+      target: { profileId, screen: 'register' },
+    };
+  });
+}
+
+/** Leaves one pending reminder for each open shift, and none for a closed one. */
+export async function rescheduleShiftReminders(dependencies: CoreDependencies): Promise<void> {
+  const { notifier } = dependencies;
+  const isGranted = (await notifier.getPermissionStatus()) === 'granted';
+  const pendingIds = await notifier.getPendingIds();
+  const reminders = isGranted ? listShiftReminders(dependencies) : [];
+  const staleIds = pendingIds.filter((id) => id.startsWith(ID_PREFIX) && !reminders.some((item) => item.id === id));
+  await Promise.all([
+    ...staleIds.map((id) => notifier.cancelNotification(id)),
+    ...reminders.map((reminder) => notifier.scheduleNotification(reminder)),
+  ]);
+}
