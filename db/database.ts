@@ -30,3 +30,21 @@ export function migrateDatabase(database: Database, migrations: string[][] = bun
 export function compactDatabase(database: Database): void {
   database.run(sql`VACUUM`);
 }
+
+/** Runs `write` in a transaction, and throws its own error when it fails. */
+export function runTransaction<Result>(database: Database, write: (transaction: Database) => Result): Result {
+  let writeError: unknown;
+  try {
+    return database.transaction((transaction) => {
+      try {
+        return write(transaction);
+      } catch (error) {
+        writeError = error;
+        throw error;
+      }
+    });
+  } catch (error) {
+    // On a full disk SQLite rolls back by itself, and drizzle's failing ROLLBACK would replace the real cause.
+    throw writeError ?? error;
+  }
+}

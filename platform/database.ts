@@ -43,6 +43,23 @@ function unlockConnection(connection: SQLiteDatabase, hexKey: string): void {
   connection.execSync('PRAGMA journal_mode = WAL');
 }
 
+/**
+ * drizzle's driver prepares a statement for each query and never finalizes it, so each would keep its native memory
+ * and bound values. No code holds a statement across an `await`, so all are finalized when the current task ends.
+ */
+function withStatementCleanup(connection: SQLiteDatabase): SQLiteDatabase {
+  return Object.assign(Object.create(connection), {
+    prepareSync(source: string) {
+      const statement = connection.prepareSync(source);
+      // Finalizing repeats the error of a failed statement, which its caller has already received.
+      void Promise.resolve()
+        .then(() => statement.finalizeSync())
+        .catch(() => {});
+      return statement;
+    },
+  });
+}
+
 export async function openEncryptedDatabase(): Promise<Database> {
   const directory = getDatabaseDirectory();
   directory.create({ idempotent: true });
@@ -56,7 +73,7 @@ export async function openEncryptedDatabase(): Promise<Database> {
     connection.closeSync();
     throw error;
   }
-  return drizzle(connection);
+  return drizzle(withStatementCleanup(connection));
 }
 
 export async function eraseEncryptedDatabase(): Promise<void> {

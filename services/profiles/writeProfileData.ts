@@ -1,4 +1,4 @@
-import type { Database } from '@/db/database';
+import { runTransaction, type Database } from '@/db/database';
 import { selectProfiles } from '@/db/profiles';
 import { AppError } from '@/domain/errors';
 import { hasPaidAccess } from '../account/entitlement';
@@ -23,7 +23,7 @@ export function writeData<Result>(
   { database, dataChanges }: CoreDependencies,
   write: (database: Database) => Result,
 ): Result {
-  const result = database.transaction(write);
+  const result = runTransaction(database, write);
   dataChanges.notify();
   return result;
 }

@@ -1,0 +1,51 @@
+import { sql } from 'drizzle-orm';
+import { openEncryptedDatabase } from '@/platform/database';
+import { nativeState, resetNativeState } from './nativeModules';
+
+jest.mock('expo-sqlite', () => require('./nativeModules').sqlite);
+jest.mock('expo-secure-store', () => require('./nativeModules').secureStore);
+jest.mock('expo-file-system', () => require('./nativeModules').fileSystem);
+jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('@/modules/backup-exclusion', () => require('./nativeModules').backupExclusion);
+
+let database;
+
+beforeEach(async () => {
+  await resetNativeState();
+  database = await openEncryptedDatabase();
+});
+
+it('keeps a 256-bit key on this device only', () => {
+  expect(nativeState.secrets.get('database_key')).toEqual({
+    value: expect.stringMatching(/^[\da-f]{64}$/),
+    keychainAccessible: 'afterFirstUnlockThisDeviceOnly',
+  });
+});
+
+it('encrypts the file with the stored key', () => {
+  expect(nativeState.fileKey).toBe(`PRAGMA key = "x'${nativeState.secrets.get('database_key').value}'"`);
+});
+
+it('excludes the database directory from backups', () => {
+  expect(nativeState.backupExclusions).toEqual(['documents/SQLite']);
+});
+
+it('creates no new key for an existing file whose key is missing', async () => {
+  nativeState.secrets.clear();
+
+  await expect(openEncryptedDatabase()).rejects.toMatchObject({ code: 'common.errors.databaseKeyMissing' });
+  expect(nativeState.secrets.size).toBe(0);
+});
+
+it('reports a file that the key does not open', async () => {
+  nativeState.fileKey = 'another key';
+
+  await expect(openEncryptedDatabase()).rejects.toMatchObject({ code: 'common.errors.databaseUnreadable' });
+});
+
+it('finalizes the statement of each query', async () => {
+  database.all(sql`SELECT 1`);
+  await Promise.resolve();
+
+  expect(nativeState.openStatementCount).toBe(0);
+});
