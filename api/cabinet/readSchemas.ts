@@ -5,6 +5,8 @@ import { getKyivInstant, parseDateInput } from '@/domain/dates';
 import { multiplyAmount } from '@/domain/money';
 import { BUDGET_CODES } from '@/domain/payments/budgetCodes';
 import { TAX_KINDS } from '@/domain/tax/kinds';
+import { foldText } from '@/domain/text';
+import { capitalizeText } from '@/utils/format';
 
 const CARD_BLOCK_IDS = { identity: 1, registration: 2, singleTax: 6, activities: 16 };
 
@@ -83,7 +85,8 @@ const taxAccountSchema = z
   })
   .transform((account): TaxAccount => ({
     kind: TAX_KINDS.find((kind) => BUDGET_CODES[kind] === account.plat1.match(/\d{8}/)?.[0]),
-    name: account.namePlt || account.plat1,
+    // Sent in capitals, with Latin letters among the Cyrillic ones.
+    name: capitalizeText(foldText(account.namePlt)) || account.plat1,
     taxOfficeName: account.nameSti,
     assessedMinor: account.narah0,
     paidMinor: account.splbd0,

@@ -32,6 +32,8 @@ export interface CertificateRequest {
   validFrom: Date;
   validTo: Date;
   degree?: CurveDegree;
+  /** Certifies an existing key again. By default each owner, purpose and expiry has its own key. */
+  privateKey?: PrivateKey;
 }
 
 const AUTHORITY_NAME = 'Тестовий надавач довірчих послуг';
@@ -88,7 +90,7 @@ function issueCredential(request: CertificateRequest): Credential {
     degree = PURPOSES[purpose].degree,
   } = request;
   const { signatureOid, computeHash } = HASH_PROFILES[hashName];
-  const privateKey = derivePrivateKey(`${taxId ?? name}/${purpose}`, degree);
+  const privateKey = request.privateKey ?? derivePrivateKey(`${taxId ?? name}/${purpose}/${validTo.getTime()}`, degree);
   const publicKey = computePublicKey(privateKey);
   const serialNumber = new DataView(computeKupynaHash(encodeUtf8(JSON.stringify(request))).buffer).getUint32(0);
 

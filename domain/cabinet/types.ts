@@ -23,17 +23,21 @@ export interface PayerCard {
   activities: Activity[];
 }
 
-/** The tax service's balance of one tax at one tax office. */
-export interface TaxAccount {
-  /** Absent for a tax that the app does not calculate. */
-  kind?: TaxKind;
-  name: string;
-  taxOfficeName: string;
+/** `assessedMinor` and `paidMinor` are totals of the current year. */
+export interface TaxBalance {
   assessedMinor: number;
   paidMinor: number;
   debtMinor: number;
   penaltyMinor: number;
   overpayMinor: number;
+}
+
+/** The tax service's balance of one tax at one tax office. */
+export interface TaxAccount extends TaxBalance {
+  /** Absent for a tax that the app does not calculate. */
+  kind?: TaxKind;
+  name: string;
+  taxOfficeName: string;
   /** Where this tax is paid. */
   recipient?: RecipientDetails;
 }

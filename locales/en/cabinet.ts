@@ -12,6 +12,7 @@ export const cabinet = {
     whereMessage:
       'PrivatBank (.jks), the tax service (Key-6.dat) and other providers (.pfx) issue them. Diia.Signature, SmartID and tokens have no file, so they won’t work.',
     add: 'Add key',
+    addNew: 'Add a new key',
     replace: 'Replace key',
     remove: 'Remove key',
     removeTitle: 'Remove the key from this phone?',
@@ -67,6 +68,7 @@ export const cabinet = {
   },
   balance: {
     title: 'Tax service records',
+    screenTitle: 'Tax records',
     estimateTitle: 'Estimated from statements',
     estimateMessage: 'Add your signature key to see the debts and overpayments on record',
     fetchedAt: 'As of {{time}}',
@@ -76,7 +78,6 @@ export const cabinet = {
     notFetchedMessage: 'Lichba asks for them once a day.',
     fetchNow: 'Get them now',
     refreshFailed: 'Could not refresh',
-    details: 'Compare with Lichba’s figures',
     totalDebt: 'Total debt and penalties',
     noDebt: 'No debts',
     states: {
@@ -87,7 +88,6 @@ export const cabinet = {
       settled: 'No debt',
       noAccount: 'No account yet',
     },
-    penaltyIncluded: 'Includes a penalty of {{amount}}',
     cabinetColumn: 'Tax service',
     appColumn: 'Lichba',
     debtCaption: 'debt',
@@ -99,8 +99,7 @@ export const cabinet = {
     otherTaxes: 'Other payments',
     explanations: {
       matches: 'The tax service’s records match Lichba’s calculation.',
-      penaltyOnly:
-        'The tax service charges penalties for late payment, so Lichba’s figure has none. It must be paid too.',
+      penalty: 'The tax service charges the penalty of {{amount}} itself, so Lichba’s figure leaves it out.',
       noAccount: 'The tax service opens the account after the first assessment or payment. Until then, go by Lichba.',
       paymentInTransit:
         'The tax service shows {{amount}} more. Your recent payment may not be credited yet: check in a few days before paying again.',

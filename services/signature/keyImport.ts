@@ -76,7 +76,10 @@ export async function importIssuerCertificates(
 ): Promise<ImportResult> {
   onProgress({ stage: 'fetchingCertificates', fraction: LOOKUP_START_FRACTION });
   const publicKeys = openedKey.keyPairs.map(({ publicKey }) => publicKey);
-  const certificates = await dependencies.getCertificateAuthorityClient().fetchCertificates(publicKeys);
+  const certificates = await Promise.race([
+    dependencies.getCertificateAuthorityClient().fetchCertificates(publicKeys),
+    new Promise<Certificate[]>((resolve) => signal.addEventListener('abort', () => resolve([]))),
+  ]);
   if (signal.aborted) return { status: 'cancelled' };
   return completeImport(dependencies, addCertificates(openedKey, certificates));
 }

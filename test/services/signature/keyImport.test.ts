@@ -48,7 +48,17 @@ it.each([
 it("prefers the issuer's renewed certificate to an expired one in the container", async () => {
   const environment = await createTestEnvironment();
 
-  await importContainer(environment, { credentials: getTestCredentials(FREELANCER, { validToDate: '2026-01-31' }) });
+  const { privateKey, certificate } = ownCredentials.signing;
+  const signing = getTestCredential({
+    ...FREELANCER,
+    privateKey,
+    purpose: 'signing',
+    hashName: 'gost',
+    validFrom: certificate.validFrom,
+    validTo: new Date('2026-01-31'),
+  });
+
+  await importContainer(environment, { credentials: { signing } });
 
   expect(getStatus(environment).validTo).toEqual(new Date('2028-03-15T21:59:59Z'));
 });
