@@ -13,7 +13,7 @@ function printMail({ recipient, text }: MailMessage): void {
 async function runWithBackend(command: string, isQuiet: boolean): Promise<void> {
   const backendUrl = await startFakeServices(isQuiet ? undefined : printMail);
   const options = ['--project', EMULATOR_PROJECT_ID, '--only', 'auth,firestore,functions'];
-  options.push('--log-verbosity', isQuiet ? 'SILENT' : 'QUIET');
+  if (isQuiet) options.push('--log-verbosity', 'SILENT');
 
   const firebase = spawn('firebase', ['emulators:exec', ...options, command], {
     stdio: 'inherit',
