@@ -54,6 +54,7 @@ export function ConnectionCard({ connection }: Props) {
         .map((account) => (
           <AccountRow key={account.id} account={account} />
         ))}
+      {progress && <Divider />}
       {progress ? (
         <SyncProgressBar provider={provider} progress={progress} />
       ) : (

@@ -18,6 +18,11 @@ export function FileSection() {
           leading={<IconTile icon="upload" />}
           onPress={() => navigation.navigate('ImportFile')}
         />
+        <ListRow
+          title={t('banks.files.history')}
+          leading={<IconTile icon="clock" tone="neutral" />}
+          onPress={() => navigation.navigate('ImportHistory')}
+        />
       </RowGroup>
     </Section>
   );

@@ -8,6 +8,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { listCredentialFields } from '@/domain/banks/credentials';
 import { BANK_PROVIDERS, type BankProvider } from '@/domain/banks/types';
 import { useFeedback } from '@/hooks/useFeedback';
+import { refreshInBackground } from '@/services/banks/automaticSync';
 import { getActiveProfile } from '@/services/profiles/profiles';
 import { FREELANCER } from '../demo/profiles';
 import type { DevMenuProps } from '../menu/devMenuProps';
@@ -61,6 +62,11 @@ export function BankMenu({ preview, applyChange }: DevMenuProps) {
           subtitle="The next sync is refused. A new token appears above."
           actionIcon="x-circle"
           onPress={() => applyChange(() => bank.revokeCredential(customerName))}
+        />
+        <ListRow
+          title="Run the background task"
+          actionIcon="play"
+          onPress={() => applyChange(() => refreshInBackground(preview.dependencies))}
         />
       </RowGroup>
       <Inline gap="xs" isWrapping>

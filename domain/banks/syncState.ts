@@ -21,6 +21,11 @@ export function getSyncRange(regDate: IsoDate, today: IsoDate): DateRange {
   return { startDate: getLaterDate(getYearRange(RULE_YEARS[0].year).startDate, regDate), endDate: today };
 }
 
+/** For a bank that does not document whether the end date is inclusive. Rows that are read twice are stored once. */
+export function includeNextDay(range: DateRange, today: IsoDate): DateRange {
+  return { ...range, endDate: getEarlierDate(shiftDays(range.endDate, 1), today) };
+}
+
 function splitIntoWindows(range: DateRange): SyncWindow[] {
   const windows: SyncWindow[] = [];
   for (let { endDate } = range; endDate >= range.startDate; endDate = shiftDays(endDate, -WINDOW_DAY_COUNT)) {

@@ -61,7 +61,7 @@ export const banks = {
       'Transactions for {{dates}} do not add up to the balance. Update again or import a file for these dates.',
   },
   sync: {
-    running: 'Loading statements',
+    running: 'Updating',
     runningShort: 'Updating: {{timeLeft}}',
     minutesLeft: 'about {{minuteCount}} min left',
     secondsLeft: 'under a minute left',

@@ -60,7 +60,7 @@ export const banks = {
     unbalanced: 'Операції за {{dates}} не сходяться із залишком. Оновіть ще раз або імпортуйте файл за ці дати.',
   },
   sync: {
-    running: 'Завантажуємо виписки',
+    running: 'Оновлюється',
     runningShort: 'Оновлення: {{timeLeft}}',
     minutesLeft: 'ще близько {{minuteCount}} хв',
     secondsLeft: 'менше хвилини',

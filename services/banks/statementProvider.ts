@@ -33,6 +33,7 @@ export interface BankSession {
 export interface StatementProvider {
   /** The pause that the bank requires between two calls of `fetchTransactions` with one credential. */
   requestIntervalMs: number;
-  canSyncInBackground: boolean;
+  /** Each sign-in replaces the credential, so a sign-in that the system interrupts ends access. */
+  hasSingleUseCredential: boolean;
   openSession(credentialStore: CredentialStore): BankSession;
 }

@@ -34,7 +34,8 @@ function findSyncableConnection(
   const connection = selectBankConnection(dependencies.database, connectionId);
   if (!connection || connection.status === 'revoked') return undefined;
   if (isProfileReadOnly(dependencies, connection.profileId)) return undefined;
-  if (isInBackground?.() && !dependencies.statementProviders[connection.provider].canSyncInBackground) return undefined;
+  const { hasSingleUseCredential } = dependencies.statementProviders[connection.provider];
+  if (isInBackground?.() && hasSingleUseCredential) return undefined;
   return selectBankAccounts(dependencies.database, connectionId).some(({ sourceId }) => sourceId)
     ? connection
     : undefined;

@@ -38,12 +38,16 @@ function isOlderThan(clock: Clock, instant: Date | null, maxAgeMs: number): bool
   return instant === null || Math.abs(clock.getNow().getTime() - instant.getTime()) >= maxAgeMs;
 }
 
+function isImported(account: BankAccount): boolean {
+  return account.sourceId !== null && account.isAvailable;
+}
+
 /** Newest first across accounts. Among equals the least recently synced goes first, so that short syncs take turns. */
 export function listPendingRequests(dependencies: CoreDependencies, connection: BankConnection): StatementRequest[] {
   const { database } = dependencies;
   const syncRange = getSyncRange(selectProfile(database, connection.profileId).regDate, getToday(dependencies));
   const requests = selectBankAccounts(database, connection.id)
-    .filter((account) => account.sourceId && account.isAvailable)
+    .filter(isImported)
     .flatMap((account) =>
       listPendingWindows(account.syncState, syncRange).map(({ range, cursor }) => ({
         account,
@@ -73,7 +77,7 @@ export function expireAccountList(
 export function requestRefresh(dependencies: CoreDependencies, connection: BankConnection, mode: RefreshMode): void {
   const { database, clock } = dependencies;
   expireAccountList(dependencies, connection, mode);
-  for (const account of selectBankAccounts(database, connection.id)) {
+  for (const account of selectBankAccounts(database, connection.id).filter(isImported)) {
     const isSyncedToday = account.lastSyncAt && getKyivDate(account.lastSyncAt) === getToday(dependencies);
     if (isSyncedToday && !isOlderThan(clock, account.lastSyncAt, MAX_AGE_MS[mode].rows)) continue;
     const syncState = reopenRecentDates(account.syncState);

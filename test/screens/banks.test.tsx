@@ -84,7 +84,7 @@ describe('syncing', () => {
     await pressControl('Оновлення: ще близько 7 хв');
 
     expect(screen.getByText('Ще близько 7 хв')).toBeOnTheScreen();
-    expect(screen.getByRole('progressbar', { name: 'Завантажуємо виписки' })).toHaveAccessibilityValue({ now: 12 });
+    expect(screen.getByRole('progressbar', { name: 'Оновлюється' })).toHaveAccessibilityValue({ now: 12 });
   });
 
   it('syncs when Home is pulled down', async () => {

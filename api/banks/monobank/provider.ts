@@ -108,7 +108,7 @@ async function fetchTransactions(
 export function createMonobankProvider(fetch: Fetch, clock: Clock): StatementProvider {
   return {
     requestIntervalMs: REQUEST_INTERVAL_MS,
-    canSyncInBackground: true,
+    hasSingleUseCredential: false,
     openSession(credentialStore) {
       const getReply: GetReply = async (path) => {
         const headers = { 'X-Token': await credentialStore.readCredential() };

@@ -1,6 +1,7 @@
 import type { Fetch } from '@/api/http';
+import { includeNextDay } from '@/domain/banks/syncState';
 import type { BankRow, StatementPage } from '@/domain/banks/types';
-import { getEarlierDate, shiftDays, type DateRange, type IsoDate } from '@/domain/dates';
+import { shiftDays, type DateRange, type IsoDate } from '@/domain/dates';
 import { AppError } from '@/domain/errors';
 import type { AccountList, BusinessAccount, StatementProvider } from '@/services/banks/statementProvider';
 import type { Clock, RandomSource } from '@/services/device';
@@ -77,8 +78,7 @@ async function fetchTransactions(
   const fields = {
     account_id: account.accountId,
     date_from: formatNumericDate(range.startDate),
-    // Whether `date_to` is inclusive is not documented. The extra day's rows, if any, are stored only once.
-    date_to: formatNumericDate(getEarlierDate(shiftDays(range.endDate, 1), today)),
+    date_to: formatNumericDate(includeNextDay(range, today).endDate),
     date_type: POSTING_DATE_TYPE,
   };
   const { payments } = await client.callMethod('GetPaymentsList', fields, paymentListSchema);
@@ -97,8 +97,7 @@ async function fetchTransactions(
 export function createNovaPayProvider(fetch: Fetch, clock: Clock, random: RandomSource): StatementProvider {
   return {
     requestIntervalMs: 0,
-    // The system can stop a background task during a sign-in, which would lose the only valid credential.
-    canSyncInBackground: false,
+    hasSingleUseCredential: true,
     openSession(credentialStore) {
       const client = createNovaPayClient(fetch, clock, random, credentialStore);
       return {

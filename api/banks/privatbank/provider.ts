@@ -1,7 +1,8 @@
 import type { Fetch } from '@/api/http';
+import { includeNextDay } from '@/domain/banks/syncState';
 import type { BankRow, StatementPage } from '@/domain/banks/types';
 import { sumBy } from '@/domain/collections';
-import { getEarlierDate, shiftDays, type DateRange, type IsoDate } from '@/domain/dates';
+import { getEarlierDate, isDateInRange, shiftDays, type DateRange, type IsoDate } from '@/domain/dates';
 import type { AccountList, BusinessAccount, StatementProvider } from '@/services/banks/statementProvider';
 import type { Clock } from '@/services/device';
 import { getToday } from '@/services/getToday';
@@ -63,24 +64,26 @@ async function fetchBalanceChange(client: PrivatBankClient, account: BusinessAcc
 /** Reads `range` until the rows of its closed days add up to the change of the balance over those days. */
 async function fetchTransactions(
   client: PrivatBankClient,
+  today: IsoDate,
   account: BusinessAccount,
   range: DateRange,
 ): Promise<StatementPage> {
   const finalDate = await client.getFinalDate();
   const closedRange = { ...range, endDate: getEarlierDate(range.endDate, finalDate) };
   const balanceChangeMinor = await fetchBalanceChange(client, account, closedRange);
+  const query = { range: includeNextDay(range, today), iban: account.iban };
   const rows = new Map<string, BankRow>();
   const removedIds = new Set<string>();
   let isBalanced = false;
 
   for (const pageSize of PAGE_SIZES) {
-    for (const transaction of await client.listTransactions({ range, iban: account.iban, pageSize })) {
+    for (const transaction of await client.listTransactions({ ...query, pageSize })) {
       if (transaction.CCY !== account.currency) continue;
       const externalId = getExternalId(transaction, account);
       if (isPosted(transaction)) rows.set(externalId, buildRow(transaction, account));
       else if (isReversedOrRejected(transaction)) removedIds.add(externalId);
     }
-    const closedRows = [...rows.values()].filter((row) => row.date <= finalDate);
+    const closedRows = [...rows.values()].filter((row) => isDateInRange(row.date, closedRange));
     isBalanced = sumBy(closedRows, (row) => row.amountMinor) === balanceChangeMinor;
     if (isBalanced) break;
   }
@@ -96,12 +99,12 @@ async function fetchTransactions(
 export function createPrivatBankProvider(fetch: Fetch, clock: Clock): StatementProvider {
   return {
     requestIntervalMs: REQUEST_INTERVAL_MS,
-    canSyncInBackground: true,
+    hasSingleUseCredential: false,
     openSession(credentialStore) {
       const client = createPrivatBankClient(fetch, clock, credentialStore);
       return {
         fetchAccounts: () => fetchAccounts(client, getToday({ clock })),
-        fetchTransactions: (account, range) => fetchTransactions(client, account, range),
+        fetchTransactions: (account, range) => fetchTransactions(client, getToday({ clock }), account, range),
       };
     },
   };

@@ -2,16 +2,24 @@ import { listCredentialFields } from '@/domain/banks/credentials';
 import type { BankProvider } from '@/domain/banks/types';
 import type { Session } from '../session';
 
+const TOAST_DURATION_MS = 3000;
+
+/** A toast covers the header until it slides away. */
+async function waitForToast(page: Session['page'], text: string): Promise<void> {
+  await page.getByText(text).waitFor();
+  await page.waitForTimeout(TOAST_DURATION_MS);
+}
+
 async function openConnectForm({ t, pressControl, captureScreen }: Session, provider: BankProvider): Promise<void> {
   await pressControl(t(`banks.providers.${provider}.summary`));
   await captureScreen(`banks-connect-${provider}`);
 }
 
-async function submitCredential({ t, page, fillField, pressControl, waitForText }: Session, provider: BankProvider) {
+async function submitCredential({ t, page, fillField, pressControl }: Session, provider: BankProvider) {
   const credential = await page.evaluate((name) => window.preview.banks[name].getCredential(), provider);
   for (const name of listCredentialFields(provider)) await fillField(t(`banks.connect.${name}`), credential[name]);
   await pressControl(t('banks.connect.submit'));
-  await waitForText(t('banks.accounts.submit'));
+  await waitForToast(page, t('banks.connect.accepted'));
 }
 
 async function syncUntilIdle({ t, page, pressControl }: Session, buttonLabel: string): Promise<void> {
@@ -49,6 +57,7 @@ export async function runFlow(session: Session): Promise<void> {
     await pressControl(t('banks.actions.disconnect'));
     if (provider === 'privatbank') await captureScreen('banks-disconnect');
     await pressControl(t('banks.actions.disconnect'));
+    await waitForToast(page, t('banks.disconnect.done'));
   }
 
   await page.evaluate(() => void (window.preview.clock.isSkippingWaits = false));

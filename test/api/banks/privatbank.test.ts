@@ -82,6 +82,12 @@ describe('rows', () => {
     expect(await fetchPage()).toMatchObject({ rows: [], removedExternalIds: [`${IBAN}:UAH:TEST1:P:C`] });
   });
 
+  it('reads one day past the range and leaves it out of the balance check', async () => {
+    bank.addOperation({ date: '2026-10-01', amountMinor: 100 });
+
+    expect(await fetchPage()).toMatchObject({ rows: [{ date: '2026-10-01' }], isUnbalanced: false });
+  });
+
   it('keeps both legs that share one reference', async () => {
     bank.addOperations(
       [-100, 100].map((amountMinor) => ({ date: '2026-09-10', amountMinor, wireFields: { REF: 'A' } })),

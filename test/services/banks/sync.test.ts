@@ -2,7 +2,7 @@ import { selectCoverage } from '@/db/coverage';
 import { updateTransaction } from '@/db/transactions';
 import { FREELANCER } from '@/dev/demo/profiles';
 import { BANK_PROVIDERS } from '@/domain/banks/types';
-import { getKyivDate } from '@/domain/dates';
+import { getKyivDate, shiftDays } from '@/domain/dates';
 import { continueBankSyncs, refreshInBackground, syncAllBanks } from '@/services/banks/automaticSync';
 import { updateProfileDetails } from '@/services/profiles/profiles';
 import { getIncomeCompleteness } from '@/services/tax/getIncomeCompleteness';
@@ -64,6 +64,15 @@ describe.each(BANK_PROVIDERS)('%s', (provider) => {
 
     expect(listStoredRows(environment).map((row) => row.date)).toEqual(['2026-07-01', '2026-10-12']);
     expect(listGaps(environment)).toEqual([]);
+  });
+
+  it('stores the row of every day once', async () => {
+    const dates = Array.from({ length: 104 }, (_, dayIndex) => shiftDays('2026-07-01', dayIndex));
+    environment.bank.addOperations(dates.map((date) => ({ date, amountMinor: 100 })));
+
+    await syncNow(environment);
+
+    expect(listStoredRows(environment).map((row) => row.date)).toEqual(dates);
   });
 
   it('adds only the new rows in a second sync, including an identical payment', async () => {
@@ -241,12 +250,14 @@ describe('rows that change at the bank', () => {
 
 describe('automatic refresh', () => {
   it.each([
-    ['on resume after 14 minutes', syncAllBanks, ['2026-10-12', '10:14:00'], []],
-    ['on resume after 15 minutes', syncAllBanks, ['2026-10-12', '10:15:00'], [100]],
-    ['in an open app on the same day', continueBankSyncs, ['2026-10-12', '23:59:00'], []],
-    ['in an open app after midnight', continueBankSyncs, ['2026-10-13', '00:01:00'], [100]],
-  ])('%s', async (_name, runSync, [date, time], expectedAmounts) => {
-    const environment = await createConnectedEnvironment('novapay');
+    ['on resume after 14 minutes', 'privatbank', syncAllBanks, ['2026-10-12', '10:14:00'], []],
+    ['on resume after 16 minutes', 'privatbank', syncAllBanks, ['2026-10-12', '10:16:00'], [100]],
+    ['of NovaPay on resume on the same day', 'novapay', syncAllBanks, ['2026-10-12', '23:59:00'], []],
+    ['of NovaPay on resume on the next day', 'novapay', syncAllBanks, ['2026-10-13', '00:01:00'], [100]],
+    ['in an open app on the same day', 'privatbank', continueBankSyncs, ['2026-10-12', '23:59:00'], []],
+    ['in an open app after midnight', 'privatbank', continueBankSyncs, ['2026-10-13', '00:01:00'], [100]],
+  ])('%s', async (_name, provider, runSync, [date, time], expectedAmounts) => {
+    const environment = await createConnectedEnvironment(provider);
     await syncNow(environment);
     environment.bank.addOperation({ amountMinor: 100 });
     environment.clock.setDate(date, time);
