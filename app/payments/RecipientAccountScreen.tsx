@@ -16,6 +16,7 @@ import { useAction } from '@/hooks/useAction';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
 import { useDataQuery } from '@/hooks/useDataQuery';
 import { useDependencies } from '@/hooks/useDependencies';
+import { useFeedback } from '@/hooks/useFeedback';
 import { useToday } from '@/hooks/useToday';
 import { getRecipient, removeRecipient, saveRecipient } from '@/services/payments/recipients';
 import type { ScreenProps } from '../navigation/screenRegistry';
@@ -27,11 +28,12 @@ export function RecipientAccountScreen({ route }: ScreenProps<{ kind: TaxKind }>
   const { t } = useTranslation();
   const dependencies = useDependencies();
   const profile = useActiveProfile();
+  const { showSuccess } = useFeedback();
   const recipient = useDataQuery(getRecipient, profile.id, kind);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
 
   const { iban = '', recipientCode = '', recipientName = '' } = recipient ?? {};
-  const { control, formState, handleSubmit, setValue } = useForm({
+  const { control, formState, handleSubmit, setValue, trigger } = useForm({
     resolver: zodResolver(createRecipientSchema(kind, useToday())),
     mode: 'onTouched',
     defaultValues: { iban, recipientCode, recipientName },
@@ -43,10 +45,9 @@ export function RecipientAccountScreen({ route }: ScreenProps<{ kind: TaxKind }>
   );
   const removeAccount = useAction(() => removeRecipient(dependencies, profile.id, kind));
 
-  function fillFields(details: RecipientDetails) {
-    for (const name of FIELD_NAMES) {
-      setValue(name, details[name], { shouldDirty: true, shouldTouch: true, shouldValidate: true });
-    }
+  async function fillFields(details: RecipientDetails) {
+    for (const name of FIELD_NAMES) setValue(name, details[name], { shouldDirty: true, shouldTouch: true });
+    if (await trigger(FIELD_NAMES, { shouldFocus: true })) showSuccess(t('payments.form.pasted'));
   }
 
   return (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { spacing } from '@/constants/theme';
 import { buildAppLink, PAYMENT_APPS, type PaymentApp, type PaymentOrder } from '@/domain/payments/nbuQr';
 import { useOrderFields } from '@/hooks/payments/useOrderFields';
 import { useAction } from '@/hooks/useAction';
@@ -41,6 +42,7 @@ export function BankButtons({ order }: Props) {
         {PAYMENT_APPS.map((app) => (
           <Button
             key={app}
+            icon="external-link"
             label={t(`payments.apps.${app}`)}
             accessibilityLabel={t('payments.pay.payIn', { app: t(`payments.apps.${app}`) })}
             onPress={() => openApp.run(app)}
@@ -53,5 +55,5 @@ export function BankButtons({ order }: Props) {
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1 },
+  button: { flex: 1, paddingHorizontal: spacing.xs },
 });

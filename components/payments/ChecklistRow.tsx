@@ -3,10 +3,12 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Obligation, ObligationStatus } from '@/domain/payments/types';
 import { isTaxKind } from '@/domain/tax/kinds';
-import { formatNumericDate } from '@/utils/format';
+import { useObligationText } from '@/hooks/tax/useObligationText';
+import { capitalizeText, formatMoney, formatNumericDate } from '@/utils/format';
 import { ObligationRow } from '../tax/ObligationRow';
 import { AppText } from '../ui/AppText';
 import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
 import { describeAllocation } from './describeAllocation';
 
 interface Props {
@@ -29,31 +31,34 @@ function getRouteName({ kind, status }: Obligation) {
 export function ChecklistRow({ obligation }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { getTitle, getPeriodName } = useObligationText();
   const { id: obligationId, kind, status, allocations, paidMinor } = obligation;
-  const isTicked = status === 'paid' && allocations.length > 0;
+  const lastAllocation = allocations.at(-1);
+  const tile = <IconTile {...STATUS_TILES[status]} />;
+  const openItem = () => navigation.navigate(getRouteName(obligation), { obligationId });
 
-  function describeSettlement(): string {
-    const lastAllocation = allocations[allocations.length - 1];
-    if (allocations.length === 1) return describeAllocation(t, kind, lastAllocation);
-    return t('payments.checklist.severalPayments', {
-      count: allocations.length,
-      date: formatNumericDate(lastAllocation.date),
-    });
-  }
+  if (status !== 'paid' || !lastAllocation)
+    return <ObligationRow obligation={obligation} leading={tile} onPress={openItem} />;
 
   return (
-    <ObligationRow
-      // A ticked item shows what was paid, which exceeds the calculated amount when its income has no statement.
-      obligation={isTicked ? { ...obligation, amountMinor: paidMinor } : obligation}
-      leading={<IconTile {...STATUS_TILES[status]} />}
-      status={
-        isTicked ? (
-          <AppText variant="caption" color="success">
-            {describeSettlement()}
-          </AppText>
-        ) : undefined
-      }
-      onPress={() => navigation.navigate(getRouteName(obligation), { obligationId })}
-    />
+    <ListRow
+      testID={obligationId}
+      leading={tile}
+      title={getTitle(obligation)}
+      subtitle={capitalizeText(getPeriodName(obligation))}
+      // What was paid exceeds the calculated amount when the period's income has no statement.
+      value={isTaxKind(kind) ? formatMoney(paidMinor) : undefined}
+      valueColor="muted"
+      onPress={openItem}
+    >
+      <AppText variant="caption" color="success">
+        {allocations.length === 1
+          ? describeAllocation(t, kind, lastAllocation)
+          : t('payments.checklist.severalPayments', {
+              count: allocations.length,
+              date: formatNumericDate(lastAllocation.date),
+            })}
+      </AppText>
+    </ListRow>
   );
 }

@@ -12,11 +12,14 @@ interface Props {
 /** What the user should know before paying: the amount may be already paid, late or incomplete. */
 export function PayNotices({ obligation, onOpenSettlement }: Props) {
   const { t } = useTranslation();
+  const { status, isCoveredByStatements } = obligation;
+  const isPastDue = status === 'overdue' || status === 'uncovered';
+
   return (
     <>
       <PossiblePaymentNotice obligationId={obligation.id} onReview={onOpenSettlement} />
-      {obligation.status === 'overdue' && <Notice tone="danger" message={t('payments.pay.overdue')} />}
-      {obligation.status === 'uncovered' && <Notice tone="warning" message={t('payments.pay.uncovered')} />}
+      {isPastDue && !isCoveredByStatements && <Notice tone="warning" message={t('payments.pay.uncovered')} />}
+      {status === 'overdue' && <Notice tone="danger" message={t('payments.pay.overdue')} />}
       <IncomeNotices obligation={obligation} />
     </>
   );

@@ -16,7 +16,7 @@ import { Stack } from '../ui/Stack';
 
 interface Props {
   kind: TaxKind;
-  onPaste: (details: RecipientDetails) => void;
+  onPaste: (details: RecipientDetails) => Promise<void>;
 }
 
 /** Where to find an account in the tax cabinet, and the button that reads it from the clipboard. */
@@ -25,7 +25,6 @@ export function RecipientGuide({ kind, onPaste }: Props) {
   const { clipboard } = useDependencies();
   const openLink = useOpenLink();
   const pasteDetails = useAction(async () => onPaste(parseRecipientDetails(await clipboard.readText())), {
-    successMessage: t('payments.form.pasted'),
     errorDisplay: 'inline',
   });
   const steps = [

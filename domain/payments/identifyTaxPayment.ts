@@ -1,3 +1,4 @@
+import { memoize } from '../memoize';
 import { TAX_KINDS, type TaxKind } from '../tax/kinds';
 import { foldText } from '../text';
 import type { StatementRow } from '../transactions/types';
@@ -26,7 +27,8 @@ const LEADING_TAX_NAME_PATTERN = new RegExp(
   `^[^а-яіїєґa-z]*(?:[соу]плата )?(?:${Object.values(TAX_NAMES).join('|')}|пдфо)(?![а-яіїєґ])`,
 );
 // «Гук» is also a surname, so the abbreviation counts only before a preposition or a slash-separated name.
-const TREASURY_PATTERN = /^г?ук(?: [ув] |[ .][^/]*\/|\/)|^(?:державн\S+ )?казначейств|казначейськ\S+ служб|дксу/;
+const TREASURY_PATTERN =
+  /^г?ук(?: [ув] |[ .][^/]*\/|\/)| г?ук ?\/|^(?:державн\S+ )?казначейств|казначейськ\S+ служб|дксу/;
 const TAX_OFFICE_PATTERN = /^(?:гу ?|головне управління )?д[пф][сі](?: [ув] | україни|$)|податков\S+ (?:служб|інспекц)/;
 const PAYROLL_PATTERN = buildWordPattern(
   'пдфо|ндфл|з/?п|(?:зарплат|заробітн|заработн|найман|працівник|співробітник)\\S*|на доходи фіз\\S*|оплат\\S+ праці',
@@ -51,23 +53,24 @@ function getKindByWording(text: string): TaxPaymentKind | undefined {
   return OTHER_PAYMENT_PATTERN.test(text) ? 'other' : undefined;
 }
 
-function hasTaxRecipient({ counterparty, description, counterpartyIban, budgetCode }: Row): boolean {
-  if (budgetCode) return true;
+const isTaxRecipientName = memoize((counterparty: string) => {
   const name = foldText(counterparty);
-  if (TREASURY_PATTERN.test(name) || TAX_OFFICE_PATTERN.test(name)) return true;
+  return TREASURY_PATTERN.test(name) || TAX_OFFICE_PATTERN.test(name) || findKnownBudgetCode(name) !== undefined;
+});
+
+const startsWithTaxName = memoize((text: string) => LEADING_TAX_NAME_PATTERN.test(foldText(text)));
+
+function hasTaxRecipient({ counterparty, description, counterpartyIban, budgetCode }: Row): boolean {
+  if (budgetCode || isTaxRecipientName(counterparty)) return true;
   if (counterpartyIban) {
     // Schools and hospitals also bank with the Treasury, so its bank code alone is not enough.
     return (
       isTreasuryIban(counterpartyIban) &&
-      Boolean(
-        getBudgetCode(counterpartyIban) ??
-        findKnownBudgetCode(`${counterparty} ${description}`) ??
-        LEADING_TAX_NAME_PATTERN.test(foldText(description)),
-      )
+      Boolean(getBudgetCode(counterpartyIban) ?? findKnownBudgetCode(description) ?? startsWithTaxName(description))
     );
   }
   // Wording counts only where no other recipient is named: «на ЄСВ» to one's own card pays no tax.
-  return LEADING_TAX_NAME_PATTERN.test(name || foldText(description));
+  return startsWithTaxName(counterparty || description);
 }
 
 /** Which tax a row pays, given that it is a tax payment. Evidence is taken strongest first. */

@@ -7,7 +7,8 @@ import type { RecipientDetails } from './types';
 const IBAN_PATTERN = /UA(?: ?\d){20,27}/gi;
 const LABELLED_CODE_PATTERN = /(?:ЄДРПОУ|код (?:отримувача|одержувача)|recipient code)[\s):№-]*(\d{8})\b/i;
 const UNLABELLED_CODE_PATTERN = /(?:^|[^\d/])(\d{8})\b/g;
-const AUTHORITY_NAME_PATTERN = /(?:^|[\s:;,"«])((?:Г?УК[ .]|ГУ ДПС|Головне управління)[^\n\t;]*)/i;
+const AUTHORITY_NAME_PATTERN =
+  /(?:^|[\s:;,"«])((?:[а-яіїє’'.-]+[е.] ?ГУК ?\/|Г?УК[ ./]|ГУ ДПС|Головне управління)[^\n\t;]*)/i;
 const LABELLED_NAME_PATTERN = /(?:отримувач|одержувач|(?:назва|найменування) отримувача)[\s:]+([^\n\t;]+)/i;
 /** Where a name ends when the whole block is on one line. */
 const NEXT_FIELD_PATTERN = /[\s,(]+(?:(?:код|ЄДРПОУ|IBAN|МФО|банк|рахунок|номер|призначення)[\s:]|UA ?\d|\d{8}\b).*/i;

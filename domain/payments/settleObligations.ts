@@ -82,6 +82,7 @@ export function settleObligations(input: SettlementInput): Obligation[] {
     paidMinor: getPaidAmount(balance),
     remainingMinor: getRemainingAmount(balance),
     status: isTaxKind(balance.obligation.kind) ? getPaymentStatus(balance, input) : getReturnStatus(balance, input),
+    isCoveredByStatements: isCoveredByStatements(balance),
     allocations: listAllocations(balance),
   }));
 }

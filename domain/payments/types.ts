@@ -37,6 +37,8 @@ export interface Obligation extends CalculatedObligation {
   /** What is left to pay; never negative, and zero once `status` is `paid`. */
   remainingMinor: number;
   status: ObligationStatus;
+  /** False when a timely payment could be missing from the statements, even if `status` is `overdue`. */
+  isCoveredByStatements: boolean;
   /** In date order. Their amounts sum to `paidMinor`. */
   allocations: Allocation[];
 }

@@ -124,7 +124,7 @@ export const payments = {
     title: 'Tax accounts',
     hint: 'Lichba takes accounts from the tax cabinet or your past payments and never guesses them. Update them if your tax address changes.',
     notSet: 'No account yet',
-    nameWithCode: '{{recipientName}}, code {{recipientCode}}',
+    nameWithCode: '{{recipientName}}, code\u00a0{{recipientCode}}',
     origins: {
       cabinet: 'Account from the tax cabinet, {{date}}',
       statement: 'Account from your payment of {{date}}',

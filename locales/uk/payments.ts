@@ -124,7 +124,7 @@ export const payments = {
     title: 'Рахунки для сплати',
     hint: 'Лічба бере рахунки з Електронного кабінету або з ваших минулих платежів і ніколи їх не вгадує. Змінили податкову адресу — оновіть їх.',
     notSet: 'Рахунку ще немає',
-    nameWithCode: '{{recipientName}}, код {{recipientCode}}',
+    nameWithCode: '{{recipientName}}, код\u00a0{{recipientCode}}',
     origins: {
       cabinet: 'Рахунок з Електронного кабінету, {{date}}',
       statement: 'Рахунок із вашого платежу від {{date}}',

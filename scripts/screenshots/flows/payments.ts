@@ -59,7 +59,7 @@ async function captureChecklist({
   await pressControl(t('common.close'));
 }
 
-async function captureNewYear({ t, setDate, openScreen, pressControl, captureScreen }: Session): Promise<void> {
+async function captureNewYear({ page, t, setDate, openScreen, pressControl, captureScreen }: Session): Promise<void> {
   await setDate('2027-01-07');
   await openScreen('RecipientAccounts');
   await captureScreen('recipient-accounts');
@@ -69,6 +69,9 @@ async function captureNewYear({ t, setDate, openScreen, pressControl, captureScr
 
   await openScreen('Pay', ESV);
   await captureScreen('pay-overdue');
+  await page.evaluate(() => void (window.preview.dependencies.links.openUrl = async () => false));
+  await pressControl(t('payments.pay.payIn', { app: t('payments.apps.monobank') }));
+  await captureScreen('pay-bank-not-opened');
 }
 
 export async function runFlow(session: Session): Promise<void> {

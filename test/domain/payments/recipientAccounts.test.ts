@@ -86,6 +86,12 @@ describe('parseRecipientDetails', () => {
     expect(parseRecipientDetails(text)).toEqual(TEST_RECIPIENTS.singleTax);
   });
 
+  it('keeps the region that precedes «ГУК» in a name', () => {
+    expect(parseRecipientDetails(`${iban} Тестове ГУК/Тестова ТГ/18050400`).recipientName).toBe(
+      'Тестове ГУК/Тестова ТГ/18050400',
+    );
+  });
+
   it.each([
     ['Реквізити', 'payments.errors.noIbanInText'],
     [`${iban}\n${TEST_RECIPIENTS.esv.iban}`, 'payments.errors.severalIbansInText'],
