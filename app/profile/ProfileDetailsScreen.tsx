@@ -10,6 +10,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { Screen } from '@/components/ui/Screen';
 import { createProfileDetailsSchema, type ProfileDetails } from '@/domain/profiles/profileForm';
+import { useRemovalWarning } from '@/hooks/profile/useRemovalWarning';
 import { useAction } from '@/hooks/useAction';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
 import { useDependencies } from '@/hooks/useDependencies';
@@ -22,6 +23,7 @@ export function ProfileDetailsScreen() {
   const dependencies = useDependencies();
   const { id, name, taxId, regDate, taxOfficeCode, hasEmployees } = useActiveProfile();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const removalWarning = useRemovalWarning(t('profile.remove.message', { name }), [id]);
   const form = useForm({
     resolver: zodResolver(createProfileDetailsSchema(useToday())),
     defaultValues: { name, taxId, regDate: formatNumericDate(regDate), taxOfficeCode, hasEmployees },
@@ -58,7 +60,7 @@ export function ProfileDetailsScreen() {
         <ConfirmSheet
           isDestructive
           title={t('profile.remove.title')}
-          message={t('profile.remove.message', { name })}
+          message={removalWarning}
           confirmLabel={t('common.delete')}
           onConfirm={deleteProfile.run}
           onClose={() => setIsConfirmingRemoval(false)}

@@ -13,7 +13,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { LANGUAGE_NAMES } from '@/constants/languages';
 import { LANGUAGES, type Language } from '@/domain/settings';
-import { usePaidAccess } from '@/hooks/account/usePaidAccess';
+import { usePlanText } from '@/hooks/account/usePlanText';
 import { useAction } from '@/hooks/useAction';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useSettings } from '@/hooks/useSettings';
@@ -26,7 +26,7 @@ export function SettingsScreen() {
   const { t } = useTranslation();
   const dependencies = useDependencies();
   const { language, analyticsOn, appLock } = useSettings();
-  const hasPaidAccess = usePaidAccess();
+  const plan = usePlanText();
   const toggleLock = useAction((isOn: boolean) => setAppLock(dependencies, isOn));
   const toggleAnalytics = useAction((isOn: boolean) => updateSettings(dependencies, { analyticsOn: isOn }));
   const selectLanguage = useAction((value: Language) => changeLanguage(dependencies, value));
@@ -38,7 +38,7 @@ export function SettingsScreen() {
       <Section title={t('settings.sections.taxes')} variant="label">
         <RowGroup>
           <SettingsLink route="TaxRegimes" icon="layers" title={t('profile.regimes.title')} />
-          <SettingsLink route="RecipientAccounts" icon="hash" title={t('settings.recipientAccounts')} />
+          <SettingsLink route="RecipientAccounts" icon="hash" title={t('payments.accounts.title')} />
           <SettingsLink route="Reminders" icon="bell" title={t('reminders.title')} />
         </RowGroup>
       </Section>
@@ -50,12 +50,7 @@ export function SettingsScreen() {
       </Section>
       <Section title={t('settings.sections.app')} variant="label">
         <RowGroup>
-          <SettingsLink
-            route="Account"
-            icon="star"
-            title={t('settings.subscription')}
-            subtitle={t(hasPaidAccess ? 'settings.paid' : 'settings.free')}
-          />
+          <SettingsLink route="Account" icon="star" title={t('account.title')} subtitle={plan.name} />
           <SwitchRow
             leading={<IconTile icon="lock" size="medium" />}
             title={t('settings.lock.title')}

@@ -1,12 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { spacing } from '@/constants/theme';
-import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
-import { IconTile } from '../ui/IconTile';
 import { Section } from '../ui/Section';
-import { Touchable } from '../ui/Touchable';
+import { ShortcutBar } from '../ui/ShortcutBar';
 
 const SHORTCUTS = [
   { route: 'ImportFile', icon: 'upload' },
@@ -18,24 +13,15 @@ const SHORTCUTS = [
 export function Shortcuts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const shortcuts = SHORTCUTS.map(({ route, icon }) => ({
+    icon,
+    label: t(`home.shortcuts.${route}`),
+    onPress: () => navigation.navigate(route),
+  }));
 
   return (
     <Section title={t('home.shortcuts.title')}>
-      <Card style={styles.card}>
-        {SHORTCUTS.map(({ route, icon }) => (
-          <Touchable key={route} onPress={() => navigation.navigate(route)} style={styles.shortcut}>
-            <IconTile icon={icon} size="large" />
-            <AppText variant="caption" color="secondary" align="center">
-              {t(`home.shortcuts.${route}`)}
-            </AppText>
-          </Touchable>
-        ))}
-      </Card>
+      <ShortcutBar shortcuts={shortcuts} />
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: spacing.xxs, paddingHorizontal: spacing.xs },
-  shortcut: { flexGrow: 1, alignItems: 'center', gap: spacing.sm },
-});

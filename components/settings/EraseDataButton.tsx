@@ -1,8 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRemovalWarning } from '@/hooks/profile/useRemovalWarning';
 import { useAction } from '@/hooks/useAction';
+import { useDataQuery } from '@/hooks/useDataQuery';
 import { useDependencies } from '@/hooks/useDependencies';
 import { eraseAllData } from '@/services/eraseAllData';
+import { listProfiles } from '@/services/profiles/profiles';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 
@@ -10,6 +13,8 @@ export function EraseDataButton() {
   const { t } = useTranslation();
   const dependencies = useDependencies();
   const [isConfirming, setIsConfirming] = useState(false);
+  const profileIds = useDataQuery(listProfiles).map(({ id }) => id);
+  const removalWarning = useRemovalWarning(t('settings.erase.message'), profileIds);
   const eraseData = useAction(() => eraseAllData(dependencies));
 
   return (
@@ -25,7 +30,7 @@ export function EraseDataButton() {
         <ConfirmSheet
           isDestructive
           title={t('settings.erase.title')}
-          message={t('settings.erase.message')}
+          message={removalWarning}
           confirmLabel={t('settings.erase.confirm')}
           onConfirm={eraseData.run}
           onClose={() => setIsConfirming(false)}

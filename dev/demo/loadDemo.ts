@@ -12,6 +12,7 @@ import { getCalculatedObligations } from '@/services/tax/taxInputs';
 import { connectDemoBank } from '../banks/connectDemoBank';
 import type { DevEnvironment } from '../environment';
 import { buildTaxPaymentRow, TEST_RECIPIENTS } from '../payments/taxPaymentRows';
+import { setUpDemoRegister } from '../register/setUpDemoRegister';
 import { FREELANCER, SHOP_OWNER } from './profiles';
 
 export const DEMO_NAMES = ['empty', 'freelancer', 'shop'] as const;
@@ -68,5 +69,6 @@ export async function loadDemo(environment: DevEnvironment, name: DemoName): Pro
 
   await connectDemoBank(environment, profileId, DEMO_BANKS[name]);
   await settlePastObligations(environment, profileId, name);
+  if (isShop) await setUpDemoRegister(environment, profileId);
   return profileId;
 }

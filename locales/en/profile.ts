@@ -67,6 +67,8 @@ export const profile = {
   readOnlyAction: 'Renew subscription',
   remove: {
     action: 'Delete this profile',
+    unsentReceipts:
+      'Warning: offline receipts that the tax service does not have yet: {{receiptCount}}. Send them from the Register tab first, or they will be lost.',
     title: 'Delete the profile?',
     message:
       '{{name}}: transactions, returns, receipts, bank tokens and the signature key will be gone from this phone for good.',

@@ -9,12 +9,8 @@ export const settings = {
     developer: 'Our other apps',
   },
   editProfile: 'Edit',
-  recipientAccounts: 'Payment accounts',
   banks: 'Banks and statements',
   signatureKey: 'Signature key',
-  subscription: 'Subscription and account',
-  paid: 'Subscription active',
-  free: 'Free version',
   version: 'Lichba {{version}}',
   lock: {
     title: 'App lock',

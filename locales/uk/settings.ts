@@ -9,12 +9,8 @@ export const settings = {
     developer: 'Інші наші застосунки',
   },
   editProfile: 'Редагувати',
-  recipientAccounts: 'Рахунки для сплати',
   banks: 'Банки та виписки',
   signatureKey: 'Електронний підпис (КЕП)',
-  subscription: 'Підписка й акаунт',
-  paid: 'Підписка діє',
-  free: 'Безкоштовна версія',
   version: 'Лічба {{version}}',
   lock: {
     title: 'Блокування',
