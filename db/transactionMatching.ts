@@ -1,5 +1,6 @@
 import { and, eq, exists, gt, inArray, isNotNull, lt, ne, notInArray, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
+import type { DailyIncome } from '@/domain/tax/types';
 import type { Receipt } from '@/domain/transactions/matchClientRefunds';
 import type { Transaction } from '@/domain/transactions/types';
 import type { Database } from './database';
@@ -27,30 +28,35 @@ function selectInScope(database: Database, scope: MatchingScope, ...conditions: 
     .all();
 }
 
-/** Expenses and automatically classified credits whose counterparty has a row with the opposite amount. */
+/** The expenses, and the credits that may be refunds, whose counterparty has a row with the opposite amount. */
 export function selectReversalCandidates(database: Database, scope: MatchingScope): Transaction[] {
-  const opposite = alias(transactions, 'opposite');
-  const oppositeRows = database
-    .select({ id: opposite.id })
-    .from(opposite)
+  const { counterpartyKey, amountMinor, klass, klassManual } = transactions;
+  const credit = alias(transactions, 'credit');
+  const oppositeCredits = database
+    .select({ id: credit.id })
+    .from(credit)
     .where(
       and(
-        eq(opposite.profileId, scope.profileId),
-        eq(opposite.counterpartyKey, transactions.counterpartyKey),
-        eq(opposite.amountMinor, sql`-${transactions.amountMinor}`),
+        eq(credit.profileId, scope.profileId),
+        eq(credit.counterpartyKey, counterpartyKey),
+        eq(credit.amountMinor, sql`-${amountMinor}`),
       ),
     );
-  const isPossibleReversal = or(
-    and(eq(transactions.klass, 'income'), eq(transactions.klassManual, false)),
-    and(eq(transactions.klass, 'refund'), gt(transactions.amountMinor, 0)),
-  );
-  return selectInScope(
-    database,
-    scope,
-    isNotNull(transactions.counterpartyKey),
-    exists(oppositeRows),
-    or(eq(transactions.klass, 'expense'), isPossibleReversal),
-  );
+
+  function isPaired(sign: 1 | -1): SQL {
+    // This subquery reads only the counterparty index, so the table is read for the few paired rows alone.
+    const pairs = database
+      .select({ counterpartyKey, amountMinor: sql`${sign} * abs(${amountMinor})` })
+      .from(transactions)
+      .where(and(isInScope(scope), lt(amountMinor, 0), exists(oppositeCredits)));
+    return sql`(${counterpartyKey}, ${amountMinor}) in ${pairs}`;
+  }
+
+  const profileScope = { profileId: scope.profileId };
+  const expenses = selectInScope(database, profileScope, isPaired(-1), eq(klass, 'expense'));
+  if (expenses.length === 0) return [];
+  const mayBeRefund = or(eq(klass, 'refund'), and(eq(klass, 'income'), eq(klassManual, false)));
+  return [...expenses, ...selectInScope(database, profileScope, isPaired(1), mayBeRefund)];
 }
 
 export function selectMatchedRows(database: Database, scope: MatchingScope): Transaction[] {
@@ -73,18 +79,26 @@ export function selectReceipts(database: Database, scope: MatchingScope): Receip
 
 /** Rows whose class may have been decided with a list of own accounts other than `ownIbans`. */
 export function selectRowsAffectedByIbans(database: Database, profileId: string, ownIbans: string[]): Transaction[] {
-  const { counterpartyIban, reason, klassManual } = transactions;
-  return selectInScope(
-    database,
-    { profileId },
-    eq(klassManual, false),
-    or(
-      and(inArray(counterpartyIban, ownIbans), ne(reason, 'ownIban')),
-      and(notInArray(counterpartyIban, ownIbans), eq(reason, 'ownIban')),
-    ),
+  const { id, counterpartyIban, reason, klassManual } = transactions;
+  const isAffected = or(
+    and(inArray(counterpartyIban, ownIbans), ne(reason, 'ownIban')),
+    and(notInArray(counterpartyIban, ownIbans), eq(reason, 'ownIban')),
   );
+  // No index holds the IBAN. Without the profile condition, SQLite scans the table in order instead of at random.
+  const affectedIds = database.select({ id }).from(transactions).where(isAffected);
+  return selectInScope(database, { profileId }, inArray(id, affectedIds), eq(klassManual, false));
 }
 
 export function selectCashDeposits(database: Database, profileId: string): Transaction[] {
-  return selectInScope(database, { profileId }, eq(transactions.reason, 'cashDeposit'));
+  return selectInScope(database, { profileId }, eq(transactions.isCashDeposit, true));
+}
+
+/** Cash received less cash refunded, by day. */
+export function selectDailyCashIncomes(database: Database, cashSourceIds: string[]): DailyIncome[] {
+  return database
+    .select({ date: transactions.date, amountMinor: sql<number>`sum(${transactions.amountMinor})` })
+    .from(transactions)
+    .where(and(inArray(transactions.sourceId, cashSourceIds), inArray(transactions.klass, ['income', 'refund'])))
+    .groupBy(transactions.date)
+    .all();
 }

@@ -16,12 +16,13 @@ export function ClassChips({ transaction, onSelect }: Props) {
   return (
     <View role="radiogroup" aria-label={t('transactions.details.klass')} style={styles.chips}>
       {CLASSES_BY_DIRECTION[getDirection(transaction)].map((klass) => (
-        <Chip
-          key={klass}
-          label={t(`transactions.classes.${klass}`)}
-          isSelected={klass === transaction.klass}
-          onPress={() => onSelect(klass)}
-        />
+        <View key={klass} style={styles.cell}>
+          <Chip
+            label={t(`transactions.classes.${klass}`)}
+            isSelected={klass === transaction.klass}
+            onPress={() => onSelect(klass)}
+          />
+        </View>
       ))}
     </View>
   );
@@ -29,4 +30,5 @@ export function ClassChips({ transaction, onSelect }: Props) {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  cell: { flexGrow: 1, minWidth: '46%' },
 });

@@ -22,15 +22,15 @@ export function CounterpartyRuleSwitch({ details: { transaction, rule, ruleTarge
   if (isCash || counterpartyKey === null || RULE_EXEMPT_REASONS.includes(reason)) return null;
 
   const directions = getRuleDirections(klass, getDirection(transaction));
+  const scopeText =
+    ruleTargetCount > 0
+      ? t('transactions.rule.scope', { rowCount: ruleTargetCount })
+      : t('transactions.rule.futureScope');
   return (
     <RowGroup>
       <SwitchRow
         title={t(`transactions.rule.${directions.length > 1 ? 'both' : directions[0]}`)}
-        subtitle={
-          saveRule.isRunning
-            ? t('transactions.rule.applying')
-            : t('transactions.rule.scope', { rowCount: ruleTargetCount })
-        }
+        subtitle={saveRule.isRunning ? t('transactions.rule.applying') : scopeText}
         value={rule?.klass === klass && (!categoryManual || rule.category === category)}
         isDisabled={saveRule.isRunning}
         onChange={saveRule.run}

@@ -287,6 +287,7 @@ CREATE TABLE `transactions` (
 	`klass` text NOT NULL,
 	`reason` text NOT NULL,
 	`needs_review` integer DEFAULT false NOT NULL,
+	`is_cash_deposit` integer DEFAULT false NOT NULL,
 	`category` text,
 	`amount_uah_minor` integer,
 	`fee_minor` integer DEFAULT 0 NOT NULL,
@@ -308,4 +309,5 @@ CREATE INDEX `transactions_counterparty` ON `transactions` (`profile_id`,`counte
 CREATE INDEX `transactions_tax_and_refund` ON `transactions` (`profile_id`,`klass`,`date`) WHERE klass = 'taxPayment' OR klass = 'refund';--> statement-breakpoint
 CREATE INDEX `transactions_unreviewed` ON `transactions` (`profile_id`,`needs_review`,`date`) WHERE needs_review = 1;--> statement-breakpoint
 CREATE INDEX `transactions_missing_rate` ON `transactions` (`profile_id`,`amount_uah_minor`,`date`) WHERE amount_uah_minor IS NULL;--> statement-breakpoint
+CREATE INDEX `transactions_cash_deposit` ON `transactions` (`profile_id`,`is_cash_deposit`) WHERE is_cash_deposit = 1;--> statement-breakpoint
 CREATE INDEX `transactions_matched` ON `transactions` (`profile_id`,`matched_transaction_id`) WHERE matched_transaction_id IS NOT NULL;

@@ -44,6 +44,7 @@ export const transactions = sqliteTable(
     klass: text('klass').$type<TransactionClass>().notNull(),
     reason: text('reason').$type<ClassificationReason>().notNull(),
     needsReview: integer('needs_review', { mode: 'boolean' }).notNull().default(false),
+    isCashDeposit: integer('is_cash_deposit', { mode: 'boolean' }).notNull().default(false),
     category: text('category').$type<ExpenseCategory>(),
     amountUahMinor: integer('amount_uah_minor'),
     feeMinor: integer('fee_minor').notNull().default(0),
@@ -78,6 +79,9 @@ export const transactions = sqliteTable(
     index('transactions_missing_rate')
       .on(table.profileId, table.amountUahMinor, table.date)
       .where(sql`amount_uah_minor IS NULL`),
+    index('transactions_cash_deposit')
+      .on(table.profileId, table.isCashDeposit)
+      .where(sql`is_cash_deposit = 1`),
     index('transactions_matched')
       .on(table.profileId, table.matchedTransactionId)
       .where(sql`matched_transaction_id IS NOT NULL`),

@@ -57,8 +57,8 @@ const classifyExchange: CreditRule = ({ row, text, subject, ownerEvidence }) => 
   return isCertain || isLikely ? { klass: 'exchange', reason: 'exchangeWording', needsReview: !isCertain } : undefined;
 };
 
-const classifyCashDeposit: CreditRule = ({ text, context, ownerEvidence, subject }) => {
-  if (ownerEvidence === 'ownIban' || subject?.kind === 'loan') return undefined;
+const classifyCashDeposit: CreditRule = ({ row, text, context, ownerEvidence, subject }) => {
+  if (row.currency !== HOME_CURRENCY || ownerEvidence === 'ownIban' || subject?.kind === 'loan') return undefined;
   if (!CASH_DEPOSIT_PATTERN.test(text.purpose)) return undefined;
   const needsReview = Boolean(context.recordsCashIncome) || !TRADE_PATTERN.test(text.purpose);
   return { klass: 'income', reason: 'cashDeposit', needsReview };

@@ -26,6 +26,7 @@ export type ClassificationReason =
   | 'nonTaxableWording'
   | 'taxRecipient'
   | 'cashDeposit'
+  | 'recordedCashDeposit'
   | 'ambiguousWording'
   | 'defaultCredit'
   | 'defaultDebit';

@@ -3,29 +3,28 @@ import { HOME_CURRENCY } from '../money';
 import { convertToUah } from '../rates/convertToUah';
 import { findFee, findVat } from './adjustments';
 import type { CounterpartyRule } from './counterpartyRules';
+import { canAffectIncome } from './directions';
 import type { RefundMatch } from './matchClientRefunds';
-import type { AmountIssue, DerivedFields, TransactionFacts } from './types';
+import type { AmountIssue, DerivableRow, DerivedFields, TransactionClass } from './types';
 
-export type TaxableAmount = Pick<DerivedFields, 'taxableMinor' | 'feeMinor' | 'vatMinor' | 'amountIssue'>;
+type TaxableAmount = Pick<DerivedFields, 'taxableMinor' | 'feeMinor' | 'vatMinor' | 'amountIssue'>;
 
-export function createUnadjustedAmount(
-  taxableMinor: number | null,
-  amountIssue: AmountIssue | null = null,
-): TaxableAmount {
-  return { taxableMinor, feeMinor: 0, vatMinor: 0, amountIssue };
-}
-
-interface IncomeOptions {
+interface AmountInputs {
   text: RowText;
   rate: string | null;
   isVatPayer: boolean;
   rule: CounterpartyRule | undefined;
+  refundMatch: RefundMatch | undefined;
+}
+
+function createUnadjustedAmount(taxableMinor: number | null, amountIssue: AmountIssue | null = null): TaxableAmount {
+  return { taxableMinor, feeMinor: 0, vatMinor: 0, amountIssue };
 }
 
 /** Income is what the customer paid, before the acquirer's fee and without VAT (ПКУ 292.1, 292.11). */
-export function calculateIncomeAmount(
-  { amountMinor, currency }: TransactionFacts,
-  { text, rate, isVatPayer, rule }: IncomeOptions,
+function calculateIncome(
+  { amountMinor, currency }: DerivableRow,
+  { text, rate, isVatPayer, rule }: AmountInputs,
 ): TaxableAmount {
   if (rate === null) return createUnadjustedAmount(null);
 
@@ -41,7 +40,25 @@ export function calculateIncomeAmount(
   return { taxableMinor: convertToUah(amountMinor, rate) + feeMinor - vatMinor, feeMinor, vatMinor, amountIssue };
 }
 
-export function calculateClientRefundAmount(match: RefundMatch | undefined): TaxableAmount {
-  if (!match) return createUnadjustedAmount(0, 'refundUnmatched');
-  return createUnadjustedAmount(match.taxableMinor, match.includesEarlierPeriod ? 'refundOfEarlierPeriod' : null);
+function calculateDeduction(
+  { amountMinor, isCash }: DerivableRow,
+  { text, isVatPayer, refundMatch }: AmountInputs,
+): TaxableAmount {
+  if (!refundMatch) return createUnadjustedAmount(0, 'refundUnmatched');
+  if (refundMatch.includesEarlierPeriod)
+    return createUnadjustedAmount(refundMatch.taxableMinor, 'refundOfEarlierPeriod');
+  // The register knows the VAT of the returned items. In a bank payment, «без ПДВ» is often a default text.
+  const vatMinor = isCash && isVatPayer ? findVat(-amountMinor, text) : undefined;
+  return createUnadjustedAmount(vatMinor === undefined ? refundMatch.taxableMinor : amountMinor + vatMinor);
+}
+
+/** What `row` adds to taxable income when its class is `klass`. */
+export function calculateTaxableAmount(
+  row: DerivableRow,
+  klass: TransactionClass,
+  inputs: AmountInputs,
+): TaxableAmount {
+  if (!canAffectIncome({ klass, amountMinor: row.amountMinor })) return createUnadjustedAmount(0);
+  if (typeof row.manualTaxableMinor === 'number') return createUnadjustedAmount(row.manualTaxableMinor);
+  return klass === 'refund' ? calculateDeduction(row, inputs) : calculateIncome(row, inputs);
 }

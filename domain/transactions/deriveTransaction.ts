@@ -7,22 +7,17 @@ import { HOME_CURRENCY } from '../money';
 import { getTaxRegime } from '../profiles/getTaxRegime';
 import type { TaxRegime } from '../profiles/types';
 import { convertToUah, HOME_CURRENCY_RATE } from '../rates/convertToUah';
-import {
-  calculateClientRefundAmount,
-  calculateIncomeAmount,
-  createUnadjustedAmount,
-  type TaxableAmount,
-} from './calculateTaxableAmount';
+import { calculateTaxableAmount } from './calculateTaxableAmount';
 import {
   findCounterpartyRule,
   RULE_EXEMPT_REASONS,
   type CounterpartyRule,
   type CounterpartyRules,
 } from './counterpartyRules';
-import { canAffectIncome, getDirection } from './directions';
+import { getDirection } from './directions';
 import type { RefundMatch } from './matchClientRefunds';
 import { buildSearchText } from './searchText';
-import type { DerivedFields, Transaction, TransactionFacts } from './types';
+import type { DerivableRow, DerivedFields, Transaction, TransactionClass } from './types';
 
 /** Everything about a profile that its rows' derived fields depend on. */
 export interface DerivationContext {
@@ -32,31 +27,42 @@ export interface DerivationContext {
   recordsCashIncome: boolean;
 }
 
-/** A new statement row, or a stored one with the user's choices. */
-type DerivableRow = TransactionFacts & Partial<Transaction>;
-
 /** What is known about a row beyond its own fields. */
 export interface RowEvidence {
   /** Hryvnias per unit of a foreign currency. */
   rate: string | null;
   reversedDebit?: Transaction;
   refundMatch?: RefundMatch;
+  /** Recorded cash income accounts for this cash deposit. */
+  isCoveredByCash?: boolean;
 }
 
-function decideClass(
+function classifyAutomatically(
   row: DerivableRow,
   text: RowText,
   context: DerivationContext,
-  rule: CounterpartyRule | undefined,
-  reversedDebit: Transaction | undefined,
+  { reversedDebit, isCoveredByCash }: RowEvidence,
 ): Classification {
-  if (row.klassManual && row.klass) return { klass: row.klass, reason: 'manual', needsReview: false };
   if (row.isCash) {
     return { klass: row.amountMinor > 0 ? 'income' : 'refund', reason: 'registerReceipt', needsReview: false };
   }
-  const automatic = classifyTransaction(row, reversedDebit ? { ...context, history: [reversedDebit] } : context, text);
+  if (isCoveredByCash) return { klass: 'ownTransfer', reason: 'recordedCashDeposit', needsReview: true };
+  return classifyTransaction(row, reversedDebit ? { ...context, history: [reversedDebit] } : context, text);
+}
+
+function applyUserChoices(
+  row: DerivableRow,
+  rule: CounterpartyRule | undefined,
+  automatic: Classification,
+): Classification {
+  if (row.klassManual && row.klass) return { klass: row.klass, reason: 'manual', needsReview: false };
   if (!rule?.klass || RULE_EXEMPT_REASONS.includes(automatic.reason)) return automatic;
   return { klass: rule.klass, reason: 'counterpartyRule', needsReview: false };
+}
+
+function decideCategory(row: DerivableRow, klass: TransactionClass, text: RowText, rule: CounterpartyRule | undefined) {
+  if (row.categoryManual && row.category) return row.category;
+  return klass === 'expense' ? (rule?.category ?? suggestCategory(row.mcc, text)) : null;
 }
 
 /** The first test spares most profiles a sort for every row. */
@@ -73,34 +79,31 @@ export function deriveTransaction(row: DerivableRow, context: DerivationContext,
   // A cash row names no counterparty; its key, if any, ties a register refund to its sale.
   const counterpartyKey = row.isCash ? (row.counterpartyKey ?? null) : getCounterpartyKey(row);
   const rule = findCounterpartyRule(context.counterpartyRules, counterpartyKey, getDirection(row));
-  const { klass, reason, needsReview } = decideClass(row, text, context, rule, evidence.reversedDebit);
+  const automatic = classifyAutomatically(row, text, context, evidence);
+  const { klass, reason, needsReview } = applyUserChoices(row, rule, automatic);
   const rate = row.currency === HOME_CURRENCY ? HOME_CURRENCY_RATE : evidence.rate;
+  const isVatPayer = isVatPayerOn(context.taxRegimes, row.date);
+  const amount = calculateTaxableAmount(row, klass, {
+    text,
+    rate,
+    rule,
+    isVatPayer,
+    refundMatch: evidence.refundMatch,
+  });
 
-  function calculateAmount(): TaxableAmount {
-    if (!canAffectIncome({ klass, amountMinor: row.amountMinor })) return createUnadjustedAmount(0);
-    if (typeof row.manualTaxableMinor === 'number') return createUnadjustedAmount(row.manualTaxableMinor);
-    if (klass === 'refund') return calculateClientRefundAmount(evidence.refundMatch);
-    return calculateIncomeAmount(row, { text, rate, rule, isVatPayer: isVatPayerOn(context.taxRegimes, row.date) });
-  }
-
-  function decideCategory() {
-    if (row.categoryManual && row.category) return row.category;
-    return klass === 'expense' ? (rule?.category ?? suggestCategory(row.mcc, text)) : null;
-  }
-
-  const { taxableMinor, feeMinor, vatMinor, amountIssue } = calculateAmount();
   return {
     counterpartyKey,
     searchText: buildSearchText(text),
     klass,
     reason,
-    needsReview: !row.klassManual && (needsReview || amountIssue !== null),
-    category: decideCategory(),
+    needsReview: !row.klassManual && (needsReview || amount.amountIssue !== null),
+    isCashDeposit: automatic.reason === 'cashDeposit' || automatic.reason === 'recordedCashDeposit',
+    category: decideCategory(row, klass, text, rule),
     amountUahMinor: rate === null ? null : convertToUah(row.amountMinor, rate),
-    feeMinor,
-    vatMinor,
-    taxableMinor,
-    amountIssue,
+    feeMinor: amount.feeMinor,
+    vatMinor: amount.vatMinor,
+    taxableMinor: amount.taxableMinor,
+    amountIssue: amount.amountIssue,
     matchedTransactionId: evidence.refundMatch?.receiptId ?? evidence.reversedDebit?.id ?? null,
   };
 }

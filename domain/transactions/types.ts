@@ -57,6 +57,8 @@ export interface DerivedFields {
   klass: TransactionClass;
   reason: ClassificationReason;
   needsReview: boolean;
+  /** Cash was paid into the account, whatever class the row has. */
+  isCashDeposit: boolean;
   /** Set for every expense, and for no other class unless the user chose it. */
   category: ExpenseCategory | null;
   /** Signed. Null while the exchange rate is missing. */
@@ -86,6 +88,9 @@ export interface Transaction extends Required<TransactionFacts>, ManualChoices, 
   /** The day whose official rate is `rateUsed`. Null when the user typed the rate. */
   rateDate: IsoDate | null;
 }
+
+/** A new statement row, or a stored one with the user's choices. */
+export type DerivableRow = TransactionFacts & Partial<Transaction>;
 
 /** Every present field must match. */
 export interface TransactionFilter {

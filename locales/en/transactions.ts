@@ -56,6 +56,7 @@ export const transactions = {
     taxRecipient: 'A payment to the Treasury or the tax service.',
     cashDeposit:
       'A cash deposit. If this revenue is already recorded, choose “Own transfer” so that it is not counted twice.',
+    recordedCashDeposit: 'This looks like cash that is already in your income. If it is new revenue, choose “Income”.',
     ambiguousWording: 'The purpose does not show whether this is a payment. For now it counts as income.',
     defaultCredit: 'A credit with no sign of an own transfer, exchange, refund or loan.',
     defaultDebit: 'A debit with no sign of a tax, own transfer, exchange, refund or loan.',
@@ -70,7 +71,7 @@ export const transactions = {
       'Returning a payment from an earlier reporting period does not reduce current income. It needs a corrective declaration in the tax cabinet.',
   },
   notes: {
-    officialRate: 'NBU rate {{rate}} on {{date}}',
+    officialRate: 'NBU rate {{rate}} on\u00a0{{date}}',
     manualRate: 'your rate {{rate}}',
     fee: 'with a fee of {{amount}}',
     vat: 'less VAT of {{amount}}',
@@ -123,7 +124,7 @@ export const transactions = {
     deleteMessage: 'It will be removed from your transactions and from every calculation.',
     deleted: 'Entry deleted',
   },
-  sources: { account: 'Your account: {{name}}', manual: 'Entered by you', register: 'Register receipt' },
+  sources: { account: 'Source: {{name}}', manual: 'Entered by you', register: 'Register receipt' },
   details: {
     title: 'Transaction',
     taxId: 'Code {{taxId}}',
@@ -136,7 +137,8 @@ export const transactions = {
     both: 'Same for all with this counterparty',
     credit: 'Same for all from this counterparty',
     debit: 'Same for all to this counterparty',
-    scope: 'Future transactions and other existing ones ({{rowCount}})',
+    scope: 'Existing ones ({{rowCount}} more) and future ones',
+    futureScope: 'Applies to future transactions',
     applying: 'Applying…',
   },
   amount: {

@@ -7,7 +7,7 @@ import type { Transaction } from '@/domain/transactions/types';
 import type { Clock } from '../device';
 import { getCashSourceId, type CashProvider } from './cashSources';
 import { loadDerivationContext } from './loadDerivationContext';
-import { rederiveTransactions, withCashDepositRefresh } from './reconcileTransactions';
+import { rederiveTransactions } from './reconcileTransactions';
 
 /** `database` may be an open write transaction. */
 interface CashDependencies {
@@ -37,12 +37,10 @@ export function insertCashRow(
       createdAt: clock.getNow(),
     });
   }
-  withCashDepositRefresh(database, profileId, () => {
-    const row = { ...fields, profileId, sourceId, currency, counterparty: '', isCash: true };
-    const derivedFields = deriveTransaction(row, loadDerivationContext(database, profileId), { rate: null });
-    const inserted = insertTransaction(database, { ...row, ...derivedFields });
-    if (inserted) rederiveTransactions(database, profileId, [inserted.id]);
-  });
+  const row = { ...fields, profileId, sourceId, currency, counterparty: '', isCash: true };
+  const derivedFields = deriveTransaction(row, loadDerivationContext(database, profileId), { rate: null });
+  const inserted = insertTransaction(database, { ...row, ...derivedFields });
+  if (inserted) rederiveTransactions(database, profileId, [inserted.id]);
 }
 
 export interface RegisterCashRow extends CashFacts {

@@ -1,6 +1,3 @@
-import type { Database } from '@/db/database';
-import { hasIncomeInSources } from '@/db/transactions';
-
 const CASH_PROVIDERS = ['manual', 'register'] as const;
 
 export type CashProvider = (typeof CASH_PROVIDERS)[number];
@@ -10,7 +7,6 @@ export function getCashSourceId(profileId: string, provider: CashProvider): stri
   return `${provider}:${profileId}`;
 }
 
-export function hasCashIncome(database: Database, profileId: string): boolean {
-  const sourceIds = CASH_PROVIDERS.map((provider) => getCashSourceId(profileId, provider));
-  return hasIncomeInSources(database, sourceIds);
+export function listCashSourceIds(profileId: string): string[] {
+  return CASH_PROVIDERS.map((provider) => getCashSourceId(profileId, provider));
 }

@@ -7,7 +7,7 @@ import type { Transaction, TransactionClass } from '@/domain/transactions/types'
 import { trackEvent } from '../analytics/trackEvent';
 import type { AppDependencies } from '../dependencies';
 import { writeProfileData } from '../profiles/writeProfileData';
-import { rederiveTransactions, withCashDepositRefresh } from './reconcileTransactions';
+import { rederiveTransactions } from './reconcileTransactions';
 
 export type TransactionRef = Pick<Transaction, 'id' | 'profileId'>;
 
@@ -25,10 +25,8 @@ export function editTransaction(
   getChanges: (stored: Transaction) => Partial<Transaction>,
 ): void {
   writeProfileData(dependencies, ref.profileId, (database) => {
-    withCashDepositRefresh(database, ref.profileId, () => {
-      updateTransaction(database, ref.id, getChanges(requireTransaction(database, ref)));
-      rederiveTransactions(database, ref.profileId, [ref.id]);
-    });
+    updateTransaction(database, ref.id, getChanges(requireTransaction(database, ref)));
+    rederiveTransactions(database, ref.profileId, [ref.id]);
   });
 }
 

@@ -3,9 +3,10 @@ import { selectCounterpartyRules } from '@/db/counterpartyRules';
 import type { Database } from '@/db/database';
 import { selectProfile } from '@/db/profiles';
 import { selectSources } from '@/db/sources';
+import { hasIncomeInSources } from '@/db/transactions';
 import { groupBy } from '@/domain/collections';
 import type { DerivationContext } from '@/domain/transactions/deriveTransaction';
-import { hasCashIncome } from './cashSources';
+import { listCashSourceIds } from './cashSources';
 
 export function loadDerivationContext(database: Database, profileId: string): DerivationContext {
   const { name, taxId, taxRegimes } = selectProfile(database, profileId);
@@ -14,6 +15,6 @@ export function loadDerivationContext(database: Database, profileId: string): De
     owner: { name, taxId, ibans: [...new Set([...sourceIbans, ...selectOwnerIbans(database, profileId)])] },
     taxRegimes,
     counterpartyRules: groupBy(selectCounterpartyRules(database, profileId), (rule) => rule.counterpartyKey),
-    recordsCashIncome: hasCashIncome(database, profileId),
+    recordsCashIncome: hasIncomeInSources(database, listCashSourceIds(profileId)),
   };
 }

@@ -6,7 +6,8 @@ import { writeProfileData } from '../profiles/writeProfileData';
 import { insertCashRow } from './cashRows';
 import { getCashSourceId } from './cashSources';
 import { editTransaction, requireTransaction, type TransactionRef } from './editTransaction';
-import { withCashDepositRefresh } from './reconcileTransactions';
+import { loadDerivationContext } from './loadDerivationContext';
+import { refreshCashDeposits } from './reconcileTransactions';
 
 function getEntryFields({ klass, date, amountMinor, description, category }: ManualEntry) {
   if (klass === 'income') return { date, description, amountMinor };
@@ -43,6 +44,7 @@ export function updateManualEntry(dependencies: AppDependencies, ref: Transactio
 export function removeManualEntry(dependencies: AppDependencies, ref: TransactionRef): void {
   writeProfileData(dependencies, ref.profileId, (database) => {
     assertManualEntry(requireTransaction(database, ref));
-    withCashDepositRefresh(database, ref.profileId, () => deleteTransaction(database, ref.id));
+    deleteTransaction(database, ref.id);
+    refreshCashDeposits(database, ref.profileId, loadDerivationContext(database, ref.profileId));
   });
 }

@@ -1,4 +1,3 @@
-import { selectProfiles } from '@/db/profiles';
 import {
   deleteReclassification,
   insertReclassification,
@@ -17,18 +16,20 @@ export async function runReclassification(
   dependencies: AppDependencies,
   { id, profileId, counterpartyKey }: Reclassification,
 ): Promise<void> {
+  // The record goes when its profile is deleted, or when a concurrent run finishes it.
+  const isPending = () => selectReclassifications(dependencies.database).some((pending) => pending.id === id);
   const batches = splitIntoBatches(selectTransactionIds(dependencies.database, profileId, counterpartyKey), BATCH_SIZE);
 
   for (const [batchIndex, transactionIds] of batches.entries()) {
     if (batchIndex > 0) await dependencies.clock.sleep(0);
-    const isProfileRemoved = selectProfiles(dependencies.database).every((profile) => profile.id !== profileId);
-    if (isProfileRemoved) return;
+    if (!isPending()) return;
     dependencies.database.transaction((database) => {
       const context = loadDerivationContext(database, profileId);
       for (const row of selectTransactions(database, transactionIds)) refreshDerivedFields(database, row, context);
     });
   }
 
+  if (!isPending()) return;
   writeData(dependencies, (database) => {
     const counterpartyKeys = counterpartyKey === null ? undefined : [counterpartyKey];
     refreshMatches(database, { profileId, counterpartyKeys }, loadDerivationContext(database, profileId));

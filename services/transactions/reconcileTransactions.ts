@@ -2,6 +2,7 @@ import type { Database } from '@/db/database';
 import {
   selectCashDeposits,
   selectClientRefunds,
+  selectDailyCashIncomes,
   selectMatchedRows,
   selectReceipts,
   selectReversalCandidates,
@@ -12,9 +13,10 @@ import { selectTransactions, updateTransaction } from '@/db/transactions';
 import { matchReversals } from '@/domain/classification/reversals';
 import { splitIntoBatches } from '@/domain/collections';
 import { deriveTransaction, type DerivationContext, type RowEvidence } from '@/domain/transactions/deriveTransaction';
+import { findCoveredDeposits } from '@/domain/transactions/findCoveredDeposits';
 import { matchClientRefunds } from '@/domain/transactions/matchClientRefunds';
 import type { DerivedFields, Transaction } from '@/domain/transactions/types';
-import { hasCashIncome } from './cashSources';
+import { listCashSourceIds } from './cashSources';
 import { loadDerivationContext } from './loadDerivationContext';
 
 /** The number of rows or keys in one statement, and the number of rows between two yields to the UI. */
@@ -56,17 +58,28 @@ function refreshClientRefunds(database: Database, scope: MatchingScope, context:
     refreshDerivedFields(database, refund, context, { refundMatch: matches.get(refund.id) });
 }
 
+export function refreshCashDeposits(database: Database, profileId: string, context: DerivationContext): void {
+  const deposits = selectCashDeposits(database, profileId);
+  if (deposits.length === 0) return;
+  const coveredDeposits = findCoveredDeposits(deposits, selectDailyCashIncomes(database, listCashSourceIds(profileId)));
+  for (const deposit of deposits)
+    refreshDerivedFields(database, deposit, context, { isCoveredByCash: coveredDeposits.has(deposit) });
+}
+
 /** Matches are computed from all stored rows in `scope`, so they do not depend on the order in which rows arrived. */
 export function refreshMatches(database: Database, scope: MatchingScope, context: DerivationContext): void {
   // Reversals go first, because a credit that reverses a debit is no receipt that could be refunded.
   refreshReversals(database, scope, context);
   refreshClientRefunds(database, scope, context);
+  refreshCashDeposits(database, scope.profileId, context);
 }
 
 /** Run it in the write transaction that changed these rows' facts or manual choices. */
 export function rederiveTransactions(database: Database, profileId: string, transactionIds: number[]): void {
-  const context = loadDerivationContext(database, profileId);
   const rows = selectTransactions(database, transactionIds);
+  // Their profile may have been deleted while the caller waited for a rate.
+  if (rows.length === 0) return;
+  const context = loadDerivationContext(database, profileId);
   for (const row of rows) refreshDerivedFields(database, row, context);
   refreshMatches(database, { profileId, counterpartyKeys: listCounterpartyKeys(rows) }, context);
 }
@@ -80,13 +93,4 @@ export function reconcileTransactions(database: Database, profileId: string): vo
   const affectedRows = selectRowsAffectedByIbans(database, profileId, [...context.owner.ibans]);
   for (const row of affectedRows) refreshDerivedFields(database, row, context);
   refreshMatches(database, { profileId }, context);
-}
-
-/** Runs `write`. If it added the first cash income or removed the last, cash deposits gain or lose their review flag. */
-export function withCashDepositRefresh(database: Database, profileId: string, write: () => void): void {
-  const hadCashIncome = hasCashIncome(database, profileId);
-  write();
-  if (hasCashIncome(database, profileId) === hadCashIncome) return;
-  const context = loadDerivationContext(database, profileId);
-  for (const deposit of selectCashDeposits(database, profileId)) refreshDerivedFields(database, deposit, context);
 }
