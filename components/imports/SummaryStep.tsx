@@ -36,7 +36,7 @@ export function SummaryStep({ result: { importId, newCount, duplicateCount, unre
         title={t(isRepeated ? 'imports.summary.nothingNewTitle' : 'imports.summary.title')}
         message={t(isRepeated ? 'imports.summary.nothingNewMessage' : 'imports.summary.message')}
       >
-        <Stack>
+        <Stack testID="import-counts">
           <Divider />
           <ValueRow label={t('imports.summary.newRows')} value={formatDecimal(newCount)} />
           <ValueRow label={t('imports.summary.duplicates')} value={formatDecimal(duplicateCount)} />

@@ -21,7 +21,7 @@ export function isBlankCell(cell: Cell): boolean {
 }
 
 export function parseTextCell(cell: Cell): string {
-  return isBlankCell(cell) ? '' : String(cell).replace(/[\x00-\x1f]+/g, ' ');
+  return isBlankCell(cell) ? '' : String(cell).replace(/[\x00-\x1f]+/g, ' ').trim();
 }
 
 /** Returns minor units. A numeric cell is rounded, since `19.99 * 100` is below 1999. */
@@ -29,9 +29,13 @@ export function parseAmountCell(cell: Cell, decimalSeparator?: DecimalSeparator)
   return parseAmountText(typeof cell === 'number' ? cell.toFixed(2) : cell, decimalSeparator);
 }
 
-/** Whether `cell` is an amount under either decimal separator. */
+/** For telling kinds of cells apart only: it accepts `1.500` under either decimal separator. */
+export function parseLooseAmount(cell: Cell): number | undefined {
+  return parseAmountCell(cell, '.') ?? parseAmountCell(cell, ',');
+}
+
 export function isAmountCell(cell: Cell): boolean {
-  return (parseAmountCell(cell, '.') ?? parseAmountCell(cell, ',')) !== undefined;
+  return parseLooseAmount(cell) !== undefined;
 }
 
 /** Whether `cell` is a date in either order. */
@@ -61,9 +65,18 @@ export function isNotPostedStatus(cell: Cell): boolean {
   return NOT_POSTED_PATTERN.test(foldText(String(cell)));
 }
 
+/** Undoes the grouping and the zero fraction that a spreadsheet gives a code. */
+function stripNumberFormat(cell: Cell): string {
+  return String(cell).replace(/[.,]0{1,2}$|[\s.,]/g, '');
+}
+
+export function parseMccCell(cell: Cell): number | undefined {
+  return Number(stripNumberFormat(cell)) || undefined;
+}
+
 /** Restores the leading zeros that a numeric cell drops from a company code. */
 export function parseTaxIdCell(cell: Cell): string | undefined {
-  const text = String(cell);
+  const text = stripNumberFormat(cell);
   return /^\d{5,10}$/.test(text) && Number(text) > 0 ? text.padStart(8, '0') : undefined;
 }
 

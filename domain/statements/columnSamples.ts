@@ -1,4 +1,4 @@
-import { getCell, isBlankCell, parseAmountCell } from './cells';
+import { getCell, isBlankCell, parseLooseAmount } from './cells';
 import type { Cell } from './types';
 
 export type SampleRows = readonly (readonly Cell[])[];
@@ -19,10 +19,7 @@ export function hasMostly(rows: SampleRows, columnIndex: number, predicate: (cel
 
 /** One amount per row, with 0 for a cell that holds none. */
 export function getAmounts(rows: SampleRows, columnIndex: number | undefined): number[] {
-  return rows.map((cells) => {
-    const cell = getCell(cells, columnIndex);
-    return parseAmountCell(cell, '.') ?? parseAmountCell(cell, ',') ?? 0;
-  });
+  return rows.map((cells) => parseLooseAmount(getCell(cells, columnIndex)) ?? 0);
 }
 
 /** Whether each row has an amount in exactly one of the two columns, as in debit and credit columns. */

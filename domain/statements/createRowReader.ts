@@ -8,8 +8,7 @@ import {
   isNotPostedStatus,
   parseAmountCell,
   parseDirectionCell,
-  parseIbanCell,
-  parseTaxIdCell,
+  parseIbanCell, parseMccCell, parseTaxIdCell,
   parseTextCell,
 } from './cells';
 import { findCurrency, parseCurrencyCell } from './currencies';
@@ -59,6 +58,7 @@ export function createRowReader(statement: Statement, mapping: ColumnMapping) {
   const parseCurrency = memoize(parseCurrencyCell);
   const parseIban = memoize(parseIbanCell);
   const parseTaxId = memoize(parseTaxIdCell);
+  const parseMcc = memoize(parseMccCell);
   const parseName = memoize(parseTextCell);
   const isNotPosted = memoize(isNotPostedStatus);
 
@@ -115,7 +115,7 @@ export function createRowReader(statement: Statement, mapping: ColumnMapping) {
       counterpartyTaxId: parseTaxId(getCell(cells, taxIdIndex)),
       counterpartyIban: parseIban(getCell(cells, ibanIndex)),
       accountIban: parseIban(getCell(cells, columns.accountIban)) ?? title.accountIban,
-      mcc: Number(getCell(cells, columns.mcc)) || undefined,
+      mcc: parseMcc(getCell(cells, columns.mcc)),
     };
     return { row, isCurrencyAssumed: currency === undefined };
   };

@@ -1,4 +1,3 @@
-import { memoize } from '../memoize';
 import { HOME_CURRENCY } from '../money';
 import type { StatementRow } from '../transactions/types';
 import { getCell, isBlankCell, parseTaxIdCell } from './cells';
@@ -6,9 +5,9 @@ import { createCellAligner } from './createCellAligner';
 import { createRowReader, type ReadFailure } from './createRowReader';
 import { looksLikeOperation } from './findHeader';
 import { countHeaderRoles } from './headerVocabulary';
-import { isDatedSummary, isNonOperationRow, isRepeatedHeader, type Turnover } from './nonOperationRows';
+import { checkDatedSummary, isNonOperationRow, isRepeatedHeader, type Turnover } from './nonOperationRows';
 import type { Statement } from './openStatement';
-import { addTitleFacts, isAccountTitle, isSummaryLabel, type TitleFacts } from './titles';
+import { addTitleFacts, isAccountTitle, type TitleFacts } from './titles';
 import type { Cell, ColumnMapping, ParsedStatement, TableRow } from './types';
 
 const ERROR_TEXT_LENGTH = 80;
@@ -18,7 +17,6 @@ export function createStatementParser(statement: Statement, columnMapping: Colum
   const { columns } = columnMapping;
   const readRow = createRowReader(statement, columnMapping);
   const alignCells = createCellAligner(statement, columns);
-  const isLabel = memoize(isSummaryLabel);
   const result: Omit<ParsedStatement, 'ownerTaxIds' | 'titleAccount'> = {
     columnMapping,
     rows: [],
@@ -31,6 +29,7 @@ export function createStatementParser(statement: Statement, columnMapping: Colum
   /** What the rows since the last operation say. It applies once a header or an account's title confirms a section. */
   let nextTitle: TitleFacts = {};
   let isInOtherTable = false;
+  let hasEarlierHeader = false;
   let rowIndex = -1;
 
   function applyNextTitle(): void {
@@ -45,20 +44,33 @@ export function createStatementParser(statement: Statement, columnMapping: Colum
     if (result.rows.length === 0 || isAccountTitle(cells)) applyNextTitle();
   }
 
-  function addUnreadRow({ cells, ...position }: TableRow, { cause, cell }: ReadFailure): void {
+  function addRowError({ cells, ...position }: TableRow, { cause, cell }: ReadFailure): void {
+    const text = String(cell || cells.filter((value) => value !== '').join('; ')).slice(0, ERROR_TEXT_LENGTH);
+    result.rowErrors.push({ ...position, cause, text });
+  }
+
+  /** A row up to and including the header. */
+  function addLeadingRow(tableRow: TableRow): void {
+    if (countHeaderRoles(tableRow.cells) > 0) hasEarlierHeader = true;
+    else if (hasEarlierHeader && looksLikeOperation(tableRow.cells)) addRowError(tableRow, { cause: 'otherTable' });
+    else addTitleRow(tableRow.cells);
+  }
+
+  function addUnreadRow(tableRow: TableRow, failure: ReadFailure): void {
+    const { cells } = tableRow;
     if (!looksLikeOperation(cells) && countHeaderRoles(cells) > 0) {
       isInOtherTable = !isRepeatedHeader(cells, statement, columns);
       applyNextTitle();
     } else if (isNonOperationRow(cells, columns, turnover)) {
-      addTitleRow(cells);
-    } else {
-      const text = String(cell || cells.filter((value) => value !== '').join('; ')).slice(0, ERROR_TEXT_LENGTH);
-      result.rowErrors.push({ ...position, cause, text });
+      addTitleRow(cells);} else {
+ addRowError(tableRow, failure);
     }
   }
 
-  function addOperation(row: StatementRow): void {
-    if (row.amountMinor === 0 || isDatedSummary(row, isLabel)) return;
+  function addOperation(tableRow: TableRow, row: StatementRow): void {
+    const verdict = checkDatedSummary(row, turnover);
+    if (row.amountMinor === 0 || verdict === 'summary') return;
+    if (verdict === 'possibleTotal') return addRowError(tableRow, { cause: verdict });
     result.rows.push(row);
     turnover[row.amountMinor > 0 ? 'creditMinor' : 'debitMinor'] += Math.abs(row.amountMinor);
     nextTitle = {};
@@ -68,10 +80,7 @@ export function createStatementParser(statement: Statement, columnMapping: Colum
     addRow(tableRow: TableRow): void {
       rowIndex += 1;
       if (tableRow.cells.every(isBlankCell)) return;
-      if (rowIndex < statement.firstDataIndex) {
-        if (countHeaderRoles(tableRow.cells) === 0) addTitleRow(tableRow.cells);
-        return;
-      }
+      if (rowIndex < statement.firstDataIndex) return addLeadingRow(tableRow);
       if (isInOtherTable) return addUnreadRow(tableRow, { cause: 'otherTable' });
       const cells = alignCells(tableRow.cells);
       if (!cells) return addUnreadRow(tableRow, { cause: 'extraCells' });
@@ -79,7 +88,7 @@ export function createStatementParser(statement: Statement, columnMapping: Colum
       if ('cause' in reading) return addUnreadRow({ ...tableRow, cells }, reading);
       result.isCurrencyAssumed ||= reading.isCurrencyAssumed;
       ownerTaxIdCells.add(getCell(cells, columns.ownerTaxId));
-      addOperation(reading.row);
+      addOperation(tableRow, reading.row);
     },
     getResult(): ParsedStatement {
       return {

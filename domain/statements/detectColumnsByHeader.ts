@@ -1,5 +1,5 @@
 import { sortBy } from '../collections';
-import { getCell, isDateCell, parseDirectionCell, parseDirectionWord, parseIbanCell } from './cells';
+import { getCell, isAmountCell, isDateCell, parseDirectionCell, parseDirectionWord, parseIbanCell } from './cells';
 import {
   areComplementary,
   countDistinctCells,
@@ -8,7 +8,6 @@ import {
   hasMostly,
   type SampleRows,
 } from './columnSamples';
-import { parseCurrencyCell } from './currencies';
 import type { TableHeader } from './findHeader';
 import { interpretHeader, type HeaderKind, type HeaderMeaning } from './headerVocabulary';
 import { COLUMN_ROLES, type Columns } from './types';
@@ -21,7 +20,7 @@ interface NamedColumn extends HeaderMeaning {
 function hasFittingCells({ kind, rank, index }: NamedColumn, rows: SampleRows): boolean {
   if (kind === 'direction') return rank === 0 || hasMostly(rows, index, parseDirectionWord);
   if (kind === 'date') return rows.length === 0 || getFilledCells(rows, index).some(isDateCell);
-  if (kind === 'currency') return hasMostly(rows, index, parseCurrencyCell);
+  if (kind === 'currency') return hasMostly(rows, index, (cell) => !isAmountCell(cell) || Number(cell) < 1000);
   if (/iban$/i.test(kind))
     return getFilledCells(rows, index).length === 0 || getFilledCells(rows, index).some(parseIbanCell);
   return true;

@@ -1,3 +1,4 @@
+import { sortBy } from '../collections';
 import { AppError } from '../errors';
 import { isAmountCell, isDateCell, isDateText } from './cells';
 import { countHeaderRoles, interpretHeader } from './headerVocabulary';
@@ -50,17 +51,17 @@ function joinHeaderRows(upperCells: readonly Cell[], lowerCells: readonly Cell[]
   });
 }
 
+/** The row that names the most kinds of column. A summary block above the table can also name a date and an amount. */
 function findHeaderByVocabulary(rows: Cell[][]): { cells: Cell[]; firstDataIndex: number } | undefined {
-  for (const [rowIndex, cells] of rows.entries()) {
-    if (!isTextRow(cells)) continue;
-    const nextCells = rows[rowIndex + 1] ?? [];
-    const hasSecondRow =
-      isTextRow(nextCells) && countHeaderRoles(nextCells) === 0 && nextCells.filter(interpretHeader).length > 1;
-    const headerCells = hasSecondRow ? joinHeaderRows(cells, nextCells) : cells;
-    if (countHeaderRoles(headerCells) > 0)
-      return { cells: headerCells, firstDataIndex: rowIndex + (hasSecondRow ? 2 : 1) };
-  }
-  return undefined;
+  const candidates = rows.flatMap((upperCells, rowIndex) => {
+    if (!isTextRow(upperCells)) return [];
+    const lowerCells = rows[rowIndex + 1] ?? [];
+    const hasSecondRow = isTextRow(lowerCells) && countHeaderRoles(lowerCells) === 0 && lowerCells.filter(interpretHeader).length > 1;
+    const cells = hasSecondRow ? joinHeaderRows(upperCells, lowerCells) : upperCells;
+    const roleCount = countHeaderRoles(cells);
+    return roleCount > 0 ? { cells, roleCount, firstDataIndex: rowIndex + (hasSecondRow ? 2 : 1) } : [];
+  });
+  return sortBy(candidates, ({ roleCount }) => -roleCount).at(0);
 }
 
 function findHeaderByContents(rows: Cell[][]): { cells: Cell[]; firstDataIndex: number } {
@@ -79,10 +80,8 @@ export function findHeader(table: Table): TableHeader {
   const rows = readFirstRows(table);
   const { cells, firstDataIndex } = findHeaderByVocabulary(rows) ?? findHeaderByContents(rows);
   const sampleRows = rows.slice(firstDataIndex).filter(looksLikeOperation);
-  const rowLengths = sampleRows.map((row) => row.length);
-  // A CSV row that is longer than the others has an unquoted delimiter, not more columns.
-  const dataWidth = table.delimiter && rowLengths.length > 0 ? Math.min(...rowLengths) : Math.max(0, ...rowLengths);
-  const columnCount = table.delimiter && cells.length > 0 ? cells.length : Math.max(cells.length, dataWidth);
+  // A CSV row that is longer than its header has an unquoted delimiter, not more columns.
+  const columnCount = table.delimiter && cells.length > 0 ? cells.length : Math.max(cells.length, ...sampleRows.map((row) => row.length));
   const headers = Array.from({ length: columnCount }, (_, index) => String(cells[index] ?? '').replace(/\s+/g, ' '));
   return { headers, firstDataIndex, sampleRows };
 }

@@ -23,6 +23,7 @@ const CREDIT =
 const DEBIT = /дебет|списан|витрат|видат|расход|debit|\b(db|dt|dr)\b|^дт$|(money|paid) out|outflow|withdraw|expense/;
 const AMOUNT = /(^| )сумм?[аи]|amount|\b(sum|summa|suma|amt)\b/;
 const CURRENCY = /валют|currency|\b(cur|ccy)\b/;
+const HRYVNIA = /грн|гривн|uah|нац/;
 const OPERATION = /операц|транзакц|платеж|transaction|operation|original/;
 const ACCOUNT_CURRENCY = /валют\S* (рахун|карт|сч[её]т)|(account|card) currency/;
 
@@ -47,12 +48,14 @@ const RULES: [kind: HeaderKind, rank: number, ...patterns: RegExp[]][] = [
     /^(db|cr) sum|ліміт|limit|(дебет|кредит|debit|credit).*(iban|name)|^cr iban$|^(рахунок|сч[её]т) (за )?(дебет|кредит)/,
   ],
   ['accountIban', 0, OWNER, ACCOUNT, /^(?!назва)/],
+  ['credit', 1, CREDIT, HRYVNIA],
+  ['debit', 1, DEBIT, HRYVNIA],
   ['credit', 0, CREDIT],
   ['debit', 0, DEBIT],
   ['amount', 0, AMOUNT, ACCOUNT_CURRENCY],
   ['operationAmount', 0, AMOUNT, CURRENCY, OPERATION],
   ['operationAmount', 0, AMOUNT, /original/],
-  ['amount', 3, AMOUNT, /грн|гривн|uah|нац/],
+  ['amount', 3, AMOUNT, HRYVNIA],
   ['amount', 2, AMOUNT, OPERATION],
   ['amount', 1, AMOUNT],
   ['currency', 0, ACCOUNT_CURRENCY],

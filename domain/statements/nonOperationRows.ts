@@ -1,5 +1,7 @@
+import { memoize } from '../memoize';
+import { foldText } from '../text';
 import type { StatementRow } from '../transactions/types';
-import { getCell, isBlankCell, isDateText, parseAmountCell } from './cells';
+import { getCell, isBlankCell, isDateCell, parseLooseAmount } from './cells';
 import { findCurrency } from './currencies';
 import { looksLikeOperation } from './findHeader';
 import { interpretHeader } from './headerVocabulary';
@@ -14,36 +16,51 @@ export interface Turnover {
   debitMinor: number;
 }
 
-/** A balance or a total that carries a date, and so reads as an operation. */
-export function isDatedSummary(
-  { counterparty, description }: StatementRow,
-  isLabel: (text: string) => boolean,
-): boolean {
-  if (description.startsWith('#')) return isLabel(description);
+/** Stricter than `isSummaryLabel`, because `Залишок за договором` beside a date is a payment. */
+const DATED_SUMMARY_PATTERN =
+  /^((вхідн|вихідн|початков|кінцев|входящ|исходящ|opening|closing)\S* (залишок|остаток|сальдо|balance)|(залишок|остаток|сальдо) на (поч|кін|нач|кон)|(разом|[ву]сього|итого|оборот[иы]) за (день|період|период|місяць))/;
+const BARE_TOTAL_PATTERN = /^(разом|[ву]сього|підсумок|итого|всего|оборот[иы]|total):?$/;
+const CARRIED_BALANCE_PATTERN = /^#перенесення залишку/i;
+const DATE_START_PATTERN = /^\d{1,4}[./-]\d/;
+/** A date and more values, under a delimiter other than the file's. */
+const UNSPLIT_ROW_PATTERN = /^[\d./-]{8,10}[^;,\t|]{0,9}[;,\t|].*\d/;
+
+type SummaryVerdict = 'summary' | 'possibleTotal' | 'operation';
+
+const interpretLabel = memoize((text: string): SummaryVerdict => {
+  const label = foldText(text);
+  if (DATED_SUMMARY_PATTERN.test(label)) return 'summary';
+  return BARE_TOTAL_PATTERN.test(label) ? 'possibleTotal' : 'operation';
+});
+
+function isTurnoverAmount(amountMinor: number, { creditMinor, debitMinor }: Turnover): boolean {
+  return [creditMinor, debitMinor, Math.abs(creditMinor - debitMinor)].includes(Math.abs(amountMinor));
+}
+
+/** A balance or a total can carry a date, and then reads as an operation. A bare `Разом` can also be a name. */
+export function checkDatedSummary({ counterparty, description, amountMinor }: StatementRow, turnover: Turnover): SummaryVerdict {
+  if (CARRIED_BALANCE_PATTERN.test(description)) return 'summary';
   const text = counterparty || description;
-  return (description === '' || description === text) && text.length <= MAX_LABEL_LENGTH && isLabel(text);
+  if (text.length > MAX_LABEL_LENGTH || (description !== '' && description !== text)) return 'operation';
+  const verdict = interpretLabel(text);
+  return verdict === 'possibleTotal' && isTurnoverAmount(amountMinor, turnover) ? 'summary' : verdict;
 }
 
 /** Whether a row that could not be read is a title, a note or a total. Any other must be reported. */
-export function isNonOperationRow(cells: Cell[], columns: Columns, { creditMinor, debitMinor }: Turnover): boolean {
-  const filledCells = cells.filter((cell) => !isBlankCell(cell));
-  const dateCell = getCell(cells, columns.date);
-  const amountCells = [columns.amount, columns.credit, columns.debit]
-    .map((index) => getCell(cells, index))
-    .filter((cell) => !isBlankCell(cell));
-  const firstText = filledCells.find((cell) => /[a-zа-яіїє]/i.test(String(cell)));
-  if (firstText !== undefined && isSummaryLabel(String(firstText))) return true;
-  // One cell is a title or a day's heading, unless it is a whole row under another delimiter.
-  if (filledCells.length === 1 && amountCells.length === 0)
-    return !/^[\d./-]{8,10}[^;,\t|]{0,9}[;,\t|].*\d/.test(String(filledCells[0]));
-  if (isAccountTitle(cells)) return !isDateText(dateCell);
+export function isNonOperationRow(cells: Cell[], columns: Columns, turnover: Turnover): boolean {
+  const filledTexts = cells.filter((cell) => !isBlankCell(cell)).map(String);
+  const firstWords = filledTexts.find((text) => /[a-zа-яіїє]/i.test(text)) ?? '';
+  const amounts = [columns.amount, columns.credit, columns.debit].flatMap((index) => parseLooseAmount(getCell(cells, index)) ?? []);
+  // One cell is a title or a day's heading.
+  if (filledTexts.length === 1 && amounts.length === 0) return !UNSPLIT_ROW_PATTERN.test(filledTexts[0]);
   // Printed forms number their columns in a row under the header.
-  if (/^\d/.test(String(dateCell))) return filledCells.every((cell, index) => Number(cell) === index + 1);
+  if (filledTexts.length > 2 && filledTexts.every((text, index) => Number(text) === index + 1)) return true;
 
-  const amounts = amountCells.flatMap((cell) => parseAmountCell(cell) ?? []);
-  if (amounts.length === 0) return !looksLikeOperation(cells);
-  const totals = [creditMinor, debitMinor, Math.abs(creditMinor - debitMinor)];
-  return firstText === undefined && amounts.every((amount) => totals.includes(Math.abs(amount)));
+  const dateCell = getCell(cells, columns.date);
+  if (DATE_START_PATTERN.test(String(dateCell)) || isDateCell(dateCell)) return interpretLabel(firstWords) !== 'operation';
+  if (isSummaryLabel(firstWords)) return true;
+  if (amounts.length === 0) return isAccountTitle(cells) || !looksLikeOperation(cells);
+  return firstWords === '' && amounts.every((amount) => isTurnoverAmount(amount, turnover));
 }
 
 /** Whether a later header has the mapped columns where the first one has them. */

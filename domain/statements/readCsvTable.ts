@@ -15,6 +15,10 @@ function parseLine(line: string, delimiter: string): string[] {
   return errors.length === 0 ? data[0] : line.split(delimiter).map((cell) => cell.trim().replace(/^"(.*)"$/, '$1'));
 }
 
+function isWholeRow(cells: string[], cellCount: number): boolean {
+  return cells.length >= cellCount && cells.some(isDateText);
+}
+
 /** Parses the complete records of `text`. `length` is the count of characters that they take. */
 function parseWindow(text: string, delimiter: string, isLastWindow: boolean): { records: string[][]; length: number } {
   const records: string[][] = [];
@@ -25,12 +29,11 @@ function parseWindow(text: string, delimiter: string, isLastWindow: boolean): { 
     step({ data, errors, meta }) {
       // The last record may continue in the next window, which starts with it.
       if (!isLastWindow && meta.cursor >= text.length && length > 0) return;
-      if (errors.length === 0) {
-        records.push(data);
-      } else {
-        const lines = text.slice(length, meta.cursor).replace(/\n$/, '').split('\n');
-        for (const line of lines) records.push(parseLine(line, delimiter));
-      }
+      const lines = text.slice(length, meta.cursor - Number(text[meta.cursor - 1] === '\n')).split('\n');
+      // Two stray quotes can pair up into a valid cell that holds whole operations.
+      const hasAbsorbedRows = lines.length > 1 && lines.every((line) => isWholeRow(line.split(delimiter), data.length));
+      if (errors.length === 0 && !hasAbsorbedRows) records.push(data);
+      else for (const line of lines) records.push(parseLine(line, delimiter));
       length = meta.cursor;
     },
   });

@@ -77,6 +77,7 @@ export type RowErrorCause =
   | 'unknownCurrency'
   | 'extraCells'
   | 'notPosted'
+  | 'possibleTotal'
   | 'otherTable';
 
 export interface RowError extends Omit<TableRow, 'cells'> {

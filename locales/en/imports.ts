@@ -118,6 +118,7 @@ export const imports = {
       unknownCurrency: 'the currency is unknown',
       extraCells: 'it has more values than there are columns',
       notPosted: 'the bank did not post it',
+      possibleTotal: 'it looks like a total, not a transaction',
       otherTable: 'its table has other columns; import it as a separate file',
     },
   },
