@@ -71,6 +71,59 @@ CREATE TABLE `counterparty_rules` (
 	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `employees` (
+	`id` text PRIMARY KEY NOT NULL,
+	`profile_id` text NOT NULL,
+	`last_name` text NOT NULL,
+	`first_name` text NOT NULL,
+	`patronymic` text NOT NULL,
+	`tax_id` text NOT NULL,
+	`sex` text NOT NULL,
+	`is_citizen` integer NOT NULL,
+	`hire_date` text NOT NULL,
+	`dismissal_date` text,
+	`salary_minor` integer NOT NULL,
+	`terms` text NOT NULL,
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `external_totals` (
+	`profile_id` text NOT NULL,
+	`year` integer NOT NULL,
+	`quarter` integer NOT NULL,
+	`origin` text NOT NULL,
+	`single_tax_minor` integer NOT NULL,
+	`military_minor` integer NOT NULL,
+	PRIMARY KEY(`profile_id`, `year`, `quarter`),
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `filing_details` (
+	`profile_id` text PRIMARY KEY NOT NULL,
+	`details` text NOT NULL,
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `filings` (
+	`profile_id` text NOT NULL,
+	`obligation_id` text NOT NULL,
+	`type` text NOT NULL,
+	`period` text NOT NULL,
+	`status` text NOT NULL,
+	`options` text NOT NULL,
+	`files` text NOT NULL,
+	`totals` text,
+	`resend_count` integer DEFAULT 0 NOT NULL,
+	`submitted_at` integer,
+	`submission_id` text,
+	`searched_at` integer,
+	`receipts` text NOT NULL,
+	`registration_number` text,
+	`rejection` text,
+	PRIMARY KEY(`profile_id`, `obligation_id`),
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `fiscal_outbox` (
 	`profile_id` text NOT NULL,
 	`local_number` integer NOT NULL,
@@ -134,6 +187,15 @@ CREATE TABLE `payment_links` (
 	`profile_id` text NOT NULL,
 	`obligation_id` text,
 	FOREIGN KEY (`transaction_id`) REFERENCES `transactions`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `payroll_months` (
+	`profile_id` text NOT NULL,
+	`month_start` text NOT NULL,
+	`payment_date` text,
+	`are_taxes_paid` integer NOT NULL,
+	PRIMARY KEY(`profile_id`, `month_start`),
 	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
@@ -310,4 +372,14 @@ CREATE INDEX `transactions_tax_and_refund` ON `transactions` (`profile_id`,`klas
 CREATE INDEX `transactions_unreviewed` ON `transactions` (`profile_id`,`needs_review`,`date`) WHERE needs_review = 1;--> statement-breakpoint
 CREATE INDEX `transactions_missing_rate` ON `transactions` (`profile_id`,`amount_uah_minor`,`date`) WHERE amount_uah_minor IS NULL;--> statement-breakpoint
 CREATE INDEX `transactions_cash_deposit` ON `transactions` (`profile_id`,`is_cash_deposit`) WHERE is_cash_deposit = 1;--> statement-breakpoint
-CREATE INDEX `transactions_matched` ON `transactions` (`profile_id`,`matched_transaction_id`) WHERE matched_transaction_id IS NOT NULL;
+CREATE INDEX `transactions_matched` ON `transactions` (`profile_id`,`matched_transaction_id`) WHERE matched_transaction_id IS NOT NULL;--> statement-breakpoint
+CREATE TABLE `wages` (
+	`profile_id` text NOT NULL,
+	`employee_id` text NOT NULL,
+	`month_start` text NOT NULL,
+	`gross_minor` integer NOT NULL,
+	`terms` text,
+	PRIMARY KEY(`employee_id`, `month_start`),
+	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON UPDATE no action ON DELETE cascade
+);

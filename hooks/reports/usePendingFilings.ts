@@ -1,1 +1,6 @@
-export function usePendingFilings(): void {}
+import { pollPendingFilings } from '@/services/filings/pendingFilings';
+import { useForegroundTask } from '../useForegroundTask';
+
+export function usePendingFilings(): void {
+  useForegroundTask(pollPendingFilings);
+}

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { canAttachEsvAnnex, canLeaveSimplifiedSystem } from '@/domain/filings/declarationFigures';
+import type { DeclarationOptions, Filing } from '@/domain/filings/types';
+import { useAction } from '@/hooks/useAction';
+import { useActiveProfile } from '@/hooks/useActiveProfile';
+import { useDataQuery } from '@/hooks/useDataQuery';
+import { useDependencies } from '@/hooks/useDependencies';
+import { getDeclarationInputs, updateDeclarationOptions } from '@/services/filings/declarationInputs';
+import { ListRow } from '../ui/ListRow';
+import { RowGroup } from '../ui/RowGroup';
+import { SwitchRow } from '../ui/SwitchRow';
+import { HeadcountSheet } from './HeadcountSheet';
+import { PreviousTotalsSheet } from './PreviousTotalsSheet';
+
+interface Props {
+  filing: Filing;
+}
+
+/** The parts of a declaration that statements cannot decide. */
+export function DeclarationSettings({ filing }: Props) {
+  const { t } = useTranslation();
+  const dependencies = useDependencies();
+  const { hasEmployees } = useActiveProfile();
+  const [openSheet, setOpenSheet] = useState<'previousTotals' | 'headcount'>();
+  const { figures, options, previousOrigin } = useDataQuery(getDeclarationInputs, filing);
+  const changeOptions = useAction((changes: Partial<DeclarationOptions>) =>
+    updateDeclarationOptions(dependencies, filing, changes),
+  );
+  const { previousQuarter, previousTotals } = figures;
+  const closeSheet = () => setOpenSheet(undefined);
+
+  const rows = [
+    previousQuarter && (
+      <ListRow
+        key="previousTotals"
+        title={t('reports.previous.title')}
+        subtitle={t(`reports.previous.origins.${previousOrigin}`)}
+        onPress={() => setOpenSheet('previousTotals')}
+      />
+    ),
+    (hasEmployees || options.employeeCount > 0) && (
+      <ListRow
+        key="headcount"
+        title={t('reports.settings.headcount')}
+        value={String(options.employeeCount)}
+        onPress={() => setOpenSheet('headcount')}
+      />
+    ),
+    canLeaveSimplifiedSystem(figures) && (
+      <SwitchRow
+        key="leaving"
+        title={t('reports.settings.leaving')}
+        subtitle={t('reports.settings.leavingNote')}
+        value={options.isLeavingSimplifiedSystem}
+        onChange={(isLeavingSimplifiedSystem) => changeOptions.run({ isLeavingSimplifiedSystem })}
+      />
+    ),
+    canAttachEsvAnnex(figures, options) && (
+      <SwitchRow
+        key="esvAnnex"
+        title={t('reports.settings.esvAnnex')}
+        subtitle={t('reports.settings.esvAnnexNote')}
+        value={options.includesEsvAnnex}
+        onChange={(includesEsvAnnex) => changeOptions.run({ includesEsvAnnex })}
+      />
+    ),
+  ];
+
+  return (
+    <>
+      {rows.some(Boolean) && <RowGroup>{rows}</RowGroup>}
+      {openSheet === 'previousTotals' && previousQuarter && (
+        <PreviousTotalsSheet
+          quarter={previousQuarter}
+          totals={previousTotals}
+          isManual={previousOrigin === 'manual'}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'headcount' && (
+        <HeadcountSheet filing={filing} employeeCount={options.employeeCount} onClose={closeSheet} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { CalculatedPayroll, PayrollTax } from '@/domain/payroll/types';
+import type { RuleYear } from '@/domain/tax/ruleYears';
+import { useObligationText } from '@/hooks/tax/useObligationText';
+import { formatMoney } from '@/utils/format';
+import { ListRow } from '../ui/ListRow';
+import { RowGroup } from '../ui/RowGroup';
+import { Section } from '../ui/Section';
+import { PayrollTaxSheet } from './PayrollTaxSheet';
+
+interface Props {
+  payroll: CalculatedPayroll;
+  ruleYear: RuleYear;
+  /** The last row of the card. */
+  children: ReactNode;
+}
+
+export function PayrollTaxes({ payroll, ruleYear, children }: Props) {
+  const { t } = useTranslation();
+  const { getDeadlineText } = useObligationText();
+  const [explainedTax, setExplainedTax] = useState<PayrollTax>();
+
+  return (
+    <Section title={t('reports.payroll.taxesTitle')}>
+      <RowGroup>
+        {payroll.taxes.map((tax) => (
+          <ListRow
+            key={tax.kind}
+            title={t(`reports.payroll.taxes.${tax.kind}`)}
+            value={formatMoney(tax.amountMinor)}
+            subtitle={t('reports.payroll.deadline', { deadline: getDeadlineText(tax) })}
+            onPress={() => setExplainedTax(tax)}
+          />
+        ))}
+        {children}
+      </RowGroup>
+      {explainedTax && (
+        <PayrollTaxSheet
+          tax={explainedTax}
+          wages={payroll.wages}
+          ruleYear={ruleYear}
+          onClose={() => setExplainedTax(undefined)}
+        />
+      )}
+    </Section>
+  );
+}

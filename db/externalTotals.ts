@@ -1,0 +1,33 @@
+import { and, eq } from 'drizzle-orm';
+import type { Quarter } from '@/domain/periods';
+import type { Database } from './database';
+import { externalTotals } from './schema/externalTotals';
+
+function matchYear(profileId: string, year: number) {
+  return and(eq(externalTotals.profileId, profileId), eq(externalTotals.year, year));
+}
+
+export function selectExternalTotals(database: Database, profileId: string, year: number) {
+  const { quarter, origin, singleTaxMinor, militaryMinor } = externalTotals;
+  return database
+    .select({ quarter, origin, singleTaxMinor, militaryMinor })
+    .from(externalTotals)
+    .where(matchYear(profileId, year))
+    .all();
+}
+
+export function upsertExternalTotals(database: Database, totals: typeof externalTotals.$inferInsert): void {
+  const { profileId, year, quarter } = externalTotals;
+  database
+    .insert(externalTotals)
+    .values(totals)
+    .onConflictDoUpdate({ target: [profileId, year, quarter], set: totals })
+    .run();
+}
+
+export function deleteExternalTotals(database: Database, profileId: string, { year, quarter }: Quarter): void {
+  database
+    .delete(externalTotals)
+    .where(and(matchYear(profileId, year), eq(externalTotals.quarter, quarter)))
+    .run();
+}

@@ -1,0 +1,59 @@
+import { sumBy } from '../collections';
+import { getMonth, type DateRange } from '../dates';
+import { getQuarter, type Quarter } from '../periods';
+import { getTaxRegime } from '../profiles/getTaxRegime';
+import type { TaxGroup } from '../profiles/types';
+import { calculateAdvances, listEsvMonths } from '../tax/fixedObligations';
+import { calculateIncomeTaxes } from '../tax/incomeObligations';
+import type { CalculatedObligation, TaxInput } from '../tax/types';
+import { calculateYearToDateTotals, type YearToDateTotals } from '../tax/yearToDateTotals';
+import { isAnnualPeriod } from './formCodes';
+import type { DeclarationOptions, TaxTotals } from './types';
+
+/** What the tax engine says about 1 January to the end of `period`. */
+export interface DeclarationFigures {
+  period: DateRange;
+  totals: YearToDateTotals;
+  advances: (CalculatedObligation & { group: TaxGroup })[];
+  esvMonths: ReturnType<typeof listEsvMonths>;
+  /** Absent for the first declaration of the year. */
+  previousQuarter?: Quarter;
+  /** The filed figures of `previousQuarter` where they are known, otherwise its calculated ones. */
+  previousTotals: TaxTotals;
+}
+
+export function collectDeclarationFigures(input: TaxInput, period: DateRange): DeclarationFigures {
+  const { endDate } = period;
+  const earlierTaxes = calculateIncomeTaxes(input).filter((tax) => tax.periodEnd < endDate);
+  const earlierSingleTaxes = earlierTaxes.filter((tax) => tax.kind === 'singleTax');
+  const earlierLevies = earlierTaxes.filter((tax) => tax.kind === 'military');
+  const previousTax = earlierSingleTaxes.at(-1);
+
+  return {
+    period,
+    totals: calculateYearToDateTotals(input, endDate),
+    advances: calculateAdvances(input)
+      .filter((advance) => advance.periodEnd <= endDate)
+      .map((advance) => ({ ...advance, group: getTaxRegime(input.taxRegimes, advance.periodStart).group })),
+    esvMonths: listEsvMonths(input).filter((month) => month.period.endDate <= endDate),
+    previousQuarter: previousTax && getQuarter(previousTax.periodEnd),
+    previousTotals: {
+      singleTaxMinor: sumBy(earlierSingleTaxes, (tax) => tax.amountMinor),
+      militaryMinor: sumBy(earlierLevies, (levy) => levy.amountMinor),
+    },
+  };
+}
+
+/** Income over the limit can force a move to the general system. Only the quarterly form has that checkbox. */
+export function canLeaveSimplifiedSystem({ period, totals }: DeclarationFigures): boolean {
+  return totals.excessTax.baseMinor > 0 && !isAnnualPeriod(period);
+}
+
+export function isFinalDeclaration(figures: DeclarationFigures, options: DeclarationOptions): boolean {
+  return options.isLeavingSimplifiedSystem && canLeaveSimplifiedSystem(figures);
+}
+
+/** The ЄСВ annex goes with the last declaration of the year, or the last one on the simplified system. */
+export function canAttachEsvAnnex(figures: DeclarationFigures, options: DeclarationOptions): boolean {
+  return getMonth(figures.period.endDate) === 12 || isFinalDeclaration(figures, options);
+}

@@ -1,0 +1,31 @@
+import { intersectRanges } from '../dateRanges';
+import { countDaysBetween, getYear, isDateInRange, type DateRange } from '../dates';
+import { listMonthRanges } from '../periods';
+import type { EmployeeDetails } from './types';
+
+export function getFullName({ lastName, firstName, patronymic }: EmployeeDetails): string {
+  return `${lastName} ${firstName} ${patronymic}`.trim();
+}
+
+export function countEmployedDays({ hireDate, dismissalDate }: EmployeeDetails, period: DateRange): number {
+  const range = intersectRanges(period, { startDate: hireDate, endDate: dismissalDate ?? period.endDate });
+  return range ? countDaysBetween(range.startDate, range.endDate) + 1 : 0;
+}
+
+export function isEmployedIn(employee: EmployeeDetails, period: DateRange): boolean {
+  return countEmployedDays(employee, period) > 0;
+}
+
+export function isEmployedThroughout({ hireDate, dismissalDate }: EmployeeDetails, period: DateRange): boolean {
+  return hireDate <= period.startDate && (dismissalDate === null || dismissalDate >= period.endDate);
+}
+
+export function isHiredOrDismissedIn({ hireDate, dismissalDate }: EmployeeDetails, period: DateRange): boolean {
+  return isDateInRange(hireDate, period) || (dismissalDate !== null && isDateInRange(dismissalDate, period));
+}
+
+/** The highest monthly headcount from 1 January to the end of `period`. */
+export function getPeakHeadcount(employees: readonly EmployeeDetails[], period: DateRange): number {
+  const months = listMonthRanges(getYear(period.endDate)).filter((month) => month.endDate <= period.endDate);
+  return Math.max(...months.map((month) => employees.filter((employee) => isEmployedIn(employee, month)).length));
+}

@@ -1,0 +1,51 @@
+import { selectProfile } from '@/db/profiles';
+import type { IsoDate } from '@/domain/dates';
+import { isReportedAsPaid } from '@/domain/filings/employerAnnexes';
+import type { Filing } from '@/domain/filings/types';
+import type { CoreDependencies } from '../dependencies';
+import { getToday } from '../getToday';
+import { listPeriodPayrolls, type Payroll } from '../payroll/payrolls';
+import { getIncomeCompleteness } from '../tax/getIncomeCompleteness';
+import { getDeclarationInputs } from './declarationInputs';
+
+export interface DraftWarning {
+  name: 'incompleteIncome' | 'vatPayer' | 'noHeadcount' | 'unpaidWages' | 'unpaidTaxes' | 'zeroWage';
+  /** The first days of the payroll months that the warning is about. */
+  monthStarts: IsoDate[];
+}
+
+function listDeclarationWarnings(dependencies: CoreDependencies, filing: Filing): DraftWarning[] {
+  const { figures, options } = getDeclarationInputs(dependencies, filing);
+  const { range, vatPayerTax } = figures.totals;
+  const { gaps, missingRateCount, unreviewedCount } = getIncomeCompleteness(dependencies, filing.profileId, range);
+  const { hasEmployees } = selectProfile(dependencies.database, filing.profileId);
+
+  const names: DraftWarning['name'][] = [];
+  if (gaps.length + missingRateCount + unreviewedCount > 0) names.push('incompleteIncome');
+  if (vatPayerTax.baseMinor > 0) names.push('vatPayer');
+  if (hasEmployees && options.employeeCount === 0 && filing.options.employeeCount === undefined)
+    names.push('noHeadcount');
+  return names.map((name) => ({ name, monthStarts: [] }));
+}
+
+function listEmployerWarnings(dependencies: CoreDependencies, { profileId, period }: Filing): DraftWarning[] {
+  const payrolls = listPeriodPayrolls(dependencies, profileId, period);
+  const today = getToday(dependencies);
+
+  function buildWarning(name: DraftWarning['name'], isAffected: (payroll: Payroll) => boolean): DraftWarning {
+    return { name, monthStarts: payrolls.filter(isAffected).map((payroll) => payroll.period.startDate) };
+  }
+
+  return [
+    buildWarning('unpaidWages', (payroll) => payroll.grossMinor > 0 && !isReportedAsPaid(payroll, today)),
+    buildWarning('unpaidTaxes', (payroll) => payroll.grossMinor > 0 && !payroll.areTaxesPaid),
+    buildWarning('zeroWage', (payroll) => payroll.wages.some((wage) => wage.grossMinor === 0)),
+  ].filter(({ monthStarts }) => monthStarts.length > 0);
+}
+
+/** What may make the draft wrong. None of it stops the user from signing. */
+export function listDraftWarnings(dependencies: CoreDependencies, filing: Filing): DraftWarning[] {
+  return filing.type === 'declaration'
+    ? listDeclarationWarnings(dependencies, filing)
+    : listEmployerWarnings(dependencies, filing);
+}

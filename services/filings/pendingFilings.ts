@@ -1,0 +1,47 @@
+import { selectPendingFilingKeys } from '@/db/filings';
+import { AppError } from '@/domain/errors';
+import { isPending, isUndelivered } from '@/domain/filings/filingStatus';
+import type { FilingKey } from '@/domain/filings/types';
+import type { AppDependencies } from '../dependencies';
+import { loadSigner } from '../signature/signatureKey';
+import { adoptCabinetCopy } from './cabinetCopies';
+import { interpretReceipts, recordOutcome } from './outcomes';
+import { getFiling } from './returns';
+
+/** Receipt 2 usually takes a minute or two, and may take until the next working day. */
+const POLL_DELAYS_MS = [0, 10_000, 30_000, 60_000, 120_000];
+
+/** Fetches the receipts of a pending filing. Without a submission id it searches the inbox, then the register. */
+export async function checkFiling(dependencies: AppDependencies, key: FilingKey): Promise<void> {
+  const { cabinetClient, clock } = dependencies;
+  const filing = getFiling(dependencies, key);
+  if (!filing?.submittedAt || !isPending(filing)) return;
+
+  const searchedAt = clock.getNow();
+  const signer = await loadSigner(dependencies, key.profileId);
+  const receipts = filing.submissionId
+    ? await cabinetClient.fetchReceipts(signer, filing.submissionId)
+    : await cabinetClient.findReceipts(signer, filing.files[0].fileName, filing.submittedAt);
+  if (receipts.length > 0) return recordOutcome(dependencies, filing, interpretReceipts(receipts));
+
+  const isFiled = await adoptCabinetCopy(dependencies, signer, filing);
+  if (!isFiled) recordOutcome(dependencies, filing, { searchedAt });
+}
+
+/** Checks a pending filing at growing intervals until its outcome is known. A failed check waits for the next one. */
+export async function pollFiling(dependencies: AppDependencies, key: FilingKey): Promise<void> {
+  for (const delayMs of POLL_DELAYS_MS) {
+    await dependencies.clock.sleep(delayMs);
+    try {
+      await checkFiling(dependencies, key);
+    } catch (error) {
+      if (!(error instanceof AppError)) throw error;
+    }
+    const filing = getFiling(dependencies, key);
+    if (!filing || !isPending(filing) || isUndelivered(filing)) return;
+  }
+}
+
+export async function pollPendingFilings(dependencies: AppDependencies): Promise<void> {
+  await Promise.all(selectPendingFilingKeys(dependencies.database).map((key) => pollFiling(dependencies, key)));
+}

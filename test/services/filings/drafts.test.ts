@@ -1,0 +1,103 @@
+import { DEMO_EMPLOYEES } from '@/dev/reports/demoData';
+import { getReturnBlocker } from '@/services/filings/drafts';
+import { listDraftWarnings } from '@/services/filings/draftWarnings';
+import { getFiling } from '@/services/filings/returns';
+import { listEmployees, removeEmployee, saveEmployee } from '@/services/payroll/employees';
+import { savePayroll } from '@/services/payroll/payrolls';
+import { updateProfileDetails } from '@/services/profiles/profiles';
+import {
+  createFilingEnvironment,
+  fileReturn,
+  findReturn,
+  generateDraft,
+  Q3_DECLARATION_ID,
+  Q3_EMPLOYER_RETURN_ID,
+  Q4_DECLARATION_ID,
+} from '../../support/filings';
+
+let environment;
+let dependencies;
+let profileId;
+let employeeIds;
+
+const getBlocker = (obligationId = Q3_EMPLOYER_RETURN_ID) =>
+  getReturnBlocker(dependencies, findReturn(environment, obligationId));
+
+function listWarningNames(obligationId) {
+  const filing = getFiling(dependencies, generateDraft(environment, obligationId).key);
+  return listDraftWarnings(dependencies, filing).map(({ name }) => name);
+}
+
+function saveUnpaidWages(monthStart, amounts) {
+  const wages = employeeIds.map((employeeId, index) => ({ employeeId, grossMinor: amounts[index] }));
+  savePayroll(dependencies, profileId, monthStart, { wages, paymentDate: null, areTaxesPaid: false });
+}
+
+beforeEach(async () => {
+  environment = await createFilingEnvironment({ hasEmployees: true });
+  dependencies = environment.dependencies;
+  profileId = environment.profile.id;
+  employeeIds = listEmployees(dependencies, profileId).map(({ id }) => id);
+});
+
+describe('the employer return is not generated', () => {
+  it('for a period before the current form', () => {
+    expect(getBlocker('employerReturn:2026-04-01:2026-06-30')).toBe('oldForm');
+  });
+
+  it.each([{ hireDate: '2026-07-01' }, { dismissalDate: '2026-09-30' }])('for a quarter with %j', (changes) => {
+    saveEmployee(dependencies, profileId, { ...DEMO_EMPLOYEES[0], ...changes }, employeeIds[0]);
+
+    expect(getBlocker()).toBe('staffChange');
+    expect(generateDraft(environment, Q3_EMPLOYER_RETURN_ID).files).toBeUndefined();
+  });
+
+  it('without employees', () => {
+    for (const employeeId of employeeIds) removeEmployee(dependencies, profileId, employeeId);
+
+    expect(getBlocker()).toBe('noEmployees');
+  });
+
+  it('while a wage is missing', () => {
+    saveEmployee(dependencies, profileId, { ...DEMO_EMPLOYEES[0], taxId: '9999900013' });
+
+    expect(getBlocker()).toBe('missingWages');
+  });
+
+  it('when nothing was accrued', () => {
+    for (const monthStart of ['2026-07-01', '2026-08-01', '2026-09-01']) saveUnpaidWages(monthStart, [0, 0]);
+
+    expect(getBlocker()).toBe('noAccruals');
+  });
+});
+
+it.each([Q3_DECLARATION_ID, Q3_EMPLOYER_RETURN_ID])('has no warnings for a complete %s', (obligationId) => {
+  expect(listWarningNames(obligationId)).toEqual([]);
+});
+
+it('warns about a gap in statements', () => {
+  expect(listWarningNames(Q4_DECLARATION_ID)).toEqual(['incompleteIncome']);
+});
+
+it('warns about unpaid wages, unpaid taxes and an employee without a wage', () => {
+  saveUnpaidWages('2026-09-01', [20_000_00, 0]);
+
+  expect(listWarningNames(Q3_EMPLOYER_RETURN_ID)).toEqual(['unpaidWages', 'unpaidTaxes', 'zeroWage']);
+});
+
+it('declares the headcount of the employee list', () => {
+  expect(generateDraft(environment).fields.HNACTL).toBe('2');
+});
+
+it('needs the details again after the tax office changes', () => {
+  updateProfileDetails(dependencies, profileId, { ...environment.profile, taxOfficeCode: '1305' });
+
+  expect(generateDraft(environment).files).toBeUndefined();
+});
+
+it('still lists an accepted employer return once the profile has no employees', async () => {
+  await fileReturn(environment, Q3_EMPLOYER_RETURN_ID);
+  updateProfileDetails(dependencies, profileId, { ...environment.profile, hasEmployees: false });
+
+  expect(findReturn(environment, Q3_EMPLOYER_RETURN_ID).status).toBe('accepted');
+});
