@@ -14,12 +14,18 @@ export function PayNotices({ obligation, onOpenSettlement }: Props) {
   const { t } = useTranslation();
   const { status, isCoveredByStatements } = obligation;
   const isPastDue = status === 'overdue' || status === 'uncovered';
+  const isKnownDebt = status === 'overdue' && isCoveredByStatements;
 
   return (
     <>
       <PossiblePaymentNotice obligationId={obligation.id} onReview={onOpenSettlement} />
-      {isPastDue && !isCoveredByStatements && <Notice tone="warning" message={t('payments.pay.uncovered')} />}
-      {status === 'overdue' && <Notice tone="danger" message={t('payments.pay.overdue')} />}
+      {isPastDue && (
+        <Notice
+          tone={isKnownDebt ? 'danger' : 'warning'}
+          title={t('payments.pay.pastDueTitle')}
+          message={t(isKnownDebt ? 'payments.pay.overdue' : 'payments.pay.uncovered')}
+        />
+      )}
       <IncomeNotices obligation={obligation} />
     </>
   );

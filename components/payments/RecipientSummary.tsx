@@ -1,6 +1,6 @@
-import { friendlyFormatIBAN } from 'ibantools';
 import { useTranslation } from 'react-i18next';
 import type { RecipientAccount } from '@/domain/payments/types';
+import { formatIban } from '@/utils/formatIban';
 import { AppText } from '../ui/AppText';
 import { Stack } from '../ui/Stack';
 import { RecipientOrigin } from './RecipientOrigin';
@@ -15,7 +15,7 @@ export function RecipientSummary({ account }: Props) {
 
   return (
     <Stack gap="xs">
-      <AppText>{friendlyFormatIBAN(iban)}</AppText>
+      <AppText>{formatIban(iban)}</AppText>
       <AppText variant="note" color="secondary">
         {recipientCode ? t('payments.accounts.nameWithCode', { recipientName, recipientCode }) : recipientName}
       </AppText>

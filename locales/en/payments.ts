@@ -54,8 +54,9 @@ export const payments = {
     openedAction: 'Did not open? Copy the details',
     notOpened: 'The bank’s app did not open. Pay with the details or the QR code.',
     notOpenedAction: 'Copy the details',
+    pastDueTitle: 'The deadline has passed',
     overdue:
-      'The deadline has passed. A fine and a penalty may apply and are not in this amount. If the cabinet already shows a debt, choose payment type code 140 in your bank.',
+      'A fine and a penalty may apply and are not in this amount. If the cabinet already shows a debt, choose payment type code 140 in your bank.',
     uncovered: 'There is no statement for this period, so you may have paid already. Check before paying twice.',
     possiblePaymentTitle: 'This may be paid already',
     possiblePayment: 'On {{date}} you paid {{amount}} to the budget, but the statement does not say for what.',

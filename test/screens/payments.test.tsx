@@ -78,6 +78,16 @@ describe('Pay', () => {
     expect(screen.getByLabelText(QR_LABEL)).toBeOnTheScreen();
   });
 
+  it('warns that an overdue tax may be paid when no statement covers its deadline', async () => {
+    const environment = await createTestEnvironment();
+    environment.clock.setDate('2026-10-25');
+    await renderApp(environment);
+
+    await openScreen('Pay', { obligationId: ESV_Q3 });
+
+    expect(screen.getByText(/можливо, ви вже сплатили/)).toBeOnTheScreen();
+  });
+
   it('offers no second payment of a paid obligation', async () => {
     await openObligation('Pay', { obligationId: ESV_Q2 });
 
