@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppError } from '@/domain/errors';
 import type { ImportControl, ImportProgress, ImportResult, PendingImport } from '@/services/signature/keyImport';
 import { pickKeyFile } from '@/services/signature/pickKeyFile';
 import { useActiveProfile } from '../useActiveProfile';
@@ -43,8 +44,14 @@ export function useKeyImport() {
     cancelStep: () => controllerRef.current?.abort(),
     openKeyFile: (bytes: Uint8Array, password: string) =>
       runStep((control) => loadKeyImport().importKeyFile(dependencies, profileId, { bytes, password }, control)),
-    retryLookup: ({ openedKey }: PendingImport) =>
-      runStep((control) => loadKeyImport().importIssuerCertificates(dependencies, openedKey, control)),
+    async retryLookup({ openedKey, missingCertificate }: PendingImport) {
+      const next = await runStep((control) =>
+        loadKeyImport().importIssuerCertificates(dependencies, openedKey, control),
+      );
+      if (next.status === 'needsCertificate' && next.missingCertificate === missingCertificate) {
+        throw new AppError('cabinet.errors.certificateNotFound', `retryLookup: no ${missingCertificate} certificate`);
+      }
+    },
     saveSigningOnly: ({ openedKey }: PendingImport) =>
       runStep(() => loadKeyImport().completeImport(dependencies, openedKey, { isSigningOnly: true })),
     async addCertificate({ openedKey }: PendingImport) {

@@ -121,7 +121,7 @@ export const cabinet = {
   },
   registration: {
     title: 'Registration details',
-    note: 'Lichba fills these into returns, and the tax service’s accounts into payments.',
+    note: 'Lichba fills these details into your returns.',
     group: 'Single tax',
     groupValue: 'Group {{group}}',
     taxOffice: 'Tax office',
@@ -144,6 +144,7 @@ export const cabinet = {
     fileTooLarge: 'This file is too large: a key or certificate takes only a few kilobytes.',
     fileRequired: 'Choose a key file',
     notCertificate: 'This file is not a certificate. Choose a .cer or .crt file.',
+    certificateNotFound: 'The issuer did not answer or has no such certificate.',
     certificateMismatch: 'This certificate was issued for another key.',
     signingOnlyKey: 'Filing needs a key with an encryption certificate. Replace the key in Settings.',
     accessDenied:

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildTestContainer } from '@/dev/cabinet/testContainers';
 import { getTestCredentials, TEST_KEY_PASSWORD } from '@/dev/cabinet/testKeys';
 import { FREELANCER, SHOP_OWNER } from '@/dev/demo/profiles';
@@ -24,7 +24,8 @@ async function submitKeyFile({ phone }, file, password = TEST_KEY_PASSWORD) {
   phone.fileToPick = file;
   await pressControl(/Обрати файл/);
   await fillField('Пароль ключа', password);
-  await pressControl('Відкрити ключ');
+  // Unlike pressControl, this does not wait for the import to end.
+  await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Відкрити ключ' })));
 }
 
 it('imports a key, shows its owner and validity, and checks the cabinet at once', async () => {
@@ -85,6 +86,16 @@ it('takes a certificate file offline and says that the key cannot file', async (
   await pressControl('Зберегти без нього');
 
   expect(await screen.findByText('Цим ключем не подати звіт')).toBeVisible();
+});
+
+it('says so when a second request to the issuers brings nothing', async () => {
+  const environment = await openImportScreen();
+  environment.network.setOffline(true);
+  await submitKeyFile(environment, buildTestContainer('key6', credentials, { iterationCount: 10 }));
+
+  await pressControl('Запитати видавця ще раз');
+
+  expect(await screen.findByText('Видавець не відповів або не знайшов сертифіката.')).toBeVisible();
 });
 
 it('removes the key after a confirmation', async () => {
