@@ -1,7 +1,7 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
 import { device } from '@/platform/device';
-import { refreshInBackground } from '@/services/banks/automaticSync';
+import { refreshInBackground } from '@/services/refreshInBackground';
 import { loadProductionDependencies } from './productionDependencies';
 
 const TASK_NAME = 'refresh-statements';

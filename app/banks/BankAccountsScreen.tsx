@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { friendlyFormatIBAN } from 'ibantools';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BankMonogram } from '@/components/banks/BankMonogram';
@@ -60,7 +61,7 @@ export function BankAccountsScreen({ route }: ScreenProps<BankRoutes['BankAccoun
           <CheckboxRow
             key={id}
             title={getAccountLabel({ currency, iban })}
-            subtitle={iban}
+            subtitle={friendlyFormatIBAN(iban) ?? iban}
             value={chosenIds.includes(id)}
             onChange={(isChosen) =>
               setChosenIds(isChosen ? [...chosenIds, id] : chosenIds.filter((other) => other !== id))

@@ -1,7 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CredentialFields } from '@/components/banks/CredentialFields';
 import { CredentialInstructions } from '@/components/banks/CredentialInstructions';
@@ -9,7 +7,6 @@ import { Button } from '@/components/ui/Button';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { getCredentialFormSchema } from '@/domain/banks/credentials';
 import { useConnectBank } from '@/hooks/banks/useConnectBank';
 import type { ScreenProps } from '../navigation/screenRegistry';
 import type { BankRoutes } from './routes';
@@ -18,11 +15,7 @@ export function ConnectBankScreen({ route }: ScreenProps<BankRoutes['ConnectBank
   const { provider, connectionId } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { run, isRunning, errorMessage, connection } = useConnectBank(provider, connectionId);
-  const form = useForm({
-    resolver: zodResolver(getCredentialFormSchema(provider)),
-    defaultValues: { login: '', token: '', certificate: '' },
-  });
+  const { form, submitForm, isRunning, connection } = useConnectBank(provider, connectionId);
 
   const newConnectionId = connection?.hasChosenAccounts ? undefined : connection?.id;
   useEffect(() => {
@@ -31,9 +24,8 @@ export function ConnectBankScreen({ route }: ScreenProps<BankRoutes['ConnectBank
 
   const footer = (
     <>
-      {errorMessage && <Notice tone="danger" message={errorMessage} />}
       {isRunning && provider === 'novapay' && <Notice icon="clock" message={t('banks.connect.slowCheck')} />}
-      <Button label={t('banks.connect.submit')} isLoading={isRunning} onPress={form.handleSubmit(run)} />
+      <Button label={t('banks.connect.submit')} isLoading={isRunning} onPress={submitForm} />
     </>
   );
 

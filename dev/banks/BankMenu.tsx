@@ -8,7 +8,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { listCredentialFields } from '@/domain/banks/credentials';
 import { BANK_PROVIDERS, type BankProvider } from '@/domain/banks/types';
 import { useFeedback } from '@/hooks/useFeedback';
-import { refreshInBackground } from '@/services/banks/automaticSync';
+import { refreshInBackground } from '@/services/refreshInBackground';
 import { getActiveProfile } from '@/services/profiles/profiles';
 import { FREELANCER } from '../demo/profiles';
 import type { DevMenuProps } from '../menu/devMenuProps';

@@ -1,10 +1,6 @@
 import { selectBankConnections, type BankConnection } from '@/db/bankConnections';
 import type { AppDependencies } from '../dependencies';
-import { rescheduleReminders } from '../reminders/rescheduleReminders';
 import { syncBankConnection, type SyncOptions } from './syncBankConnection';
-
-/** Enough for the newest rows of three monobank accounts, and well inside what either system grants a task. */
-const BACKGROUND_DURATION_MS = 150_000;
 
 /** Connections that are not being synced, and are not waiting out the delay after a failure. */
 function listIdleConnections({ database, clock, bankSyncMutex }: AppDependencies): BankConnection[] {
@@ -26,14 +22,4 @@ export async function syncAllBanks(dependencies: AppDependencies, options: SyncO
 /** Continues the syncs that failed or stopped early. It sends nothing when no dates are pending. */
 export async function continueBankSyncs(dependencies: AppDependencies, options: SyncOptions = {}): Promise<void> {
   await Promise.all(listIdleConnections(dependencies).map(({ id }) => syncBankConnection(dependencies, id, options)));
-}
-
-/** The work of the system's background task. Reminders state amounts, which new rows can change. */
-export async function refreshInBackground(dependencies: AppDependencies): Promise<void> {
-  await continueBankSyncs(dependencies, {
-    refreshMode: 'automatic',
-    isInBackground: () => true,
-    deadline: new Date(dependencies.clock.getNow().getTime() + BACKGROUND_DURATION_MS),
-  });
-  await rescheduleReminders(dependencies);
 }

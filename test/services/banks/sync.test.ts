@@ -3,7 +3,8 @@ import { updateTransaction } from '@/db/transactions';
 import { FREELANCER } from '@/dev/demo/profiles';
 import { BANK_PROVIDERS } from '@/domain/banks/types';
 import { getKyivDate, shiftDays } from '@/domain/dates';
-import { continueBankSyncs, refreshInBackground, syncAllBanks } from '@/services/banks/automaticSync';
+import { continueBankSyncs, syncAllBanks } from '@/services/banks/automaticSync';
+import { refreshInBackground } from '@/services/refreshInBackground';
 import { updateProfileDetails } from '@/services/profiles/profiles';
 import { getIncomeCompleteness } from '@/services/tax/getIncomeCompleteness';
 import {
