@@ -78,7 +78,8 @@ const classifyOwnTransfer: CreditRule = ({ row, text, subject, ownerEvidence }) 
   if (row.currency !== HOME_CURRENCY && !isFromClientAccount && subject?.kind !== 'ownAccount') {
     return { klass: 'ownTransfer', reason: 'foreignCreditUnderOwnName', needsReview: true };
   }
-  return { klass: 'ownTransfer', reason: ownerEvidence, needsReview: ownerEvidence === 'ownInitials' };
+  const mayBeNamesake = ownerEvidence === 'ownInitials' || (ownerEvidence === 'ownName' && subject?.kind === 'sale');
+  return { klass: 'ownTransfer', reason: ownerEvidence, needsReview: mayBeNamesake };
 };
 
 const classifyOwnAccountCaption: CreditRule = ({ text, subject }) => {

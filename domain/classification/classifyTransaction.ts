@@ -1,4 +1,3 @@
-import { HOME_CURRENCY } from '../money';
 import { getAccountKind } from './accountKinds';
 import { classifyCredit } from './classifyCredit';
 import { classifyDebit } from './classifyDebit';
@@ -15,8 +14,7 @@ export function classifyTransaction(
   context: ClassificationContext,
   text = readRowText(row),
 ): Classification {
-  // In hryvnias, 2603 is also the account from which utility companies pay their suppliers.
-  if (row.currency !== HOME_CURRENCY && getAccountKind(row.accountIban) === 'distribution') {
+  if (getAccountKind(row.accountIban) === 'distribution') {
     return { klass: 'ownTransfer', reason: 'distributionAccount', needsReview: false };
   }
   if (CARRIED_BALANCE_PATTERN.test(text.description)) {

@@ -1,0 +1,26 @@
+import Papa from 'papaparse';
+import { classifyTransaction } from '@/domain/classification/classifyTransaction';
+import { profile as owner } from '../../fixtures/classification-cases.json';
+import { readFixture } from '../../support/environment';
+
+function classifyFixture(fileName) {
+  const text = Buffer.from(readFixture(`classification/${fileName}`)).toString();
+  const { data } = Papa.parse(text, { header: true, delimiter: '|', skipEmptyLines: true });
+  return data.map((row) => ({
+    ...row,
+    ...classifyTransaction({ ...row, amountMinor: Number(row.amountMinor) }, { owner }),
+  }));
+}
+
+describe.each(['reworded-1.csv', 'reworded-2.csv', 'reworded-3.csv'])('the model-labelled rows of %s', (fileName) => {
+  const rows = classifyFixture(fileName);
+  const mismatches = rows.filter((row) => row.klass !== row.expected);
+
+  it('get their class in at least 97% of cases', () => {
+    expect(mismatches.length / rows.length).toBeLessThanOrEqual(0.03);
+  });
+
+  it('lose no income', () => {
+    expect(mismatches.filter((row) => row.expected === 'income')).toEqual([]);
+  });
+});

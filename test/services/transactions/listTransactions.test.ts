@@ -1,0 +1,63 @@
+import { setTaxableAmount } from '@/services/transactions/editTransaction';
+import { getFilterTotals, listTransactionsByMonth } from '@/services/transactions/listTransactions';
+import { createTestEnvironment } from '../../support/environment';
+import { buildRow, importRows } from '../../support/statements';
+import { readTransaction, readTransactions } from '../../support/transactions';
+
+let environment;
+
+beforeEach(async () => {
+  environment = await createTestEnvironment();
+  await importRows(environment, [
+    buildRow({
+      date: '2026-08-03',
+      amountMinor: 987_00,
+      counterparty: 'Банк',
+      description: 'Еквайринг, комісія 13 грн',
+    }),
+    buildRow({ date: '2026-08-02', amountMinor: -200_00, description: 'Повернення коштів' }),
+    buildRow({ date: '2026-08-01', amountMinor: -50_00, description: 'Оренда, 50% знижки' }),
+    buildRow({
+      counterparty: 'ЗРАЗОК I ПАРТНЕРИ',
+      counterpartyTaxId: '99001016',
+      amountMinor: 1_250_50,
+      description: 'IНФОРМАЦIЙНI ПОСЛУГИ',
+    }),
+    buildRow(),
+  ]);
+});
+
+it.each([
+  ['Інформаційні', [1_250_50]],
+  ['партнери і зразок', [1_250_50]],
+  ['ОРЕНД', [-50_00]],
+  ['1 250,5', [1_250_50]],
+  ['99001016', [1_250_50]],
+  ['%', [-50_00]],
+  ["_' or 1=1", []],
+])('finds for "%s" the amounts %j', (searchText, expected) => {
+  expect(readTransactions(environment, { searchText }).map((row) => row.amountMinor)).toEqual(expected);
+});
+
+it('totals a whole month when the page ends inside it', () => {
+  const { months, hasMore } = listTransactionsByMonth(environment.dependencies, environment.profile.id, {}, 1);
+
+  expect(hasMore).toBe(true);
+  expect(months).toMatchObject([{ totals: { month: '2026-08', taxableMinor: 800_00, expenseMinor: 50_00 } }]);
+});
+
+it('totals each kind of adjustment', () => {
+  setTaxableAmount(environment.dependencies, readTransaction(environment, 'зразок'), 250_50);
+
+  expect(getFilterTotals(environment.dependencies, environment.profile.id, { affectsIncome: true })).toMatchObject({
+    rowCount: 4,
+    taxableMinor: 2_050_50,
+    feeMinor: 13_00,
+    refundMinor: -200_00,
+    manualChangeMinor: -1_000_00,
+  });
+});
+
+it('lists no rows of another profile', () => {
+  expect(readTransactions({ ...environment, profile: { id: 'other' } })).toEqual([]);
+});
