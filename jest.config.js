@@ -1,3 +1,5 @@
+const expoPreset = require('jest-expo/jest-preset');
+
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 
 const nodeProject = {
@@ -19,6 +21,10 @@ module.exports = {
     {
       displayName: 'screens',
       preset: 'jest-expo',
+      // Notifee's Jest mock is an ES module.
+      transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('|expo|', '|expo|@notifee|'),
+      ),
       setupFilesAfterEnv: ['<rootDir>/test/support/setupScreens.ts'],
       testMatch: ['<rootDir>/test/**/*.test.tsx'],
       moduleNameMapper,

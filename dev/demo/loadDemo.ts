@@ -4,6 +4,7 @@ import { getWorkingDayOnOrBefore } from '@/domain/tax/deadlines';
 import { isTaxKind } from '@/domain/tax/kinds';
 import type { CalculatedObligation } from '@/domain/tax/types';
 import { eraseAllData } from '@/services/eraseAllData';
+import { saveFilingDetails } from '@/services/filings/filingDetails';
 import { getToday } from '@/services/getToday';
 import { markObligation } from '@/services/payments/corrections';
 import { createProfile } from '@/services/profiles/profiles';
@@ -13,6 +14,7 @@ import { connectDemoBank } from '../banks/connectDemoBank';
 import type { DevEnvironment } from '../environment';
 import { buildTaxPaymentRow, TEST_RECIPIENTS } from '../payments/taxPaymentRows';
 import { setUpDemoRegister } from '../register/setUpDemoRegister';
+import { addDemoEmployees, FREELANCER_FILING_DETAILS, SHOP_FILING_DETAILS } from '../reports/demoData';
 import { FREELANCER, SHOP_OWNER } from './profiles';
 
 export const DEMO_NAMES = ['empty', 'freelancer', 'shop'] as const;
@@ -69,6 +71,10 @@ export async function loadDemo(environment: DevEnvironment, name: DemoName): Pro
 
   await connectDemoBank(environment, profileId, DEMO_BANKS[name]);
   await settlePastObligations(environment, profileId, name);
-  if (isShop) await setUpDemoRegister(environment, profileId);
+  saveFilingDetails(dependencies, profileId, isShop ? SHOP_FILING_DETAILS : FREELANCER_FILING_DETAILS);
+  if (isShop) {
+    addDemoEmployees(dependencies, profileId);
+    await setUpDemoRegister(environment, profileId);
+  }
   return profileId;
 }
