@@ -16,7 +16,12 @@ export function selectDailyIncomes(database: Database, profileId: string): Daily
     .all();
 }
 
-function countRows(database: Database, profileId: string, range: DateRange | undefined, condition: SQL): number {
+function countRows(
+  database: Database,
+  profileId: string,
+  range: DateRange | undefined,
+  condition: SQL | undefined,
+): number {
   const [{ rowCount }] = database
     .select({ rowCount: count() })
     .from(transactions)
@@ -33,7 +38,13 @@ function countRows(database: Database, profileId: string, range: DateRange | und
 
 /** Rows that are income but are not in the totals yet. */
 export function countMissingRateRows(database: Database, profileId: string, range?: DateRange): number {
-  return countRows(database, profileId, range, isNull(transactions.taxableMinor));
+  // The first condition selects the partial index.
+  return countRows(
+    database,
+    profileId,
+    range,
+    and(isNull(transactions.amountUahMinor), isNull(transactions.taxableMinor)),
+  );
 }
 
 export function countUnreviewedRows(database: Database, profileId: string, range?: DateRange): number {

@@ -7,6 +7,7 @@ import { HomeTopBar } from '@/components/home/HomeTopBar';
 import { LimitCard } from '@/components/home/LimitCard';
 import { MissingRulesNotice } from '@/components/home/MissingRulesNotice';
 import { NextStepCard } from '@/components/home/NextStepCard';
+import { PayrollPayments } from '@/components/home/PayrollPayments';
 import { PeriodCard } from '@/components/home/PeriodCard';
 import { Shortcuts } from '@/components/home/Shortcuts';
 import { Checklist } from '@/components/payments/Checklist';
@@ -53,6 +54,7 @@ export function HomeScreen() {
           <PermissionNotice permission="undetermined" />
         </Stack>
         <Checklist />
+        <PayrollPayments />
         <FirstStatementCard />
       </Stack>
       <PeriodCard

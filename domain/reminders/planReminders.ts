@@ -1,13 +1,17 @@
 import { groupBy, sortBy } from '../collections';
 import { shiftDays, type IsoDate } from '../dates';
-import type { Deadline } from '../tax/deadlines';
 
 /** From the most to the least urgent. */
 export const REMINDER_TYPES = ['lastDay', 'minus3', 'start'] as const;
 
 export type ReminderType = (typeof REMINDER_TYPES)[number];
 
-export type ReminderDates = Omit<Deadline, 'deadlineRule'>;
+export interface ReminderDates {
+  /** Absent where no period start is announced. */
+  windowStartDate?: IsoDate;
+  safePaymentDate: IsoDate;
+  dueDate: IsoDate;
+}
 
 /** What one notification says. `type` is the most urgent among its items, which are ordered by deadline. */
 export interface ReminderDay<Item> {
@@ -24,7 +28,7 @@ function listReminderDates(
 ): IsoDate[] {
   switch (type) {
     case 'start':
-      return [windowStartDate];
+      return windowStartDate ? [windowStartDate] : [];
     case 'minus3':
       return [shiftDays(dueDate, -ADVANCE_NOTICE_DAY_COUNT)];
     case 'lastDay':

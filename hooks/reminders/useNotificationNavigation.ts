@@ -6,7 +6,13 @@ import { useNotificationStore } from '@/store/notificationStore';
 import { useActiveProfile } from '../useActiveProfile';
 import { useDependencies } from '../useDependencies';
 
-const TARGET_TABS = { home: 'Home', pay: 'Home', reports: 'Reports', register: 'Register' } as const;
+const TARGET_TABS = {
+  home: 'Home',
+  pay: 'Home',
+  reports: 'Reports',
+  payroll: 'Reports',
+  register: 'Register',
+} as const;
 
 /** Opens what a tapped notification names, in its own profile, once the app is unlocked. */
 export function useNotificationNavigation(): void {
@@ -18,7 +24,7 @@ export function useNotificationNavigation(): void {
 
   useEffect(() => {
     if (!target || isContentHidden) return;
-    const { profileId, screen, obligationId } = target;
+    const { profileId, screen } = target;
     const profileExists = listProfiles(dependencies).some(({ id }) => id === profileId);
     if (profileExists && profileId !== activeProfileId) {
       // The switch remounts the navigator, and this effect runs again there.
@@ -29,6 +35,7 @@ export function useNotificationNavigation(): void {
     useNotificationStore.setState({ pendingTarget: undefined });
     if (!profileExists) return;
     navigation.navigate('Tabs', { screen: TARGET_TABS[screen] }, { pop: true });
-    if (screen === 'pay' && obligationId) navigation.navigate('Pay', { obligationId });
+    if (target.screen === 'pay') navigation.navigate('Pay', { obligationId: target.obligationId });
+    if (target.screen === 'payroll') navigation.navigate('PayrollMonth', { monthStart: target.monthStart });
   }, [target, isContentHidden, activeProfileId, dependencies, navigation]);
 }

@@ -1,11 +1,11 @@
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 /** What a tap on a notification opens. */
-export interface NotificationTarget {
-  profileId: string;
-  screen: 'home' | 'pay' | 'reports' | 'register';
-  obligationId?: string;
-}
+export type NotificationTarget = { profileId: string } & (
+  | { screen: 'home' | 'reports' | 'register' }
+  | { screen: 'pay'; obligationId: string }
+  | { screen: 'payroll'; monthStart: string }
+);
 
 export interface ScheduledNotification {
   id: string;

@@ -1,6 +1,9 @@
 import type { CoreDependencies } from '../dependencies';
-import { listReminderNotifications, MAX_PENDING_COUNT, REMINDER_ID_PREFIX } from './listReminderNotifications';
+import { listReminderNotifications, REMINDER_ID_PREFIX } from './listReminderNotifications';
 import type { Notifier } from './notifier';
+
+/** iOS keeps 64 pending notifications and notifee allows 50 on Android. */
+const MAX_PENDING_COUNT = 50;
 
 interface SchedulerState {
   lastRun: Promise<void>;

@@ -1,6 +1,8 @@
 import { format } from 'date-fns/format';
 import { FREELANCER, SHOP_OWNER } from '@/dev/demo/profiles';
+import { addDemoEmployees } from '@/dev/reports/demoData';
 import { toIsoDate } from '@/domain/dates';
+import { getPayroll, savePayroll } from '@/services/payroll/payrolls';
 import { createProfile } from '@/services/profiles/profiles';
 import { rescheduleReminders } from '@/services/reminders/rescheduleReminders';
 import { changeLanguage, updateSettings } from '@/services/settings';
@@ -79,6 +81,21 @@ it('cancels the reminders of a paid obligation', async () => {
   await payObligations(environment, ({ dueDate }) => dueDate === '2026-10-19');
 
   expect(await listScheduled(environment, /ЄСВ за III/)).toEqual([]);
+});
+
+it('reminds of unpaid taxes on wages', async () => {
+  const environment = await createPermittedEnvironment({ ...SHOP_OWNER, group: 2 });
+  const { dependencies, profile } = environment;
+  addDemoEmployees(dependencies, profile.id);
+  const wages = [
+    { employeeId: getPayroll(dependencies, profile.id, '2026-10-01').employees[0].id, grossMinor: 20_000_00 },
+  ];
+  savePayroll(dependencies, profile.id, '2026-10-01', { wages, paymentDate: '2026-11-05', areTaxesPaid: false });
+
+  expect(await listScheduled(environment, /із зарплати/)).toMatchObject([
+    { date: '2026-11-02' },
+    { body: 'Податки із зарплати за жовтень 2026: 9 000,00 ₴ до 5 листопада' },
+  ]);
 });
 
 it('follows the language', async () => {

@@ -1,0 +1,72 @@
+import type { Obligation } from '@/domain/payments/types';
+import type { ReminderDates } from '@/domain/reminders/planReminders';
+import type { Language } from '@/domain/settings';
+import { isTaxKind } from '@/domain/tax/kinds';
+import { i18n } from '@/locales/i18n';
+import { createDateFormats } from '@/utils/format';
+import { createObligationText } from '@/utils/obligationText';
+import type { CoreDependencies } from '../dependencies';
+import { getToday } from '../getToday';
+import { getObligations } from '../payments/getObligations';
+import { listPayrollPayments } from '../payroll/listPayrollPayments';
+import { isAmountFinal } from '../tax/getIncomeCompleteness';
+import type { NotificationTarget } from './notifier';
+
+/** One line of a reminder. */
+export interface ReminderItem extends ReminderDates {
+  title: string;
+  amountMinor: number;
+  wording: 'return' | 'payment' | 'minimumPayment' | 'unknownPayment';
+  target: NotificationTarget;
+}
+
+/** Undefined when nothing is left to do. A tax that is zero only because its income is unknown is still open. */
+function getWording(dependencies: CoreDependencies, obligation: Obligation): ReminderItem['wording'] | undefined {
+  const { kind, status, profileId, paidMinor, remainingMinor, windowStartDate } = obligation;
+  if (!isTaxKind(kind)) return status === 'paid' ? undefined : 'return';
+  const isFinal = isAmountFinal(dependencies, profileId, obligation);
+  if (remainingMinor > 0) return isFinal ? 'payment' : 'minimumPayment';
+  const mayBecomeDue = !isFinal && (paidMinor === 0 || getToday(dependencies) < windowStartDate);
+  return mayBecomeDue ? 'unknownPayment' : undefined;
+}
+
+function getTarget({ id, kind, profileId, remainingMinor }: Obligation): NotificationTarget {
+  if (remainingMinor > 0) return { profileId, screen: 'pay', obligationId: id };
+  return { profileId, screen: isTaxKind(kind) ? 'home' : 'reports' };
+}
+
+/** What the profile has to pay or file from today on: its own obligations, and the taxes on entered wages. */
+export function listReminderItems(
+  dependencies: CoreDependencies,
+  profileId: string,
+  language: Language,
+): ReminderItem[] {
+  const t = i18n.getFixedT(language);
+  const today = getToday(dependencies);
+  const { getFullTitle } = createObligationText(language, today);
+  const { formatMonth } = createDateFormats(language);
+  const isAhead = ({ dueDate }: ReminderDates) => dueDate >= today;
+
+  const obligationItems = getObligations(dependencies, profileId)
+    .filter(isAhead)
+    .flatMap((obligation) => {
+      const wording = getWording(dependencies, obligation);
+      if (!wording) return [];
+      return {
+        ...obligation,
+        wording,
+        title: getFullTitle(obligation),
+        amountMinor: obligation.remainingMinor,
+        target: getTarget(obligation),
+      };
+    });
+  const payrollItems = listPayrollPayments(dependencies, profileId)
+    .filter(isAhead)
+    .map(({ monthStart, ...payment }): ReminderItem => ({
+      ...payment,
+      wording: 'payment',
+      title: t('tax.titleWithPeriod', { title: t('reports.payroll.taxesTitle'), period: formatMonth(monthStart) }),
+      target: { profileId, screen: 'payroll', monthStart },
+    }));
+  return [...obligationItems, ...payrollItems];
+}
