@@ -8,7 +8,6 @@ import { createAccountClient } from '@/api/firebase/accountClient';
 import { connectToEmulators, createEmulatorClients, publishToFakeStore } from '@/dev/account/emulatorClients';
 import { EMULATOR_PROJECT_ID, FUNCTIONS_EMULATOR_URL } from '@/dev/account/emulators';
 import { postJson } from '@/dev/account/postJson';
-import { createTestEnvironment } from '../support/environment';
 
 const BACKEND_URL = process.env.DEV_BACKEND_URL;
 if (!BACKEND_URL) throw new Error('DEV_BACKEND_URL is not set: run these tests with `npm run test:emulator`');
@@ -46,13 +45,11 @@ export async function createSignedInUser() {
   return { ...user, client, accountToken: await client.fetchAccountToken() };
 }
 
-/** The app's services over the emulators. */
-export async function createEmulatorEnvironment() {
-  const environment = await createTestEnvironment();
+/** Replaces the in-memory account stand-ins of `environment` with the real clients. */
+export function connectEnvironment(environment) {
   const context = { ...environment, core: environment.dependencies };
   const connection = connectToEmulators(inMemoryPersistence, randomUUID());
   Object.assign(environment.dependencies, createEmulatorClients(context, connection, BACKEND_URL));
-  return environment;
 }
 
 /** Resolves to the subscription's `id`, its `receipt` for `verifyPurchase`, and `update`, which notifies the server. */

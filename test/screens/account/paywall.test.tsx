@@ -8,6 +8,8 @@ import { fillField, openScreen, pressControl, renderApp, resumeApp } from '../..
 
 const START_TRIAL = 'Спробувати безкоштовно';
 
+jest.useFakeTimers();
+
 let environment;
 let storeBilling;
 
@@ -17,8 +19,6 @@ beforeEach(async () => {
   await renderApp(environment);
   await openScreen('Account');
 });
-
-afterEach(() => jest.useRealTimers());
 
 const signIn = () => act(() => signInWithPassword(environment.dependencies, TEST_LOGIN));
 

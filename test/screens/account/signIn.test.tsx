@@ -7,6 +7,8 @@ import { fillField, openScreen, pressControl, renderApp } from '../../support/sc
 const EMAIL_LABEL = 'Електронна пошта';
 const CODE_LABEL = 'Код підтвердження';
 
+jest.useFakeTimers();
+
 let environment;
 
 beforeEach(async () => {
@@ -16,8 +18,6 @@ beforeEach(async () => {
   await pressControl(/^Увійти/);
   await fillField(EMAIL_LABEL, TEST_LOGIN.email);
 });
-
-afterEach(() => jest.useRealTimers());
 
 const getSignOutButton = () => screen.getByRole('button', { name: 'Вийти з акаунта' });
 const advanceTimers = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
