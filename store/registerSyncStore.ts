@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { UploadProgress } from '@/services/register/uploadOfflineSession';
+import type { ProgressListener, UploadProgress } from '@/services/register/uploadOfflineSession';
 
 interface RegisterSyncState {
   isRunning?: boolean;
@@ -13,4 +13,15 @@ export const useRegisterSyncStore = create<Record<string, RegisterSyncState | un
 
 export function updateRegisterSyncState(profileId: string, changes: RegisterSyncState): void {
   useRegisterSyncStore.setState((states) => ({ [profileId]: { ...states[profileId], ...changes } }));
+}
+
+export async function publishUploadProgress(
+  profileId: string,
+  upload: (onProgress: ProgressListener) => Promise<void>,
+): Promise<void> {
+  try {
+    await upload((progress) => updateRegisterSyncState(profileId, { progress }));
+  } finally {
+    updateRegisterSyncState(profileId, { progress: undefined });
+  }
 }

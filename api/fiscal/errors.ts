@@ -14,6 +14,8 @@ const ERROR_CODES_BY_SERVER_CODE: Record<number, ErrorCode> = {
   6: 'register.errors.stateConflict',
   7: 'register.errors.stateConflict',
   8: 'register.errors.stateConflict',
+  // Concerns only commands, such as one that arrived after its timeout, so it must not stop a sale.
+  11: 'register.errors.serverUnavailable',
   // The server cannot reach the key issuer's OCSP service, which is an outage and no verdict on the document.
   12: 'register.errors.serverUnavailable',
 };

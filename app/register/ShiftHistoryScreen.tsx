@@ -25,6 +25,7 @@ export function ShiftHistoryScreen() {
       {summaries.length > 0 && (
         <TextField
           label={t('register.history.search')}
+          placeholder={t('register.history.searchPlaceholder')}
           keyboardType="decimal-pad"
           value={searchText}
           onChangeText={setSearchText}

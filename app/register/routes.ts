@@ -1,4 +1,4 @@
-import type { CashMovementKind, Receipt, RegisterSettings } from '@/domain/register/types';
+import type { CashMovementKind } from '@/domain/register/types';
 import type { ScreenRegistry } from '../navigation/screenRegistry';
 import { CashMovementScreen } from './CashMovementScreen';
 import { ChooseRegisterScreen } from './ChooseRegisterScreen';

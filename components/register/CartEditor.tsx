@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sortBy } from '@/domain/collections';
+import type { CartItemValues } from '@/domain/register/forms';
 import { addCartItem } from '@/domain/register/receipts';
 import type { CartItem } from '@/domain/register/types';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
@@ -28,15 +29,23 @@ export function CartEditor({ items, onChange }: Props) {
     limit: RECENT_PRODUCT_COUNT,
   });
   const [sheet, setSheet] = useState<{ editedItem?: CartItem }>();
+  // What was typed for a new item survives an accidental tap outside the sheet.
+  const [draft, setDraft] = useState<CartItemValues>();
+  const addButtonProps = { icon: 'plus', label: t('register.sale.addItem'), onPress: () => setSheet({}) } as const;
 
   function replaceItem(oldItem: CartItem, newItem: CartItem) {
     onChange(items.map((item) => (item === oldItem ? newItem : item)).filter(({ qty }) => qty > 0));
   }
 
+  function closeSheet(unsavedValues?: CartItemValues) {
+    if (!sheet?.editedItem) setDraft(unsavedValues);
+    setSheet(undefined);
+  }
+
   function saveItem(item: CartItem) {
     if (sheet?.editedItem) replaceItem(sheet.editedItem, item);
     else onChange(addCartItem(items, item));
-    setSheet(undefined);
+    closeSheet();
   }
 
   return (
@@ -47,9 +56,6 @@ export function CartEditor({ items, onChange }: Props) {
           products={sortBy(recentProducts, ({ name }) => name)}
           onSelect={(product) => saveItem({ ...product, qty: 1 })}
         />
-      )}
-      {recentProducts.length === 0 && items.length === 0 && (
-        <MessageCard icon="tag" title={t('register.sale.emptyTitle')} message={t('register.sale.emptyMessage')} />
       )}
       {items.length > 0 && (
         <RowGroup>
@@ -63,14 +69,14 @@ export function CartEditor({ items, onChange }: Props) {
           ))}
         </RowGroup>
       )}
-      <Button
-        isCompact
-        variant="secondary"
-        icon="plus"
-        label={t('register.sale.addItem')}
-        onPress={() => setSheet({})}
-      />
-      {sheet && <ItemSheet item={sheet.editedItem} onSave={saveItem} onClose={() => setSheet(undefined)} />}
+      {recentProducts.length === 0 && items.length === 0 ? (
+        <MessageCard icon="tag" title={t('register.sale.emptyTitle')} message={t('register.sale.emptyMessage')}>
+          <Button {...addButtonProps} />
+        </MessageCard>
+      ) : (
+        <Button isCompact variant="secondary" {...addButtonProps} />
+      )}
+      {sheet && <ItemSheet item={sheet.editedItem} onSave={saveItem} draft={draft} onClose={closeSheet} />}
     </Stack>
   );
 }

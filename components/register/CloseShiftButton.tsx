@@ -1,11 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getNetTakings } from '@/domain/register/totals';
-import { useAction } from '@/hooks/useAction';
-import { useDependencies } from '@/hooks/useDependencies';
 import type { ShiftReport } from '@/services/register/queries';
-import { closeShift } from '@/services/register/shifts';
 import { formatMoney } from '@/utils/format';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
@@ -13,19 +9,13 @@ import { ConfirmSheet } from '../ui/ConfirmSheet';
 interface Props {
   report: ShiftReport;
   variant: 'primary' | 'secondary';
+  isLoading: boolean;
+  onConfirm: () => void;
 }
 
-export function CloseShiftButton({ report: { shift, totals, cashMinor }, variant }: Props) {
+export function CloseShiftButton({ report: { totals, cashMinor }, variant, isLoading, onConfirm }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const dependencies = useDependencies();
   const [isConfirming, setIsConfirming] = useState(false);
-
-  const closeAction = useAction(async () => {
-    await closeShift(dependencies, shift.id);
-    dependencies.haptics.signalSuccess();
-    navigation.navigate('ShiftReport', { shiftId: shift.id });
-  });
 
   return (
     <>
@@ -33,7 +23,7 @@ export function CloseShiftButton({ report: { shift, totals, cashMinor }, variant
         icon="lock"
         variant={variant}
         label={t('register.shift.close')}
-        isLoading={closeAction.isRunning}
+        isLoading={isLoading}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
@@ -44,7 +34,7 @@ export function CloseShiftButton({ report: { shift, totals, cashMinor }, variant
             cash: formatMoney(cashMinor),
           })}
           confirmLabel={t('register.shift.closeConfirm')}
-          onConfirm={closeAction.run}
+          onConfirm={onConfirm}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -3,7 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
-import { cartItemSchema, MAX_ITEM_NAME_LENGTH, UNITS } from '@/domain/register/forms';
+import { cartItemSchema, MAX_ITEM_NAME_LENGTH, UNITS, type CartItemValues } from '@/domain/register/forms';
 import { VAT_PERCENTS, type CartItem, type Product, type VatPercent } from '@/domain/register/types';
 import { useAction } from '@/hooks/useAction';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
@@ -21,22 +21,24 @@ import { ProductChips } from './ProductChips';
 interface Props {
   /** Undefined for a new item. */
   item?: CartItem;
+  /** The initial values for a new item. */
+  draft?: CartItemValues;
   onSave: (item: CartItem) => void;
-  onClose: () => void;
+  onClose: (unsavedValues: CartItemValues) => void;
 }
 
 const SUGGESTION_COUNT = 3;
 const NO_VAT = 'none';
 
-export function ItemSheet({ item, onSave, onClose }: Props) {
+export function ItemSheet({ item, draft, onSave, onClose }: Props) {
   const { t } = useTranslation();
   const profileId = useActiveProfile().id;
   const chargesVat = useDataQuery(isVatPayer, profileId);
-  const { control, handleSubmit, setValue } = useForm({
+  const { control, handleSubmit, getValues, setValue } = useForm({
     resolver: zodResolver(cartItemSchema),
     defaultValues: item
       ? { ...item, price: formatAmountInput(item.priceMinor), qty: formatQuantityInput(item.qty) }
-      : { name: '', price: '', qty: '1', unit: UNITS[0], vatPercent: chargesVat ? VAT_PERCENTS[0] : null },
+      : (draft ?? { name: '', price: '', qty: '1', unit: UNITS[0], vatPercent: chargesVat ? VAT_PERCENTS[0] : null }),
   });
   const [name, price, unit, vatPercent] = useWatch({ control, name: ['name', 'price', 'unit', 'vatPercent'] });
   const suggestions = useDataQuery(listRecentProducts, profileId, { searchText: name, limit: SUGGESTION_COUNT });
@@ -53,7 +55,7 @@ export function ItemSheet({ item, onSave, onClose }: Props) {
     <BottomSheet
       title={t(item ? 'register.item.editTitle' : 'register.item.newTitle')}
       footer={<Button label={t(item ? 'common.save' : 'register.item.add')} onPress={saveAction.run} />}
-      onClose={onClose}
+      onClose={() => onClose(getValues())}
     >
       <FormField
         control={control}

@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { getSaleRestriction } from '@/domain/register/timeLimits';
+import { getSaleRestriction, getShiftEndTime } from '@/domain/register/timeLimits';
 import type { CashRegister } from '@/domain/register/types';
 import { useServerTime } from '@/hooks/register/useServerTime';
+import { useAction } from '@/hooks/useAction';
 import { useDataQuery } from '@/hooks/useDataQuery';
+import { useDependencies } from '@/hooks/useDependencies';
 import { getShiftReport } from '@/services/register/queries';
+import { closeShift } from '@/services/register/shifts';
 import { hasUnsentDocuments } from '@/services/register/syncRegister';
+import { publishUploadProgress } from '@/store/registerSyncStore';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { RowGroup } from '../ui/RowGroup';
@@ -26,14 +30,26 @@ const RECENT_RECEIPT_COUNT = 5;
 export function OpenShiftPanel({ register, shiftId }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const dependencies = useDependencies();
   const report = useDataQuery(getShiftReport, shiftId);
   const isUploadDue = useDataQuery(hasUnsentDocuments, register.profileId);
   const time = useServerTime(register);
-  const restriction = getSaleRestriction(register, report.shift, time);
+
+  const closeAction = useAction(async () => {
+    await publishUploadProgress(register.profileId, (onProgress) => closeShift(dependencies, shiftId, onProgress));
+    dependencies.haptics.signalSuccess();
+    navigation.navigate('ShiftReport', { shiftId });
+  });
+  const closeProps = { report, isLoading: closeAction.isRunning, onConfirm: closeAction.run };
+  // A normal closing passes through the states that an interrupted one is warned about.
+  const restriction = closeAction.isRunning ? undefined : getSaleRestriction(register, report.shift, time);
+  const showsUpload = register.offlineSession !== null || (isUploadDue && !closeAction.isRunning);
+  const canSell = !restriction && !closeAction.isRunning;
+  const isExpired = time >= getShiftEndTime(report.shift);
   const cashShortcuts = (['deposit', 'withdrawal'] as const).map((kind) => ({
     icon: RECEIPT_ICONS[kind],
     label: t(`register.cash.${kind}.shortcut`),
-    isDisabled: restriction !== undefined,
+    isDisabled: !canSell,
     onPress: () => navigation.navigate('CashMovement', { kind, shiftId }),
   }));
 
@@ -43,13 +59,18 @@ export function OpenShiftPanel({ register, shiftId }: Props) {
         <Notice tone="danger" title={t('register.shift.salesStopped')} message={t(`register.errors.${restriction}`)} />
       )}
       <ShiftHero report={report} time={time}>
-        {restriction ? (
-          <CloseShiftButton report={report} variant="primary" />
+        {isExpired ? (
+          <CloseShiftButton {...closeProps} variant="primary" />
         ) : (
-          <Button icon="plus" label={t('register.sale.title')} onPress={() => navigation.navigate('NewReceipt')} />
+          <Button
+            icon="plus"
+            isDisabled={!canSell}
+            label={t('register.sale.title')}
+            onPress={() => navigation.navigate('NewReceipt')}
+          />
         )}
       </ShiftHero>
-      {isUploadDue && <UploadCard register={register} time={time} />}
+      {showsUpload && <UploadCard register={register} time={time} />}
       <ShortcutBar
         shortcuts={[
           ...cashShortcuts,
@@ -74,7 +95,7 @@ export function OpenShiftPanel({ register, shiftId }: Props) {
           </RowGroup>
         </Section>
       )}
-      {!restriction && <CloseShiftButton report={report} variant="secondary" />}
+      {!isExpired && <CloseShiftButton {...closeProps} variant="secondary" />}
     </>
   );
 }

@@ -1,9 +1,8 @@
-import { StyleSheet } from 'react-native';
-import { colors, radii, spacing } from '@/constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, spacing } from '@/constants/theme';
 import type { Product } from '@/domain/register/types';
 import { formatMoney } from '@/utils/format';
 import { AppText } from '../ui/AppText';
-import { Inline } from '../ui/Inline';
 import { Touchable } from '../ui/Touchable';
 
 interface Props {
@@ -13,32 +12,36 @@ interface Props {
 
 export function ProductChips({ products, onSelect }: Props) {
   return (
-    <Inline isWrapping>
+    <View style={styles.grid}>
       {products.map((product) => (
         <Touchable
           key={product.name}
           aria-label={`${product.name}, ${formatMoney(product.priceMinor)}`}
           onPress={() => onSelect(product)}
-          style={styles.chip}
+          style={styles.cell}
         >
-          <AppText numberOfLines={1}>{product.name}</AppText>
-          <AppText variant="caption" color="accentText">
-            {formatMoney(product.priceMinor)}
-          </AppText>
+          <View style={styles.chip}>
+            <AppText variant="caption" align="center" numberOfLines={2}>
+              {product.name}
+            </AppText>
+            <AppText variant="caption" align="center" color="accentText">
+              {formatMoney(product.priceMinor)}
+            </AppText>
+          </View>
         </Touchable>
       ))}
-    </Inline>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { width: '33.33%', padding: spacing.xs },
   chip: {
     flexGrow: 1,
-    maxWidth: '100%',
-    alignItems: 'center',
+    minHeight: sizes.control,
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    padding: spacing.xxs,
     borderRadius: radii.control,
     backgroundColor: colors.accentTint,
   },

@@ -32,6 +32,8 @@ export const cartItemSchema = z
   .transform(({ price, ...item }) => ({ ...item, priceMinor: price }))
   .refine((item) => calculateCost(item) > 0, { path: ['qty'], ...withErrorCode('common.errors.zeroAmount') });
 
+export type CartItemValues = z.input<typeof cartItemSchema>;
+
 export const cashMovementSchema = z.object({ amount: limitedAmountField });
 
 /** Reads the cash that the customer hands over. Empty text means the exact amount. */

@@ -94,5 +94,5 @@ const BANKNOTES_MINOR = [50_00, 100_00, 200_00, 500_00, 1000_00];
 /** The round sums that a customer is likely to hand over for `totalMinor`. */
 export function suggestCashAmounts(totalMinor: number): number[] {
   const amounts = BANKNOTES_MINOR.map((banknoteMinor) => Math.ceil(totalMinor / banknoteMinor) * banknoteMinor);
-  return [...new Set(amounts)].filter((amountMinor) => amountMinor > totalMinor).slice(0, 3);
+  return [...new Set(amounts)].filter((amountMinor) => amountMinor > totalMinor).slice(0, 4);
 }

@@ -4,26 +4,26 @@ import type { AppDependencies } from '@/services/dependencies';
 import { listProfiles } from '@/services/profiles/profiles';
 import { isConnectionFailure } from '@/services/register/fiscalClient';
 import { hasUnsentDocuments, syncRegister } from '@/services/register/syncRegister';
-import { updateRegisterSyncState, useRegisterSyncStore } from '@/store/registerSyncStore';
+import { publishUploadProgress, updateRegisterSyncState, useRegisterSyncStore } from '@/store/registerSyncStore';
 import { useDependencies } from '../useDependencies';
 import { useForegroundTask } from '../useForegroundTask';
 
 const RETRY_INTERVAL_MS = 10_000;
 
 /** A refusal is unlikely to clear by itself, and each attempt signs the receipts again. */
-const RETRY_AFTER_REFUSAL_MS = 15 * 60_000;
+const RETRY_AFTER_REFUSAL_MS = 5 * 60_000;
 
 /** `syncRegister` with its progress and failure published to the screens. */
 export async function uploadReceipts(dependencies: AppDependencies, profileId: string): Promise<void> {
   updateRegisterSyncState(profileId, { isRunning: true, failure: undefined });
   try {
-    await syncRegister(dependencies, profileId, (progress) => updateRegisterSyncState(profileId, { progress }));
+    await publishUploadProgress(profileId, (onProgress) => syncRegister(dependencies, profileId, onProgress));
   } catch (error) {
     const failure = { error, time: dependencies.clock.getNow().getTime() };
     if (!isConnectionFailure(error)) updateRegisterSyncState(profileId, { failure });
     throw error;
   } finally {
-    updateRegisterSyncState(profileId, { isRunning: false, progress: undefined });
+    updateRegisterSyncState(profileId, { isRunning: false });
   }
 }
 

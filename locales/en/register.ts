@@ -170,6 +170,7 @@ export const register = {
     allReceipts: 'Receipts',
     shiftReceipts: 'Shift receipts',
     search: 'Find a receipt by number',
+    searchPlaceholder: 'Last digits',
     notFound: 'No such receipt',
     notFoundHint: 'Check the number. The last few digits are enough.',
     noShifts: 'No shifts yet',

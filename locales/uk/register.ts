@@ -176,6 +176,7 @@ export const register = {
     allReceipts: 'Чеки',
     shiftReceipts: 'Чеки зміни',
     search: 'Знайти чек за номером',
+    searchPlaceholder: 'Останні цифри',
     notFound: 'Такого чека немає',
     notFoundHint: 'Перевірте номер. Досить кількох останніх цифр.',
     noShifts: 'Змін ще не було',

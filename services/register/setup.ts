@@ -17,7 +17,7 @@ export async function fetchOwnRegisters(dependencies: AppDependencies, profileId
   return registers.filter((register) => register.taxId === taxId);
 }
 
-export function assertBetweenShifts(dependencies: AppDependencies, profileId: string): void {
+function assertBetweenShifts(dependencies: AppDependencies, profileId: string): void {
   if (findOpenShift(dependencies.database, profileId) || hasUnsentDocuments(dependencies, profileId)) {
     throw new AppError('register.errors.shiftStillOpen', `assertBetweenShifts: profileId=${profileId} is in a shift`);
   }

@@ -1,4 +1,4 @@
-import { selectCashRegister } from '@/db/cashRegisters';
+import { selectCashRegister, updateCashRegister } from '@/db/cashRegisters';
 import { countOutboxReceipts } from '@/db/fiscalOutbox';
 import { findOpenShift, selectShift } from '@/db/shifts';
 import { AppError } from '@/domain/errors';
@@ -10,12 +10,26 @@ import { isConnectionFailure } from './fiscalClient';
 import { withNumberingLock } from './locks';
 import { resolvePendingEntry, submitDocument } from './onlineDocuments';
 import { isRegisterOffline, syncRegister } from './syncRegister';
+import type { ProgressListener } from './uploadOfflineSession';
 
 async function openSyncedConnection(dependencies: AppDependencies, profileId: string): Promise<Connection> {
   const connection = await openConnection(dependencies, profileId);
   await resolvePendingEntry(connection);
   await adoptServerState(connection, await fetchRegisterState(connection));
   return connection;
+}
+
+/** The address and VAT number on receipts must follow the tax service's records. */
+async function refreshDetails({
+  dependencies: { database, fiscalClient },
+  profileId,
+  signer,
+}: Connection): Promise<void> {
+  const { fiscalNumber } = selectCashRegister(database, profileId).details;
+  const details = (await fiscalClient.fetchRegisters(signer)).find(
+    (register) => register.fiscalNumber === fiscalNumber,
+  );
+  if (details) updateCashRegister(database, profileId, { details });
 }
 
 /** Does nothing when a shift is open, and continues one that another device has opened. Needs a connection. */
@@ -27,6 +41,7 @@ export function openShift(dependencies: AppDependencies, profileId: string): Pro
     if (findOpenShift(database, profileId)) return;
     const connection = await openSyncedConnection(dependencies, profileId);
     if (findOpenShift(database, profileId)) return;
+    await refreshDetails(connection);
     const { details, isTestMode } = selectCashRegister(database, profileId);
     const shift = { id: random.createId(), profileId, register: details, isTest: isTestMode };
     await submitDocument(connection, (issueTime) => ({ shift, issueTime, body: { kind: 'openShift' } }));
@@ -42,11 +57,15 @@ function createUnsentReceiptsError(shiftId: string, cause?: unknown): AppError {
  * Sends the Z report and the closing document; after an interruption, only what is missing.
  * A read-only profile may close its shift too, since the law requires the Z report.
  */
-export async function closeShift(dependencies: AppDependencies, shiftId: string): Promise<void> {
+export async function closeShift(
+  dependencies: AppDependencies,
+  shiftId: string,
+  onProgress?: ProgressListener,
+): Promise<void> {
   const { database, fiscalClient } = dependencies;
   const { profileId } = selectShift(database, shiftId);
   try {
-    await syncRegister(dependencies, profileId);
+    await syncRegister(dependencies, profileId, onProgress);
   } catch (error) {
     const isBlockedByReceipts = isConnectionFailure(error) && countOutboxReceipts(database, profileId) > 0;
     throw isBlockedByReceipts ? createUnsentReceiptsError(shiftId, error) : error;

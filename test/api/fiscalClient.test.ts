@@ -32,6 +32,7 @@ it.each([
     'Код помилки: 12 CryptographyError\r\nСервер OCSP недоступний',
     'serverUnavailable',
   ],
+  ['a late command', 400, 'Код помилки: 11 InvalidQueryParameter\r\nЧас очікування минув', 'serverUnavailable'],
   ['a Wi-Fi login page', 200, '<html><body>Login</body></html>', 'serverUnavailable'],
   ['a ticket without a fiscal number', 200, '<TICKET><ERRORCODE>0</ERRORCODE></TICKET>', 'serverUnavailable'],
 ])('classifies %s', async (_name, status, body, errorName) => {

@@ -175,6 +175,31 @@ describe('income', () => {
     expect(listTransactions(shop)).toMatchObject([{ amountMinor: 175_00, taxableMinor: 155_00, needsReview: false }]);
   });
 
+  it('falls by a VAT payer’s refund without the VAT of the returned item', async () => {
+    const shop = await createOpenShop({ vatPayer: true });
+    const sale = await sellItems(shop, { items: [{ ...COFFEE, priceMinor: 120_00, vatPercent: 20 }, COFFEE] });
+
+    await refundItems(shop, sale, [1, 0]);
+
+    expect(listTransactions(shop)[1].taxableMinor).toBe(-100_00);
+  });
+
+  it('does not count the takings again when they are banked', async () => {
+    const shop = await createOpenShop();
+    await sellItems(shop);
+
+    await importRows(shop, [
+      buildRow({
+        date: '2026-10-12',
+        amountMinor: 55_00,
+        counterparty: '',
+        description: 'Внесення готівки, торгова виручка',
+      }),
+    ]);
+
+    expect(listTransactions(shop).map((row) => row.taxableMinor)).toEqual([55_00, 0]);
+  });
+
   it('ignores card sales and service receipts', async () => {
     const shop = await createOpenShop();
 

@@ -1,0 +1,171 @@
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { SHOP_OWNER } from '@/dev/demo/profiles';
+import { getShiftReport } from '@/services/register/queries';
+import { createTestEnvironment } from '../support/environment';
+import { COFFEE, createOpenShop, createShop, listServerKinds, mockSignatures, sellItems } from '../support/register';
+import { fillField, openScreen, pressControl, renderApp } from '../support/screens';
+
+beforeEach(mockSignatures);
+
+async function openRegisterTab(environment) {
+  await renderApp(environment);
+  await openScreen('Tabs', { screen: 'Register' });
+}
+
+/** The register tab after one sale of coffee. */
+async function openAfterSale(saleOverrides = {}) {
+  const shop = await createOpenShop();
+  await sellItems(shop, saleOverrides);
+  await openRegisterTab(shop);
+  return shop;
+}
+
+function getLastReceipt({ dependencies, shiftId }) {
+  return getShiftReport(dependencies, shiftId).receipts[0];
+}
+
+describe('set-up', () => {
+  it('connects the chosen register in test mode', async () => {
+    await openRegisterTab(await createTestEnvironment(SHOP_OWNER));
+
+    await pressControl('Обрати касу');
+    await pressControl(/Кіоск/, 'radio');
+    await pressControl('Тестовий режим', 'switch');
+    await pressControl('Підключити касу');
+
+    expect(screen.getByText('Кіоск «Ґанок у парку»')).toBeOnTheScreen();
+    expect(screen.getByText('Чеки нефіскальні. Не видавайте їх покупцям.')).toBeOnTheScreen();
+  });
+
+  it('says what to register when the key has no registers', async () => {
+    const environment = await createTestEnvironment(SHOP_OWNER);
+    environment.register.server.setSwitches({ hasNoRegisters: true });
+    await openRegisterTab(environment);
+
+    await pressControl('Обрати касу');
+
+    expect(await screen.findByText('Кас для цього КЕП немає')).toBeOnTheScreen();
+  });
+});
+
+it('schedules the closing reminder when a shift opens', async () => {
+  const shop = await createShop();
+  await openRegisterTab(shop);
+
+  await pressControl('Відкрити зміну');
+
+  expect(await shop.notifier.getPendingIds()).toContain(`shift:${shop.profile.id}`);
+});
+
+it.each([
+  [false, 'fiscal'],
+  [true, 'offline'],
+])('sells a repeat item in three taps (isOffline=%s)', async (isOffline, status) => {
+  const shop = await openAfterSale();
+  shop.network.setOffline(isOffline);
+
+  await pressControl('Новий чек');
+  await pressControl('Кава, 55,00 ₴');
+  await pressControl('Картка');
+
+  expect(getLastReceipt(shop)).toMatchObject({ payment: 'card', totalMinor: 55_00, status });
+  expect(screen.getByLabelText('QR-код для перевірки чека')).toBeOnTheScreen();
+});
+
+it('shows the change on the issued receipt', async () => {
+  await openAfterSale();
+  await pressControl('Новий чек');
+  await pressControl('Кава, 55,00 ₴');
+
+  await pressControl('200 ₴');
+  await pressControl('Готівка');
+
+  expect(within(screen.getByTestId('receipt-summary')).getByText('145,00 ₴')).toBeOnTheScreen();
+});
+
+it('lets a VAT payer choose the rate of an item', async () => {
+  const shop = await createOpenShop({ vatPayer: true });
+  await openRegisterTab(shop);
+  await pressControl('Новий чек');
+  await pressControl('Додати товар');
+
+  await fillField('Назва', 'Бинт');
+  await fillField('Ціна', '107');
+  await pressControl('7%', 'radio');
+  await pressControl('Додати в чек');
+  await pressControl('Картка');
+
+  expect(screen.getByText('ПДВ В 7%')).toBeOnTheScreen();
+});
+
+it('keeps the cart after a rejection, so that one more tap completes the sale', async () => {
+  const shop = await openAfterSale();
+  await pressControl('Новий чек');
+  await pressControl('Кава, 55,00 ₴');
+  shop.register.server.setSwitches({ requiresTimestamp: true });
+  await pressControl('Картка');
+  await screen.findByText(/Податкова не прийняла документ/);
+
+  shop.register.server.setSwitches({ requiresTimestamp: false });
+  await pressControl('Картка');
+
+  expect(listServerKinds(shop)).toEqual(['openShift', 'sale', 'sale']);
+});
+
+it('refunds a part of a receipt, and no more than was sold', async () => {
+  await openAfterSale({ items: [{ ...COFFEE, qty: 3 }] });
+  await pressControl(/Кава/);
+  await pressControl('Оформити повернення');
+
+  await fillField('Кава', '4');
+  expect(screen.getByText('Введіть від 0 до 3 шт')).toBeOnTheScreen();
+  await fillField('Кава', '2');
+  await pressControl('Повернути 110,00 ₴');
+
+  expect(screen.getByText('ВИДАТКОВИЙ ЧЕК')).toBeOnTheScreen();
+});
+
+it('withdraws all the cash', async () => {
+  const shop = await openAfterSale();
+
+  await pressControl('Видача');
+  await pressControl('Уся готівка');
+  await pressControl('Видати з каси');
+
+  expect(getLastReceipt(shop)).toMatchObject({ kind: 'withdrawal', totalMinor: 55_00 });
+});
+
+it('shares a receipt as a PDF with its QR code', async () => {
+  const { phone } = await openAfterSale();
+  await pressControl(/Кава/);
+
+  await pressControl('Поділитися');
+
+  expect(phone.sharedFiles).toMatchObject([{ name: 'receipt-9000000002.pdf' }]);
+  expect(Buffer.from(phone.sharedFiles[0].bytes).toString()).toMatch(/ЧЕК № 9000000002.*<svg/);
+});
+
+it('sends offline receipts with no tap once the network is back', async () => {
+  const shop = await createOpenShop();
+  shop.network.setOffline(true);
+  await sellItems(shop);
+  const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
+  await openRegisterTab(shop);
+  expect(screen.getByText('36 год')).toBeOnTheScreen();
+
+  shop.network.setOffline(false);
+  await act(async () => setIntervalSpy.mock.calls.forEach(([onInterval]) => onInterval()));
+
+  await waitFor(() => expect(listServerKinds(shop)).toContain('offlineEnd'));
+  expect(screen.queryByText('Каса працює офлайн')).toBeNull();
+});
+
+it('explains why sales stop after 24 hours', async () => {
+  const shop = await createOpenShop();
+  shop.clock.setDate('2026-10-13');
+
+  await openRegisterTab(shop);
+
+  expect(screen.getByText(/Зміна триває понад 24 години/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Новий чек' })).toBeNull();
+});
