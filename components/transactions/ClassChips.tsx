@@ -30,5 +30,5 @@ export function ClassChips({ transaction, onSelect }: Props) {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  cell: { flexGrow: 1, minWidth: '46%' },
+  cell: { flexGrow: 1, minWidth: '48%' },
 });

@@ -20,10 +20,11 @@ interface Props {
 export function TransactionRow({ transaction, isDetailed }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate, formatDayMonth } = useDateFormats();
+  const { formatDate, formatShortMonth } = useDateFormats();
   const { getTitle, getClassLabel, getAmountNote } = useTransactionText();
   const { id, date, klass, amountMinor, currency, description } = transaction;
   const title = getTitle(transaction);
+  const shortDate = `${Number(date.slice(-2))} ${formatShortMonth(date)}`;
   const amountNote = getAmountNote(transaction);
 
   // `navigate` would replace the parameters of a Transaction screen that links to its matched row.
@@ -38,7 +39,7 @@ export function TransactionRow({ transaction, isDetailed }: Props) {
         </AppText>
         <View style={styles.amountLine}>
           <AppText variant="note" color="muted">
-            {isDetailed ? formatDate(date) : `${formatDayMonth(date)} · ${getClassLabel(transaction)}`}
+            {isDetailed ? formatDate(date) : `${shortDate} · ${getClassLabel(transaction)}`}
           </AppText>
           <AppText variant="strong" color={klass === 'income' ? 'success' : 'text'} style={styles.amount}>
             {formatSignedMoney(amountMinor, currency)}

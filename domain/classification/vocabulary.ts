@@ -12,7 +12,7 @@ const LOAN =
 const LOAN_CONTRACT = `(кредитн* (${CONTRACT}|кошт*|ліні*|средств*|лини*)|кред ${CONTRACT}|${CONTRACT} ((про|надання|безвідс*|безпроц*|поворотн*|беспроц*) ){0,3}${LOAN})`;
 const REFUND = '(поверн*|поверта*|повер|пов|возвр|возврат*)';
 const REFUND_CAUSE =
-  '(помилк*|надмір*|надлишк*|зайво|невірн*|невикорист*|подвійн*|незарах*|переплат*|ошибоч*|излишн*|неиспольз*|платіжн* (інстр*|доруч*))';
+  '(помилк*|надмір*|надлишк*|зайво|невірн*|невикорист*|подвійн*|незарах*|переплат*|ошибоч*|излишн*|неиспольз*|плат* (інстр*|доруч*|докум*)|п [ді])';
 
 /** Follows a noun that stands alone, so that `кредит згідно договору` matches and `кредит плюс` does not. */
 const NO_FURTHER_NOUN = `(?=$|[.,:;]|\\s[-–—]| ($|(за|по|від|от|на|для|згідно|зг|согласно|відповідно|у|в|з|без|через|of|for|from|to|under|per|ref) ))`;
@@ -36,7 +36,7 @@ export const TRADE_PHRASES = [
 export const SALE_PHRASES = ['оплат*|опл|сплат*|(перед|пред|до)о?плат*|аванс*|гонорар*|payment for', ...TRADE_PHRASES];
 
 const CONVERSION_PHRASES = [
-  `(конвертац*|конверсі*|обмін*|обмен*) ${FOREIGN_CURRENCY}`,
+  `(конвертац*|конверсі*|обмін*|обмен*) ((на|в|у) )?(${FOREIGN_CURRENCY}|гривн*)`,
   `конвертаці[яї]( кошт*|${NO_FURTHER_NOUN})|конверсійн* операц*|валютно обмінн*|валютообмінн*|у?мвру?|міжбанку?|міжбанківськ* (валютн* )?ринк*`,
   '(currency|fx) (exchange|conversion)',
   `купівл* продаж* ${FOREIGN_CURRENCY}`,
@@ -49,7 +49,7 @@ const CURRENCY_SALE_PHRASES = [
 const CURRENCY_PURCHASE_PHRASES = [
   ...CONVERSION_PHRASES,
   `(купівл*|куплен*|придбан*|purchase of) ${FOREIGN_CURRENCY}`,
-  'покупк* (иностр* )?валют*|(currency|fx) purchase',
+  'валют* (куплен*|придбан*)|покупк* (иностр* )?валют*|(currency|fx) purchase',
 ];
 
 /** A sale can only credit hryvnias or debit foreign currency, and a purchase the reverse. */
@@ -108,7 +108,10 @@ export const NON_TAXABLE_PHRASES = [
 /** Bank interest is the one kind of non-taxable credit that needs no confirmation. */
 export const INTEREST_PHRASES = ['відсотк*|процент*|проц|interest'];
 
-export const FEE_PHRASES = ['коміс*|комисс*|ком|fees?|commission|плата|пен[яі]|штраф*', ...INTEREST_PHRASES];
+export const FEE_PHRASES = [
+  'коміс*|комисс*|ком|винагор* банк*|fees?|commission|плата|пен[яі]|штраф*',
+  ...INTEREST_PHRASES,
+];
 
 /** Captions that a bank writes only for transfers between one client's accounts. */
 export const OWN_ACCOUNT_PHRASES = [

@@ -66,7 +66,7 @@ export function refreshCashDeposits(database: Database, profileId: string, conte
     refreshDerivedFields(database, deposit, context, { isCoveredByCash: coveredDeposits.has(deposit) });
 }
 
-/** Matches are computed from all stored rows in `scope`, so they do not depend on the order in which rows arrived. */
+/** Matches are computed from stored rows alone, so they do not depend on the order in which rows arrived. */
 export function refreshMatches(database: Database, scope: MatchingScope, context: DerivationContext): void {
   // Reversals go first, because a credit that reverses a debit is no receipt that could be refunded.
   refreshReversals(database, scope, context);

@@ -37,7 +37,7 @@ describe('the list', () => {
 
     await pressControl('Витрата', 'radio');
 
-    expect(getList()).toHaveTextContent(/^Липень 2026Витрати 600,00 ₴ТОВ Тест-Офіс15 липня · Оренда−600,00 ₴$/);
+    expect(getList()).toHaveTextContent(/^Липень 2026Витрати 600,00 ₴ТОВ Тест-Офіс15 лип · Оренда−600,00 ₴$/);
   });
 
   it('says when a search finds nothing', async () => {

@@ -12,8 +12,8 @@ function classifyFixture(fileName) {
   }));
 }
 
-describe.each(['reworded-1.csv', 'reworded-2.csv', 'reworded-3.csv'])('the model-labelled rows of %s', (fileName) => {
-  const rows = classifyFixture(fileName);
+describe.each([1, 2, 3, 4])('the model-labelled rows of set %i', (setNumber) => {
+  const rows = classifyFixture(`reworded-${setNumber}.csv`);
   const mismatches = rows.filter((row) => row.klass !== row.expected);
 
   it('get their class in at least 97% of cases', () => {
