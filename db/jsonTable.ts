@@ -2,5 +2,6 @@ import { sql, type SQL } from 'drizzle-orm';
 
 /** A table with one `value` per item. It takes one bound parameter, and each parameter costs a call into the driver. */
 export function toJsonTable(items: readonly unknown[]): SQL {
-  return sql`json_each(${JSON.stringify(items)})`;
+  // A driver copies bytes as they are, but may encode a string one character at a time.
+  return sql`json_each(cast(${new TextEncoder().encode(JSON.stringify(items))} as text))`;
 }

@@ -8,19 +8,29 @@ import type { NewTransaction } from './transactions';
 export type StoredRow = typeof transactions.$inferSelect;
 
 const { id: _idColumn, ...INSERTED_COLUMNS } = getTableColumns(transactions);
+const INSERTED_FIELDS = Object.keys(INSERTED_COLUMNS) as (keyof NewTransaction)[];
 
-/** One statement for all `rows`, several times faster than drizzle's parameter per value. */
-export function insertRows(database: Database, rows: readonly NewTransaction[]): void {
-  const fields = (Object.keys(INSERTED_COLUMNS) as (keyof NewTransaction)[]).filter((field) =>
-    rows.some((row) => row[field] !== undefined && row[field] !== null),
+/**
+ * Inserts `rows` with one statement. Passing values to the driver costs more than storing them, so a value that all
+ * rows share is bound once and the others go as one JSON document.
+ */
+export function insertRows(database: Database, rows: readonly Required<NewTransaction>[]): void {
+  if (rows.length === 0) return;
+  const [firstRow] = rows;
+  const variedFields = INSERTED_FIELDS.filter((field) => rows.some((row) => row[field] !== firstRow[field]));
+  const tuples = rows.map((row) => variedFields.map((field) => row[field]));
+  const columnNames = INSERTED_FIELDS.map((field) => sql.identifier(INSERTED_COLUMNS[field].name));
+  const columnValues = INSERTED_FIELDS.map((field) =>
+    variedFields.includes(field)
+      ? sql.raw(`tuple ->> '$[${variedFields.indexOf(field)}]'`)
+      : sql.param(firstRow[field], INSERTED_COLUMNS[field]),
   );
-  if (fields.length === 0) return;
-  const columnNames = fields.map((field) => sql.identifier(INSERTED_COLUMNS[field].name));
-  const columnValues = fields.map((_, index) => `value ->> ${index}`).join(', ');
-  const tuples = rows.map((row) => fields.map((field) => row[field] ?? INSERTED_COLUMNS[field].default));
-  database.run(
-    sql`insert into ${transactions} ${columnNames} select ${sql.raw(columnValues)} from ${toJsonTable(tuples)}`,
-  );
+  // OFFSET keeps SQLite from flattening the subquery, which would parse each tuple again for every column.
+  database.run(sql`
+    insert into ${transactions} ${columnNames}
+    select ${sql.join(columnValues, sql`, `)}
+    from (select jsonb(value) as tuple from ${toJsonTable(tuples)} limit -1 offset 0)
+  `);
 }
 
 /** The fields that duplicate detection compares, in order of insertion. `importId` is null for a bank's row. */

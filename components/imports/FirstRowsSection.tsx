@@ -11,7 +11,7 @@ interface Props {
   rows: StatementRow[];
 }
 
-const SHOWN_ROW_COUNT = 4;
+const SHOWN_ROW_COUNT = 3;
 
 export function FirstRowsSection({ rows }: Props) {
   const { t } = useTranslation();
@@ -23,13 +23,18 @@ export function FirstRowsSection({ rows }: Props) {
         {rows.slice(0, SHOWN_ROW_COUNT).map(({ date, amountMinor, currency, counterparty, description }, index) => (
           <ListRow
             key={index}
-            title={counterparty || t('imports.preview.noCounterparty')}
+            title={formatDate(date)}
             value={formatSignedMoney(amountMinor, currency)}
             valueColor={amountMinor > 0 ? 'success' : 'text'}
           >
-            <AppText variant="note" color="muted" numberOfLines={2}>
-              {description && description !== counterparty ? `${formatDate(date)} · ${description}` : formatDate(date)}
+            <AppText variant="note" color="secondary" numberOfLines={1}>
+              {counterparty || t('imports.preview.noCounterparty')}
             </AppText>
+            {description !== '' && description !== counterparty && (
+              <AppText variant="note" color="muted" numberOfLines={1}>
+                {description}
+              </AppText>
+            )}
           </ListRow>
         ))}
       </RowGroup>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDateFormats } from '@/hooks/useDateFormats';
 import type { ImportRecord } from '@/services/imports/importHistory';
-import { capitalizeText } from '@/utils/format';
+import { capitalizeText, formatDecimal } from '@/utils/format';
 import { AppText } from '../ui/AppText';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
@@ -16,6 +16,7 @@ export function ImportRecordCard({ record }: Props) {
   const { t } = useTranslation();
   const { formatDateTime, formatPeriod } = useDateFormats();
   const { id, fileName, rowCount, sourceNames, coverageStartDate, coverageEndDate, createdAt } = record;
+  const countText = t('imports.operationCount', { count: rowCount, formattedCount: formatDecimal(rowCount) });
 
   return (
     <RowGroup>
@@ -24,7 +25,7 @@ export function ImportRecordCard({ record }: Props) {
         title={capitalizeText(formatPeriod({ startDate: coverageStartDate, endDate: coverageEndDate }))}
       >
         <AppText variant="note" color="secondary">
-          {[t('imports.operationCount', { count: rowCount }), ...sourceNames].join(' · ')}
+          {[countText, ...sourceNames].join(' · ')}
         </AppText>
         <AppText variant="note" color="muted" numberOfLines={1} ellipsizeMode="middle">
           {fileName}

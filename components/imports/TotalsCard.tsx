@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportPreview } from '@/services/imports/previewImport';
-import { formatDateRange, formatSignedMoney } from '@/utils/format';
+import { formatDateRange, formatDecimal, formatSignedMoney } from '@/utils/format';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
@@ -21,7 +21,9 @@ export function TotalsCard({ preview: { rows, rowRange, totals, duplicateCount }
     <Card>
       <Stack>
         <Stack gap="xxs">
-          <AppText variant="figure">{t('imports.operationCount', { count: rows.length })}</AppText>
+          <AppText variant="figure">
+            {t('imports.operationCount', { count: rows.length, formattedCount: formatDecimal(rows.length) })}
+          </AppText>
           {rowRange && (
             <AppText variant="note" color="muted">
               {formatDateRange(rowRange)}

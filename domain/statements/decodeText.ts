@@ -3,7 +3,7 @@ import { detect } from 'chardet';
 import { decode } from 'iconv-lite';
 
 /** chardet scans its input once per encoding that it knows, so it gets a sample. */
-const SAMPLE_BYTE_COUNT = 4096;
+const SAMPLE_BYTE_COUNT = 1024;
 
 /** Decodes a bank's file or reply and drops its BOM. The only non-Unicode encoding that banks use is windows-1251. */
 export function decodeText(bytes: Uint8Array): string {

@@ -6,7 +6,7 @@ import type { Table, TableRow } from './types';
 
 const DELIMITERS = [';', '\t', ',', '|'];
 const WINDOW_LENGTH = 65_536;
-const DELIMITER_SAMPLE_LENGTH = 16_384;
+const DELIMITER_SAMPLE_LENGTH = 8192;
 const DELIMITER_SAMPLE_ROW_COUNT = 60;
 
 /** Parses a line alone, so that a stray quote in it cannot absorb the lines that follow. */

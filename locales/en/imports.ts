@@ -1,8 +1,8 @@
 export const imports = {
   title: 'Import a statement',
   unnamedAccount: 'Account from files, {{currency}}',
-  operationCount_one: '{{count}} transaction',
-  operationCount_other: '{{count}} transactions',
+  operationCount_one: '{{formattedCount}} transaction',
+  operationCount_other: '{{formattedCount}} transactions',
   intro: {
     title: 'A statement from any bank',
     message: 'Lichba finds the date, amount and counterparty itself. The file stays on your phone.',

@@ -1,10 +1,10 @@
 export const imports = {
   title: 'Імпорт виписки',
   unnamedAccount: 'Рахунок із файлів, {{currency}}',
-  operationCount_one: '{{count}} операція',
-  operationCount_few: '{{count}} операції',
-  operationCount_many: '{{count}} операцій',
-  operationCount_other: '{{count}} операції',
+  operationCount_one: '{{formattedCount}} операція',
+  operationCount_few: '{{formattedCount}} операції',
+  operationCount_many: '{{formattedCount}} операцій',
+  operationCount_other: '{{formattedCount}} операції',
   intro: {
     title: 'Виписка з будь-якого банку',
     message: 'Лічба сама знайде дату, суму й контрагента. Файл залишається на вашому телефоні.',

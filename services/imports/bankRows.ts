@@ -105,7 +105,7 @@ function upsertRows(database: Database, { profileId, sourceId }: BankPage, rows:
   });
   insertRows(
     database,
-    newRows.map((row) => ({ ...prepareRow(row), sourceId, externalId: row.externalId })),
+    newRows.map((row) => ({ ...prepareRow(row), sourceId, externalId: row.externalId, importId: null })),
   );
   return { newCount: newRows.length, changedCount: changedRows.length };
 }

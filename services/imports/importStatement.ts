@@ -1,3 +1,4 @@
+import { runTransaction } from '@/db/database';
 import { activateImport, insertDuplicateLinks, insertPendingImport } from '@/db/imports';
 import { insertSource, mergeSources } from '@/db/sources';
 import { insertRows } from '@/db/statementRows';
@@ -28,7 +29,7 @@ export interface ImportSummary {
 
 function beginImport({ database, clock }: AppDependencies, request: ImportRequest, plans: AccountPlan[]): number {
   const { profileId, fileName, rows, coverage } = request;
-  return database.transaction((transaction) => {
+  return runTransaction(database, (transaction) => {
     for (const { source } of plans) insertSource(transaction, source);
     return insertPendingImport(
       transaction,

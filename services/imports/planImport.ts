@@ -1,6 +1,7 @@
 import { selectSources, type Source } from '@/db/sources';
 import { selectComparableRows } from '@/db/statementRows';
 import { groupBy } from '@/domain/collections';
+import type { DateRange } from '@/domain/dates';
 import { getRowRange } from '@/domain/statements/accounts';
 import { matchDuplicates } from '@/domain/statements/matchDuplicates';
 import type { StatementAccount } from '@/domain/statements/types';
@@ -43,7 +44,7 @@ export function listStatementSources({ database }: CoreDependencies, profileId: 
 }
 
 function getSourceName({ accountIban, currency }: StatementAccount, sources: Source[]): string {
-  if (accountIban) return `${currency} ••${accountIban.slice(-4)}`;
+  if (accountIban) return `${currency}\u00a0••${accountIban.slice(-4)}`;
   const baseName = i18n.t('imports.unnamedAccount', { currency });
   let name = baseName;
   for (let suffix = 2; sources.some((source) => source.name === name); suffix += 1) name = `${baseName} ${suffix}`;
@@ -87,6 +88,12 @@ function resolveAccount(
 async function findDuplicates({ database, clock }: CoreDependencies, account: AccountRows): Promise<AccountPlan> {
   const { source, mergedSourceIds, rows } = account;
   const sourceIds = [source.id, ...mergedSourceIds];
+  const selectStoredRows = (range: DateRange, limit?: number) =>
+    selectComparableRows(database, { profileId: source.profileId, sourceIds, range, limit });
+  if (rows.length === 0 || selectStoredRows(getRowRange(rows), 1).length === 0) {
+    return { ...account, newRows: rows, duplicateIds: [], similarCount: 0 };
+  }
+
   const duplicateIndexes = new Set<number>();
   const duplicateIds = new Set<number>();
   let similarCount = 0;
@@ -94,11 +101,7 @@ async function findDuplicates({ database, clock }: CoreDependencies, account: Ac
   // A month at a time, which bounds both the memory and the pause between yields.
   for (const rowIndexes of groupBy([...rows.keys()], (rowIndex) => rows[rowIndex].date.slice(0, 7)).values()) {
     const monthRows = rowIndexes.map((rowIndex) => rows[rowIndex]);
-    const storedRows = selectComparableRows(database, {
-      profileId: source.profileId,
-      sourceIds,
-      range: getRowRange(monthRows),
-    });
+    const storedRows = selectStoredRows(getRowRange(monthRows));
     if (storedRows.length === 0) continue;
     // A bank's API names counterparties differently from its files.
     const matches = matchDuplicates(monthRows, storedRows, ({ importId }) => importId === null);
@@ -124,8 +127,10 @@ export async function planImport(dependencies: CoreDependencies, request: PlanRe
   if (rows.length === 0 && emptyAccount) return [await planAccount(emptyAccount, [])];
 
   const plans: AccountPlan[] = [];
-  for (const accountRows of groupBy(rows, (row) => `${row.accountIban}|${row.currency}`).values()) {
-    plans.push(await planAccount(accountRows[0], accountRows));
+  for (const ibanRows of groupBy(rows, (row) => row.accountIban).values()) {
+    for (const accountRows of groupBy(ibanRows, (row) => row.currency).values()) {
+      plans.push(await planAccount(accountRows[0], accountRows));
+    }
   }
   return plans;
 }

@@ -1,6 +1,7 @@
 import { selectColumnMapping, upsertColumnMapping } from '@/db/columnMappings';
 import type { DateRange } from '@/domain/dates';
 import { assertFileSize } from '@/domain/statements/fileLimits';
+import { openStatement } from '@/domain/statements/openStatement';
 import type { AppDependencies, CoreDependencies } from '../dependencies';
 import type { PickedFile } from '../device';
 import { assertProfileWritable } from '../profiles/writeProfileData';
@@ -17,8 +18,7 @@ export async function openStatementFile(
   const bytes = await pickedFile.readBytes();
   // A workbook is read in one step, so the progress screen must be drawn first.
   await clock.sleep(0);
-  const { openStatement } =
-    require('@/domain/statements/openStatement') as typeof import('@/domain/statements/openStatement');
+
   const statement = openStatement(bytes);
   return {
     profileId,
