@@ -21,9 +21,9 @@ module.exports = {
     {
       displayName: 'screens',
       preset: 'jest-expo',
-      // Notifee's Jest mock is an ES module.
+      // Notifee's Jest mock and the d3 packages are ES modules.
       transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-        pattern.replace('|expo|', '|expo|@notifee|'),
+        pattern.replace('|expo|', '|expo|@notifee|d3-|internmap|'),
       ),
       setupFilesAfterEnv: ['<rootDir>/test/support/setupScreens.ts'],
       testMatch: ['<rootDir>/test/**/*.test.tsx'],

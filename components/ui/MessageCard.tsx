@@ -25,7 +25,7 @@ export function MessageCard({ icon, title, message, tone, children }: Props) {
         {title}
       </AppText>
       {message ? (
-        <AppText variant="note" color="muted" align="center">
+        <AppText variant="note" color="muted" align="center" style={styles.message}>
           {message}
         </AppText>
       ) : null}
@@ -40,5 +40,6 @@ export function MessageCard({ icon, title, message, tone, children }: Props) {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', padding: spacing.xl },
+  message: { alignSelf: 'stretch' },
   actions: { alignSelf: 'stretch', marginTop: spacing.xs },
 });
