@@ -15,7 +15,7 @@ import { createBytesReply, createErrorReply, createJsonReply, type Reply } from 
 import type { ServerState, StoredFiling } from './serverState';
 import { signAsTaxService } from './testKeys';
 
-export interface ExchangeContext {
+interface ExchangeContext {
   state: ServerState;
   cipher: EnvelopeCipher;
   now: Date;

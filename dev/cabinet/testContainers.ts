@@ -26,7 +26,7 @@ import type { Bytes, Credential, Credentials, PrivateKey } from '@/domain/signat
 import { encodeKeyParameters, getRandomBytes } from './testCertificates';
 import { TEST_KEY_PASSWORD } from './testKeys';
 
-export interface ContainerOptions {
+interface ContainerOptions {
   password?: string;
   /** Overrides the UTF-8 encoding of `password`. JKS ignores it. */
   passwordBytes?: Uint8Array;

@@ -26,7 +26,7 @@ const receiptSchema = z.object({
   }),
 });
 
-export interface ParsedReceipt {
+interface ParsedReceipt {
   receipt: FilingReceipt;
   /** The file that the receipt answers; empty when it does not say. */
   fileName: string;

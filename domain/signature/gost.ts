@@ -13,7 +13,7 @@ export const DEFAULT_S_BOX = decodeHex(
     'f8e9720dc615b43a28975f0bc1dea36438b564ea2c179fd0123e6db8fac57904',
 );
 
-export interface CfbParameters {
+interface CfbParameters {
   iv: Uint8Array;
   sBox: Uint8Array;
 }

@@ -48,7 +48,7 @@ export interface Signature {
   value: Uint8Array;
 }
 
-export interface VerifiedData {
+interface VerifiedData {
   content: Uint8Array;
   certificate: Certificate;
   certificateCount: number;
