@@ -1,5 +1,6 @@
-import { and, between, count, eq, isNull, sql, type SQL } from 'drizzle-orm';
-import type { DateRange } from '@/domain/dates';
+import { and, count, eq, isNull, sql } from 'drizzle-orm';
+import { sumBy } from '@/domain/collections';
+import type { IsoDate } from '@/domain/dates';
 import type { DailyIncome } from '@/domain/tax/types';
 import type { Database } from './database';
 import { transactions } from './schema/transactions';
@@ -16,37 +17,30 @@ export function selectDailyIncomes(database: Database, profileId: string): Daily
     .all();
 }
 
-function countRows(
-  database: Database,
-  profileId: string,
-  range: DateRange | undefined,
-  condition: SQL | undefined,
-): number {
-  const [{ rowCount }] = database
-    .select({ rowCount: count() })
+export interface DailyRowCount {
+  date: IsoDate;
+  rowCount: number;
+}
+
+/** Counts the income rows that are not in the totals yet. */
+export function selectMissingRateCounts(database: Database, profileId: string): DailyRowCount[] {
+  return database
+    .select({ date: transactions.date, rowCount: sql<number>`sum(${transactions.taxableMinor} is null)` })
     .from(transactions)
-    .where(
-      and(
-        isVisibleTransaction(profileId),
-        condition,
-        range && between(transactions.date, range.startDate, range.endDate),
-      ),
-    )
+    .where(and(isVisibleTransaction(profileId), isNull(transactions.amountUahMinor)))
+    .groupBy(transactions.date)
     .all();
-  return rowCount;
 }
 
-/** Rows that are income but are not in the totals yet. */
-export function countMissingRateRows(database: Database, profileId: string, range?: DateRange): number {
-  // The first condition selects the partial index.
-  return countRows(
-    database,
-    profileId,
-    range,
-    and(isNull(transactions.amountUahMinor), isNull(transactions.taxableMinor)),
-  );
+export function selectUnreviewedCounts(database: Database, profileId: string): DailyRowCount[] {
+  return database
+    .select({ date: transactions.date, rowCount: count() })
+    .from(transactions)
+    .where(and(isVisibleTransaction(profileId), eq(transactions.needsReview, true)))
+    .groupBy(transactions.date)
+    .all();
 }
 
-export function countUnreviewedRows(database: Database, profileId: string, range?: DateRange): number {
-  return countRows(database, profileId, range, eq(transactions.needsReview, true));
+export function countUnreviewedRows(database: Database, profileId: string): number {
+  return sumBy(selectUnreviewedCounts(database, profileId), ({ rowCount }) => rowCount);
 }

@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
+import { millisecondsInHour } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { isValid } from 'date-fns/isValid';
@@ -7,6 +8,7 @@ import { isWeekend } from 'date-fns/isWeekend';
 import { parseISO } from 'date-fns/parseISO';
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { memoize } from './memoize';
 
 /** A calendar date as `YYYY-MM-DD`. String order is date order. */
 export type IsoDate = string;
@@ -34,8 +36,13 @@ export function buildIsoDate(year: number, month: number, day: number): IsoDate 
   return `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
 }
 
+// A time zone conversion goes through Intl, which is slow on a phone. Kyiv's offset is a whole number of hours.
+const getKyivDateOfHour = memoize((hourIndex: number) =>
+  formatInTimeZone(hourIndex * millisecondsInHour, KYIV_TIME_ZONE, 'yyyy-MM-dd'),
+);
+
 export function getKyivDate(instant: Date): IsoDate {
-  return formatInTimeZone(instant, KYIV_TIME_ZONE, 'yyyy-MM-dd');
+  return getKyivDateOfHour(Math.floor(instant.getTime() / millisecondsInHour));
 }
 
 /** The instant at which Kyiv's clocks show `time` (`HH:mm:ss`) on `date`. */

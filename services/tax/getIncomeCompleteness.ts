@@ -1,11 +1,13 @@
 import { selectCoverage } from '@/db/coverage';
-import { countMissingRateRows, countUnreviewedRows } from '@/db/incomeTotals';
+import { selectMissingRateCounts, selectUnreviewedCounts, type DailyRowCount } from '@/db/incomeTotals';
 import { selectProfile } from '@/db/profiles';
+import { sumBy } from '@/domain/collections';
 import { intersectRanges } from '@/domain/dateRanges';
-import { shiftDays, type DateRange } from '@/domain/dates';
+import { isDateInRange, shiftDays, type DateRange } from '@/domain/dates';
 import { getObligationPeriod } from '@/domain/tax/obligation';
 import { findStatementGaps, type StatementGap } from '@/domain/tax/statementGaps';
 import type { CalculatedObligation } from '@/domain/tax/types';
+import { cacheUntilDataChanges } from '../cacheUntilDataChanges';
 import type { CoreDependencies } from '../dependencies';
 import { getToday } from '../getToday';
 
@@ -16,18 +18,28 @@ export interface IncomeCompleteness {
   unreviewedCount: number;
 }
 
+const getCompletenessFacts = cacheUntilDataChanges(({ database }, profileId) => ({
+  regDate: selectProfile(database, profileId).regDate,
+  coverage: selectCoverage(database, profileId),
+  missingRateCounts: selectMissingRateCounts(database, profileId),
+  unreviewedCounts: selectUnreviewedCounts(database, profileId),
+}));
+
+function countRowsInRange(dailyCounts: DailyRowCount[], range: DateRange): number {
+  return sumBy(dailyCounts, ({ date, rowCount }) => (isDateInRange(date, range) ? rowCount : 0));
+}
+
 export function getIncomeCompleteness(
   dependencies: CoreDependencies,
   profileId: string,
   range: DateRange,
 ): IncomeCompleteness {
-  const { database } = dependencies;
-  const { regDate } = selectProfile(database, profileId);
+  const { regDate, coverage, missingRateCounts, unreviewedCounts } = getCompletenessFacts(dependencies, profileId);
   const elapsedRange = intersectRanges(range, { startDate: regDate, endDate: shiftDays(getToday(dependencies), -1) });
   return {
-    gaps: elapsedRange ? findStatementGaps(elapsedRange, selectCoverage(database, profileId)) : [],
-    missingRateCount: countMissingRateRows(database, profileId, range),
-    unreviewedCount: countUnreviewedRows(database, profileId, range),
+    gaps: elapsedRange ? findStatementGaps(elapsedRange, coverage) : [],
+    missingRateCount: countRowsInRange(missingRateCounts, range),
+    unreviewedCount: countRowsInRange(unreviewedCounts, range),
   };
 }
 
