@@ -9,7 +9,7 @@ export interface XmlElement {
   [name: string]: XmlValue | XmlValue[];
 }
 
-export type XmlValue = XmlElement | string | number | undefined;
+type XmlValue = XmlElement | string | number | undefined;
 
 const WINDOWS_1251 = 'windows-1251';
 

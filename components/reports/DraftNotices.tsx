@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Filing } from '@/domain/filings/types';
 import { useRejectionText } from '@/hooks/reports/useRejectionText';
@@ -16,6 +17,7 @@ interface Props {
 /** What has already happened to a draft: a rejected submission, or an export that awaits the cabinet's answer. */
 export function DraftNotices({ filing }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const dependencies = useDependencies();
   const rejectionText = useRejectionText(filing);
   const confirmExport = useAction(() => confirmExportAccepted(dependencies, filing), {
@@ -24,7 +26,17 @@ export function DraftNotices({ filing }: Props) {
 
   return (
     <>
-      {rejectionText && <Notice tone="danger" title={t('reports.filing.lastRejection')} message={rejectionText} />}
+      {rejectionText && (
+        <Notice
+          tone="danger"
+          title={t('reports.filing.lastRejection')}
+          message={rejectionText}
+          action={{
+            label: t('reports.filing.editDetails'),
+            onPress: () => navigation.navigate('FilingDetails', { kind: filing.type }),
+          }}
+        />
+      )}
       {filing.files.length > 0 && (
         <Card>
           <AppText color="secondary">{t('reports.export.shared')}</AppText>

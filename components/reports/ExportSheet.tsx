@@ -11,6 +11,7 @@ import { useDateFormats } from '@/hooks/useDateFormats';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { shareDraftFile } from '@/services/filings/exportFiling';
+import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
@@ -76,6 +77,9 @@ export function ExportSheet({ filing, files, onClose }: Props) {
           />
         ))}
       </RowGroup>
+      <AppText variant="note" color="muted">
+        {t(`reports.filing.limits.${filing.type}`)}
+      </AppText>
     </BottomSheet>
   );
 }

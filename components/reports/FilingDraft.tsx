@@ -68,12 +68,10 @@ export function FilingDraft({ taxReturn, filing, files, onSign }: Props) {
         <DraftWarnings filing={filing} />
       </Stack>
       <ReturnPreview filing={filing} files={files}>
+        {keyProblem && <KeyNotice problem={keyProblem} />}
         {type === 'declaration' ? <DeclarationSettings filing={filing} /> : <ReturnPayrolls period={period} />}
       </ReturnPreview>
-      <Stack>
-        {keyProblem && <KeyNotice problem={keyProblem} />}
-        <Notice message={`${t('reports.disclaimer')} ${t(`reports.filing.limits.${type}`)}`} />
-      </Stack>
+      <Notice message={t('reports.disclaimer')} />
       <RowGroup>
         <FilingDetailsRow kind={type} />
         {hasPeriodEnded && !keyProblem && (

@@ -1,20 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { TAX_CABINET_URL } from '@/constants/links';
 import { useAction } from '@/hooks/useAction';
 import { useDataQuery } from '@/hooks/useDataQuery';
 import { useDependencies } from '@/hooks/useDependencies';
-import { useOpenLink } from '@/hooks/useOpenLink';
 import { createDraft, getReturnBlocker } from '@/services/filings/drafts';
 import { getFiler } from '@/services/filings/filingDetails';
 import type { TaxReturn } from '@/services/filings/returns';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { MessageCard } from '../ui/MessageCard';
 import { NumberedSteps } from '../ui/NumberedSteps';
 import { RowGroup } from '../ui/RowGroup';
 import { FiledElsewhereRow } from './FiledElsewhereRow';
 import { FilingLayout } from './FilingLayout';
+import { ReturnBlockerCard } from './ReturnBlockerCard';
 import { ReturnPayrolls } from './ReturnPayrolls';
 import { ReturnStatusBadge } from './ReturnStatusBadge';
 
@@ -29,10 +27,8 @@ export function FilingStart({ taxReturn }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dependencies = useDependencies();
-  const openLink = useOpenLink();
   const { profileId, obligationId, type, period } = taxReturn;
   const blocker = useDataQuery(getReturnBlocker, taxReturn);
-  const needsCabinet = blocker === 'oldForm' || blocker === 'staffChange';
 
   const generateDraft = useAction(() => {
     createDraft(dependencies, taxReturn);
@@ -46,16 +42,7 @@ export function FilingStart({ taxReturn }: Props) {
     >
       <ReturnStatusBadge taxReturn={taxReturn} />
       {blocker ? (
-        <MessageCard
-          icon={needsCabinet ? 'external-link' : 'users'}
-          title={t(`reports.blockers.${blocker}.title`)}
-          message={t(`reports.blockers.${blocker}.message`)}
-        >
-          {needsCabinet && <Button label={t('reports.filing.openCabinet')} onPress={() => openLink(TAX_CABINET_URL)} />}
-          {blocker === 'noEmployees' && (
-            <Button label={t('reports.employee.add')} onPress={() => navigation.navigate('Employee', {})} />
-          )}
-        </MessageCard>
+        <ReturnBlockerCard blocker={blocker} period={period} />
       ) : (
         <Card>
           <NumberedSteps steps={[type, ...STEP_NAMES].map((name) => t(`reports.filing.steps.${name}`))} />

@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '@/domain/errors';
 import type { Filing, ReturnFile } from '@/domain/filings/types';
 import { useDraftWarnings } from '@/hooks/reports/useDraftWarnings';
-import { useFilingSubmission } from '@/hooks/reports/useFilingSubmission';
+import type { useFilingSubmission } from '@/hooks/reports/useFilingSubmission';
 import { useParsedForms } from '@/hooks/reports/useParsedForms';
 import { useReturnSummary } from '@/hooks/reports/useReturnSummary';
 import { useDateFormats } from '@/hooks/useDateFormats';
+import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
+import { Stack } from '../ui/Stack';
 import { TextField } from '../ui/TextField';
 import { ValueRow } from '../ui/ValueRow';
 
@@ -45,17 +47,6 @@ export function SignSheet({ filing, files, submission }: Props) {
       title={t('reports.sign.title')}
       subtitle={t('tax.titleWithPeriod', { title: t(`tax.kinds.${filing.type}`), period: formatPeriod(filing.period) })}
       onClose={closeConfirmation}
-      footer={
-        <>
-          {errorMessage && !isPasswordWrong && <Notice tone="danger" message={errorMessage} />}
-          <Button
-            label={t('reports.sign.confirm')}
-            isLoading={isRunning}
-            isDisabled={keyPassword === ''}
-            onPress={confirmFiling}
-          />
-        </>
-      }
     >
       {warnings.length > 0 && <Notice tone="warning" message={warnings.map(({ message }) => message).join('\n')} />}
       <Card>
@@ -66,12 +57,23 @@ export function SignSheet({ filing, files, submission }: Props) {
       <TextField
         isSecret
         label={t('reports.sign.password')}
-        hint={t('reports.sign.explanation')}
         value={keyPassword}
         onChangeText={setKeyPassword}
         errorMessage={isPasswordWrong ? errorMessage : undefined}
       />
-      <Button variant="secondary" label={t('common.cancel')} isDisabled={isRunning} onPress={closeConfirmation} />
+      <AppText variant="note" color="muted">
+        {t('reports.sign.explanation')} {t(`reports.filing.limits.${filing.type}`)}
+      </AppText>
+      {errorMessage && !isPasswordWrong && <Notice tone="danger" message={errorMessage} />}
+      <Stack gap="sm">
+        <Button
+          label={t('reports.sign.confirm')}
+          isLoading={isRunning}
+          isDisabled={keyPassword === ''}
+          onPress={confirmFiling}
+        />
+        <Button variant="secondary" label={t('common.cancel')} isDisabled={isRunning} onPress={closeConfirmation} />
+      </Stack>
     </BottomSheet>
   );
 }

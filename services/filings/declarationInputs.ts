@@ -13,7 +13,7 @@ import { getTaxInput } from '../tax/taxInputs';
 import { getFiledTotals } from './getFiledTotals';
 import { getDraftFiling } from './returns';
 
-export interface DeclarationInputs {
+interface DeclarationInputs {
   figures: DeclarationFigures;
   options: Required<DeclarationOptions>;
   /** Where the previous-period rows come from. */

@@ -1,17 +1,38 @@
 import { selectProfile } from '@/db/profiles';
-import type { IsoDate } from '@/domain/dates';
+import { getYear, type IsoDate } from '@/domain/dates';
 import { isReportedAsPaid } from '@/domain/filings/employerAnnexes';
 import type { Filing } from '@/domain/filings/types';
+import { foldText } from '@/domain/text';
+import { isEncodableText } from '@/domain/xml';
+import { getPayerCard } from '../cabinet/snapshot';
 import type { CoreDependencies } from '../dependencies';
 import { getToday } from '../getToday';
 import { listPeriodPayrolls, type Payroll } from '../payroll/payrolls';
 import { getIncomeCompleteness } from '../tax/getIncomeCompleteness';
 import { getDeclarationInputs } from './declarationInputs';
+import { listReturns } from './returns';
 
-export interface DraftWarning {
-  name: 'incompleteIncome' | 'vatPayer' | 'noHeadcount' | 'unpaidWages' | 'unpaidTaxes' | 'zeroWage';
+interface DraftWarning {
+  name:
+    | 'filerName'
+    | 'incompleteIncome'
+    | 'previousUnfiled'
+    | 'vatPayer'
+    | 'noHeadcount'
+    | 'unpaidWages'
+    | 'unpaidTaxes'
+    | 'zeroWage';
   /** The first days of the payroll months that the warning is about. */
   monthStarts: IsoDate[];
+}
+
+function hasOverdueEarlierDeclaration(
+  dependencies: CoreDependencies,
+  { profileId, period: { endDate } }: Filing,
+): boolean {
+  return listReturns(dependencies, profileId)
+    .filter(({ period }) => period.endDate < endDate && getYear(period.endDate) === getYear(endDate))
+    .some(({ type, obligation }) => type === 'declaration' && obligation?.status === 'overdue');
 }
 
 function listDeclarationWarnings(dependencies: CoreDependencies, filing: Filing): DraftWarning[] {
@@ -22,6 +43,7 @@ function listDeclarationWarnings(dependencies: CoreDependencies, filing: Filing)
 
   const names: DraftWarning['name'][] = [];
   if (gaps.length + missingRateCount + unreviewedCount > 0) names.push('incompleteIncome');
+  if (hasOverdueEarlierDeclaration(dependencies, filing)) names.push('previousUnfiled');
   if (vatPayerTax.baseMinor > 0) names.push('vatPayer');
   if (hasEmployees && options.employeeCount === 0 && filing.options.employeeCount === undefined)
     names.push('noHeadcount');
@@ -43,9 +65,20 @@ function listEmployerWarnings(dependencies: CoreDependencies, { profileId, perio
   ].filter(({ monthStarts }) => monthStarts.length > 0);
 }
 
+/** True when the file cannot hold the profile's name, or the cabinet has a different one. */
+function isNameDoubtful(dependencies: CoreDependencies, profileId: string): boolean {
+  const { name } = selectProfile(dependencies.database, profileId);
+  const registeredName = getPayerCard(dependencies, profileId)?.fullName ?? name;
+  return !isEncodableText(name) || foldText(name) !== foldText(registeredName);
+}
+
 /** What may make the draft wrong. None of it stops the user from signing. */
 export function listDraftWarnings(dependencies: CoreDependencies, filing: Filing): DraftWarning[] {
-  return filing.type === 'declaration'
-    ? listDeclarationWarnings(dependencies, filing)
-    : listEmployerWarnings(dependencies, filing);
+  const warnings =
+    filing.type === 'declaration'
+      ? listDeclarationWarnings(dependencies, filing)
+      : listEmployerWarnings(dependencies, filing);
+  return isNameDoubtful(dependencies, filing.profileId)
+    ? [...warnings, { name: 'filerName', monthStarts: [] }]
+    : warnings;
 }

@@ -4,6 +4,7 @@ import { isPending, isUndelivered } from '@/domain/filings/filingStatus';
 import type { FilingKey } from '@/domain/filings/types';
 import type { AppDependencies } from '../dependencies';
 import { loadSigner } from '../signature/signatureKey';
+import type { Signer } from '../signature/signer';
 import { adoptCabinetCopy } from './cabinetCopies';
 import { interpretReceipts, recordOutcome } from './outcomes';
 import { getFiling } from './returns';
@@ -12,13 +13,12 @@ import { getFiling } from './returns';
 const POLL_DELAYS_MS = [0, 10_000, 30_000, 60_000, 120_000];
 
 /** Fetches the receipts of a pending filing. Without a submission id it searches the inbox, then the register. */
-export async function checkFiling(dependencies: AppDependencies, key: FilingKey): Promise<void> {
+async function refreshStatus(dependencies: AppDependencies, signer: Signer, key: FilingKey): Promise<void> {
   const { cabinetClient, clock } = dependencies;
   const filing = getFiling(dependencies, key);
   if (!filing?.submittedAt || !isPending(filing)) return;
 
   const searchedAt = clock.getNow();
-  const signer = await loadSigner(dependencies, key.profileId);
   const receipts = filing.submissionId
     ? await cabinetClient.fetchReceipts(signer, filing.submissionId)
     : await cabinetClient.findReceipts(signer, filing.files[0].fileName, filing.submittedAt);
@@ -28,12 +28,19 @@ export async function checkFiling(dependencies: AppDependencies, key: FilingKey)
   if (!isFiled) recordOutcome(dependencies, filing, { searchedAt });
 }
 
+export async function checkFiling(dependencies: AppDependencies, key: FilingKey): Promise<void> {
+  await refreshStatus(dependencies, await loadSigner(dependencies, key.profileId), key);
+}
+
 /** Checks a pending filing at growing intervals until its outcome is known. A failed check waits for the next one. */
 export async function pollFiling(dependencies: AppDependencies, key: FilingKey): Promise<void> {
+  // A signer caches its slow curve operations, so all checks share one.
+  let signer: Signer | undefined;
   for (const delayMs of POLL_DELAYS_MS) {
     await dependencies.clock.sleep(delayMs);
     try {
-      await checkFiling(dependencies, key);
+      signer ??= await loadSigner(dependencies, key.profileId);
+      await refreshStatus(dependencies, signer, key);
     } catch (error) {
       if (!(error instanceof AppError)) throw error;
     }

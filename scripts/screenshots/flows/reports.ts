@@ -89,6 +89,10 @@ async function fileEmployerReturn(session: Session) {
   await captureScreen('reports-payroll-calculation');
   await pressControl(t('common.close'));
 
+  await openScreen('Filing', { obligationId: 'declaration:2026-01-01:2026-12-31' });
+  await pressControl(t('reports.filing.generate'));
+  await captureScreen('reports-annual-draft');
+  await pressControl(t('common.back'));
   await openScreen('Filing', { obligationId: 'employerReturn:2026-10-01:2026-12-31' });
   await captureScreen('reports-employer-blocked');
   await pressControl(t('common.back'));

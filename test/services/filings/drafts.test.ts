@@ -1,6 +1,9 @@
 import { DEMO_EMPLOYEES } from '@/dev/reports/demoData';
+import { createFilingDetailsSchema } from '@/domain/filings/detailsForm';
+import { checkCabinet } from '@/services/cabinet/snapshot';
 import { getReturnBlocker } from '@/services/filings/drafts';
 import { listDraftWarnings } from '@/services/filings/draftWarnings';
+import { getInitialDetails } from '@/services/filings/filingDetails';
 import { getFiling } from '@/services/filings/returns';
 import { listEmployees, removeEmployee, saveEmployee } from '@/services/payroll/employees';
 import { savePayroll } from '@/services/payroll/payrolls';
@@ -79,10 +82,34 @@ it('warns about a gap in statements', () => {
   expect(listWarningNames(Q4_DECLARATION_ID)).toEqual(['incompleteIncome']);
 });
 
+it('warns when the previous declaration is overdue', () => {
+  environment.clock.setDate('2027-01-07');
+
+  expect(listWarningNames(Q4_DECLARATION_ID)).toContain('previousUnfiled');
+});
+
 it('warns about unpaid wages, unpaid taxes and an employee without a wage', () => {
   saveUnpaidWages('2026-09-01', [20_000_00, 0]);
 
   expect(listWarningNames(Q3_EMPLOYER_RETURN_ID)).toEqual(['unpaidWages', 'unpaidTaxes', 'zeroWage']);
+});
+
+it.each([
+  ['Тестенко Сергій Іванович', []],
+  ['Сергій Тестенко', ['filerName']],
+])('compares the name %s with the one that the cabinet holds', async (name, expectedNames) => {
+  await checkCabinet(dependencies, profileId);
+  updateProfileDetails(dependencies, profileId, { ...environment.profile, name });
+
+  expect(listWarningNames(Q3_DECLARATION_ID)).toEqual(expectedNames);
+});
+
+it('prefills valid declaration details from the cabinet', async () => {
+  const fresh = await createFilingEnvironment({ hasDetails: false, taxOfficeCode: '' });
+  await checkCabinet(fresh.dependencies, fresh.profile.id);
+  const { details } = getInitialDetails(fresh.dependencies, fresh.profile.id);
+
+  expect(createFilingDetailsSchema('declaration').safeParse(details).error).toBeUndefined();
 });
 
 it('declares the headcount of the employee list', () => {
