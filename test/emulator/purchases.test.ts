@@ -37,6 +37,12 @@ it('treats a refusal by the rules as free', async () => {
   expect(await createClient().fetchEntitlement(buyer.uid)).toEqual(FREE);
 });
 
+it.each(['fetchEntitlement', 'fetchAccountToken'])('reports a lost connection in %s as unreachable', async (method) => {
+  jest.spyOn(globalThis, 'fetch').mockRejectedValueOnce(new TypeError('Network request failed'));
+
+  await expect(buyer.client[method](buyer.uid)).rejects.toMatchObject({ code: 'account.errors.unreachable' });
+});
+
 it('applies the latest end date of several purchases', async () => {
   await buySubscription({ store: 'googlePlay', expiresAt: LATER_EXPIRY });
   await buySubscription({ store: 'appStore' });

@@ -13,10 +13,13 @@ import { listStoredRows } from '../support/banks';
 import { createFilingEnvironment, fileReturn } from '../support/filings';
 import { sellItems } from '../support/register';
 import { importFixture } from '../support/statements';
-import { connectEnvironment, createEmail, readLatestCode } from './support';
+
+// Only the Firebase clients use the global fetch; banks and tax servers are on the fake network.
+const fetchSpy = jest.spyOn(globalThis, 'fetch');
+// Loaded after the spy, because Firebase Auth keeps the fetch that it finds on import.
+const { connectEnvironment, createEmail, readLatestCode } = require('./support');
 
 let environment;
-/** Only the Firebase clients use the global `fetch`; banks and tax servers are on the fake network. */
 let requests;
 
 async function subscribeWithCode({ dependencies }) {
@@ -54,7 +57,6 @@ beforeAll(async () => {
   connectEnvironment(environment);
   updateSettings(environment.dependencies, { analyticsOn: true });
 
-  const fetchSpy = jest.spyOn(globalThis, 'fetch');
   await runWorkingDay();
   await Promise.all(fetchSpy.mock.results.map(({ value }) => value));
   requests = fetchSpy.mock.calls
