@@ -16,6 +16,10 @@ import type { Cell, ColumnRole, Columns } from './types';
 
 const LEGAL_FORM_PATTERN = /(^|\s)(тов|фоп|пп|ат|пат|прат|дп|гук|ооо|llc|ltd|inc|gmbh)(\s|$)/i;
 
+function hasLegalForm(cell: Cell): boolean {
+  return LEGAL_FORM_PATTERN.test(String(cell));
+}
+
 function isTaxIdCell(cell: Cell): boolean {
   return isValidTaxId(String(cell)) || isValidCompanyCode(String(cell));
 }
@@ -76,14 +80,18 @@ export function detectColumnsByContents({ headers, sampleRows: rows }: TableHead
     'currency',
     findIndexes((cell) => ACCOUNT_CURRENCIES.includes(String(cell))),
   );
-  if ((columns.counterparty ?? columns.payer ?? columns.description) !== undefined) return columns;
+  if ((columns.counterparty ?? columns.payer) !== undefined) return columns;
+  if (columns.description !== undefined) {
+    assignRole('counterparty', findIndexes(hasLegalForm).filter(isVaried));
+    return columns;
+  }
 
   assignRole('counterpartyIban', findIndexes(parseIbanCell).filter(isVaried));
   assignRole('counterpartyTaxId', findIndexes(isTaxIdCell).filter(isVaried));
   const textIndexes = sortBy(
     findIndexes((cell) => /[a-zа-яіїє]{3}/i.test(String(cell)) && !isDateCell(cell)),
     (index) => (isVaried(index) ? 0 : 1),
-    (index) => -getFilledCells(rows, index).filter((cell) => LEGAL_FORM_PATTERN.test(String(cell))).length,
+    (index) => -getFilledCells(rows, index).filter(hasLegalForm).length,
   );
   assignRole('counterparty', textIndexes);
   assignRole(

@@ -18,7 +18,7 @@ interface NamedColumn extends HeaderMeaning {
 
 /** False where the cells contradict the header, as under a `Тип` that holds `Покупка` and no direction. */
 function hasFittingCells({ kind, rank, index }: NamedColumn, rows: SampleRows): boolean {
-  if (kind === 'direction') return rank === 0 || hasMostly(rows, index, parseDirectionWord);
+  if (kind === 'direction') return rank === 0 || getFilledCells(rows, index).some(parseDirectionWord);
   if (kind === 'date') return rows.length === 0 || getFilledCells(rows, index).some(isDateCell);
   if (kind === 'currency') return hasMostly(rows, index, (cell) => !isAmountCell(cell) || Number(cell) < 1000);
   if (/iban$/i.test(kind))
@@ -35,6 +35,13 @@ function resolveAmountColumns(columns: Columns, { headers, sampleRows }: TableHe
   } else if (columns.operationAmount !== undefined) {
     columns.amount = columns.operationAmount;
     delete columns.operationAmount;
+  } else if (
+    columns.direction !== undefined &&
+    hasMostly(sampleRows, columns.direction, (cell) => isAmountCell(cell) && !parseDirectionCell(cell))
+  ) {
+    // `Дебет/Кредит` can also head one signed amount.
+    columns.amount = columns.direction;
+    delete columns.direction;
   }
 
   const { amount, direction } = columns;

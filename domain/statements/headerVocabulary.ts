@@ -10,7 +10,7 @@ export interface HeaderMeaning {
   rank: number;
 }
 
-const COUNTERPARTY = /контраг|корр?есп|counter ?part|correspondent|\bkor\b|payee|merchant|партнер/;
+const COUNTERPARTY = /контраг|корр?есп|counter ?part|correspondent|\bkor\b|payee|merchant|партнер|від кого|^кому/;
 const PAYER = /платник|плательщик|відправник|отправител|payer|sender|remitter/;
 const RECIPIENT = /отримувач|одержувач|получател|бенефіціар|recipient|beneficiary|receiver/;
 const OWNER = /(^| )(ваш|наш|власн|мій|our |own|my )|^db iban$/;
@@ -33,6 +33,7 @@ const ACCOUNT_CURRENCY = /валют\S* (рахун|карт|сч[её]т)|(acco
  */
 const RULES: [kind: HeaderKind, rank: number, ...patterns: RegExp[]][] = [
   ['ignored', 0, /залиш|остат|сальдо|баланс|balance|\b[ro]st\b|еквівал|эквивал|equivalent|\beq\b|покрит|покрыт/],
+  ['amount', 1, AMOUNT, / [зс] (пдв|ндс)/],
   ['ignored', 0, /коміс|комисс|\bfees?\b|commission|[кc][еэ]шбек|cashback|курс|\brate\b|пдв|ндс|\bvat\b|фактичн|архів/],
   ['date', 3, DATE, /документ|\bdoc|створен|создан|created|started| d$/],
   ['date', 2, DATE, /валютув|валютир|value/],

@@ -16,7 +16,7 @@ const DATE = String.raw`(\d{2}\.\d{2}\.\d{4}|\d{4}-\d{2}-\d{2})`;
 const RANGE_PATTERN = new RegExp(String.raw`${DATE}(?: [\d:]{5,8})?(?: ?р\.)? ?(?:[-–—]|по|до|to) ?${DATE}`);
 const SUMMARY_LABEL_PATTERN = new RegExp(
   [
-    String.raw`^#?(разом|в?[ус]?сього|підсум(ок|ки)|итого?|всего|оборот[иы]?|(grand |sub)?totals?|turnover|sum|перенесення залишку`,
+    String.raw`^#?(разом|в?[ус]?сього|підсум(ок|ки)|итого?|всего|оборот[иы]?|(grand |sub)?totals?|turnover|кількість|sum|перенесення залишку`,
     String.raw`|((вхідн|вихідн|початков|кінцев|входящ|исходящ)\S* |(opening|closing) )?(залишок|остаток|сальдо|balance))`,
     String.raw`([^a-zа-яіїє]*$|:| (за|по|на|for|at|on|оборот\S*|операці\S*|надходж\S*|списан\S*|дебет\S*|кредит\S*|debits?|credits?)( |:|$))`,
   ].join(''),

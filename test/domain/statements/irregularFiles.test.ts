@@ -36,12 +36,24 @@ describe('unreadable rows', () => {
     expect(describeLines([header, line])).toEqual([`row 2: ${cause}`]);
   });
 
+  it('does not take an unsigned amount of an unknown type for a credit', () => {
+    expect(describeLines([`${HEADER};Тип`, `${GOOD_LINE};Надходження`, '06.03.2026;2,00;Б;Оплата'])).toEqual([
+      GOOD_ROW,
+      'row 3: unknownDirection',
+    ]);
+  });
+
   it('reports a bad row that starts like a title', () => {
-    expect(describeLines(['Призначення;Дата;Сума', 'Рахунок 7;05.03.2026;1,00', 'Рахунок 8;31.02.2026;2,00'])).toContain('row 3: invalidDate');
+    expect(
+      describeLines(['Призначення;Дата;Сума', 'Рахунок 7;05.03.2026;1,00', 'Рахунок 8;31.02.2026;2,00']),
+    ).toContain('row 3: invalidDate');
   });
 
   it('reports the rows of a second table with other columns', () => {
-    expect(describeLines([HEADER, GOOD_LINE, 'Дата;Залишок;Сума', '06.03.2026;900,00;5,00'])).toEqual([GOOD_ROW, 'row 4: otherTable']);
+    expect(describeLines([HEADER, GOOD_LINE, 'Дата;Залишок;Сума', '06.03.2026;900,00;5,00'])).toEqual([
+      GOOD_ROW,
+      'row 4: otherTable',
+    ]);
   });
 });
 
@@ -52,7 +64,18 @@ describe('rows that are no operation', () => {
     expect(describeLines(lines)).toEqual([GOOD_ROW, 'row 2: otherTable']);
   });
 
-  it.each(['Разом;100,00;', ';100,00;Усього за період', ';100,00;', '31.03.2026;900,00;Вихідний залишок', '31.03.2026;900,00;Залишок на кінець періоду', '31.03.2026;100,00;Разом', '06.03.2026', 'Сформовано 01.04.2026', HEADER])('skips "%s"', (line) => {
+  it.each([
+    'Разом;100,00;',
+    'Кількість операцій:;1;',
+    ';100,00;Усього за період',
+    ';100,00;',
+    '31.03.2026;900,00;Вихідний залишок',
+    '31.03.2026;900,00;Залишок на кінець періоду',
+    '31.03.2026;100,00;Разом',
+    '06.03.2026',
+    'Сформовано 01.04.2026',
+    HEADER,
+  ])('skips "%s"', (line) => {
     expect(describeLines([HEADER, GOOD_LINE, line])).toEqual([GOOD_ROW]);
   });
 
@@ -60,9 +83,12 @@ describe('rows that are no operation', () => {
     expect(describeLines([`${HEADER};Призначення`, '01.03.2026;900,00;Тестенко;#ПЕРЕНЕСЕННЯ ЗАЛИШКУ'])).toEqual([]);
   });
 
-  it.each(['Разом ТОВ', 'Залишок за договором 5', 'Залишок по рахунку № 12', 'Total for invoice 7'])('keeps a payment described as "%s"', (text) => {
-    expect(describeLines(['Дата;Сума;Опис', `05.03.2026;1,00;${text}`])).toEqual([`2026-03-05 100 UAH ${text}`]);
-  });
+  it.each(['Разом ТОВ', 'Залишок за договором 5', 'Залишок по рахунку № 12', 'Total for invoice 7'])(
+    'keeps a payment described as "%s"',
+    (text) => {
+      expect(describeLines(['Дата;Сума;Опис', `05.03.2026;1,00;${text}`])).toEqual([`2026-03-05 100 UAH ${text}`]);
+    },
+  );
 });
 
 describe('ambiguity', () => {
@@ -71,7 +97,9 @@ describe('ambiguity', () => {
   });
 
   it('takes the order of day and month from the mapping', () => {
-    expect(describeLines([HEADER, '01/02/2026;1,00;А'], { columns: COLUMNS, dateOrder: 'monthFirst' })).toEqual(['2026-01-02 100 UAH А']);
+    expect(describeLines([HEADER, '01/02/2026;1,00;А'], { columns: COLUMNS, dateOrder: 'monthFirst' })).toEqual([
+      '2026-01-02 100 UAH А',
+    ]);
   });
 
   it('prefers the order that another row proves', () => {
@@ -89,7 +117,12 @@ describe('ambiguity', () => {
   });
 
   it('does not guess the account currency when every operation was converted', () => {
-    expect(describeLines(['Дата;Сума в валюті рахунку;Сума в валюті операції;Валюта операції', '05.03.2026;-100.00;-4380.00;UAH'])).toEqual(['row 2: unknownCurrency']);
+    expect(
+      describeLines([
+        'Дата;Сума в валюті рахунку;Сума в валюті операції;Валюта операції',
+        '05.03.2026;-100.00;-4380.00;UAH',
+      ]),
+    ).toEqual(['row 2: unknownCurrency']);
   });
 });
 
@@ -99,9 +132,19 @@ describe('currency', () => {
   });
 
   it('follows the title of each section', () => {
-    const lines = ['Рахунок UA373052990000026009999000001 UAH', HEADER, GOOD_LINE, 'Рахунок UA533052990000026009999000004, валюта 840', HEADER, GOOD_LINE];
+    const lines = [
+      'Рахунок UA373052990000026009999000001 UAH',
+      HEADER,
+      GOOD_LINE,
+      'Рахунок UA533052990000026009999000004, валюта 840',
+      HEADER,
+      GOOD_LINE,
+    ];
 
-    expect(parseLines(lines).rows).toMatchObject([{ currency: 'UAH', accountIban: 'UA373052990000026009999000001' }, { currency: 'USD', accountIban: 'UA533052990000026009999000004' }]);
+    expect(parseLines(lines).rows).toMatchObject([
+      { currency: 'UAH', accountIban: 'UA373052990000026009999000001' },
+      { currency: 'USD', accountIban: 'UA533052990000026009999000004' },
+    ]);
   });
 
   it('is not taken from an equivalent in hryvnias', () => {
@@ -111,7 +154,9 @@ describe('currency', () => {
   });
 
   it('follows the mapping over the file', () => {
-    expect(parseLines([HEADER, '05.03.2026;$1.00;А'], { columns: COLUMNS, currency: 'CAD' }).rows[0].currency).toBe('CAD');
+    expect(parseLines([HEADER, '05.03.2026;$1.00;А'], { columns: COLUMNS, currency: 'CAD' }).rows[0].currency).toBe(
+      'CAD',
+    );
   });
 });
 
@@ -123,14 +168,23 @@ describe('quotes', () => {
   });
 
   it('loses no row between two stray quotes that pair up', () => {
-    expect(parseLines([HEADER, '04.03.2026;1,00;"Приклад', GOOD_LINE, '07.03.2026;3,00;Монітор 24"']).rows).toHaveLength(3);
+    expect(
+      parseLines([HEADER, '04.03.2026;1,00;"Приклад', GOOD_LINE, '07.03.2026;3,00;Монітор 24"']).rows,
+    ).toHaveLength(3);
   });
 
   it('reads every quoted cell of a long file', () => {
-    const texts = fc.sample(fc.string({ unit: fc.constantFrom('ї', ';', '"', '\n', ' '), maxLength: 30 }), { seed: 1, numRuns: 8000 }).map((text) => `А${text}Я`);
-    const csv = Papa.unparse(texts.map((text) => ['05.03.2026', '1,00', text]), { delimiter: ';' });
+    const texts = fc
+      .sample(fc.string({ unit: fc.constantFrom('ї', ';', '"', '\n', ' '), maxLength: 30 }), { seed: 1, numRuns: 8000 })
+      .map((text) => `А${text}Я`);
+    const csv = Papa.unparse(
+      texts.map((text) => ['05.03.2026', '1,00', text]),
+      { delimiter: ';' },
+    );
 
-    expect(parseLines([HEADER, csv]).rows.map((row) => row.counterparty)).toEqual(texts.map((text) => text.replace(/\n+/g, ' ')));
+    expect(parseLines([HEADER, csv]).rows.map((row) => row.counterparty)).toEqual(
+      texts.map((text) => text.replace(/\n+/g, ' ')),
+    );
   });
 });
 
@@ -138,9 +192,16 @@ describe('workbooks', () => {
   const headerCells = HEADER.split(';');
 
   it('reads every sheet and names the one with a bad row', () => {
-    const bytes = buildWorkbook({ Довідка: [['Виписка']], Березень: [headerCells, [46086, 100, 'А']], Квітень: [headerCells, [46117, 'сто', 'Б']] });
+    const bytes = buildWorkbook({
+      Довідка: [['Виписка']],
+      Березень: [headerCells, [46086, 100, 'А']],
+      Квітень: [headerCells, [46117, 'сто', 'Б']],
+    });
 
-    expect(parseStatementFile(bytes)).toMatchObject({ rows: [{ date: '2026-03-05' }], rowErrors: [{ sheetName: 'Квітень', rowNumber: 2, text: 'сто' }] });
+    expect(parseStatementFile(bytes)).toMatchObject({
+      rows: [{ date: '2026-03-05' }],
+      rowErrors: [{ sheetName: 'Квітень', rowNumber: 2, text: 'сто' }],
+    });
   });
 
   it('counts dates from 1904 where the workbook does', () => {

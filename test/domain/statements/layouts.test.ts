@@ -39,10 +39,12 @@ const LAYOUTS = {
     '16 березня 2026\t350,00\t-\tПП Оренда',
   ],
   'Sense cards, with a header per card': [
-    'Виписка за період', 'Картка 1111',
+    'Виписка за період',
+    'Картка 1111',
     'Дата і час;Статус;Тип;Деталі;Адреса;MCC;Cума списання;Cума зарахування',
     '05.03.26 10:00;Виконано;Переказ;ТОВ Приклад;;4829;;1200,50',
-    '', 'Картка 2222',
+    '',
+    'Картка 2222',
     'Дата і час;Статус;Тип;Деталі;Адреса;MCC;Cума списання;Cума зарахування',
     '16.03.26 10:00;Виконано;Покупка;ПП Оренда;Київ;6513;-350,00;',
   ],
@@ -62,11 +64,33 @@ const LAYOUTS = {
     '850.50,03/16/2026,ПП Оренда,(350.00)',
   ],
   'a header of two rows with numbered columns': [
-    'Дата;Контрагент;;Обороти;', ';Код;Назва;Дебет;Кредит', '1;2;3;4;5',
-    '05.03.2026;99000011;ТОВ Приклад;;1200,50', '16.03.2026;99000034;ПП Оренда;350,00;', ';;;350,00;1200,50',
+    'Дата;Контрагент;;Обороти;',
+    ';Код;Назва;Дебет;Кредит',
+    '1;2;3;4;5',
+    '05.03.2026;99000011;ТОВ Приклад;;1200,50',
+    '16.03.2026;99000034;ПП Оренда;350,00;',
+    ';;;350,00;1200,50',
   ],
-  'an unnamed direction column': ['Дата;Сума;;Контрагент', '05.03.2026;1200,50;CR;ТОВ Приклад', '16.03.2026;350,00;DR;ПП Оренда'],
-  'unknown headers': ['Nr;Kiedy;Saldo;Kwota;Kto', '71;05.03.2026;6200,50;1200,50;ТОВ Приклад', '72;16.03.2026;5850,50;-350,00;ПП Оренда'],
+  'an unnamed direction column': [
+    'Дата;Сума;;Контрагент',
+    '05.03.2026;1200,50;CR;ТОВ Приклад',
+    '16.03.2026;350,00;DR;ПП Оренда',
+  ],
+  'a signed Дебет/Кредит column and the time first': [
+    'Час і дата;Дебет/Кредит;Від кого/Кому',
+    '10:15 05.03.2026;1200,50;ТОВ Приклад',
+    '11:00 16.03.2026;-350,00;ПП Оренда',
+  ],
+  'amounts with and without VAT, and an unknown name column': [
+    'Дата;Сума без ПДВ;Сума з ПДВ;Хто;Призначення',
+    '05.03.2026;1000,42;1200,50;ТОВ Приклад;Послуги',
+    '16.03.2026;-291,67;-350,00;ПП Оренда;Оренда',
+  ],
+  'unknown headers': [
+    'Nr;Kiedy;Saldo;Kwota;Kto',
+    '71;05.03.2026;6200,50;1200,50;ТОВ Приклад',
+    '72;16.03.2026;5850,50;-350,00;ПП Оренда',
+  ],
   'NovaPay positions with no header': [
     `1;05.03.2026;${CLIENT_IBAN};ТОВ Приклад;99000011;;Оплата за послуги;;;;1200,50`,
     `2;16.03.2026;${SUPPLIER_IBAN};ПП Оренда;99000034;;Оренда за березень;;350,00;;`,
@@ -74,11 +98,18 @@ const LAYOUTS = {
 };
 
 it.each(Object.entries(LAYOUTS))('reads %s', (_name, lines) => {
-  expect(describeStatement(parseLines(lines))).toEqual(['2026-03-05 120050 UAH ТОВ Приклад', '2026-03-16 -35000 UAH ПП Оренда']);
+  expect(describeStatement(parseLines(lines))).toEqual([
+    '2026-03-05 120050 UAH ТОВ Приклад',
+    '2026-03-16 -35000 UAH ПП Оренда',
+  ]);
 });
 
 it.each(['A-Bank', 'Ukrgasbank', 'iBank in Russian'])('tells the owner from the counterparty in %s', (name) => {
-  expect(parseLines(LAYOUTS[name]).rows[0]).toMatchObject({ accountIban: OWN_IBAN, counterpartyIban: CLIENT_IBAN, counterpartyTaxId: '99000011' });
+  expect(parseLines(LAYOUTS[name]).rows[0]).toMatchObject({
+    accountIban: OWN_IBAN,
+    counterpartyIban: CLIENT_IBAN,
+    counterpartyTaxId: '99000011',
+  });
 });
 
 it('takes the tax ID of the payer for a credit and of the recipient for a debit', () => {
@@ -88,13 +119,21 @@ it('takes the tax ID of the payer for a credit and of the recipient for a debit'
 });
 
 it('does not give counterparties a bare tax ID that repeats on every row', () => {
-  const { rows } = parseLines(['Дата;Сума;Контрагент;ЄДРПОУ', '05.03.2026;1,00;ТОВ Приклад;9900000114', '06.03.2026;2,00;ТОВ Інше;9900000114']);
+  const { rows } = parseLines([
+    'Дата;Сума;Контрагент;ЄДРПОУ',
+    '05.03.2026;1,00;ТОВ Приклад;9900000114',
+    '06.03.2026;2,00;ТОВ Інше;9900000114',
+  ]);
 
   expect(rows.map((row) => row.counterpartyTaxId)).toEqual([undefined, undefined]);
 });
 
 it('does not take the recipient of every credit for its counterparty', () => {
-  const statement = parseLines(['Дата;Сума;Отримувач;Призначення', '05.03.2026;1,00;Тестенко;Послуги', '06.03.2026;2,00;Тестенко;Товар']);
+  const statement = parseLines([
+    'Дата;Сума;Отримувач;Призначення',
+    '05.03.2026;1,00;Тестенко;Послуги',
+    '06.03.2026;2,00;Тестенко;Товар',
+  ]);
 
   expect(describeStatement(statement)).toEqual(['2026-03-05 100 UAH Послуги', '2026-03-06 200 UAH Товар']);
 });
