@@ -366,11 +366,11 @@ CREATE TABLE `transactions` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `transactions_external_id` ON `transactions` (`source_id`,`external_id`);--> statement-breakpoint
 CREATE INDEX `transactions_import` ON `transactions` (`import_id`);--> statement-breakpoint
-CREATE INDEX `transactions_totals` ON `transactions` (`profile_id`,`date`,`taxable_minor`,`amount_uah_minor`,`klass`,`category`,`is_cash`);--> statement-breakpoint
+CREATE INDEX `transactions_totals` ON `transactions` (`profile_id`,`date`,`taxable_minor`,`amount_uah_minor`,`klass`,`category`,`is_cash`,`fee_minor`);--> statement-breakpoint
 CREATE INDEX `transactions_counterparty` ON `transactions` (`profile_id`,`counterparty_key`,`amount_minor`);--> statement-breakpoint
 CREATE INDEX `transactions_tax_and_refund` ON `transactions` (`profile_id`,`klass`,`date`) WHERE klass = 'taxPayment' OR klass = 'refund';--> statement-breakpoint
 CREATE INDEX `transactions_unreviewed` ON `transactions` (`profile_id`,`needs_review`,`date`) WHERE needs_review = 1;--> statement-breakpoint
-CREATE INDEX `transactions_missing_rate` ON `transactions` (`profile_id`,`amount_uah_minor`,`date`) WHERE amount_uah_minor IS NULL;--> statement-breakpoint
+CREATE INDEX `transactions_missing_rate` ON `transactions` (`profile_id`,`amount_uah_minor`,`date`,`taxable_minor`) WHERE amount_uah_minor IS NULL;--> statement-breakpoint
 CREATE INDEX `transactions_cash_deposit` ON `transactions` (`profile_id`,`is_cash_deposit`) WHERE is_cash_deposit = 1;--> statement-breakpoint
 CREATE INDEX `transactions_matched` ON `transactions` (`profile_id`,`matched_transaction_id`) WHERE matched_transaction_id IS NOT NULL;--> statement-breakpoint
 CREATE TABLE `wages` (

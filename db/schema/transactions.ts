@@ -67,6 +67,7 @@ export const transactions = sqliteTable(
       table.klass,
       table.category,
       table.isCash,
+      table.feeMinor,
     ),
     index('transactions_counterparty').on(table.profileId, table.counterpartyKey, table.amountMinor),
     // The partial indexes hold few rows, so they add little to an import.
@@ -77,7 +78,7 @@ export const transactions = sqliteTable(
       .on(table.profileId, table.needsReview, table.date)
       .where(sql`needs_review = 1`),
     index('transactions_missing_rate')
-      .on(table.profileId, table.amountUahMinor, table.date)
+      .on(table.profileId, table.amountUahMinor, table.date, table.taxableMinor)
       .where(sql`amount_uah_minor IS NULL`),
     index('transactions_cash_deposit')
       .on(table.profileId, table.isCashDeposit)

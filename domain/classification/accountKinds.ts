@@ -1,4 +1,4 @@
-export type AccountKind = 'client' | 'distribution' | 'bankInternal' | 'other';
+type AccountKind = 'client' | 'distribution' | 'bankInternal' | 'other';
 
 /** Reads the ledger account: the first four digits after the bank code and the zero padding of a Ukrainian IBAN. */
 export function getAccountKind(account: string | null | undefined): AccountKind {

@@ -11,7 +11,7 @@ import {
   SALE_PHRASES,
 } from './vocabulary';
 
-export type SubjectKind = 'exchange' | 'nonTaxable' | 'loan' | 'ownAccount' | 'refund' | 'fee' | 'sale';
+type SubjectKind = 'exchange' | 'nonTaxable' | 'loan' | 'ownAccount' | 'refund' | 'fee' | 'sale';
 
 export interface Subject {
   kind: SubjectKind;

@@ -21,7 +21,7 @@ export function createPhrasePattern(phrases: readonly string[]): RegExp {
   return compileAsWholeWords(joinPhrases(phrases));
 }
 
-export interface PhraseMatch<Kind> {
+interface PhraseMatch<Kind> {
   kind: Kind;
   index: number;
 }

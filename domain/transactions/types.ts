@@ -44,7 +44,7 @@ export type TransactionFacts = {
 export type AmountIssue = 'feeNotStated' | 'vatNotStated' | 'refundUnmatched' | 'refundOfEarlierPeriod';
 
 /** What the user set on one row. Nothing automatic overwrites it. */
-export interface ManualChoices {
+interface ManualChoices {
   klassManual: boolean;
   categoryManual: boolean;
   manualTaxableMinor: number | null;

@@ -43,7 +43,7 @@ export function insertCashRow(
   if (inserted) rederiveTransactions(database, profileId, [inserted.id]);
 }
 
-export interface RegisterCashRow extends CashFacts {
+interface RegisterCashRow extends CashFacts {
   /** For a refund, whose `amountMinor` is negative: the `externalId` of the sale that it returns. */
   saleExternalId?: string;
 }
