@@ -4,6 +4,8 @@ import { App } from '@/app/App';
 import { navigationRef } from '@/app/navigation/navigationRef';
 import { SystemDatePicker } from '@/components/ui/SystemDatePicker';
 
+// Taken before a test file can install fake timers.
+const setRealTimeout = setTimeout;
 const appStateListeners = new Set();
 
 jest.spyOn(AppState, 'addEventListener').mockImplementation((type, listener) => {
@@ -22,11 +24,12 @@ export async function renderApp(environment, appProps = {}) {
     />,
   );
   await act(async () => {});
+  await finishTabTransition();
 }
 
 /** The tab navigator updates its state from a timer, which would otherwise fire outside act(). */
 function finishTabTransition() {
-  return act(() => new Promise((resolve) => setTimeout(resolve, 120)));
+  return act(() => new Promise((resolve) => setRealTimeout(resolve, 120)));
 }
 
 export async function openScreen(routeName, params = undefined) {
