@@ -17,7 +17,10 @@ const INSERTED_FIELDS = Object.keys(INSERTED_COLUMNS) as (keyof NewTransaction)[
 export function insertRows(database: Database, rows: readonly Required<NewTransaction>[]): void {
   if (rows.length === 0) return;
   const [firstRow] = rows;
-  const variedFields = INSERTED_FIELDS.filter((field) => rows.some((row) => row[field] !== firstRow[field]));
+  const variedFields = INSERTED_FIELDS.filter((field) => {
+    const firstValue = firstRow[field];
+    return rows.some((row) => row[field] !== firstValue);
+  });
   const tuples = rows.map((row) => variedFields.map((field) => row[field]));
   const columnNames = INSERTED_FIELDS.map((field) => sql.identifier(INSERTED_COLUMNS[field].name));
   const columnValues = INSERTED_FIELDS.map((field) =>

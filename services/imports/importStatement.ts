@@ -13,7 +13,8 @@ import { planImport, type AccountPlan, type PlanRequest } from './planImport';
 import { reportProgress, type ProgressOptions } from './reportProgress';
 import { runExclusively } from './runExclusively';
 
-const BATCH_ROW_COUNT = 1000;
+/** Each commit rewrites much of the counterparty index, so smaller batches cost more in total. */
+const BATCH_ROW_COUNT = 2000;
 
 export interface ImportRequest extends PlanRequest, ProgressOptions {
   fileName: string;

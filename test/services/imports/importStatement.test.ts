@@ -137,7 +137,6 @@ describe('all or nothing', () => {
     });
 
     expect(steps).toEqual([
-      [0.4, 0],
       [0.8, 0],
       [1, 0],
     ]);
@@ -158,7 +157,7 @@ describe('all or nothing', () => {
   it('keeps only earlier rows when a batch fails', async () => {
     await importRows(environment, [buildRow()]);
     environment.dependencies.database.run(
-      sql`create trigger fail_insert before insert on transactions when new.amount_minor = 2000 begin select raise(abort, 'failed'); end`,
+      sql`create trigger fail_insert before insert on transactions when new.amount_minor = 2400 begin select raise(abort, 'failed'); end`,
     );
 
     await expect(importRows(environment, [buildRow(), ...MANY_ROWS])).rejects.toThrow();
