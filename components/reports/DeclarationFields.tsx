@@ -6,6 +6,7 @@ import type { ParsedForm } from '@/domain/filings/parseReturnForm';
 import { QUARTER_NUMBERS } from '@/domain/periods';
 import { getObligationId } from '@/domain/tax/obligation';
 import { useDateFormats } from '@/hooks/useDateFormats';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Section } from '../ui/Section';
@@ -54,7 +55,14 @@ export function DeclarationFields({ forms, period }: Props) {
       {sections.map(({ name, rowNumbers, totalRowNumber }) => (
         <Section key={name} title={t(`reports.preview.sections.${name}`)}>
           <Card>
-            {name === 'singleTax' && advanceRows}
+            {name === 'singleTax' && advanceRows.length > 0 && (
+              <>
+                {advanceRows}
+                <AppText variant="note" color="muted">
+                  {t('reports.preview.advanceNote')}
+                </AppText>
+              </>
+            )}
             {rowNumbers.filter(getRowText).map((rowNumber) => (
               <ValueRow
                 key={rowNumber}

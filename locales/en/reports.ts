@@ -154,6 +154,7 @@ export const reports = {
       row25: 'To pay',
     },
     advance: 'Group {{group}} advances',
+    advanceNote: 'Advances are paid monthly, so they are not part of row 14.',
     esvBase: 'Base',
     esvNote: 'This is the sum of your quarterly ЄСВ payments. You do not pay it again.',
     wages: 'Wages',
