@@ -15,7 +15,8 @@ export function useForegroundTask(task: (dependencies: AppDependencies) => unkno
     const runTask = () => runInBackground(dependencies, Promise.resolve(dependencies).then(task));
 
     runTask();
-    let isInBackground = false;
+    // iOS mounts the app when it launches the process for a background task.
+    let isInBackground = AppState.currentState === 'background';
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active' && isInBackground) runTask();
       if (state !== 'inactive') isInBackground = state === 'background';
