@@ -61,7 +61,7 @@ export const registersSchema = z.object({ TaxObjects: createListSchema(taxObject
       deskNumber: register.NumLocal,
       name: register.Name ?? register.NumLocal,
       taxId: point.Tin,
-      vatNumber: point.Ipn ?? undefined,
+      vatNumber: point.Ipn && point.Ipn !== '0' ? point.Ipn : undefined,
       sellerName: point.OrgName,
       pointName: point.Name,
       pointAddress: point.Address ?? '',

@@ -1,6 +1,6 @@
 import type { DevStorage } from '../storage';
 
-export const DEFAULT_SWITCHES = {
+const DEFAULT_SWITCHES = {
   outage: 'none' as 'none' | 'unreachable' | 'status503',
   /** Applies to `/doc` and `/pck`. */
   connectionDrop: 'none' as 'none' | 'beforeRegistering' | 'afterRegistering',

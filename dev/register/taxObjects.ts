@@ -14,7 +14,7 @@ const POINTS_OF_SALE = [
 const FIXTURE_SELLER = { taxId: '9999900013', numberPrefix: '499999990' };
 
 /** Every key owner has one register at each of two invented points of sale. */
-export function listRegisterNumbers(taxId: string): string[] {
+function listRegisterNumbers(taxId: string): string[] {
   const prefix = taxId === FIXTURE_SELLER.taxId ? FIXTURE_SELLER.numberPrefix : `4${taxId.slice(-8)}`;
   return POINTS_OF_SALE.map((_, index) => `${prefix}${index + 1}`);
 }

@@ -12,7 +12,7 @@ import type {
 } from './types';
 
 /** Keeps the largest signed receipt under the server's 200 KB limit. */
-export const MAX_ITEM_COUNT = 100;
+const MAX_ITEM_COUNT = 100;
 export const MAX_TOTAL_MINOR = 99_999_999_99;
 
 /** Adds without the binary fraction error of `0.1 + 0.2`. */

@@ -120,8 +120,8 @@ export const register = {
   refund: {
     start: 'Make a refund',
     needsShift: 'Open a shift to make a refund',
-    cashHint: 'Keep what the customer is returning, and pay them from the drawer.',
-    cardHint: 'Keep what the customer is returning. Send the money back through your terminal or bank.',
+    cashHint: 'Enter what the customer is returning, and pay them from the drawer.',
+    cardHint: 'Enter what the customer is returning. Send the money back through your terminal or bank.',
     itemHint: '{{price}} · up to {{limit}}',
     quantityRange: 'Enter 0 to {{limit}}',
     submit: 'Refund {{amount}}',

@@ -7,6 +7,7 @@ it('issues a receipt offline, makes it fiscal on reconnection, and closes the sh
   await renderApp(shop);
   await openScreen('Tabs', { screen: 'Register' });
   await pressControl('Відкрити зміну');
+  await screen.findByText('Зміну відкрито');
   await pressControl('Новий чек');
 
   shop.network.setOffline(true);

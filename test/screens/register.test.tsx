@@ -2,10 +2,14 @@ import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { SHOP_OWNER } from '@/dev/demo/profiles';
 import { getShiftReport } from '@/services/register/queries';
 import { createTestEnvironment } from '../support/environment';
-import { COFFEE, createOpenShop, createShop, listServerKinds, mockSignatures, sellItems } from '../support/register';
+import { COFFEE, createOpenShop, createShop, listServerKinds, sellItems } from '../support/register';
 import { fillField, openScreen, pressControl, renderApp } from '../support/screens';
 
-beforeEach(mockSignatures);
+async function createKeyOwner() {
+  const environment = await createTestEnvironment(SHOP_OWNER);
+  await environment.cabinet.installTestKey(environment.profile.id);
+  return environment;
+}
 
 async function openRegisterTab(environment) {
   await renderApp(environment);
@@ -26,19 +30,20 @@ function getLastReceipt({ dependencies, shiftId }) {
 
 describe('set-up', () => {
   it('connects the chosen register in test mode', async () => {
-    await openRegisterTab(await createTestEnvironment(SHOP_OWNER));
+    await openRegisterTab(await createKeyOwner());
 
     await pressControl('Обрати касу');
     await pressControl(/Кіоск/, 'radio');
     await pressControl('Тестовий режим', 'switch');
     await pressControl('Підключити касу');
+    await screen.findByText('Касу підключено');
 
     expect(screen.getByText('Кіоск «Ґанок у парку»')).toBeOnTheScreen();
     expect(screen.getByText('Чеки нефіскальні. Не видавайте їх покупцям.')).toBeOnTheScreen();
   });
 
   it('says what to register when the key has no registers', async () => {
-    const environment = await createTestEnvironment(SHOP_OWNER);
+    const environment = await createKeyOwner();
     environment.register.server.setSwitches({ hasNoRegisters: true });
     await openRegisterTab(environment);
 
@@ -53,6 +58,7 @@ it('schedules the closing reminder when a shift opens', async () => {
   await openRegisterTab(shop);
 
   await pressControl('Відкрити зміну');
+  await screen.findByText('Зміну відкрито');
 
   expect(await shop.notifier.getPendingIds()).toContain(`shift:${shop.profile.id}`);
 });
@@ -98,11 +104,24 @@ it('lets a VAT payer choose the rate of an item', async () => {
   expect(screen.getByText('ПДВ В 7%')).toBeOnTheScreen();
 });
 
+it('keeps a half-typed item when its sheet is closed', async () => {
+  await openRegisterTab(await createOpenShop());
+  await pressControl('Новий чек');
+  await pressControl('Додати товар');
+  await fillField('Назва', 'Лате');
+
+  await pressControl('Закрити');
+  await pressControl('Додати товар');
+
+  expect(screen.getByLabelText('Назва')).toHaveDisplayValue('Лате');
+});
+
 it('keeps the cart after a rejection, so that one more tap completes the sale', async () => {
   const shop = await openAfterSale();
   await pressControl('Новий чек');
   await pressControl('Кава, 55,00 ₴');
   shop.register.server.setSwitches({ requiresTimestamp: true });
+  shop.cabinet.server.updateSettings({ authorityFault: 'unreachable' });
   await pressControl('Картка');
   await screen.findByText(/Податкова не прийняла документ/);
 
