@@ -33,6 +33,7 @@ export function SettlementScreen({ route }: ScreenProps<{ obligationId: string }
 
   const isPayment = isTaxKind(obligation.kind);
   const isUncovered = obligation.status === 'uncovered';
+  const isPaymentUnseen = isUncovered || (obligation.status === 'overdue' && !obligation.isCoveredByStatements);
   const footer = isOutstanding(obligation) && (
     <Button
       variant={isUncovered ? 'secondary' : 'primary'}
@@ -48,9 +49,9 @@ export function SettlementScreen({ route }: ScreenProps<{ obligationId: string }
   return (
     <Screen title={getTitle(obligation)} subtitle={capitalizeText(getPeriodName(obligation))} footer={footer}>
       <SettlementSummary obligation={obligation} />
-      {isUncovered && isPayment && (
+      {isPaymentUnseen && isPayment && (
         <Notice
-          message={t('payments.settlement.uncovered')}
+          message={t(isUncovered ? 'payments.settlement.uncovered' : 'payments.settlement.unseenPayment')}
           action={{ label: t('payments.checklist.addStatement'), onPress: () => navigation.navigate('Banks') }}
         />
       )}

@@ -18,7 +18,7 @@ interface Props {
   step: PaymentStep;
 }
 
-export function NextPayment({ step: { obligation, isAmountFinal, sameDayPayments } }: Props) {
+export function NextPayment({ step: { obligation, caveat, sameDayPayments } }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getTitle, getFullTitle, getDeadlineText, getCountdownText } = useObligationText();
@@ -53,9 +53,9 @@ export function NextPayment({ step: { obligation, isAmountFinal, sameDayPayments
             {title}
           </AppText>
           <AppText color="onHeroMuted">{capitalizeText(getDeadlineText(obligation))}</AppText>
-          {!isAmountFinal && (
+          {caveat && (
             <AppText variant="note" color="onHeroMuted">
-              {t('home.hero.mayRise')}
+              {t(`home.hero.${caveat}`)}
             </AppText>
           )}
           {sameDayPayments.map((payment) => (
@@ -65,18 +65,28 @@ export function NextPayment({ step: { obligation, isAmountFinal, sameDayPayments
           ))}
         </Stack>
       </Stack>
-      <Button
-        isCompact
-        label={t('home.hero.pay')}
-        icon="arrow-up-right"
-        onPress={() => navigation.navigate('Pay', routeParams)}
-        style={styles.button}
-      />
+      <Inline isWrapping>
+        <Button
+          isCompact
+          label={t('home.hero.pay')}
+          icon="arrow-up-right"
+          onPress={() => navigation.navigate('Pay', routeParams)}
+          style={styles.button}
+        />
+        {caveat === 'mayBePaid' && (
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('payments.pay.settlement')}
+            onPress={() => navigation.navigate('Settlement', routeParams)}
+          />
+        )}
+      </Inline>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   caption: { textTransform: 'uppercase' },
-  button: { alignSelf: 'flex-start', paddingHorizontal: spacing.xxl },
+  button: { paddingHorizontal: spacing.xxl },
 });

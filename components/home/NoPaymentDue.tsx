@@ -16,7 +16,12 @@ interface Props {
   step: IdleStep;
 }
 
-const ICONS = { needsStatement: 'file-plus', allPaid: 'check-circle', nothingDue: 'calendar' } as const;
+const ICONS = {
+  needsStatement: 'file-plus',
+  cashOnly: 'calendar',
+  allPaid: 'check-circle',
+  nothingDue: 'calendar',
+} as const;
 
 export function NoPaymentDue({ step: { state, upcoming } }: Props) {
   const { t } = useTranslation();
@@ -43,9 +48,9 @@ export function NoPaymentDue({ step: { state, upcoming } }: Props) {
           {getHeading()}
         </AppText>
       </Inline>
-      {state === 'needsStatement' && (
+      {(state === 'needsStatement' || state === 'cashOnly') && (
         <AppText color="onHeroMuted" style={heroStyles.smallText}>
-          {t('home.hero.statementMessage')}
+          {t(state === 'cashOnly' ? 'home.hero.cashOnlyMessage' : 'home.hero.statementMessage')}
         </AppText>
       )}
       {upcoming && (

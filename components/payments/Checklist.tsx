@@ -17,14 +17,14 @@ export function Checklist() {
   const checklist = useDataQuery(getChecklist, useActiveProfile().id);
   if (!checklist) return null;
 
-  const { openItems, doneItems, hiddenOpenCount } = getChecklistPreview(checklist);
+  const { openItems, unverifiedItems, doneItems, hiddenOpenCount } = getChecklistPreview(checklist);
   return (
     <Section title={t('payments.checklist.title')} testID="checklist">
       <RowGroup>
         {openItems.length === 0 && (
           <ListRow leading={<IconTile icon="sun" tone="success" />} title={t('payments.checklist.emptyGroups.open')} />
         )}
-        {[...openItems, ...doneItems].map((obligation) => (
+        {[...openItems, ...unverifiedItems, ...doneItems].map((obligation) => (
           <ChecklistRow key={obligation.id} obligation={obligation} />
         ))}
         <ListRow

@@ -23,9 +23,10 @@ const STATUS_TILES: Record<ObligationStatus, ComponentProps<typeof IconTile>> = 
   uncovered: { icon: 'help-circle', tone: 'neutral' },
 };
 
-function getRouteName({ kind, status }: Obligation) {
+function getRouteName({ kind, status, remainingMinor }: Obligation) {
   if (status === 'paid' || status === 'uncovered') return 'Settlement';
-  return isTaxKind(kind) ? 'Pay' : 'Filing';
+  if (!isTaxKind(kind)) return 'Filing';
+  return remainingMinor > 0 ? 'Pay' : 'HowCalculated';
 }
 
 export function ChecklistRow({ obligation }: Props) {

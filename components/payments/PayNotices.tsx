@@ -18,7 +18,7 @@ export function PayNotices({ obligation, onOpenSettlement }: Props) {
 
   return (
     <>
-      <PossiblePaymentNotice obligationId={obligation.id} onReview={onOpenSettlement} />
+      <PossiblePaymentNotice obligation={obligation} onReview={onOpenSettlement} />
       {isPastDue && (
         <Notice
           tone={isKnownDebt ? 'danger' : 'warning'}

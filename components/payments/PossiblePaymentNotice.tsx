@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import type { Obligation } from '@/domain/payments/types';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
 import { useDataQuery } from '@/hooks/useDataQuery';
 import { findPossiblePayment } from '@/services/payments/paymentMatches';
@@ -6,20 +7,23 @@ import { formatMoney, formatNumericDate } from '@/utils/format';
 import { Notice } from '../ui/Notice';
 
 interface Props {
-  obligationId: string;
+  obligation: Obligation;
   onReview: () => void;
 }
 
-export function PossiblePaymentNotice({ obligationId, onReview }: Props) {
+/** Points to money that may settle the obligation, but counts only once the user links it. */
+export function PossiblePaymentNotice({ obligation, onReview }: Props) {
   const { t } = useTranslation();
-  const payment = useDataQuery(findPossiblePayment, useActiveProfile().id, obligationId);
-  if (!payment) return null;
+  const unidentifiedPayment = useDataQuery(findPossiblePayment, useActiveProfile().id, obligation.id);
+  const payment = unidentifiedPayment ?? obligation.unconfirmedSurplus;
+  if (!payment || obligation.remainingMinor === 0) return null;
 
+  const surplusKey = obligation.kind === 'esv' ? 'esvSurplus' : 'surplus';
   return (
     <Notice
       tone="warning"
-      title={t('payments.pay.possiblePaymentTitle')}
-      message={t('payments.pay.possiblePayment', {
+      title={t(unidentifiedPayment ? 'payments.pay.possiblePaymentTitle' : 'payments.pay.surplusTitle')}
+      message={t(`payments.pay.${unidentifiedPayment ? 'possiblePayment' : surplusKey}`, {
         date: formatNumericDate(payment.date),
         amount: formatMoney(payment.amountMinor),
       })}

@@ -24,7 +24,7 @@ export function SettlementActions({ obligation }: Props) {
 
   return (
     <>
-      <PossiblePaymentNotice obligationId={obligation.id} onReview={() => setOpenSheet('link')} />
+      <PossiblePaymentNotice obligation={obligation} onReview={() => setOpenSheet('link')} />
       <RowGroup>
         {isPayment && obligation.status !== 'paid' && (
           <ListRow

@@ -5,6 +5,7 @@ import type { StatementGap } from '@/domain/tax/statementGaps';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
 import { useDataQuery } from '@/hooks/useDataQuery';
 import { getIncomeCompleteness } from '@/services/tax/getIncomeCompleteness';
+import { isCashOnly } from '@/services/tax/isCashOnly';
 import { formatDateRange } from '@/utils/format';
 import { Notice } from '../ui/Notice';
 
@@ -21,7 +22,9 @@ const MAX_LISTED_GAP_COUNT = 3;
 export function CompletenessNotices({ range, causes = ['gaps', 'missingRates', 'unreviewed'] }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { gaps, missingRateCount, unreviewedCount } = useDataQuery(getIncomeCompleteness, useActiveProfile().id, range);
+  const profileId = useActiveProfile().id;
+  const { gaps, missingRateCount, unreviewedCount } = useDataQuery(getIncomeCompleteness, profileId, range);
+  const hasOnlyCash = useDataQuery(isCashOnly, profileId);
 
   function describeGap(gap: StatementGap): string {
     const dates = formatDateRange(gap);
@@ -38,9 +41,9 @@ export function CompletenessNotices({ range, causes = ['gaps', 'missingRates', '
     <>
       {causes.includes('gaps') && gaps.length > 0 && (
         <Notice
-          tone="warning"
-          title={t('tax.completeness.gapsTitle')}
-          message={gapLines.join('\n')}
+          tone={hasOnlyCash ? 'neutral' : 'warning'}
+          title={hasOnlyCash ? undefined : t('tax.completeness.gapsTitle')}
+          message={hasOnlyCash ? t('tax.completeness.cashOnly') : gapLines.join('\n')}
           action={{ label: t('tax.completeness.gapsAction'), onPress: () => navigation.navigate('Banks') }}
         />
       )}

@@ -29,6 +29,7 @@ export function ObligationStatusBadge({ obligation }: Props) {
     if (calcTrace.formula === 'cumulative' && !isWindowOpen)
       return { icon: 'trending-up', label: t('tax.status.accruing') };
     if (isPayment && amountMinor <= 0) {
+      if (status !== 'paid') return { icon: 'help-circle', label: t('tax.status.unknownIncome') };
       const hasNoIncome = calcTrace.formula === 'cumulative' && calcTrace.quarterIncomeMinor === 0;
       return { icon: 'minus-circle', label: t(hasNoIncome ? 'tax.status.noIncome' : 'tax.status.nothingToPay') };
     }

@@ -4,6 +4,7 @@ import { countDaysBetween, getYear, shiftMonths, type DateRange, type IsoDate } 
 import { getObligationPeriod } from '../tax/obligation';
 import { getRuleYear } from '../tax/ruleYears';
 import { getRemainingAmount, isCoveredByStatements, isSameAmount, TOLERANCE_MINOR, type Balance } from './balance';
+import { isDoubtfulPrepayment } from './prepayments';
 import type { TaxTransfer } from './types';
 
 /** A bank books a transfer made on Friday evening on Monday. */
@@ -95,10 +96,13 @@ function allocateToLink(funds: Funds, { kind }: TaxTransfer, target: Balance): v
 }
 
 function allocateToPeriod(funds: Funds, period: DateRange, balances: readonly Balance[]): void {
-  const targets = balances.filter(({ obligation }) => intersectRanges(period, getObligationPeriod(obligation)));
-  allocateToTargets(funds, targets);
-  const calculatedPeriods = targets.map(({ obligation }) => getObligationPeriod(obligation));
-  if (findUncoveredRanges(period, calculatedPeriods).length > 0) funds.availableMinor = 0;
+  const getPeriod = ({ obligation }: Balance) => getObligationPeriod(obligation);
+  const spansPeriod = (targets: Balance[]) => findUncoveredRanges(period, targets.map(getPeriod)).length === 0;
+  const overlapping = balances.filter((balance) => intersectRanges(period, getPeriod(balance)));
+  // A month's advance must not go to the over-limit tax of the quarter around it.
+  const contained = overlapping.filter((balance) => findUncoveredRanges(getPeriod(balance), [period]).length === 0);
+  allocateToTargets(funds, spansPeriod(contained) ? contained : overlapping);
+  if (!spansPeriod(overlapping)) funds.availableMinor = 0;
 }
 
 /** The statement row of a marked payment must replace the mark before an older debt can take it. */
@@ -117,18 +121,32 @@ function precedesRuleYears({ date, isSurplus }: Funds, { obligation }: Balance, 
   return obligation.kind !== 'esv' || date < shiftMonths(obligation.periodStart, 1);
 }
 
+/** Allocates oldest first, and stops at the first obligation that `funds` may not really prepay. */
+function carryForward(funds: Funds, balances: readonly Balance[], regDate: IsoDate): void {
+  for (const target of balances) {
+    const { payment, date, availableMinor: surplusMinor } = funds;
+    if (surplusMinor === 0) return;
+    if (!isEligibleBalance(funds, target)) continue;
+    if (payment && isDoubtfulPrepayment({ payment, surplusMinor, target }, balances, regDate)) {
+      target.unconfirmedSurplus = { date, amountMinor: surplusMinor };
+      return;
+    }
+    allocateOldestFirst(funds, [target]);
+  }
+}
+
 /** A refunded overpayment is taken from what `funds` had left after the obligations that were due by then. */
-function allocateRemainder(funds: Funds, balances: readonly Balance[], refunds: Funds[]): void {
+function allocateRemainder(funds: Funds, balances: readonly Balance[], refunds: Funds[], regDate: IsoDate): void {
   for (const refund of refunds.filter(({ date }) => date >= funds.date)) {
     const earlierBalances = balances.filter(
       ({ obligation }) => obligation.windowStartDate <= funds.date || obligation.dueDate < refund.date,
     );
-    allocateOldestFirst(funds, earlierBalances);
+    carryForward(funds, earlierBalances, regDate);
     const refundedMinor = Math.min(funds.availableMinor, refund.availableMinor);
     funds.availableMinor -= refundedMinor;
     refund.availableMinor -= refundedMinor;
   }
-  allocateOldestFirst(funds, balances);
+  carryForward(funds, balances, regDate);
 }
 
 function createFunds(payment: TaxTransfer) {
@@ -171,6 +189,6 @@ export function allocatePayments(
   const refundFunds = refunds.map(createFunds);
   const remainders = paymentFunds.filter((funds) => !precedesRuleYears(funds, balances[0], regDate));
   for (const funds of sortBy([...remainders, ...listCredits(balances)], ({ date }) => date)) {
-    allocateRemainder(funds, balances, refundFunds);
+    allocateRemainder(funds, balances, refundFunds, regDate);
   }
 }

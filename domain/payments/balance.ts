@@ -2,7 +2,7 @@ import { sortBy, sumBy } from '../collections';
 import { findUncoveredRanges } from '../dateRanges';
 import { shiftDays, shiftMonths, type DateRange, type IsoDate } from '../dates';
 import type { CalculatedObligation } from '../tax/types';
-import type { Allocation, ObligationMark } from './types';
+import type { Allocation, Obligation, ObligationMark } from './types';
 
 /** Amounts that differ by no more than this are equal. */
 export const TOLERANCE_MINOR = 1_00;
@@ -11,7 +11,7 @@ export const TOLERANCE_MINOR = 1_00;
 const GRACE_DAY_COUNT = 7;
 
 /** One obligation while payments are being allocated to it. */
-export interface Balance {
+export interface Balance extends Pick<Obligation, 'unconfirmedSurplus'> {
   obligation: CalculatedObligation;
   /** Not yet settled by a payment, credit or mark. */
   openMinor: number;

@@ -41,11 +41,17 @@ function getReturnStatus({ obligation, mark }: Balance, { today, creationDate }:
   return obligation.dueDate < creationDate ? 'uncovered' : 'overdue';
 }
 
+/** A payment that was made during a quarter says nothing about the part of its income that the app has not seen. */
+function isFullAmountKnown({ obligation, isAmountIncomplete, allocations, mark }: Balance): boolean {
+  if (!isAmountIncomplete || mark) return true;
+  return allocations.some(({ origin, date }) => origin === 'statement' && date >= obligation.windowStartDate);
+}
+
 function getPaymentStatus(balance: Balance, { today, creationDate }: SettlementInput): ObligationStatus {
-  const { obligation, isAmountIncomplete } = balance;
+  const { obligation } = balance;
   const hasPayment = getPaidAmount(balance) > 0;
   const hasRemainder = getRemainingAmount(balance) > 0;
-  if (!hasRemainder && !isAccruing(obligation, today) && (hasPayment || !isAmountIncomplete)) return 'paid';
+  if (!hasRemainder && !isAccruing(obligation, today) && isFullAmountKnown(balance)) return 'paid';
   if (obligation.dueDate >= today) return hasPayment ? 'partly' : 'due';
   const isKnownDebt = hasRemainder && (obligation.dueDate >= creationDate || isCoveredByStatements(balance));
   return isKnownDebt ? 'overdue' : 'uncovered';
@@ -84,5 +90,6 @@ export function settleObligations(input: SettlementInput): Obligation[] {
     status: isTaxKind(balance.obligation.kind) ? getPaymentStatus(balance, input) : getReturnStatus(balance, input),
     isCoveredByStatements: isCoveredByStatements(balance),
     allocations: listAllocations(balance),
+    unconfirmedSurplus: balance.unconfirmedSurplus,
   }));
 }

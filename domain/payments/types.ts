@@ -41,6 +41,8 @@ export interface Obligation extends CalculatedObligation {
   isCoveredByStatements: boolean;
   /** In date order. Their amounts sum to `paidMinor`. */
   allocations: Allocation[];
+  /** The rest of an earlier payment, which settles this obligation only once the user links it. */
+  unconfirmedSurplus?: Pick<Allocation, 'date' | 'amountMinor'>;
 }
 
 export interface TaxObligation extends Obligation {

@@ -1,8 +1,9 @@
-import { isDateInRange, type DateRange } from '../dates';
+import { getYear, isDateInRange, type DateRange, type IsoDate } from '../dates';
 import { listMonthRanges, listQuarterRanges } from '../periods';
 import { getTaxRegime } from '../profiles/getTaxRegime';
+import { getDeadline, type Deadline } from './deadlines';
 import { buildObligation, buildRateLine } from './obligation';
-import { getMaxLocalRate, type RuleYear } from './ruleYears';
+import { getMaxLocalRate, getRuleYear, type RuleYear } from './ruleYears';
 import type { CalculatedObligation, FixedTrace, RateLine, TaxInput } from './types';
 
 function buildFixedTrace(ruleYear: RuleYear, legalReference: string, line: RateLine, monthCount = 1): FixedTrace {
@@ -50,6 +51,18 @@ export function calculateAdvances({ regDate, taxRegimes, ruleYear }: TaxInput): 
     if (group === 3 || period.startDate <= regDate) return [];
     return [buildSingleTaxAdvance(ruleYear, period, group, localRatePercent), buildMilitaryAdvance(ruleYear, period)];
   });
+}
+
+/** The deadlines of this and next year's advances that have no rule year. They are owed although the amount is unknown. */
+export function listUncalculatedAdvances(
+  { regDate, taxRegimes }: Pick<TaxInput, 'regDate' | 'taxRegimes'>,
+  today: IsoDate,
+): Deadline[] {
+  return [getYear(today), getYear(today) + 1]
+    .filter((year) => !getRuleYear(year))
+    .flatMap(listMonthRanges)
+    .filter(({ startDate }) => startDate > regDate && getTaxRegime(taxRegimes, startDate).group !== 3)
+    .map((period) => getDeadline('monthlyAdvance', period));
 }
 
 /** The months that owe ЄСВ, each with its base and amount. The registration month counts in full. */

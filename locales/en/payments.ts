@@ -50,7 +50,7 @@ export const payments = {
     verify: 'Check the amount and details before paying',
     disclaimer:
       'Lichba helps you calculate but does not replace an accountant. Check amounts and accounts against the tax cabinet.',
-    opened: 'The item ticks itself once the statement shows the payment.',
+    opened: 'The item ticks itself once the statement shows the payment. Mark a payment from a personal card yourself.',
     openedAction: 'Did not open? Copy the details',
     notOpened: 'The bank’s app did not open. Pay with the details or the QR code.',
     notOpenedAction: 'Copy the details',
@@ -60,6 +60,11 @@ export const payments = {
     uncovered: 'There is no statement for this period, so you may have paid already. Check before paying twice.',
     possiblePaymentTitle: 'This may be paid already',
     possiblePayment: 'On {{date}} you paid {{amount}} to the budget, but the statement does not say for what.',
+    surplusTitle: 'You may have overpaid',
+    surplus:
+      '{{amount}} is left from your payment of {{date}}. It may have gone to an older debt, so it is not counted. If it was an advance, link the payment.',
+    esvSurplus:
+      '{{amount}} is left from your payment of {{date}}. It may be a contribution above the minimum or an older debt, so it is not counted. If it was an advance, link the payment.',
     possiblePaymentAction: 'Review',
     settlement: 'Already paid?',
     settlementHint: 'Link a payment or mark it by hand',
@@ -79,6 +84,7 @@ export const payments = {
     matchedTo: 'Counted towards',
     openReturn: 'Go to the return',
     uncovered: 'No statement covers the days when this was due, so Lichba does not count it as a debt.',
+    unseenPayment: 'If you have paid, add a recent statement or mark the payment yourself.',
     unknownFiling: 'This was due before you started using Lichba, so it does not know whether it was filed.',
   },
   link: {

@@ -21,6 +21,7 @@ export const tax = {
     unknownFiling: 'No record of filing',
     accruing: 'Quarter in progress',
     upcoming: 'Upcoming',
+    unknownIncome: 'Income not known yet',
     noIncome: 'No income found',
     nothingToPay: 'Nothing to pay',
     today: 'Today is the last day',
@@ -29,6 +30,7 @@ export const tax = {
     daysLeft_other: '{{count}} days left',
   },
   completeness: {
+    cashOnly: 'Only cash is counted. If you were also paid to an account, add its statement.',
     gapsTitle: 'The amount may be higher',
     gap: 'No statement for {{dates}}.',
     sourceGap: '{{source}}: no statement for {{dates}}.',

@@ -21,6 +21,7 @@ export const tax = {
     unknownFiling: 'Немає даних про подання',
     accruing: 'Квартал триває',
     upcoming: 'Попереду',
+    unknownIncome: 'Дохід ще невідомий',
     noIncome: 'Доходу не знайдено',
     nothingToPay: 'Нічого сплачувати',
     today: 'Сьогодні останній день',
@@ -31,6 +32,7 @@ export const tax = {
     daysLeft_other: 'Залишилося {{count}} дня',
   },
   completeness: {
+    cashOnly: 'Враховано лише готівку. Якщо гроші надходили й на рахунок, додайте виписку.',
     gapsTitle: 'Сума може бути більшою',
     gap: 'Немає виписки за {{dates}}.',
     sourceGap: '{{source}}: немає виписки за {{dates}}.',

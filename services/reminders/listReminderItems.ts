@@ -1,6 +1,8 @@
+import { selectProfile } from '@/db/profiles';
 import type { Obligation } from '@/domain/payments/types';
 import type { ReminderDates } from '@/domain/reminders/planReminders';
 import type { Language } from '@/domain/settings';
+import { listUncalculatedAdvances } from '@/domain/tax/fixedObligations';
 import { isTaxKind } from '@/domain/tax/kinds';
 import { i18n } from '@/locales/i18n';
 import { createDateFormats } from '@/utils/format';
@@ -16,18 +18,14 @@ import type { NotificationTarget } from './notifier';
 export interface ReminderItem extends ReminderDates {
   title: string;
   amountMinor: number;
-  wording: 'return' | 'payment' | 'minimumPayment' | 'unknownPayment';
+  wording: 'return' | 'payment' | 'minimumPayment' | 'unknownPayment' | 'uncalculatedPayment';
   target: NotificationTarget;
 }
 
-/** Undefined when nothing is left to do. A tax that is zero only because its income is unknown is still open. */
-function getWording(dependencies: CoreDependencies, obligation: Obligation): ReminderItem['wording'] | undefined {
-  const { kind, status, profileId, paidMinor, remainingMinor, windowStartDate } = obligation;
-  if (!isTaxKind(kind)) return status === 'paid' ? undefined : 'return';
-  const isFinal = isAmountFinal(dependencies, profileId, obligation);
-  if (remainingMinor > 0) return isFinal ? 'payment' : 'minimumPayment';
-  const mayBecomeDue = !isFinal && (paidMinor === 0 || getToday(dependencies) < windowStartDate);
-  return mayBecomeDue ? 'unknownPayment' : undefined;
+function getWording(dependencies: CoreDependencies, obligation: Obligation): ReminderItem['wording'] {
+  if (!isTaxKind(obligation.kind)) return 'return';
+  if (obligation.remainingMinor === 0) return 'unknownPayment';
+  return isAmountFinal(dependencies, obligation.profileId, obligation) ? 'payment' : 'minimumPayment';
 }
 
 function getTarget({ id, kind, profileId, remainingMinor }: Obligation): NotificationTarget {
@@ -48,18 +46,26 @@ export function listReminderItems(
   const isAhead = ({ dueDate }: ReminderDates) => dueDate >= today;
 
   const obligationItems = getObligations(dependencies, profileId)
+    .filter((obligation) => isAhead(obligation) && obligation.status !== 'paid')
+    .map((obligation) => ({
+      ...obligation,
+      wording: getWording(dependencies, obligation),
+      title: getFullTitle(obligation),
+      amountMinor: obligation.remainingMinor,
+      target: getTarget(obligation),
+    }));
+  const advanceItems = listUncalculatedAdvances(selectProfile(dependencies.database, profileId), today)
     .filter(isAhead)
-    .flatMap((obligation) => {
-      const wording = getWording(dependencies, obligation);
-      if (!wording) return [];
-      return {
-        ...obligation,
-        wording,
-        title: getFullTitle(obligation),
-        amountMinor: obligation.remainingMinor,
-        target: getTarget(obligation),
-      };
-    });
+    .map((deadline): ReminderItem => ({
+      ...deadline,
+      wording: 'uncalculatedPayment',
+      title: t('tax.titleWithPeriod', {
+        title: t('reminders.advances'),
+        period: formatMonth(deadline.windowStartDate),
+      }),
+      amountMinor: 0,
+      target: { profileId, screen: 'home' },
+    }));
   const payrollItems = listPayrollPayments(dependencies, profileId)
     .filter(isAhead)
     .map(({ monthStart, ...payment }): ReminderItem => ({
@@ -68,5 +74,5 @@ export function listReminderItems(
       title: t('tax.titleWithPeriod', { title: t('reports.payroll.taxesTitle'), period: formatMonth(monthStart) }),
       target: { profileId, screen: 'payroll', monthStart },
     }));
-  return [...obligationItems, ...payrollItems];
+  return [...obligationItems, ...advanceItems, ...payrollItems];
 }

@@ -6,17 +6,19 @@ import type { CoreDependencies } from '../dependencies';
 import { getToday } from '../getToday';
 import { getObligations } from '../payments/getObligations';
 import { isAmountFinal } from './getIncomeCompleteness';
+import { isCashOnly } from './isCashOnly';
 
 export interface PaymentStep {
   state: 'payment';
   obligation: Obligation;
-  isAmountFinal: boolean;
+  /** Why the amount or the status may be wrong. */
+  caveat?: 'mayBePaid' | 'mayRise' | 'cashOnly';
   sameDayPayments: Obligation[];
 }
 
 export interface IdleStep {
-  /** `needsStatement`: nothing is known to be due, but the statements do not prove it. */
-  state: 'needsStatement' | 'allPaid' | 'nothingDue';
+  /** `needsStatement` and `cashOnly`: nothing is known to be due, but no statement proves it. */
+  state: 'needsStatement' | 'cashOnly' | 'allPaid' | 'nothingDue';
   upcoming?: Obligation;
 }
 
@@ -29,13 +31,20 @@ export function getNextStep(dependencies: CoreDependencies, profileId: string): 
   const obligations = sortBy(getObligations(dependencies, profileId), ({ safePaymentDate }) => safePaymentDate);
   const startedTaxes = obligations.filter(({ kind, windowStartDate }) => isTaxKind(kind) && windowStartDate <= today);
   const hasFinalAmount = (obligation: Obligation) => isAmountFinal(dependencies, profileId, obligation);
+  const hasOnlyCash = isCashOnly(dependencies, profileId);
+
+  function getCaveat(payment: Obligation): PaymentStep['caveat'] {
+    if (payment.status === 'overdue' && !payment.isCoveredByStatements) return 'mayBePaid';
+    if (hasFinalAmount(payment)) return undefined;
+    return hasOnlyCash ? 'cashOnly' : 'mayRise';
+  }
 
   const [obligation, ...laterPayments] = startedTaxes.filter(
     ({ status, remainingMinor }) => remainingMinor > 0 && status !== 'uncovered',
   );
   if (obligation) {
     const sameDayPayments = laterPayments.filter(({ dueDate }) => dueDate === obligation.dueDate);
-    return { state: 'payment', obligation, sameDayPayments, isAmountFinal: hasFinalAmount(obligation) };
+    return { state: 'payment', obligation, sameDayPayments, caveat: getCaveat(obligation) };
   }
 
   const upcoming = obligations.find(({ kind, status, dueDate, windowStartDate, calcTrace }) => {
@@ -44,6 +53,6 @@ export function getNextStep(dependencies: CoreDependencies, profileId: string): 
   });
   const recentTaxes = startedTaxes.filter(({ dueDate }) => dueDate >= shiftMonths(today, -RECENT_MONTH_COUNT));
   if (recentTaxes.some((tax) => tax.status === 'uncovered' || !hasFinalAmount(tax)))
-    return { state: 'needsStatement', upcoming };
+    return { state: hasOnlyCash ? 'cashOnly' : 'needsStatement', upcoming };
   return { state: recentTaxes.some(({ paidMinor }) => paidMinor > 0) ? 'allPaid' : 'nothingDue', upcoming };
 }

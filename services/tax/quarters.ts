@@ -9,10 +9,10 @@ import {
   type DateRange,
   type IsoDate,
 } from '@/domain/dates';
+import { isOpen } from '@/domain/payments/checklist';
 import type { Obligation } from '@/domain/payments/types';
 import { getMonthRange, getQuarter, getQuarterRange, shiftQuarters, type Quarter } from '@/domain/periods';
 import { getTaxRegime } from '@/domain/profiles/getTaxRegime';
-import { isTaxKind } from '@/domain/tax/kinds';
 import { getRuleYear, RULE_YEARS_RANGE } from '@/domain/tax/ruleYears';
 import { sumIncome } from '@/domain/tax/yearToDateTotals';
 import type { CoreDependencies } from '../dependencies';
@@ -26,11 +26,6 @@ export interface QuarterChoices {
   /** The quarters that have something to pay or file now. */
   openQuarters: Quarter[];
   defaultQuarter: Quarter;
-}
-
-function isOpenOn(today: IsoDate, { kind, status, remainingMinor, windowStartDate }: Obligation): boolean {
-  if (windowStartDate > today || status === 'paid' || status === 'uncovered') return false;
-  return !isTaxKind(kind) || remainingMinor > 0;
 }
 
 function filterByQuarter(obligations: Obligation[], quarter: Quarter): Obligation[] {
@@ -47,7 +42,7 @@ export function getQuarterChoices(dependencies: CoreDependencies, profileId: str
   while (getQuarterRange(quarters[quarters.length - 1]).startDate > earliestDate)
     quarters.push(shiftQuarters(quarters[0], -quarters.length));
 
-  const openObligations = getObligations(dependencies, profileId).filter((obligation) => isOpenOn(today, obligation));
+  const openObligations = getObligations(dependencies, profileId).filter((obligation) => isOpen(obligation, today));
   const openQuarters = quarters.filter((quarter) => filterByQuarter(openObligations, quarter).length > 0);
 
   // Groups 1-2 pay within the running quarter; group 3 settles the quarter that has just ended.

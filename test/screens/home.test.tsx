@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { markObligation } from '@/services/payments/corrections';
+import { getChecklist } from '@/services/payments/getChecklist';
+import { addManualEntry } from '@/services/transactions/manualEntries';
 import { createTestEnvironment } from '../support/environment';
 import { chooseQuarter, getHero, getPeriodRow } from '../support/home';
-import { openScreen, renderApp, resumeApp } from '../support/screens';
+import { buildPaymentRow, ESV_Q2, ESV_Q3 } from '../support/payments';
+import { openScreen, pressControl, renderApp, resumeApp } from '../support/screens';
 import { buildRow, importFixture, importRows } from '../support/statements';
 import { payObligations } from '../support/taxPayments';
 
@@ -29,6 +33,19 @@ describe('the hero card', () => {
     expect(getHero()).toHaveTextContent(/Прострочений платіж/);
   });
 
+  it('asks for a recent statement when a deadline passes after the last one ends', async () => {
+    const environment = await createTestEnvironment();
+    await importRows(environment, [], SINCE_JULY);
+    markObligation(environment.dependencies, environment.profile.id, ESV_Q2, '2026-07-10');
+    environment.clock.setDate('2026-10-20');
+    await renderApp(environment);
+    expect(getHero()).toHaveTextContent(/Виписки за ці дні немає/);
+
+    await pressControl('Уже сплатили?');
+
+    expect(screen.getByText(/додайте свіжу виписку або позначте сплату вручну/)).toBeOnTheScreen();
+  });
+
   it('says that all is paid and names the next date', async () => {
     const environment = await createTestEnvironment({ group: 2, regDate: '2026-09-10' });
     await payObligations(environment, ({ windowStartDate }) => windowStartDate === '2026-10-01');
@@ -42,6 +59,50 @@ describe('the hero card', () => {
 
     expect(getHero()).toHaveTextContent(/^Додайте виписку/);
   });
+});
+
+describe('with only cash', () => {
+  async function createCashEnvironment(options) {
+    const environment = await createTestEnvironment(options);
+    const entry = { klass: 'income', date: '2026-09-10', amountMinor: 20_000_00, description: 'Виручка' };
+    addManualEntry(environment.dependencies, environment.profile.id, entry);
+    return environment;
+  }
+
+  it('asks group 1 for no statement once every item is marked as paid', async () => {
+    const environment = await createCashEnvironment({ group: 1 });
+    const { dependencies, profile } = environment;
+    for (const { id } of getChecklist(dependencies, profile.id).open)
+      markObligation(dependencies, profile.id, id, '2026-10-12');
+    await renderApp(environment);
+
+    expect(getHero()).toHaveTextContent(/^Зараз платити нічого.*листопад 2026, до 20 листопада$/);
+  });
+
+  it('tells group 3 that its tax counts only cash', async () => {
+    await renderApp(await createCashEnvironment({ date: '2026-11-02' }));
+
+    expect(getHero()).toHaveTextContent(/1 000,00 ₴Єдиний податок.*Враховано лише готівку/);
+  });
+});
+
+it('lists the unknown and the unverified tax after a statement that ends in March', async () => {
+  const environment = await createTestEnvironment();
+  await importFixture(environment, 'basic-20-rows.csv');
+  await renderApp(environment);
+
+  expect(screen.getByTestId('checklist')).toHaveTextContent(
+    /до 19 листопадаДохід ще невідомий.*Єдиний податок10 000,00 ₴I квартал 2026 · до 20 травняНемає виписки/,
+  );
+});
+
+it('offers the excess of an earlier ЄСВ payment on the Pay sheet', async () => {
+  const environment = await createTestEnvironment();
+  await importRows(environment, [buildPaymentRow(environment, ESV_Q2, '2026-07-10', { amountMinor: -13_200_00 })]);
+  await renderApp(environment);
+  await openScreen('Pay', { obligationId: ESV_Q3 });
+
+  expect(screen.getByText(/Від платежу 10.07.2026 лишилося 7 492,98 ₴/)).toBeOnTheScreen();
 });
 
 describe('in January 2027', () => {

@@ -61,6 +61,20 @@ describe('statuses', () => {
     ).toEqual([['partly', 0]]);
   });
 
+  it.each([
+    ['2026-04-12', 'partly'],
+    ['2026-05-21', 'uncovered'],
+  ])('on %s a quarter paid in February, with no statement for March, is %s', (today, status) => {
+    const options = {
+      group: 3,
+      coverage: [{ startDate: '2026-01-01', endDate: '2026-02-28' }],
+      incomes: { '2026-01-15': 100_000_00 },
+      payments: [buildTax('2026-02-25', 5_000_00, 'за 1 квартал 2026')],
+    };
+
+    expect(listStates([TAX_Q1], { ...options, today })).toEqual([[status, 0]]);
+  });
+
   it('closes a covered quarter without income and leaves an uncovered one unknown', () => {
     expect(listStates([TAX_Q4, TAX_Q1], { group: 3, today: '2026-06-01' })).toEqual([['uncovered', 0], PAID]);
   });
@@ -110,6 +124,17 @@ describe('periods', () => {
     const payments = [buildAdvance('2026-02-16', 'ЄП за лютий')];
 
     expect(listStates([JANUARY, FEBRUARY], { today: '2026-02-17', payments })).toEqual([['overdue', 1_729_40], PAID]);
+  });
+
+  it('does not settle the over-limit tax with a late advance for a month of its quarter', () => {
+    const options = {
+      today: '2026-04-10',
+      statementStartDate: '2026-03-10',
+      incomes: { '2026-03-15': 7_221_598_00 },
+      payments: [buildAdvance('2026-04-05', 'за березень')],
+    };
+
+    expect(listStates([MARCH, TAX_Q1], options)).toEqual([PAID, ['due', 1_500_00]]);
   });
 
   it('pays the oldest covered debt when no period is named', () => {

@@ -33,6 +33,8 @@ it('ticks the three payments of the PrivatBank statement and invents no debt', a
   expect(listItems(environment, 'open')).toEqual([
     [ESV_Q3, 'due', 0, 5_707_02],
     [DECLARATION, 'due', 0, 0],
+    ['singleTax:2026-07-01:2026-09-30', 'due', 0, 0],
+    ['military:2026-07-01:2026-09-30', 'due', 0, 0],
   ]);
 });
 

@@ -40,7 +40,7 @@ it('reminds at 09:00 on the first day, three days before and on the last day', a
 });
 
 it('adds the Friday before a weekend deadline', async () => {
-  const notifications = await listScheduled(await createPermittedEnvironment({ group: 2 }), /за грудень/);
+  const notifications = await listScheduled(await createPermittedEnvironment({ group: 2 }), /за грудень 2026/);
 
   expect(notifications.map(({ date }) => date)).toEqual(['2026-12-01', '2026-12-17', '2026-12-18', '2026-12-20']);
 });
@@ -73,6 +73,22 @@ it.each([
   });
 
   expect((await listScheduled(environment, /Єдиний податок за III/))[0].body).toContain(expected);
+});
+
+it('reminds group 2 of the January 2027 advances, which have no rules', async () => {
+  const environment = await createPermittedEnvironment({ group: 2, date: '2027-01-07' });
+
+  expect(await listScheduled(environment, /за січень 2027/)).toMatchObject([
+    { date: '2027-01-17' },
+    {
+      date: '2027-01-20',
+      body: 'Єдиний податок і військовий збір за січень 2027: до 20 січня, якщо ще не сплатили. Суми — в Електронному кабінеті',
+    },
+  ]);
+});
+
+it('reminds group 3 of no advance in 2027', async () => {
+  expect(await listScheduled(await createPermittedEnvironment({ date: '2027-01-07' }), /за січень/)).toEqual([]);
 });
 
 it('cancels the reminders of a paid obligation', async () => {

@@ -1,0 +1,89 @@
+import { buildMark, buildTransfer, listSettledObligations, listStates } from './support';
+
+const MAY = 'singleTax:2026-05-01:2026-05-31';
+const JUNE = 'singleTax:2026-06-01:2026-06-30';
+const JULY = 'singleTax:2026-07-01:2026-07-31';
+const AUGUST = 'singleTax:2026-08-01:2026-08-31';
+const SEPTEMBER = 'singleTax:2026-09-01:2026-09-30';
+const ESV_Q2 = 'esv:2026-04-01:2026-06-30';
+const ESV_Q3 = 'esv:2026-07-01:2026-09-30';
+const PAID = ['paid', 0];
+const ADVANCE_DUE = ['due', 1_729_40];
+const ESV_DUE = ['due', 5_707_02];
+
+describe('three advances in one transfer at the start of the first statement', () => {
+  const buildOptions = (purpose = '', overrides = {}) => ({
+    today: '2026-08-03',
+    statementStartDate: '2026-07-01',
+    payments: [buildTransfer('singleTax', '2026-07-06', 5_188_20, purpose, overrides)],
+  });
+
+  it.each([
+    ['no period', '', {}],
+    ['an earlier month in the purpose', 'за травень', {}],
+    ['a link to an earlier month', '', { linkedObligationId: MAY }],
+  ])('tick no later month with %s', (_name, purpose, overrides) => {
+    expect(listStates([JULY, AUGUST], buildOptions(purpose, overrides))).toEqual([PAID, ADVANCE_DUE]);
+  });
+
+  it('are offered on the next month', () => {
+    expect(listSettledObligations(buildOptions()).filter(({ unconfirmedSurplus }) => unconfirmedSurplus)).toMatchObject(
+      [{ id: AUGUST, unconfirmedSurplus: { date: '2026-07-06', amountMinor: 3_458_80 } }],
+    );
+  });
+
+  it.each([
+    ['the purpose names them', buildOptions('за 3 квартал')],
+    ['the user links the transfer to one of them', buildOptions('', { linkedObligationId: AUGUST })],
+    ['the month before is marked as paid', { ...buildOptions(), marks: [buildMark(JUNE, '2026-06-19', 1_729_40)] }],
+    ['nothing was owed before', { ...buildOptions(), regDate: '2026-06-10' }],
+  ])('tick the later months when %s', (_name, options) => {
+    expect(listStates([JULY, AUGUST, SEPTEMBER], options)).toEqual([PAID, PAID, PAID]);
+  });
+});
+
+it.each([2025, 2026])('prepays no quarter of %i with what may be the tax on the unseen quarter before it', (year) => {
+  const options = {
+    group: 3,
+    today: `${year}-07-01`,
+    statementStartDate: `${year}-01-01`,
+    incomes: { [`${year}-02-10`]: 200_000_00, [`${year}-05-10`]: 100_000_00 },
+    payments: [buildTransfer('singleTax', `${year}-05-15`, 18_340_00)],
+  };
+
+  expect(listStates([`singleTax:${year}-04-01:${year}-06-30`], options)).toEqual([['due', 5_000_00]]);
+});
+
+describe('ЄСВ above the minimum', () => {
+  const buildEsv = (date, amountMinor, ...rest) => buildTransfer('esv', date, amountMinor, ...rest);
+  const listEsvStates = (payments) =>
+    listStates([ESV_Q2, ESV_Q3], { today: '2026-10-12', regDate: '2026-04-01', payments });
+
+  it.each([
+    [13_200_00, 'за 2 квартал'],
+    [11_414_04, 'за 2 квартал'],
+    [13_200_00, ''],
+  ])('leaves the next quarter due after a payment of %i with purpose "%s"', (amountMinor, purpose) => {
+    expect(listEsvStates([buildEsv('2026-07-10', amountMinor, purpose)])).toEqual([PAID, ESV_DUE]);
+  });
+
+  it.each([4_400_00, 3_804_68])('leaves the next quarter due after monthly payments of %i', (amountMinor) => {
+    const payments = ['за квітень', 'за травень', 'за червень'].map((purpose, index) =>
+      buildEsv(`2026-0${index + 5}-10`, amountMinor, purpose),
+    );
+
+    expect(listEsvStates(payments)).toEqual([PAID, ESV_DUE]);
+  });
+
+  it('carries the excess of a rounded payment', () => {
+    expect(listEsvStates([buildEsv('2026-07-10', 6_000_00, 'за 2 квартал')])).toEqual([PAID, ['partly', 5_414_04]]);
+  });
+
+  it.each([
+    ['two quarters with no period', [buildEsv('2026-07-10', 11_414_04)]],
+    ['an excess that the user links', [buildEsv('2026-07-10', 13_200_00, '', { linkedObligationId: ESV_Q3 })]],
+    ['a repeated purpose', ['2026-07-10', '2026-09-25'].map((date) => buildEsv(date, 5_707_02, 'за 2 квартал'))],
+  ])('prepays the next quarter with %s', (_name, payments) => {
+    expect(listEsvStates(payments)).toEqual([PAID, PAID]);
+  });
+});
