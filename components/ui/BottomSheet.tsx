@@ -14,7 +14,8 @@ export function BottomSheet(props: SheetProps) {
       statusBarTranslucent
       navigationBarTranslucent
       visible={!isContentHidden}
-      animationType="fade"
+      // iOS drops a modal that opens while another is still animating out, so SheetLayout animates instead.
+      animationType="none"
       onRequestClose={() => props.onClose()}
     >
       <SheetLayout {...props} />

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { AppText } from './AppText';
@@ -15,10 +16,17 @@ export interface SheetProps {
   onClose: () => void;
 }
 
+const SLIDE_DISTANCE = sizes.control;
+const SLIDE_DURATION_MS = 180;
+
 /** The scrim and panel shared by `BottomSheet` and `SheetScreen`. */
 export function SheetLayout({ title, subtitle, children, footer, onClose }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const offset = useSharedValue(SLIDE_DISTANCE);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  useEffect(() => offset.set(withTiming(0, { duration: SLIDE_DURATION_MS })), [offset]);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}>
@@ -29,7 +37,11 @@ export function SheetLayout({ title, subtitle, children, footer, onClose }: Shee
         onPress={() => onClose()}
         style={StyleSheet.absoluteFill}
       />
-      <View onAccessibilityEscape={onClose} testID="sheet" style={[styles.panel, { paddingBottom: insets.bottom }]}>
+      <Animated.View
+        onAccessibilityEscape={onClose}
+        testID="sheet"
+        style={[styles.panel, { paddingBottom: insets.bottom }, slideStyle]}
+      >
         <View style={styles.header}>
           <View style={styles.titles}>
             <AppText role="heading" variant="header">
@@ -47,13 +59,19 @@ export function SheetLayout({ title, subtitle, children, footer, onClose }: Shee
           {children}
         </ScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </View>
+      </Animated.View>
     </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  scrim: {
+    flex: 1,
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: colors.scrim,
+  },
   panel: {
     width: '100%',
     maxWidth: sizes.maxContentWidth,
