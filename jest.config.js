@@ -1,10 +1,11 @@
 const expoPreset = require('jest-expo/jest-preset');
 
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+const babelTransform = ['babel-jest', { presets: ['babel-preset-expo'] }];
 
 const nodeProject = {
   testEnvironment: 'node',
-  transform: { '\\.tsx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+  transform: { '\\.tsx?$': babelTransform },
   moduleNameMapper,
 };
 
@@ -15,6 +16,8 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'unit',
+      // A global lookup crosses Jest's VM boundary, which dominates drizzle's query building.
+      sandboxInjectedGlobals: ['Object', 'Array', 'Math'],
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       testPathIgnorePatterns: ['/test/emulator/'],
     },
@@ -25,6 +28,7 @@ module.exports = {
       transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
         pattern.replace('|expo|', '|expo|@notifee|d3-|internmap|'),
       ),
+      transform: { '\\.mjs$': babelTransform },
       setupFilesAfterEnv: ['<rootDir>/test/support/setupScreens.ts'],
       testMatch: ['<rootDir>/test/**/*.test.tsx'],
       moduleNameMapper,

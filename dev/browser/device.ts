@@ -41,7 +41,12 @@ export function createBrowserDevice(storage: DevStorage) {
     printer,
     haptics: { signalSuccess: () => console.info('Haptic: success') },
     biometrics: {
-      authenticateUser: async () => storage.readValue<AuthenticationResult>(BIOMETRICS_RESULT_KEY, 'confirmed'),
+      // The result applies to one prompt; a lasting refusal would lock the dev menu away too.
+      async authenticateUser() {
+        const result = storage.readValue<AuthenticationResult>(BIOMETRICS_RESULT_KEY, 'confirmed');
+        storage.writeValue(BIOMETRICS_RESULT_KEY, 'confirmed');
+        return result;
+      },
     },
     storeReview: { requestReview: async () => console.info('Rating prompt requested') },
   } satisfies DeviceDependencies;

@@ -43,9 +43,9 @@ export function DeviceMenu({ preview, applyChange }: DevMenuProps) {
           />
         </RowGroup>
       </Section>
-      <Section title="Biometrics result" variant="label">
+      <Section title="Next biometrics result" variant="label">
         <SegmentedControl
-          label="Biometrics result"
+          label="Next biometrics result"
           options={BIOMETRICS_OPTIONS}
           value={storage.readValue<string>(BIOMETRICS_RESULT_KEY, 'confirmed')}
           onChange={(result) => applyChange(() => storage.writeValue(BIOMETRICS_RESULT_KEY, result))}
