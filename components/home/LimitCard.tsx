@@ -1,13 +1,18 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '@/constants/theme';
+import { usePaidAccess } from '@/hooks/account/usePaidAccess';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
 import { useDataQuery } from '@/hooks/useDataQuery';
+import { getLimitForecast } from '@/services/insights/getLimitForecast';
 import { getLimitUsage } from '@/services/tax/getLimitUsage';
-import { formatMoney, formatPercent } from '@/utils/format';
+import { formatMoney } from '@/utils/format';
+import { ForecastRow } from '../insights/ForecastRow';
+import { formatLimitShare, LEVEL_TONES, LimitBar } from '../insights/LimitBar';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
-import { Card } from '../ui/Card';
 import { FittedText } from '../ui/FittedText';
-import { ProgressBar } from '../ui/ProgressBar';
+import { RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
 import { Stack } from '../ui/Stack';
 import { LimitNotice } from './LimitNotice';
@@ -16,32 +21,38 @@ interface Props {
   year: number;
 }
 
-const LEVEL_TONES = { normal: 'accent', warning: 'warning', exceeded: 'danger' } as const;
-
 export function LimitCard({ year }: Props) {
   const { t } = useTranslation();
-  const usage = useDataQuery(getLimitUsage, useActiveProfile().id, year);
+  const profileId = useActiveProfile().id;
+  const usage = useDataQuery(getLimitUsage, profileId, year);
+  const forecast = useDataQuery(getLimitForecast, profileId, year);
+  const isPaid = usePaidAccess();
 
   if (!usage) return null;
   const { usedMinor, limitMinor, group, level } = usage;
-  const title = t('home.limit.title', { year });
-  const usedPercent = Math.floor((usedMinor * 100) / limitMinor);
   return (
     <Section
-      title={title}
+      title={t('home.limit.title', { year })}
       testID="limit-card"
-      trailing={<Badge tone={LEVEL_TONES[level]} label={formatPercent(usedPercent)} />}
+      trailing={<Badge tone={LEVEL_TONES[level]} label={formatLimitShare(usedMinor, limitMinor)} />}
     >
-      <Card>
-        <Stack gap="xxs">
-          <FittedText variant="figure">{formatMoney(usedMinor)}</FittedText>
-          <AppText variant="note" color="muted">
-            {t('home.limit.ofLimit', { limit: formatMoney(limitMinor), group })}
-          </AppText>
+      <RowGroup>
+        <Stack style={styles.usage}>
+          <Stack gap="xxs">
+            <FittedText variant="figure">{formatMoney(usedMinor)}</FittedText>
+            <AppText variant="note" color="muted">
+              {t('home.limit.ofLimit', { limit: formatMoney(limitMinor), group })}
+            </AppText>
+          </Stack>
+          <LimitBar usage={usage} forecastMinor={isPaid ? forecast?.forecastMinor : undefined} />
+          <LimitNotice usage={usage} />
         </Stack>
-        <ProgressBar label={title} fraction={usedMinor / limitMinor} color={LEVEL_TONES[level]} />
-        <LimitNotice usage={usage} />
-      </Card>
+        {forecast && <ForecastRow forecast={forecast} />}
+      </RowGroup>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  usage: { padding: spacing.lg },
+});
