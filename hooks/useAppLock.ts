@@ -15,6 +15,8 @@ export function useAppLock() {
   const { appLock } = useSettings();
   const [isLocked, setIsLocked] = useState(appLock);
   const [isActive, setIsActive] = useState(true);
+  // iOS also mounts the app for its background task, when no prompt can be shown.
+  const [hasBeenOpened, setHasBeenOpened] = useState(AppState.currentState !== 'background');
   const isContentHidden = appLock && (isLocked || !isActive);
 
   const unlockApp = useAction(async () => {
@@ -25,10 +27,10 @@ export function useAppLock() {
   useLayoutEffect(() => useLockStore.setState({ isContentHidden }), [isContentHidden]);
 
   useEffect(() => {
-    if (!isLocked) return;
+    if (!isLocked || !hasBeenOpened) return;
     Keyboard.dismiss();
     void promptForUnlock();
-  }, [isLocked]);
+  }, [isLocked, hasBeenOpened]);
 
   useEffect(() => {
     appSwitcher.setPreviewHidden(appLock).catch(logError);
@@ -39,6 +41,7 @@ export function useAppLock() {
     const subscription = AppState.addEventListener('change', (state) => {
       const now = clock.getNow().getTime();
       setIsActive(state === 'active');
+      if (state === 'active') setHasBeenOpened(true);
       if (state === 'background') backgroundTime ??= now;
       if (state !== 'active' || backgroundTime === undefined) return;
       // A clock that was set back must not extend the timeout.

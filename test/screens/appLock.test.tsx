@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { getSettings, updateSettings } from '@/services/settings';
 import { createTestEnvironment } from '../support/environment';
 import { pressControl, renderApp, setAppState } from '../support/screens';
@@ -35,6 +36,17 @@ it.each([
   await setAppState('active');
 
   expect(isHomeVisible()).toBe(expected);
+});
+
+it('asks for authentication only once the user opens an app that the system launched in the background', async () => {
+  const { currentState } = AppState;
+  AppState.currentState = 'background';
+  const { phone } = await renderWithLock('cancelled');
+  AppState.currentState = currentState;
+  phone.authenticationResult = 'confirmed';
+  await setAppState('active');
+
+  expect(isHomeVisible()).toBe(true);
 });
 
 it('covers the content while the app is inactive', async () => {
