@@ -3,6 +3,7 @@ import { ConnectionCard } from '@/components/banks/ConnectionCard';
 import { FileSection } from '@/components/banks/FileSection';
 import { ProviderSection } from '@/components/banks/ProviderSection';
 import { UnconnectedSourceSection } from '@/components/banks/UnconnectedSourceSection';
+import { ReadOnlyNotice } from '@/components/profile/ReadOnlyNotice';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Stack } from '@/components/ui/Stack';
@@ -19,6 +20,7 @@ export function BanksScreen() {
   return (
     <Screen title={t('banks.title')} refresh={refresh}>
       <Stack gap="md">
+        <ReadOnlyNotice />
         {connections.length === 0 && (
           <Notice tone="accent" icon="shield" title={t('banks.intro.title')} message={t('banks.intro.message')} />
         )}

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CredentialFields } from '@/components/banks/CredentialFields';
 import { CredentialInstructions } from '@/components/banks/CredentialInstructions';
+import { ReadOnlyNotice } from '@/components/profile/ReadOnlyNotice';
 import { Button } from '@/components/ui/Button';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { Notice } from '@/components/ui/Notice';
@@ -35,6 +36,7 @@ export function ConnectBankScreen({ route }: ScreenProps<BankRoutes['ConnectBank
       subtitle={t(connectionId ? 'banks.connect.replaceSubtitle' : 'banks.connect.subtitle')}
       footer={footer}
     >
+      <ReadOnlyNotice />
       <CredentialInstructions provider={provider} />
       <CredentialFields provider={provider} form={form} />
       <Notice

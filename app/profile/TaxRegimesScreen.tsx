@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { ReadOnlyNotice } from '@/components/profile/ReadOnlyNotice';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
@@ -27,6 +28,7 @@ export function TaxRegimesScreen() {
         <Button label={t('profile.regimes.add')} icon="plus" onPress={() => navigation.navigate('TaxRegime', {})} />
       }
     >
+      <ReadOnlyNotice />
       <RowGroup>
         {taxRegimes.map((regime) => (
           <ListRow

@@ -44,7 +44,7 @@ export function SettingsScreen() {
       </Section>
       <Section title={t('settings.sections.connections')} variant="label">
         <RowGroup>
-          <SettingsLink route="Banks" icon="credit-card" title={t('settings.banks')} />
+          <SettingsLink route="Banks" icon="credit-card" title={t('banks.title')} />
           <SettingsLink route="SignatureKey" icon="key" title={t('settings.signatureKey')} />
         </RowGroup>
       </Section>

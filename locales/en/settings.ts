@@ -9,7 +9,6 @@ export const settings = {
     developer: 'Our other apps',
   },
   editProfile: 'Edit',
-  banks: 'Banks and statements',
   signatureKey: 'Signature key',
   version: 'Lichba {{version}}',
   lock: {

@@ -9,7 +9,6 @@ export const settings = {
     developer: 'Інші наші застосунки',
   },
   editProfile: 'Редагувати',
-  banks: 'Банки та виписки',
   signatureKey: 'Електронний підпис (КЕП)',
   version: 'Лічба {{version}}',
   lock: {

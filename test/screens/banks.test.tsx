@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+import { SHOP_OWNER } from '@/dev/demo/profiles';
+import { createProfile } from '@/services/profiles/profiles';
 import {
   createBankEnvironment,
   createConnectedEnvironment,
@@ -155,4 +157,19 @@ describe('disconnecting', () => {
 
     expect(listStoredAmounts(environment)).toEqual([]);
   });
+});
+
+it.each([
+  ['Banks', undefined],
+  ['ConnectBank', { provider: 'novapay' }],
+])('says on %s that the profile is read-only', async (routeName, params) => {
+  const environment = await createBankEnvironment('novapay');
+  await environment.account.setPaidAccess(true);
+  createProfile(environment.dependencies, SHOP_OWNER, { group: 2, vatPayer: false });
+  await environment.account.setPaidAccess(false);
+  await renderApp(environment);
+
+  await openScreen(routeName, params);
+
+  expect(screen.getByText(/можна лише переглядати/)).toBeOnTheScreen();
 });
