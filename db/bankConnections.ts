@@ -5,8 +5,8 @@ import { bankConnections } from './schema/bankConnections';
 
 export type BankConnection = typeof bankConnections.$inferSelect;
 
-/** In order of creation; those of all profiles when `profileId` is omitted. */
-export function selectBankConnections(database: Database, profileId?: string): BankConnection[] {
+/** In order of creation, disconnected ones included; those of all profiles when `profileId` is omitted. */
+export function selectStoredConnections(database: Database, profileId?: string): BankConnection[] {
   return database
     .select()
     .from(bankConnections)
@@ -15,13 +15,18 @@ export function selectBankConnections(database: Database, profileId?: string): B
     .all();
 }
 
-export function selectBankConnection(database: Database, connectionId: string): BankConnection | undefined {
-  return database.select().from(bankConnections).where(eq(bankConnections.id, connectionId)).all().at(0);
+/** `selectStoredConnections` without the disconnected ones. */
+export function selectBankConnections(database: Database, profileId?: string): BankConnection[] {
+  return selectStoredConnections(database, profileId).filter((connection) => !connection.isDisconnected);
 }
 
-/** Every IBAN that a connected bank lists for the profile's owner, whether or not its rows are imported. */
+export function selectBankConnection(database: Database, connectionId: string): BankConnection | undefined {
+  return selectBankConnections(database).find(({ id }) => id === connectionId);
+}
+
+/** Every IBAN that a bank has listed for the profile's owner, whether or not its rows are imported. */
 export function selectOwnerIbans(database: Database, profileId: string): string[] {
-  return selectBankConnections(database, profileId).flatMap((connection) => [
+  return selectStoredConnections(database, profileId).flatMap((connection) => [
     ...connection.personalIbans,
     ...selectBankAccounts(database, connection.id).map((account) => account.iban),
   ]);

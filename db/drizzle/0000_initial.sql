@@ -19,6 +19,7 @@ CREATE TABLE `bank_connections` (
 	`provider` text NOT NULL,
 	`owner_name` text NOT NULL,
 	`personal_ibans` text NOT NULL,
+	`is_disconnected` integer DEFAULT false NOT NULL,
 	`status` text DEFAULT 'ok' NOT NULL,
 	`error_code` text,
 	`failure_count` integer DEFAULT 0 NOT NULL,

@@ -12,6 +12,8 @@ export const bankConnections = sqliteTable('bank_connections', {
   ownerName: text('owner_name').notNull(),
   /** The holder's personal accounts. They identify own transfers; their rows are never read. */
   personalIbans: text('personal_ibans', { mode: 'json' }).$type<string[]>().notNull(),
+  /** The credential is gone and the rows were kept. Their classes still depend on the holder's IBANs. */
+  isDisconnected: integer('is_disconnected', { mode: 'boolean' }).notNull().default(false),
   status: text('status', { enum: ['ok', 'error', 'revoked'] })
     .notNull()
     .default('ok'),

@@ -29,7 +29,7 @@ function linkSource(
   { clock, random }: AppDependencies,
   database: Database,
   { profileId, provider }: BankConnection,
-  { id, iban, currency }: BankAccount,
+  { id, iban, currency, syncState: { holds } }: BankAccount,
 ): void {
   const source = findOrCreateBankSource(database, {
     id: random.createId(),
@@ -40,7 +40,12 @@ function linkSource(
     currency,
     createdAt: clock.getNow(),
   });
-  updateBankAccount(database, id, { sourceId: source.id, syncState: INITIAL_SYNC_STATE, lastSyncAt: null });
+  // Every date is read again. Earlier holds stay listed, so that one which has vanished meanwhile is removed.
+  updateBankAccount(database, id, {
+    sourceId: source.id,
+    syncState: { ...INITIAL_SYNC_STATE, holds },
+    lastSyncAt: null,
+  });
 }
 
 /** Brings the stored accounts in line with the bank's list. Call it inside a database transaction. */

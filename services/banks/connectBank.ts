@@ -1,7 +1,7 @@
 import { selectBankAccounts } from '@/db/bankAccounts';
 import {
   insertBankConnection,
-  selectBankConnections,
+  selectStoredConnections,
   updateBankConnection,
   type BankConnection,
 } from '@/db/bankConnections';
@@ -26,21 +26,23 @@ interface ConnectRequest {
   connectionId?: string;
 }
 
-/** The connection that already reads one of `accounts`. A second one would import every row twice. */
+/** The profile's connection that reads, or used to read, one of `accounts`. A second one would import every row twice. */
 function findExistingConnection(
   database: Database,
   { profileId, connectionId }: ConnectRequest,
   accounts: BusinessAccount[],
 ): BankConnection | undefined {
-  const connection = selectBankConnections(database).find(({ id }) =>
+  const connections = selectStoredConnections(database).filter(({ id }) =>
     selectBankAccounts(database, id).some((stored) => accounts.some((account) => isSameAccount(account, stored))),
   );
-  if (connection && connection.profileId !== profileId) {
+  const otherConnection = connections.find((item) => item.profileId !== profileId && !item.isDisconnected);
+  if (otherConnection) {
     throw new AppError(
       'banks.errors.otherProfile',
-      `connectBank: profileId=${connection.profileId} has these accounts`,
+      `connectBank: profileId=${otherConnection.profileId} has these accounts`,
     );
   }
+  const connection = connections.find((item) => item.profileId === profileId);
   if (connectionId && connection?.id !== connectionId) {
     throw new AppError(
       'banks.errors.otherAccounts',
@@ -76,7 +78,7 @@ export async function connectBank(dependencies: AppDependencies, request: Connec
     const connection =
       existingConnection ?? insertBankConnection(database, { id, profileId, provider, ownerName, personalIbans: [] });
     saveAccountList(dependencies, database, connection, accountList);
-    updateBankConnection(database, id, HEALTHY_STATUS);
+    updateBankConnection(database, id, { ...HEALTHY_STATUS, isDisconnected: false });
   });
   return id;
 }

@@ -1,5 +1,5 @@
-import { selectBankAccounts } from '@/db/bankAccounts';
-import { deleteBankConnection, selectBankConnection } from '@/db/bankConnections';
+import { selectBankAccounts, updateBankAccount } from '@/db/bankAccounts';
+import { deleteBankConnection, selectBankConnection, updateBankConnection } from '@/db/bankConnections';
 import { selectSources } from '@/db/sources';
 import type { AppDependencies } from '../dependencies';
 import { deleteBankRows } from '../imports/bankRows';
@@ -7,7 +7,7 @@ import { removeProfileSecret } from '../profiles/secrets';
 import { assertProfileWritable, writeData } from '../profiles/writeProfileData';
 import { getCredentialKey } from './credentials';
 
-/** Removes the connection and its credential. A read-only profile may do so too, but must keep its rows. */
+/** Ends the connection and removes its credential. A read-only profile may do so too, but must keep its rows. */
 export async function disconnectBank(
   dependencies: AppDependencies,
   connectionId: string,
@@ -22,12 +22,18 @@ export async function disconnectBank(
     await removeProfileSecret(dependencies, getCredentialKey(connectionId));
     writeData(dependencies, (database) => {
       const accounts = selectBankAccounts(database, connectionId);
-      deleteBankConnection(database, connectionId);
-      if (!shouldDeleteRows) return;
       // Matched by IBAN, because an account that is no longer chosen has rows but no `sourceId`.
-      for (const { id, provider, iban, currency } of selectSources(database, profileId)) {
-        const isListed = accounts.some((account) => account.iban === iban && account.currency === currency);
-        if (isListed && provider === connection.provider) deleteBankRows(database, id);
+      const sources = selectSources(database, profileId).filter(
+        ({ provider, iban, currency }) =>
+          provider === connection.provider &&
+          accounts.some((account) => account.iban === iban && account.currency === currency),
+      );
+      if (shouldDeleteRows || sources.length === 0) {
+        deleteBankConnection(database, connectionId);
+        for (const { id } of sources) deleteBankRows(database, id);
+      } else {
+        updateBankConnection(database, connectionId, { isDisconnected: true });
+        for (const { id } of accounts) updateBankAccount(database, id, { sourceId: null });
       }
     });
   });

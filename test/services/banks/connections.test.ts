@@ -233,3 +233,54 @@ describe.each(BANK_PROVIDERS)('disconnecting %s', (provider) => {
     expect(selectCoverage(dependencies.database, profile.id)).toEqual([]);
   });
 });
+
+describe('after a disconnect that keeps the rows', () => {
+  async function syncAndDisconnect(operation) {
+    const environment = await createConnectedEnvironment('monobank');
+    environment.bank.addOperation(operation);
+    await syncNow(environment);
+    await disconnectBank(environment.dependencies, getConnection(environment).id, { shouldDeleteRows: false });
+    return environment;
+  }
+
+  it('still classifies a credit from the personal card as an own transfer when another bank is connected', async () => {
+    const counterparty = { name: 'Рахунок 0003', iban: ACCOUNTS.freelancerMonobankCard.iban };
+    const environment = await syncAndDisconnect({ amountMinor: 50_000_00, counterparty, purpose: 'Переказ' });
+    environment.banks.privatbank.clearHistory();
+
+    await connectDemoBank(environment, environment.profile.id, 'privatbank');
+
+    expect(listStoredRows(environment).map((row) => row.klass)).toEqual(['ownTransfer']);
+  });
+
+  it('removes a hold that vanished before the bank was connected again', async () => {
+    const operation = { id: '1', date: '2026-10-08', amountMinor: 555_00 };
+    const environment = await syncAndDisconnect({ ...operation, status: 'pending' });
+    environment.bank.addOperation({ ...operation, status: 'reversed' });
+
+    await connectDemoBank(environment, environment.profile.id, 'monobank');
+
+    expect(listStoredAmounts(environment)).toEqual([]);
+  });
+
+  it('lists the accounts as unconnected', async () => {
+    const { dependencies, profile } = await syncAndDisconnect({ amountMinor: 100 });
+
+    expect(listBankConnections(dependencies, profile.id)).toEqual([]);
+    expect(listUnconnectedSources(dependencies, profile.id).map(({ name }) => name)).toEqual([
+      'monobank UAH ••0002',
+      'monobank USD ••0006',
+    ]);
+  });
+});
+
+it("drops the holder's IBANs when a bank is disconnected before any account was chosen", async () => {
+  const environment = await createBankEnvironment('monobank');
+  const { dependencies, profile, provider } = environment;
+  const credentialStore = enterCredential(environment);
+  const connectionId = await connectBank(dependencies, { profileId: profile.id, provider, credentialStore });
+
+  await disconnectBank(dependencies, connectionId, { shouldDeleteRows: false });
+
+  expect(selectOwnerIbans(dependencies.database, profile.id)).toEqual([]);
+});
