@@ -20,8 +20,14 @@ export function isBlankCell(cell: Cell): boolean {
   return cell === '' || cell === '-' || cell === '—' || cell === '–';
 }
 
+/** Joining makes a new string. A substring can keep all the file text around it in memory. */
 export function parseTextCell(cell: Cell): string {
-  return isBlankCell(cell) ? '' : String(cell).replace(/[\x00-\x1f]+/g, ' ').trim();
+  return isBlankCell(cell)
+    ? ''
+    : String(cell)
+        .split(/[\x00-\x1f]+| /)
+        .join(' ')
+        .trim();
 }
 
 /** Returns minor units. A numeric cell is rounded, since `19.99 * 100` is below 1999. */

@@ -1,20 +1,32 @@
 import { Buffer } from 'buffer';
 import { detect } from 'chardet';
-import { decode } from 'iconv-lite';
+import { decode, getDecoder } from 'iconv-lite';
 
 /** chardet scans its input once per encoding that it knows, so it gets a sample. */
 const SAMPLE_BYTE_COUNT = 1024;
 
-/** Decodes a bank's file or reply and drops its BOM. The only non-Unicode encoding that banks use is windows-1251. */
-export function decodeText(bytes: Uint8Array): string {
+function toBuffer(bytes: Uint8Array): Buffer {
+  return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+}
+
+/** The only non-Unicode encoding that banks use is windows-1251. */
+export function detectEncoding(bytes: Uint8Array): string {
   // Leading ASCII is the same in both encodings and would fill the sample with no evidence.
   const sampleStart = Math.max(
     0,
     bytes.findIndex((byte) => byte > 0x7f),
   );
   const encoding = detect(bytes.subarray(sampleStart, sampleStart + SAMPLE_BYTE_COUNT));
-  return decode(
-    Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength),
-    encoding?.startsWith('UTF') ? encoding : 'windows-1251',
-  );
+  return encoding?.startsWith('UTF') ? encoding : 'windows-1251';
+}
+
+/** Decodes a bank's file or reply and drops its BOM. */
+export function decodeText(bytes: Uint8Array, encoding = detectEncoding(bytes)): string {
+  return decode(toBuffer(bytes), encoding);
+}
+
+/** Returns the function that decodes consecutive chunks of one text. A character may span two chunks. */
+export function createChunkDecoder(encoding: string): (chunk: Uint8Array) => string {
+  const decoder = getDecoder(encoding);
+  return (chunk) => decoder.write(toBuffer(chunk));
 }

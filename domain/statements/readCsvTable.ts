@@ -1,12 +1,15 @@
 import Papa from 'papaparse';
 import { sortBy, sumBy } from '../collections';
 import { isAmountCell, isDateText } from './cells';
+import { createChunkDecoder } from './decodeText';
 import { countHeaderRoles } from './headerVocabulary';
 import type { Table, TableRow } from './types';
 
 const DELIMITERS = [';', '\t', ',', '|'];
-const WINDOW_LENGTH = 65_536;
-const DELIMITER_SAMPLE_LENGTH = 8192;
+const LINE_FEED = 0x0a;
+const CARRIAGE_RETURN = 0x0d;
+const WINDOW_BYTE_COUNT = 32_768;
+const DELIMITER_SAMPLE_BYTE_COUNT = 8192;
 const DELIMITER_SAMPLE_ROW_COUNT = 60;
 
 /** Parses a line alone, so that a stray quote in it cannot absorb the lines that follow. */
@@ -15,8 +18,11 @@ function parseLine(line: string, delimiter: string): string[] {
   return errors.length === 0 ? data[0] : line.split(delimiter).map((cell) => cell.trim().replace(/^"(.*)"$/, '$1'));
 }
 
-function isWholeRow(cells: string[], cellCount: number): boolean {
-  return cells.length >= cellCount && cells.some(isDateText);
+/** Two stray quotes can pair up into a valid cell that holds whole operations. */
+function hasAbsorbedRows(recordText: string, delimiter: string, cellCount: number): boolean {
+  if (!recordText.includes('\n')) return false;
+  const rows = recordText.split('\n').map((line) => line.split(delimiter));
+  return rows.every((cells) => cells.length >= cellCount && cells.some(isDateText));
 }
 
 /** Parses the complete records of `text`. `length` is the count of characters that they take. */
@@ -29,11 +35,9 @@ function parseWindow(text: string, delimiter: string, isLastWindow: boolean): { 
     step({ data, errors, meta }) {
       // The last record may continue in the next window, which starts with it.
       if (!isLastWindow && meta.cursor >= text.length && length > 0) return;
-      const lines = text.slice(length, meta.cursor - Number(text[meta.cursor - 1] === '\n')).split('\n');
-      // Two stray quotes can pair up into a valid cell that holds whole operations.
-      const hasAbsorbedRows = lines.length > 1 && lines.every((line) => isWholeRow(line.split(delimiter), data.length));
-      if (errors.length === 0 && !hasAbsorbedRows) records.push(data);
-      else for (const line of lines) records.push(parseLine(line, delimiter));
+      const recordText = text.slice(length, meta.cursor - Number(text[meta.cursor - 1] === '\n'));
+      if (errors.length === 0 && !hasAbsorbedRows(recordText, delimiter, data.length)) records.push(data);
+      else for (const line of recordText.split('\n')) records.push(parseLine(line, delimiter));
       length = meta.cursor;
     },
   });
@@ -45,21 +49,28 @@ function cleanCell(cell: string): string {
   return cell.startsWith('="') ? cell.trim().slice(2, -1) : cell.trim();
 }
 
-function* readRows(text: string, delimiter: string): Generator<TableRow> {
+/** Decodes one window at a time. On a phone, decoding a whole file takes an array element per character. */
+function* readRows(bytes: Uint8Array, encoding: string, delimiter: string): Generator<TableRow> {
+  const decodeChunk = createChunkDecoder(encoding);
   let rowNumber = 0;
-  for (let offset = 0; offset < text.length;) {
-    const endOffset = text.indexOf('\n', offset + WINDOW_LENGTH) + 1 || text.length;
-    const { records, length } = parseWindow(text.slice(offset, endOffset), delimiter, endOffset === text.length);
+  let text = '';
+  for (let offset = 0; offset < bytes.length; offset += WINDOW_BYTE_COUNT) {
+    const isLastWindow = offset + WINDOW_BYTE_COUNT >= bytes.length;
+    text += decodeChunk(bytes.subarray(offset, offset + WINDOW_BYTE_COUNT));
+    // A BOM recurs inside a file made by joining several exports.
+    text = text.replace(/\r(?=[^\n])/g, '\n').replaceAll('\ufeff', '');
+    const endIndex = isLastWindow ? text.length : text.lastIndexOf('\n') + 1 || text.length;
+    const { records, length } = parseWindow(text.slice(0, endIndex), delimiter, isLastWindow);
     for (const record of records) yield { rowNumber: (rowNumber += 1), cells: record.map(cleanCell) };
-    offset += length;
+    text = text.slice(length);
   }
 }
 
 /** The delimiter that exposes the most column names, dates and amounts. Counting characters would follow the titles. */
-function detectDelimiter(text: string): string {
-  const sample = text.slice(0, DELIMITER_SAMPLE_LENGTH);
+function detectDelimiter(bytes: Uint8Array, encoding: string): string {
+  const sample = bytes.subarray(0, DELIMITER_SAMPLE_BYTE_COUNT);
   const getScore = (delimiter: string) =>
-    sumBy([...readRows(sample, delimiter)].slice(0, DELIMITER_SAMPLE_ROW_COUNT), ({ cells }) => {
+    sumBy([...readRows(sample, encoding, delimiter)].slice(0, DELIMITER_SAMPLE_ROW_COUNT), ({ cells }) => {
       if (cells.length < 2) return 0;
       return cells.some(isDateText) ? Number(cells.some(isAmountCell)) * 2 : countHeaderRoles(cells);
     });
@@ -69,15 +80,14 @@ function detectDelimiter(text: string): string {
   )[0].delimiter;
 }
 
-function countLines(text: string): number {
-  let lineCount = 1;
-  for (let index = text.indexOf('\n'); index >= 0; index = text.indexOf('\n', index + 1)) lineCount += 1;
-  return lineCount;
+function countByte(bytes: Uint8Array, byte: number): number {
+  let count = 0;
+  for (let index = bytes.indexOf(byte); index >= 0; index = bytes.indexOf(byte, index + 1)) count += 1;
+  return count;
 }
 
-export function readCsvTable(fileText: string): Table {
-  // A BOM recurs inside a file made by joining several exports.
-  const text = fileText.replace(/\r(?!\n)/g, '\n').replace(/\ufeff/g, '');
-  const delimiter = detectDelimiter(text);
-  return { readRows: () => readRows(text, delimiter), rowCount: countLines(text), delimiter };
+export function readCsvTable(bytes: Uint8Array, encoding: string): Table {
+  const delimiter = detectDelimiter(bytes, encoding);
+  const lineCount = Math.max(countByte(bytes, LINE_FEED), countByte(bytes, CARRIAGE_RETURN)) + 1;
+  return { readRows: () => readRows(bytes, encoding, delimiter), rowCount: lineCount, delimiter };
 }

@@ -1,11 +1,12 @@
 import { AppError } from '../errors';
-import { decodeText } from './decodeText';
+import { decodeText, detectEncoding } from './decodeText';
 import { assertFileSize, assertRowCount, assertUnpackedSize, assertWorkbookSize } from './fileLimits';
 import { readCsvTable } from './readCsvTable';
 import type { Table } from './types';
 
 const SIGNATURES = { pdf: '%PDF', zip: 'PK\x03\x04', xls: '\xd0\xcf\x11\xe0' };
-const TEXT_SAMPLE_LENGTH = 1024;
+const SAMPLE_BYTE_COUNT = 16_384;
+const BINARY_SAMPLE_LENGTH = 1024;
 
 function loadWorkbookTable(content: Uint8Array | string): Table {
   const { readWorkbookTable } = require('./readWorkbookTable') as typeof import('./readWorkbookTable');
@@ -21,15 +22,15 @@ function readAnyFormat(bytes: Uint8Array): Table {
     return loadWorkbookTable(bytes);
   }
 
-  const text = decodeText(bytes);
-  if (!/[^\s;,]/.test(text))
+  const encoding = detectEncoding(bytes);
+  const sample = decodeText(bytes.subarray(0, SAMPLE_BYTE_COUNT), encoding);
+  if (!/[^\s;,]/.test(sample))
     throw new AppError('imports.errors.emptyFile', `readTable: no content in byteCount=${bytes.length}`);
-  const sample = text.slice(0, TEXT_SAMPLE_LENGTH);
-  if (/[\x00-\x08][^]*[\x00-\x08]/.test(sample))
+  if (/[\x00-\x08][^]*[\x00-\x08]/.test(sample.slice(0, BINARY_SAMPLE_LENGTH)))
     throw new AppError('imports.errors.unsupportedFile', 'readTable: bytes are neither text nor a workbook');
-  if (!sample.trimStart().startsWith('<')) return readCsvTable(text);
+  if (!sample.trimStart().startsWith('<')) return readCsvTable(bytes, encoding);
   assertWorkbookSize(bytes.length);
-  return loadWorkbookTable(text.trimStart());
+  return loadWorkbookTable(decodeText(bytes, encoding).trimStart());
 }
 
 /** Reads a CSV, XLS, XLSX or HTML file. The format comes from the bytes, since banks name HTML files `.xls`. */

@@ -7,6 +7,7 @@ import { matchDuplicates } from '@/domain/statements/matchDuplicates';
 import type { StatementAccount } from '@/domain/statements/types';
 import type { StatementRow } from '@/domain/transactions/types';
 import { i18n } from '@/locales/i18n';
+import { createShortId } from '../createShortId';
 import type { CoreDependencies } from '../dependencies';
 import { findSameAccounts, isUnnamedSource } from './findSameAccounts';
 
@@ -63,7 +64,7 @@ function resolveAccount(
   const unnamedSources = sources.filter(isUnnamedSource);
   const name = getSourceName(account, sources);
   const newSource: Source = {
-    id: random.createId(),
+    id: createShortId(random),
     profileId,
     provider: 'file',
     name,
