@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createPaidEnvironment } from '../../support/insights';
 import { fillField, openScreen, pressControl, renderApp } from '../../support/screens';
 
@@ -19,8 +19,6 @@ async function chooseRange(startDate, endDate) {
   await fillField('Останній день', endDate);
   await pressControl('Показати');
 }
-
-const queryProgress = () => screen.queryByRole('progressbar', { name: 'Готуємо файл' });
 
 it('previews the running quarter', () => {
   expect(screen.getByTestId('ledger-total')).toHaveTextContent(/12 000,00 ₴.*9900000114/);
@@ -49,7 +47,6 @@ it.each([
   ['PDF', 'Книга доходів 2026-10-01 - 2026-10-12.pdf'],
 ])('shares the ledger as %s', async (formatName, fileName) => {
   await pressControl(`Експортувати в ${formatName}`);
-  await waitFor(() => expect(queryProgress()).toBeNull());
 
   expect(environment.phone.sharedFiles.map(({ name }) => name)).toEqual([fileName]);
 });
@@ -57,10 +54,10 @@ it.each([
 it('shows progress while the file is being made', async () => {
   const renderPdf = jest.spyOn(environment.dependencies.printer, 'renderPdf').mockReturnValue(new Promise(() => {}));
 
-  await pressControl('Експортувати в PDF');
+  fireEvent.press(screen.getByRole('button', { name: 'Експортувати в PDF' }));
   await waitFor(() => expect(renderPdf).toHaveBeenCalled());
 
-  expect(queryProgress()).toHaveAccessibilityValue({ now: 50 });
+  expect(screen.getByRole('progressbar', { name: 'Готуємо файл' })).toHaveAccessibilityValue({ now: 50 });
 });
 
 it('shows a free user the offer, with no preview or export', async () => {
