@@ -24,6 +24,7 @@ export function NextPayment({ step: { obligation, caveat, sameDayPayments } }: P
   const { getTitle, getFullTitle, getDeadlineText, getCountdownText } = useObligationText();
   const routeParams = { obligationId: obligation.id };
   const isOverdue = obligation.status === 'overdue';
+  const mayBePaid = caveat === 'mayBePaid';
   const title = getFullTitle(obligation);
   const amount = formatMoney(obligation.remainingMinor);
 
@@ -71,14 +72,15 @@ export function NextPayment({ step: { obligation, caveat, sameDayPayments } }: P
           label={t('home.hero.pay')}
           icon="arrow-up-right"
           onPress={() => navigation.navigate('Pay', routeParams)}
-          style={styles.button}
+          style={mayBePaid ? styles.pairedButton : styles.button}
         />
-        {caveat === 'mayBePaid' && (
+        {mayBePaid && (
           <Button
             isCompact
             variant="secondary"
             label={t('payments.pay.settlement')}
             onPress={() => navigation.navigate('Settlement', routeParams)}
+            style={styles.pairedButton}
           />
         )}
       </Inline>
@@ -89,4 +91,5 @@ export function NextPayment({ step: { obligation, caveat, sameDayPayments } }: P
 const styles = StyleSheet.create({
   caption: { textTransform: 'uppercase' },
   button: { paddingHorizontal: spacing.xxl },
+  pairedButton: { flexGrow: 1 },
 });

@@ -27,9 +27,11 @@ const LEADING_TAX_NAME_PATTERN = new RegExp(
   `^[^а-яіїєґa-z]*(?:[соу]плата )?(?:${Object.values(TAX_NAMES).join('|')}|пдфо)(?![а-яіїєґ])`,
 );
 // «Гук» is also a surname, so the abbreviation counts only before a preposition or a slash-separated name.
+// A bare «Податкова» is the user's own label for the recipient of any tax.
 const TREASURY_PATTERN =
-  /^г?ук(?: [ув] |[ .][^/]*\/|\/)| г?ук ?\/|^(?:державн\S+ )?казначейств|казначейськ\S+ служб|дксу/;
-const TAX_OFFICE_PATTERN = /^(?:гу ?|головне управління )?д[пф][сі](?: [ув] | україни|$)|податков\S+ (?:служб|інспекц)/;
+  /^г?ук(?: [ув] |[ .][^/]*\/|\/)| г?ук ?\/|^(?:державн\S+ |держ\.? ?)?казначейств|казначейськ\S+ служб|дксу|^податкова$/;
+const TAX_OFFICE_PATTERN =
+  /^(?:гу ?|головне управління )?(?:д[пф][сі]|гнс)(?: [ув] | україни|$)|податков\S+ (?:служб|інспекц)/;
 const PAYROLL_PATTERN = buildWordPattern(
   'пдфо|ндфл|з/?п|(?:зарплат|заробітн|заработн|найман|працівник|співробітник)\\S*|на доходи фіз\\S*|оплат\\S+ праці',
 );

@@ -1,8 +1,9 @@
-import type { DateRange } from '../dates';
+import { shiftDays, type DateRange, type IsoDate } from '../dates';
 import { getYearRange, listMonthRanges, listQuarterRanges } from '../periods';
+import { getTaxRegime } from '../profiles/getTaxRegime';
 import type { DeadlineRule } from './deadlines';
 import type { ReturnKind } from './kinds';
-import { buildObligation, getObligationPeriod } from './obligation';
+import { buildObligation } from './obligation';
 import type { RuleYear } from './ruleYears';
 import type { CalculatedObligation, TaxInput } from './types';
 
@@ -16,15 +17,23 @@ function buildReturn(kind: ReturnKind, ruleYear: RuleYear, period: DateRange, de
   });
 }
 
-/** Each quarter with a single tax on income has a declaration. Without one for Q4, the annual one closes the year. */
-export function calculateDeclarations(
-  { ruleYear }: TaxInput,
-  incomeTaxes: CalculatedObligation[],
-): CalculatedObligation[] {
+function precedesHigherGroup({ regDate, taxRegimes }: TaxInput, { endDate }: DateRange): boolean {
+  const getGroup = (date: IsoDate) => getTaxRegime(taxRegimes, date).group;
+  return regDate <= endDate && getGroup(endDate) < getGroup(shiftDays(endDate, 1));
+}
+
+/**
+ * A quarter has a declaration when it has a single tax on income, or is the last before a move to a higher group.
+ * Without one for Q4, the annual one closes the year.
+ */
+export function calculateDeclarations(input: TaxInput, incomeTaxes: CalculatedObligation[]): CalculatedObligation[] {
+  const { ruleYear } = input;
   const year = getYearRange(ruleYear.year);
-  const quarterlyDeclarations = incomeTaxes
-    .filter((tax) => tax.kind === 'singleTax')
-    .map((tax) => buildReturn('declaration', ruleYear, getObligationPeriod(tax), 'quarterlyReturn'));
+  const hasIncomeTax = ({ endDate }: DateRange) =>
+    incomeTaxes.some(({ kind, periodEnd }) => kind === 'singleTax' && periodEnd === endDate);
+  const quarterlyDeclarations = listQuarterRanges(ruleYear.year)
+    .filter((period) => hasIncomeTax(period) || precedesHigherGroup(input, period))
+    .map((period) => buildReturn('declaration', ruleYear, period, 'quarterlyReturn'));
 
   if (quarterlyDeclarations.some(({ periodEnd }) => periodEnd === year.endDate)) return quarterlyDeclarations;
   return [...quarterlyDeclarations, buildReturn('declaration', ruleYear, year, 'annualReturn')];

@@ -6,7 +6,7 @@ export const home = {
     pay: 'Pay',
     sameDay: 'Same day: {{title}}, {{amount}}',
     mayRise: 'The statement is incomplete, so this may rise',
-    mayBePaid: 'No statement covers these days, so your payment may not show',
+    mayBePaid: 'No statement covers these days, so you may have paid already',
     cashOnly: 'Only cash is counted',
     cashOnlyMessage: 'According to your cash entries and what you marked as paid.',
     settledTitle: 'All paid',

@@ -1,14 +1,6 @@
 import { selectProfile } from '@/db/profiles';
 import { intersectRanges } from '@/domain/dateRanges';
-import {
-  getLaterDate,
-  getMonth,
-  getYear,
-  isDateInRange,
-  shiftDays,
-  type DateRange,
-  type IsoDate,
-} from '@/domain/dates';
+import { getLaterDate, getMonth, getYear, isDateInRange, shiftDays, type DateRange } from '@/domain/dates';
 import { isOpen } from '@/domain/payments/checklist';
 import type { Obligation } from '@/domain/payments/types';
 import { getMonthRange, getQuarter, getQuarterRange, shiftQuarters, type Quarter } from '@/domain/periods';

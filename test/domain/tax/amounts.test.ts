@@ -206,9 +206,20 @@ describe('a change of regime', () => {
 
   it('replaces the annual declaration after a move to group 3', () => {
     expect(listObligations('declaration', toGroup3)).toMatchObject([
+      { dueDate: '2026-08-10' },
       { dueDate: '2026-11-09' },
       { dueDate: '2027-02-09' },
     ]);
+  });
+
+  it.each([
+    [1, 2, '2026-04-01', ['2026-05-11', '2027-03-01']],
+    [2, 3, '2027-01-01', ['2027-02-09']],
+    [2, 1, '2026-04-01', ['2027-03-01']],
+  ])('dates the declarations of a move from group %i to %i on %s', (previousGroup, group, startDate, expected) => {
+    const taxRegimes = [buildRegime({ group: previousGroup }), buildRegime({ group, startDate })];
+
+    expect(listObligations('declaration', { taxRegimes }).map(({ dueDate }) => dueDate)).toEqual(expected);
   });
 
   it('keeps the earlier quarters after a move to group 2', () => {

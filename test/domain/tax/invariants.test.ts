@@ -76,7 +76,8 @@ it('puts each safe date on a working day no later than the due date', () => {
 });
 
 it('keeps the periods before a change of regime as they were', () => {
-  const listFirstHalf = (input) => calculateObligations(input).filter(({ periodEnd }) => periodEnd < '2026-07-01');
+  const listFirstHalf = (input) =>
+    calculateObligations(input).filter(({ kind, periodEnd }) => kind !== 'declaration' && periodEnd < '2026-07-01');
 
   assertProperty(inputArbitrary, (input) => {
     expect(listFirstHalf(input)).toEqual(listFirstHalf({ ...input, taxRegimes: input.taxRegimes.slice(0, 1) }));
