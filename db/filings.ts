@@ -13,9 +13,9 @@ export function selectFiling(database: Database, key: FilingKey): Filing | undef
 
 /** The profile's filings without their files. */
 export function selectFilingSummaries(database: Database, profileId: string) {
-  const { obligationId, type, period, status, totals } = filings;
+  const { obligationId, type, period, status, totals, isExternal } = filings;
   return database
-    .select({ obligationId, type, period, status, totals })
+    .select({ obligationId, type, period, status, totals, isExternal })
     .from(filings)
     .where(eq(filings.profileId, profileId))
     .all();

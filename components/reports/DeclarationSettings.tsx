@@ -11,7 +11,7 @@ import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
 import { SwitchRow } from '../ui/SwitchRow';
 import { HeadcountSheet } from './HeadcountSheet';
-import { PreviousTotalsSheet } from './PreviousTotalsSheet';
+import { PreviousTotalsRow } from './PreviousTotalsRow';
 
 interface Props {
   filing: Filing;
@@ -22,21 +22,20 @@ export function DeclarationSettings({ filing }: Props) {
   const { t } = useTranslation();
   const dependencies = useDependencies();
   const { hasEmployees } = useActiveProfile();
-  const [openSheet, setOpenSheet] = useState<'previousTotals' | 'headcount'>();
+  const [isHeadcountOpen, setIsHeadcountOpen] = useState(false);
   const { figures, options, previousOrigin } = useDataQuery(getDeclarationInputs, filing);
   const changeOptions = useAction((changes: Partial<DeclarationOptions>) =>
     updateDeclarationOptions(dependencies, filing, changes),
   );
   const { previousQuarter, previousTotals } = figures;
-  const closeSheet = () => setOpenSheet(undefined);
 
   const rows = [
     previousQuarter && (
-      <ListRow
+      <PreviousTotalsRow
         key="previousTotals"
-        title={t('reports.previous.title')}
-        subtitle={t(`reports.previous.origins.${previousOrigin}`)}
-        onPress={() => setOpenSheet('previousTotals')}
+        quarter={previousQuarter}
+        totals={previousTotals}
+        origin={previousOrigin}
       />
     ),
     (hasEmployees || options.employeeCount > 0) && (
@@ -44,7 +43,7 @@ export function DeclarationSettings({ filing }: Props) {
         key="headcount"
         title={t('reports.settings.headcount')}
         value={String(options.employeeCount)}
-        onPress={() => setOpenSheet('headcount')}
+        onPress={() => setIsHeadcountOpen(true)}
       />
     ),
     canLeaveSimplifiedSystem(figures) && (
@@ -70,16 +69,12 @@ export function DeclarationSettings({ filing }: Props) {
   return (
     <>
       {rows.some(Boolean) && <RowGroup>{rows}</RowGroup>}
-      {openSheet === 'previousTotals' && previousQuarter && (
-        <PreviousTotalsSheet
-          quarter={previousQuarter}
-          totals={previousTotals}
-          isManual={previousOrigin === 'manual'}
-          onClose={closeSheet}
+      {isHeadcountOpen && (
+        <HeadcountSheet
+          filing={filing}
+          employeeCount={options.employeeCount}
+          onClose={() => setIsHeadcountOpen(false)}
         />
-      )}
-      {openSheet === 'headcount' && (
-        <HeadcountSheet filing={filing} employeeCount={options.employeeCount} onClose={closeSheet} />
       )}
     </>
   );

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { getYear } from '@/domain/dates';
 import type { Filing } from '@/domain/filings/types';
 import { getYearRange } from '@/domain/periods';
@@ -10,14 +12,20 @@ interface Props {
 }
 
 export function DraftWarnings({ filing }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const { endDate } = filing.period;
   const yearToDateRange = { ...getYearRange(getYear(endDate)), endDate };
+  const cashAction = {
+    label: t('reports.filing.addCash'),
+    onPress: () => navigation.navigate('ManualEntry', { klass: 'income' }),
+  };
 
   return useDraftWarnings(filing).map(({ name, message }) =>
     name === 'incompleteIncome' ? (
       <CompletenessNotices key={name} range={yearToDateRange} />
     ) : (
-      <Notice key={name} tone="warning" message={message} />
+      <Notice key={name} tone="warning" message={message} action={name === 'zeroIncome' ? cashAction : undefined} />
     ),
   );
 }

@@ -12,6 +12,7 @@ import { NumberedSteps } from '../ui/NumberedSteps';
 import { RowGroup } from '../ui/RowGroup';
 import { FiledElsewhereRow } from './FiledElsewhereRow';
 import { FilingLayout } from './FilingLayout';
+import { MissingIncomeCard } from './MissingIncomeCard';
 import { ReturnBlockerCard } from './ReturnBlockerCard';
 import { ReturnPayrolls } from './ReturnPayrolls';
 import { ReturnStatusBadge } from './ReturnStatusBadge';
@@ -41,9 +42,9 @@ export function FilingStart({ taxReturn }: Props) {
       footer={!blocker && <Button label={t('reports.filing.generate')} onPress={generateDraft.run} />}
     >
       <ReturnStatusBadge taxReturn={taxReturn} />
-      {blocker ? (
-        <ReturnBlockerCard blocker={blocker} period={period} />
-      ) : (
+      {blocker === 'missingIncome' && <MissingIncomeCard taxReturn={taxReturn} />}
+      {blocker && blocker !== 'missingIncome' && <ReturnBlockerCard blocker={blocker} period={period} />}
+      {!blocker && (
         <Card>
           <NumberedSteps steps={[type, ...STEP_NAMES].map((name) => t(`reports.filing.steps.${name}`))} />
         </Card>

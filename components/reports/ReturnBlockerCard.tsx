@@ -13,7 +13,7 @@ import { Button } from '../ui/Button';
 import { MessageCard } from '../ui/MessageCard';
 
 interface Props {
-  blocker: ReturnBlocker;
+  blocker: Exclude<ReturnBlocker, 'missingIncome'>;
   period: DateRange;
 }
 

@@ -3,7 +3,7 @@ import { getMonth, type DateRange } from '../dates';
 import { toDecimalString } from '../money';
 import { getQuarter } from '../periods';
 import type { XmlElement } from '../xml';
-import { canAttachEsvAnnex, isFinalDeclaration, type DeclarationFigures } from './declarationFigures';
+import { canAttachEsvAnnex, isFinalDeclaration, sumSingleTax, type DeclarationFigures } from './declarationFigures';
 import { FORM_CODES, getMainFormCode, isAnnualPeriod } from './formCodes';
 import {
   buildReturnFiles,
@@ -67,7 +67,7 @@ function buildIncomeRows(figures: DeclarationFigures): XmlElement {
 
 function buildSingleTaxRows({ totals, previousTotals }: DeclarationFigures): XmlElement {
   const { excessTax, vatPayerTax, standardTax, group3Ranges } = totals;
-  const totalMinor = excessTax.resultMinor + vatPayerTax.resultMinor + standardTax.resultMinor;
+  const totalMinor = sumSingleTax(totals);
   const previousMinor = previousTotals.singleTaxMinor;
   const payable = toDecimalString(totalMinor - previousMinor);
   // The form requires row 14 even from those who pay only fixed advances.

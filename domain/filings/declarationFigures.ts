@@ -44,6 +44,11 @@ export function collectDeclarationFigures(input: TaxInput, period: DateRange): D
   };
 }
 
+/** Row 12: the single tax on income since the start of the year. */
+export function sumSingleTax({ excessTax, vatPayerTax, standardTax }: YearToDateTotals): number {
+  return excessTax.resultMinor + vatPayerTax.resultMinor + standardTax.resultMinor;
+}
+
 /** Income over the limit can force a move to the general system. Only the quarterly form has that checkbox. */
 export function canLeaveSimplifiedSystem({ period, totals }: DeclarationFigures): boolean {
   return totals.excessTax.baseMinor > 0 && !isAnnualPeriod(period);

@@ -1,16 +1,19 @@
 import type { Filing } from './types';
 
-/** A search proves little until the request has timed out and the cabinet has had time to issue a receipt. */
-const MIN_SEARCH_DELAY_MS = 180_000;
+/**
+ * The time that the cabinet gets to issue a receipt. It counts from the first search, not from the confirmation, since
+ * signing is slow and the system can suspend the app before the request leaves.
+ */
+const MIN_SEARCH_DURATION_MS = 180_000;
 
 export function isPending({ status }: Filing): boolean {
   return status === 'signed' || status === 'sent';
 }
 
-/** True when the submission got no reply and a later search found no trace of it in the cabinet. */
-export function isUndelivered({ status, submittedAt, searchedAt }: Filing): boolean {
-  if (status !== 'signed' || !submittedAt || !searchedAt) return false;
-  return searchedAt.getTime() - submittedAt.getTime() >= MIN_SEARCH_DELAY_MS;
+/** True when the submission got no reply and repeated searches found no trace of it in the cabinet. */
+export function isUndelivered({ status, firstSearchedAt, lastSearchedAt }: Filing): boolean {
+  if (status !== 'signed' || !firstSearchedAt || !lastSearchedAt) return false;
+  return lastSearchedAt.getTime() - firstSearchedAt.getTime() >= MIN_SEARCH_DURATION_MS;
 }
 
 /** The cabinet has no idempotency key, so a return that may have arrived is never sent again. */

@@ -60,11 +60,14 @@ export interface Filing extends FilingKey {
   files: ReturnFile[];
   /** Set when `files` are accepted. An employer return states no totals. */
   totals: DeclaredTotals | null;
+  /** True when `files` is the cabinet's copy of a return that another program filed. */
+  isExternal: boolean;
   resendCount: number;
   submittedAt: Date | null;
   submissionId: string | null;
-  /** When the cabinet was last searched, without result, for a submission whose outcome is unknown. */
-  searchedAt: Date | null;
+  /** When the cabinet was first and last searched, without result, after a request that got no reply. */
+  firstSearchedAt: Date | null;
+  lastSearchedAt: Date | null;
   receipts: Pick<FilingReceipt, 'number' | 'outcome' | 'text'>[];
   registrationNumber: string | null;
   /** Why the last submission failed; kept while the user fixes the draft. A refusal before any receipt has a code. */

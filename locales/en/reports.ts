@@ -33,6 +33,7 @@ export const reports = {
     reconciling: 'Checking the cabinet…',
     notReconciled: 'Could not check the cabinet',
     lastRejection: 'Why it was rejected',
+    addCash: 'Enter cash income',
     editDetails: 'Edit the details',
     filedElsewhere: 'Already filed elsewhere?',
     filedElsewhereNote: 'Mark it and the reminders stop',
@@ -58,6 +59,11 @@ export const reports = {
     },
   },
   blockers: {
+    missingIncome: {
+      title: 'The whole year’s income is needed',
+      message:
+        'Your previous declaration has more income than Lichba can see, and the new one must include it all. Add the statement or cash for {{dates}}.',
+    },
     oldForm: {
       title: 'File this one in the cabinet',
       message: 'Lichba fills in the form in force from Q3 2026. Use the tax cabinet for earlier periods.',
@@ -81,7 +87,8 @@ export const reports = {
     },
   },
   warnings: {
-    incompleteIncome: 'Income may be wrong: a statement, an exchange rate or a review is missing.',
+    incompleteIncome: 'Year-to-date income may be wrong: a statement, an exchange rate or a review is missing.',
+    zeroIncome: 'The declaration shows no income. If you were paid in cash, enter it with a date in this period.',
     filerName:
       'Your name may differ from the tax service’s records. Check it in your profile: surname, given name, patronymic.',
     previousUnfiled:

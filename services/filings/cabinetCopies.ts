@@ -63,6 +63,7 @@ export async function adoptCabinetCopy(
   recordOutcome(dependencies, filing, {
     status: 'accepted',
     files: isOwnCopy ? filing.files : [{ fileName: `${copy.formCode}.xml`, xml: copy.xml }],
+    isExternal: !isOwnCopy,
     submittedAt: copy.receivedAt ?? filing.submittedAt,
     registrationNumber: copy.registrationNumber,
   });

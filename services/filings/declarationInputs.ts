@@ -4,13 +4,13 @@ import { getYear, type DateRange } from '@/domain/dates';
 import { collectDeclarationFigures, type DeclarationFigures } from '@/domain/filings/declarationFigures';
 import type { DeclarationOptions, Filing, FilingKey, TaxTotals, TotalsOrigin } from '@/domain/filings/types';
 import { getPeakHeadcount } from '@/domain/payroll/employment';
-import type { Quarter } from '@/domain/periods';
+import { getQuarter, type Quarter } from '@/domain/periods';
 import { getRuleYear } from '@/domain/tax/ruleYears';
 import type { AppDependencies, CoreDependencies } from '../dependencies';
 import { listEmployees } from '../payroll/employees';
 import { writeProfileData } from '../profiles/writeProfileData';
 import { getTaxInput } from '../tax/taxInputs';
-import { getFiledTotals } from './getFiledTotals';
+import { findEarlierTotals } from './getFiledTotals';
 import { getDraftFiling } from './returns';
 
 interface DeclarationInputs {
@@ -35,13 +35,13 @@ export function getDeclarationInputs(
   { profileId, period, options }: Filing,
 ): DeclarationInputs {
   const figures = getDeclarationFigures(dependencies, profileId, period);
-  const filedTotals = getFiledTotals(dependencies, profileId, getYear(period.endDate));
+  const earlierTotals = findEarlierTotals(dependencies, profileId, getQuarter(period.endDate));
   const employeeCount = options.employeeCount ?? getPeakHeadcount(listEmployees(dependencies, profileId), period);
   return {
     figures,
     options: { ...options, employeeCount },
     previousOrigin:
-      filedTotals.find(({ quarter }) => quarter === figures.previousQuarter?.quarter)?.origin ?? 'calculated',
+      earlierTotals && earlierTotals.quarter === figures.previousQuarter?.quarter ? earlierTotals.origin : 'calculated',
   };
 }
 

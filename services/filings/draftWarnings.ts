@@ -16,6 +16,7 @@ interface DraftWarning {
   name:
     | 'filerName'
     | 'incompleteIncome'
+    | 'zeroIncome'
     | 'previousUnfiled'
     | 'vatPayer'
     | 'noHeadcount'
@@ -37,12 +38,13 @@ function hasOverdueEarlierDeclaration(
 
 function listDeclarationWarnings(dependencies: CoreDependencies, filing: Filing): DraftWarning[] {
   const { figures, options } = getDeclarationInputs(dependencies, filing);
-  const { range, vatPayerTax } = figures.totals;
+  const { range, incomeMinor, vatPayerTax } = figures.totals;
   const { gaps, missingRateCount, unreviewedCount } = getIncomeCompleteness(dependencies, filing.profileId, range);
   const { hasEmployees } = selectProfile(dependencies.database, filing.profileId);
 
   const names: DraftWarning['name'][] = [];
   if (gaps.length + missingRateCount + unreviewedCount > 0) names.push('incompleteIncome');
+  if (incomeMinor === 0) names.push('zeroIncome');
   if (hasOverdueEarlierDeclaration(dependencies, filing)) names.push('previousUnfiled');
   if (vatPayerTax.baseMinor > 0) names.push('vatPayer');
   if (hasEmployees && options.employeeCount === 0 && filing.options.employeeCount === undefined)

@@ -6,22 +6,27 @@ import { canResend } from '@/domain/filings/filingStatus';
 import { EMPLOYER_FORM_START_DATE } from '@/domain/filings/formCodes';
 import { DEFAULT_DECLARATION_OPTIONS, type FilingKey, type ReturnFile } from '@/domain/filings/types';
 import { isHiredOrDismissedIn } from '@/domain/payroll/employment';
+import { getQuarter } from '@/domain/periods';
 import type { AppDependencies, CoreDependencies } from '../dependencies';
 import { getToday } from '../getToday';
 import { listPeriodPayrolls } from '../payroll/payrolls';
 import { writeProfileData } from '../profiles/writeProfileData';
 import { getDeclarationInputs } from './declarationInputs';
 import { getFiler } from './filingDetails';
+import { findEarlierTotals } from './getFiledTotals';
 import { getDraftFiling, getFiling, type TaxReturn } from './returns';
 
-/** Why an employer return cannot be generated. */
-export type ReturnBlocker = 'oldForm' | 'staffChange' | 'noEmployees' | 'missingWages' | 'noAccruals';
+/** Why a return cannot be generated. */
+export type ReturnBlocker = 'missingIncome' | 'oldForm' | 'staffChange' | 'noEmployees' | 'missingWages' | 'noAccruals';
 
 export function getReturnBlocker(
   dependencies: CoreDependencies,
   { profileId, type, period }: TaxReturn,
 ): ReturnBlocker | undefined {
-  if (type === 'declaration') return undefined;
+  if (type === 'declaration') {
+    const earlierTotals = findEarlierTotals(dependencies, profileId, getQuarter(period.endDate));
+    return earlierTotals?.isIncomeMissing ? 'missingIncome' : undefined;
+  }
   if (period.startDate < EMPLOYER_FORM_START_DATE) return 'oldForm';
 
   const payrolls = listPeriodPayrolls(dependencies, profileId, period);
@@ -90,7 +95,6 @@ export function reopenDraft(dependencies: AppDependencies, key: FilingKey): void
       resendCount: filing.resendCount + 1,
       submittedAt: null,
       submissionId: null,
-      searchedAt: null,
     }),
   );
 }

@@ -1,33 +1,86 @@
+import { selectCoverage } from '@/db/coverage';
+import type { Database } from '@/db/database';
 import { selectExternalTotals } from '@/db/externalTotals';
 import { selectFilingSummaries } from '@/db/filings';
+import { selectDailyIncomes } from '@/db/incomeTotals';
 import { selectObligationMarks } from '@/db/obligationMarks';
+import { selectProfile } from '@/db/profiles';
 import { getYear } from '@/domain/dates';
+import { includesMissingIncome } from '@/domain/filings/includesMissingIncome';
 import type { TotalsOrigin } from '@/domain/filings/types';
-import { QUARTER_NUMBERS } from '@/domain/periods';
+import { QUARTER_NUMBERS, type Quarter } from '@/domain/periods';
+import { RULE_YEARS, type RuleYear } from '@/domain/tax/ruleYears';
 import type { FiledTotals } from '@/domain/tax/types';
+import { cacheUntilDataChanges } from '../cacheUntilDataChanges';
 import type { CoreDependencies } from '../dependencies';
 
-type SourcedTotals = FiledTotals & { origin: TotalsOrigin };
-
-function addOrigin(totals: FiledTotals | undefined, origin: TotalsOrigin): SourcedTotals[] {
-  return totals ? [{ ...totals, origin }] : [];
+interface SourcedTotals extends FiledTotals {
+  origin: TotalsOrigin;
+  /** False when this app generated the declaration from its own statements. */
+  isExternal: boolean;
 }
 
+type KnownTotals = SourcedTotals & { isIncomeMissing: boolean };
+
 /**
- * The filed figures of each quarter of `year` for which they are known. Typed figures and the cabinet's copy come
- * first, since a declaration can be replaced outside the app; then the quarter's own accepted declaration; then the
- * previous-period rows of the next one.
+ * In order of precedence. Typed figures and the cabinet's copy come first, since a declaration can be replaced outside
+ * the app; then the quarter's own accepted declaration; then the previous-period rows of the next one.
  */
-export function getFiledTotals({ database }: CoreDependencies, profileId: string, year: number): SourcedTotals[] {
+function listCandidates(database: Database, profileId: string, year: number): SourcedTotals[] {
   // The user can withdraw the mark of an exported declaration, and its figures go with it.
   const filedIds = new Set(selectObligationMarks(database, profileId).map((mark) => mark.obligationId));
   const filings = selectFilingSummaries(database, profileId).filter(
     ({ obligationId, period }) => filedIds.has(obligationId) && getYear(period.endDate) === year,
   );
-  const candidates: SourcedTotals[] = [
-    ...selectExternalTotals(database, profileId, year),
-    ...filings.flatMap(({ totals }) => addOrigin(totals?.current, 'filing')),
-    ...filings.flatMap(({ totals }) => addOrigin(totals?.previous, 'nextFiling')),
+  const listDeclaredTotals = (part: 'current' | 'previous', origin: TotalsOrigin) =>
+    filings.flatMap(({ totals, isExternal }) => (totals?.[part] ? [{ ...totals[part], origin, isExternal }] : []));
+
+  return [
+    ...selectExternalTotals(database, profileId, year).map((totals) => ({ ...totals, isExternal: true })),
+    ...listDeclaredTotals('current', 'filing'),
+    ...listDeclaredTotals('previous', 'nextFiling'),
   ];
-  return QUARTER_NUMBERS.flatMap((quarter) => candidates.find((totals) => totals.quarter === quarter) ?? []);
+}
+
+function listKnownTotals(database: Database, profileId: string, ruleYear: RuleYear): KnownTotals[] {
+  const candidates = listCandidates(database, profileId, ruleYear.year);
+  const { regDate, hasEmployees, taxRegimes } = selectProfile(database, profileId);
+  const coverage = selectCoverage(database, profileId);
+  // This query reads every income row, and only external figures are compared with it.
+  const dailyIncomes = candidates.some(({ isExternal }) => isExternal) ? selectDailyIncomes(database, profileId) : [];
+  const input = { regDate, hasEmployees, taxRegimes, ruleYear, dailyIncomes };
+
+  return QUARTER_NUMBERS.flatMap((quarter) => {
+    const quarterCandidates = candidates.filter((candidate) => candidate.quarter === quarter);
+    const totals = quarterCandidates.at(0);
+    if (!totals) return [];
+    const matchesOwnFiling = quarterCandidates.some(
+      ({ isExternal, singleTaxMinor }) => !isExternal && singleTaxMinor === totals.singleTaxMinor,
+    );
+    return { ...totals, isIncomeMissing: !matchesOwnFiling && includesMissingIncome(totals, input, coverage) };
+  });
+}
+
+const getKnownTotalsByYear = cacheUntilDataChanges(
+  ({ database }, profileId) =>
+    new Map(RULE_YEARS.map((ruleYear) => [ruleYear.year, listKnownTotals(database, profileId, ruleYear)])),
+);
+
+/**
+ * The filed figures that the tax engine applies. Those that include income which the statements lack are left out:
+ * subtracting them from the next quarter's incomplete total would understate its tax.
+ */
+export function getFiledTotals(dependencies: CoreDependencies, profileId: string, year: number): FiledTotals[] {
+  const knownTotals = getKnownTotalsByYear(dependencies, profileId).get(year) ?? [];
+  return knownTotals.filter(({ isIncomeMissing }) => !isIncomeMissing);
+}
+
+/** The latest filed figures that are known for an earlier quarter of the same year, applied or not. */
+export function findEarlierTotals(
+  dependencies: CoreDependencies,
+  profileId: string,
+  { year, quarter }: Quarter,
+): KnownTotals | undefined {
+  const knownTotals = getKnownTotalsByYear(dependencies, profileId).get(year);
+  return knownTotals?.findLast((totals) => totals.quarter < quarter);
 }

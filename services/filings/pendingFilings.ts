@@ -24,8 +24,10 @@ async function refreshStatus(dependencies: AppDependencies, signer: Signer, key:
     : await cabinetClient.findReceipts(signer, filing.files[0].fileName, filing.submittedAt);
   if (receipts.length > 0) return recordOutcome(dependencies, filing, interpretReceipts(receipts));
 
-  const isFiled = await adoptCabinetCopy(dependencies, signer, filing);
-  if (!isFiled) recordOutcome(dependencies, filing, { searchedAt });
+  if (await adoptCabinetCopy(dependencies, signer, filing)) return;
+  // Read again, because the submission's request can end during this search, which resets the value.
+  const firstSearchedAt = getFiling(dependencies, key)?.firstSearchedAt ?? clock.getNow();
+  recordOutcome(dependencies, filing, { firstSearchedAt, lastSearchedAt: searchedAt });
 }
 
 export async function checkFiling(dependencies: AppDependencies, key: FilingKey): Promise<void> {

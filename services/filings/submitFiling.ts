@@ -53,6 +53,8 @@ export async function submitFiling(
     status: 'signed',
     files,
     submittedAt: dependencies.clock.getNow(),
+    firstSearchedAt: null,
+    lastSearchedAt: null,
     totals: null,
     rejection: null,
   } as const;
@@ -67,6 +69,9 @@ export async function submitFiling(
   } else if (result.outcome === 'refused') {
     const rejection = { text: result.message, errorCode: result.errorCode };
     recordOutcome(dependencies, filing, { status: 'rejected', rejection });
+  } else {
+    // A resume can start searches before the request has left. They prove nothing.
+    recordOutcome(dependencies, filing, { firstSearchedAt: null, lastSearchedAt: null });
   }
   return 'submitted';
 }

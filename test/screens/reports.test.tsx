@@ -64,7 +64,7 @@ describe('the declaration', () => {
     expect(screen.getByText(/Немає виписки за 01.10.2026 – 31.12.2026/)).toBeOnTheScreen();
     await pressControl('Підписати й подати');
 
-    expect(screen.getByText(/Дохід може бути неточним/)).toBeOnTheScreen();
+    expect(screen.getByText(/Дохід із початку року може бути неточним/)).toBeOnTheScreen();
   });
 
   it('stays a draft after a wrong key password', async () => {

@@ -35,6 +35,12 @@ async function exportDeclaration({ t, loadDemo, openScreen, pressControl, fillFi
   await fillField(t('reports.details.activityName'), activities[0].name);
   await pressControl(t('common.save'));
   await captureScreen('reports-draft-without-key');
+  await pressControl(t('reports.previous.title'));
+  await fillField(t('reports.previous.singleTaxMinor'), '15000');
+  await pressControl(t('common.save'));
+  await captureScreen('reports-missing-income');
+  await pressControl(t('reports.previous.title'));
+  await pressControl(t('reports.previous.reset'));
   await pressControl(t('reports.export.title'));
   await pressControl(/F0103309/);
   await captureScreen('reports-export');

@@ -82,6 +82,10 @@ it('warns about a gap in statements', () => {
   expect(listWarningNames(Q4_DECLARATION_ID)).toEqual(['incompleteIncome']);
 });
 
+it('warns about zero income even when statements are complete', () => {
+  expect(listWarningNames('declaration:2026-01-01:2026-03-31')).toEqual(['zeroIncome']);
+});
+
 it('warns when the previous declaration is overdue', () => {
   environment.clock.setDate('2027-01-07');
 

@@ -178,6 +178,17 @@ describe('an unknown outcome', () => {
     expect(getFiling(dependencies, key)).toMatchObject({ status: 'accepted', files });
   });
 
+  it('allows no resend after searches that ran before the request ended', async () => {
+    jest.spyOn(dependencies.cabinetClient, 'submitReport').mockImplementation(async () => {
+      await pollFiling(dependencies, draft.key);
+      return { outcome: 'unknown' };
+    });
+    await submitDraft(environment, draft);
+    await checkFiling(dependencies, draft.key);
+
+    expect(() => reopenDraft(dependencies, draft.key)).toThrow('may have been filed');
+  });
+
   describe('when the request was lost', () => {
     beforeEach(async () => {
       server.setFault('dropBeforeStoring');
