@@ -10,6 +10,7 @@ import { getAccountLabel } from '@/domain/banks/getAccountLabel';
 import { INITIAL_SYNC_STATE } from '@/domain/banks/syncState';
 import { getAccountKind } from '@/domain/classification/accountKinds';
 import { i18n } from '@/locales/i18n';
+import { createShortId } from '../createShortId';
 import type { AppDependencies } from '../dependencies';
 import { findOrCreateBankSource } from '../imports/bankRows';
 import { writeProfileData } from '../profiles/writeProfileData';
@@ -32,7 +33,7 @@ function linkSource(
   { id, iban, currency, syncState: { holds } }: BankAccount,
 ): void {
   const source = findOrCreateBankSource(database, {
-    id: random.createId(),
+    id: createShortId(random),
     profileId,
     provider,
     name: `${i18n.t(`banks.providers.${provider}.name`)} ${getAccountLabel({ currency, iban })}`,

@@ -6,6 +6,7 @@ import { AppError } from '@/domain/errors';
 import type { ProfileDetails, TaxSettings } from '@/domain/profiles/profileForm';
 import type { Profile } from '@/domain/profiles/types';
 import { hasPaidAccess } from '../account/entitlement';
+import { createShortId } from '../createShortId';
 import type { AppDependencies, CoreDependencies } from '../dependencies';
 import { getSettings, updateSettings } from '../settings';
 import { reclassifyProfile } from '../transactions/reclassifyProfile';
@@ -48,7 +49,7 @@ export function createProfile(
   }
   const profile: Profile = {
     ...details,
-    id: dependencies.random.createId(),
+    id: createShortId(dependencies.random),
     taxRegimes: [{ ...taxSettings, startDate: details.regDate }],
     createdAt: dependencies.clock.getNow(),
   };
