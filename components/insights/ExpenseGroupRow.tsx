@@ -62,7 +62,7 @@ const BAR_HEIGHT = scaleSize(6);
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   body: { flex: 1, gap: spacing.xxs },
-  track: { width: '40%', flexShrink: 1, borderRadius: radii.round, backgroundColor: colors.divider },
+  track: { width: '33%', flexShrink: 1, borderRadius: radii.round, backgroundColor: colors.divider },
   bar: { height: BAR_HEIGHT, minWidth: BAR_HEIGHT, borderRadius: radii.round },
   value: { flexShrink: 0, marginLeft: 'auto' },
 });

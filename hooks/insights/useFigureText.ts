@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { isExpenseCategory, type ExpenseGroup } from '@/domain/insights/expenses';
 import type { FigureChange, FigureName, Figures } from '@/domain/insights/performance';
-import { formatDecimal, formatMoney, formatPercent, formatSignedMoney } from '@/utils/format';
+import { divideRounded } from '@/domain/money';
+import { formatDecimal, formatMoney, formatPercent } from '@/utils/format';
 
 const MISSING_VALUE = '—';
 
@@ -21,7 +22,8 @@ export function useFigureText() {
     formatChange({ unit, value }: FigureChange): string {
       const sign = value > 0 ? '+' : '';
       if (value === 0) return t('insights.performance.noChange');
-      if (unit === 'minorUnits') return formatSignedMoney(value);
+      // With kopecks, a large change does not fit on a figure card.
+      if (unit === 'minorUnits') return `${sign}${formatDecimal(divideRounded(value, 100))}\u00a0₴`;
       if (unit === 'percent') return sign + formatPercent(value);
       return t('insights.performance.percentagePoints', { value: sign + formatDecimal(value) });
     },

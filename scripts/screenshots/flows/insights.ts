@@ -34,7 +34,7 @@ async function captureFreelancer(session: Session) {
   await grantPaidAccess();
   await captureScreen('insights-performance-month');
   for (const name of ['profit', 'taxes'] as const) {
-    await pressControl(t(`insights.figures.${name}`));
+    await pressControl(new RegExp(`^${t(`insights.figures.${name}`)} \\d`));
     await captureScreen(`insights-calculation-${name}`);
     await pressControl(t('common.close'));
   }

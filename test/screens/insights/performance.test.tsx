@@ -32,7 +32,7 @@ it('shows each figure of the month against the previous one', async () => {
 
   expect(getProfit()).toHaveTextContent(/Чистий прибуток67 097,66 ₴.*−8,5%/);
   expect(screen.getByRole('button', { name: /^Дохід/ })).toHaveTextContent(/100 000,00 ₴\+25%/);
-  expect(screen.getByRole('button', { name: /навантаження/ })).toHaveTextContent(/7,9%−0,5 в. п./);
+  expect(screen.getByRole('button', { name: /^Податковий тягар/ })).toHaveTextContent(/7,9%−0,5 в. п./);
 });
 
 it('switches to an earlier quarter', async () => {
@@ -55,7 +55,7 @@ it('explains net profit', async () => {
 it('leads from taxes to the formula of each obligation', async () => {
   await openPerformance();
 
-  await pressControl(/^Нараховані податки/);
+  await pressControl(/^Податки/);
   await pressControl(/частина від 5\s707,02/);
 
   expect(screen.getAllByTestId('formula').at(-1)).toHaveTextContent(/8 647,00 ₴/);
