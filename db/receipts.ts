@@ -36,7 +36,7 @@ export function selectReceiptsByNumber(
   numberPart: string,
   limit: number,
 ): Receipt[] {
-  const hasNumberPart = sql`instr(${receipts.fiscalNo}, ${numberPart}) > 0`;
+  const hasNumberPart = sql`instr(${receipts.fiscalNo} || ${receipts.replacedFiscalNos}, ${numberPart}) > 0`;
   return queryNewestFirst(database, eq(receipts.profileId, profileId), hasNumberPart).limit(limit).all();
 }
 

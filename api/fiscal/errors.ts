@@ -1,4 +1,4 @@
-import { AppError } from '@/domain/errors';
+import { AppError, type ErrorParams } from '@/domain/errors';
 import { decodeText } from '@/domain/statements/decodeText';
 import type { ErrorCode } from '@/locales/types';
 import type { HttpResponse } from '../http';
@@ -27,15 +27,15 @@ const ERROR_CODES_BY_STATUS: Record<number, ErrorCode> = {
   416: 'register.errors.rejected',
 };
 
-function createError(code: ErrorCode, message: string, reason: string): AppError {
+function createError(code: ErrorCode, message: string, reason: string, params?: ErrorParams): AppError {
   return new AppError(code, `fiscal server: ${message}`, {
-    params: { reason: reason.trim().slice(0, MAX_REASON_LENGTH) },
+    params: { ...params, reason: reason.trim().slice(0, MAX_REASON_LENGTH) },
   });
 }
 
 export function createServerError(serverCode: number, description: string): AppError {
   const code = ERROR_CODES_BY_SERVER_CODE[serverCode] ?? 'register.errors.rejected';
-  return createError(code, `errorCode=${serverCode}`, description);
+  return createError(code, `errorCode=${serverCode}`, description, { serverCode });
 }
 
 /** An unlisted status may come from a proxy, so it leaves the outcome unknown. */

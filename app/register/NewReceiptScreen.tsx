@@ -5,6 +5,7 @@ import { CartEditor } from '@/components/register/CartEditor';
 import { ProvidedCashField } from '@/components/register/ProvidedCashField';
 import { Button } from '@/components/ui/Button';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Inline } from '@/components/ui/Inline';
 import { Screen } from '@/components/ui/Screen';
 import { Stack } from '@/components/ui/Stack';
@@ -29,6 +30,7 @@ export function NewReceiptScreen() {
   const [items, setItems] = useState<CartItem[]>([]);
   const [providedText, setProvidedText] = useState('');
   const [chosenPayment, setChosenPayment] = useState<PaymentMethod>();
+  const [sheetCloseCount, setSheetCloseCount] = useState(0);
   const saleAction = useReceiptAction(issueSale);
 
   const subtotalMinor = sumBy(items, calculateCost);
@@ -58,6 +60,7 @@ export function NewReceiptScreen() {
           />
         ))}
       </Inline>
+      {sheetCloseCount > 0 && <DoubleTapGuard key={sheetCloseCount} />}
     </>
   );
 
@@ -68,7 +71,7 @@ export function NewReceiptScreen() {
       footer={footer}
     >
       <Stack gap="xl" style={saleAction.isRunning && styles.locked}>
-        <CartEditor items={items} onChange={setItems} />
+        <CartEditor items={items} onChange={setItems} onSheetClose={() => setSheetCloseCount(sheetCloseCount + 1)} />
         {items.length > 0 && (
           <ProvidedCashField totalMinor={cashTotalMinor} text={providedText} onChangeText={setProvidedText} />
         )}

@@ -4,7 +4,9 @@ import { PrintoutCard } from '@/components/register/PrintoutCard';
 import { ReceiptFooter } from '@/components/register/ReceiptFooter';
 import { ReceiptSummary } from '@/components/register/ReceiptSummary';
 import { TestModeNotice } from '@/components/register/TestModeNotice';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { MessageCard } from '@/components/ui/MessageCard';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { getRefundableQuantities } from '@/domain/register/refunds';
 import { useDataQuery } from '@/hooks/useDataQuery';
@@ -34,15 +36,27 @@ export function ReceiptScreen({ route }: ScreenProps<{ receiptId: string; isNew?
   const printout = buildReceiptPrintout(details);
   const isRefundable =
     printout && receipt.kind === 'sale' && getRefundableQuantities(receipt, refunds).some((qty) => qty > 0);
+  const footer = (isNew || isRefundable) && (
+    <>
+      <ReceiptFooter receipt={receipt} isNew={isNew} />
+      {isNew && <DoubleTapGuard />}
+    </>
+  );
 
   return (
     <Screen
       title={t('register.receipt.title')}
       subtitle={t(`register.kinds.${receipt.kind}`)}
       actions={printout && <PrintoutActions printout={printout} />}
-      footer={(isNew || isRefundable) && <ReceiptFooter receipt={receipt} isNew={isNew} />}
+      footer={footer}
     >
       {shift.isTest && <TestModeNotice />}
+      {receipt.replacedFiscalNos.length > 0 && (
+        <Notice
+          tone="warning"
+          message={t('register.renumbered.hint', { numbers: receipt.replacedFiscalNos.join(', ') })}
+        />
+      )}
       <ReceiptSummary receipt={receipt} refunds={refunds} />
       {printout && <PrintoutCard printout={printout} />}
     </Screen>

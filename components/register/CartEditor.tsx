@@ -18,11 +18,12 @@ import { ProductChips } from './ProductChips';
 interface Props {
   items: CartItem[];
   onChange: (items: CartItem[]) => void;
+  onSheetClose: () => void;
 }
 
 const RECENT_PRODUCT_COUNT = 9;
 
-export function CartEditor({ items, onChange }: Props) {
+export function CartEditor({ items, onChange, onSheetClose }: Props) {
   const { t } = useTranslation();
   const recentProducts = useDataQuery(listRecentProducts, useActiveProfile().id, {
     searchText: '',
@@ -40,6 +41,7 @@ export function CartEditor({ items, onChange }: Props) {
   function closeSheet(unsavedValues?: CartItemValues) {
     if (!sheet?.editedItem) setDraft(unsavedValues);
     setSheet(undefined);
+    onSheetClose();
   }
 
   function saveItem(item: CartItem) {
@@ -54,7 +56,7 @@ export function CartEditor({ items, onChange }: Props) {
         // Sorted by name, so that a chip stays where the cashier's thumb expects it from one sale to the next.
         <ProductChips
           products={sortBy(recentProducts, ({ name }) => name)}
-          onSelect={(product) => saveItem({ ...product, qty: 1 })}
+          onSelect={(product) => onChange(addCartItem(items, { ...product, qty: 1 }))}
         />
       )}
       {items.length > 0 && (

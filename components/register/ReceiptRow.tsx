@@ -4,6 +4,7 @@ import { formatKyivTime } from '@/domain/register/documents';
 import { getSignedTotal } from '@/domain/register/receipts';
 import type { Receipt } from '@/domain/register/types';
 import { formatMoney } from '@/utils/format';
+import { Badge } from '../ui/Badge';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { ReceiptStatusBadge } from './ReceiptStatusBadge';
@@ -25,7 +26,7 @@ const TONES = { sale: 'accent', refund: 'danger', deposit: 'neutral', withdrawal
 export function ReceiptRow({ receipt, showsDate }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, kind, items, payment, status, issuedAt } = receipt;
+  const { id, kind, items, payment, status, issuedAt, replacedFiscalNos } = receipt;
   const details = [
     formatKyivTime(issuedAt, showsDate ? 'dd.MM.yyyy, HH:mm' : 'HH:mm'),
     t(`register.payments.${payment}`),
@@ -46,6 +47,7 @@ export function ReceiptRow({ receipt, showsDate }: Props) {
       onPress={() => navigation.navigate('Receipt', { receiptId: id })}
     >
       {status !== 'fiscal' && <ReceiptStatusBadge status={status} />}
+      {replacedFiscalNos.length > 0 && <Badge tone="warning" label={t('register.renumbered.badge')} />}
     </ListRow>
   );
 }

@@ -8,6 +8,7 @@ import { issueRefund } from '@/services/register/receipts';
 import { formatMoney } from '@/utils/format';
 import { formatQuantityInput } from '@/utils/registerText';
 import { Button } from '../ui/Button';
+import { DoubleTapGuard } from '../ui/DoubleTapGuard';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { Stack } from '../ui/Stack';
@@ -31,13 +32,16 @@ export function RefundForm({ sale, refunds }: Props) {
   const { totalMinor } = calculateRefund(sale, earlierRefunds, quantities);
 
   const footer = (
-    <Button
-      icon="corner-up-left"
-      label={t('register.refund.submit', { amount: formatMoney(totalMinor) })}
-      isDisabled={totalMinor <= 0 || parsedQuantities.includes(undefined)}
-      isLoading={refundAction.isRunning}
-      onPress={() => refundAction.run({ saleId: sale.id, quantities })}
-    />
+    <>
+      <Button
+        icon="corner-up-left"
+        label={t('register.refund.submit', { amount: formatMoney(totalMinor) })}
+        isDisabled={totalMinor <= 0 || parsedQuantities.includes(undefined)}
+        isLoading={refundAction.isRunning}
+        onPress={() => refundAction.run({ saleId: sale.id, quantities })}
+      />
+      <DoubleTapGuard />
+    </>
   );
 
   return (

@@ -4,7 +4,7 @@ import type { CashRegister, Shift } from '@/domain/register/types';
 import { useAction } from '@/hooks/useAction';
 import { useDataQuery } from '@/hooks/useDataQuery';
 import { useDependencies } from '@/hooks/useDependencies';
-import { dismissRejectedReceipt } from '@/services/register/setup';
+import { dismissRejectedReceipt, dismissRenumberedShift } from '@/services/register/setup';
 import { getKeyStatus } from '@/services/signature/signatureKey';
 import { formatMoney } from '@/utils/format';
 import { Notice } from '../ui/Notice';
@@ -15,12 +15,17 @@ interface Props {
   shift?: Shift;
 }
 
-export function RegisterNotices({ register: { profileId, isTestMode, rejectedReceipt }, shift }: Props) {
+export function RegisterNotices({ register, shift }: Props) {
+  const { profileId, isTestMode, rejectedReceipt, renumberedShiftId } = register;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dependencies = useDependencies();
   const keyState = useDataQuery(getKeyStatus, profileId).state;
   const dismissAction = useAction(() => dismissRejectedReceipt(dependencies, profileId));
+  const showReceiptsAction = useAction((shiftId: string) => {
+    dismissRenumberedShift(dependencies, profileId);
+    navigation.navigate('ShiftReceipts', { shiftId });
+  });
 
   return (
     <>
@@ -37,6 +42,17 @@ export function RegisterNotices({ register: { profileId, isTestMode, rejectedRec
           tone="danger"
           message={t('register.rejected.message', { amount: formatMoney(rejectedReceipt.totalMinor) })}
           action={{ label: t('register.rejected.dismiss'), onPress: dismissAction.run }}
+        />
+      )}
+      {renumberedShiftId !== null && (
+        <Notice
+          tone="warning"
+          title={t('register.renumbered.title')}
+          message={t('register.renumbered.message')}
+          action={{
+            label: t('register.renumbered.showReceipts'),
+            onPress: () => showReceiptsAction.run(renumberedShiftId),
+          }}
         />
       )}
       {(shift?.isTest ?? isTestMode) && <TestModeNotice />}

@@ -49,6 +49,7 @@ CREATE TABLE `cash_registers` (
 	`offline_session` text,
 	`offline_usage` text,
 	`rejected_receipt` text,
+	`renumbered_shift_id` text,
 	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
@@ -241,6 +242,7 @@ CREATE TABLE `receipts` (
 	`status` text NOT NULL,
 	`issued_at` integer NOT NULL,
 	`fiscal_no` text,
+	`replaced_fiscal_nos` text DEFAULT '[]' NOT NULL,
 	`is_issued_offline` integer DEFAULT false NOT NULL,
 	`previous_hash` text,
 	FOREIGN KEY (`profile_id`) REFERENCES `profiles`(`id`) ON UPDATE no action ON DELETE cascade,

@@ -14,4 +14,5 @@ export const cashRegisters = sqliteTable('cash_registers', {
   offlineSession: text('offline_session', { mode: 'json' }).$type<CashRegister['offlineSession']>(),
   offlineUsage: text('offline_usage', { mode: 'json' }).$type<CashRegister['offlineUsage']>(),
   rejectedReceipt: text('rejected_receipt', { mode: 'json' }).$type<CashRegister['rejectedReceipt']>(),
+  renumberedShiftId: text('renumbered_shift_id'),
 });

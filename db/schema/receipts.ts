@@ -21,6 +21,7 @@ export const receipts = sqliteTable(
     status: text('status').$type<Receipt['status']>().notNull(),
     issuedAt: integer('issued_at', { mode: 'timestamp_ms' }).notNull(),
     fiscalNo: text('fiscal_no'),
+    replacedFiscalNos: text('replaced_fiscal_nos', { mode: 'json' }).$type<string[]>().notNull().default([]),
     isIssuedOffline: integer('is_issued_offline', { mode: 'boolean' }).notNull().default(false),
     previousHash: text('previous_hash'),
   },

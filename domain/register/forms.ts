@@ -23,7 +23,10 @@ const limitedAmountField = positiveAmountField.refine(
 
 export const cartItemSchema = z
   .object({
-    name: requiredTextField.refine(isEncodableText, withErrorCode('register.errors.unsupportedCharacters')),
+    // An invisible character alone would be an empty `NAME`, and one invalid offline receipt blocks the whole upload.
+    name: requiredTextField
+      .regex(/[0-9a-zа-яґєії]/i, withErrorCode('register.errors.invalidName'))
+      .refine(isEncodableText, withErrorCode('register.errors.unsupportedCharacters')),
     price: limitedAmountField,
     qty: createParsedField((text) => parseQuantityInput(text) || undefined, 'register.errors.invalidQuantity'),
     unit: z.string(),

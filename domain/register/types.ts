@@ -54,6 +54,8 @@ export interface CashRegister extends RegisterSettings {
   offlineUsage: OfflineUsage | null;
   /** The last receipt that the server refused, until the cashier repeats or dismisses it. */
   rejectedReceipt: Pick<Receipt, 'id' | 'totalMinor'> | null;
+  /** The shift in which receipts got new fiscal numbers, until the cashier opens its list. */
+  renumberedShiftId: string | null;
 }
 
 export const PAYMENT_METHODS = ['cash', 'card'] as const;
@@ -112,6 +114,8 @@ export interface Receipt extends ReceiptContent {
   issuedAt: Date;
   /** Null only while pending. */
   fiscalNo: string | null;
+  /** Earlier offline numbers that the server refused, oldest first. The customer's copy may have any of them. */
+  replacedFiscalNos: string[];
   isIssuedOffline: boolean;
   /** The hash of the preceding offline document, which the verification link carries. */
   previousHash: string | null;

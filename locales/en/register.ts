@@ -117,6 +117,14 @@ export const register = {
     message: 'A receipt for {{amount}} is not registered. If the payment took place, enter it again.',
     dismiss: 'Got it',
   },
+  renumbered: {
+    title: 'Receipt numbers have changed',
+    message:
+      'The tax service refused the numbers issued offline, so the receipts got new ones. The amounts are the same: do not enter them again.',
+    showReceipts: 'View the receipts',
+    badge: 'New number',
+    hint: 'This receipt was issued as no.\u00a0{{numbers}}, which the tax service will not find. If the customer asks, share or print it again.',
+  },
   refund: {
     start: 'Make a refund',
     needsShift: 'Open a shift to make a refund',
@@ -197,6 +205,7 @@ export const register = {
     underpaid: 'That is less than the total',
     amountTooLarge: 'The amount is too large for one receipt',
     tooManyItems: 'A receipt holds up to {{limit}} items. Split the purchase into several receipts.',
+    invalidName: 'Use letters or digits in the name',
     invalidQuantity: 'For example, 2 or 0,350',
     unsupportedCharacters: 'The tax service does not accept emoji or rare characters such as é or ½',
     refundTooLarge: 'You cannot refund more than was sold.',

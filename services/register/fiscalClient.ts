@@ -1,4 +1,4 @@
-import { hasErrorCode } from '@/domain/errors';
+import { AppError, hasErrorCode } from '@/domain/errors';
 import type { OfflineCredentials, RegisterDetails, ShiftTotals } from '@/domain/register/types';
 import type { Signer } from '../signature/signer';
 
@@ -65,4 +65,18 @@ export function isConnectionFailure(error: unknown): boolean {
 /** True when the server's local number or shift state is not what the document assumed. */
 export function isStateConflict(error: unknown): boolean {
   return hasErrorCode(error, 'register.errors.stateConflict');
+}
+
+function hasServerCode(error: unknown, ...serverCodes: number[]): boolean {
+  return error instanceof AppError && serverCodes.includes(Number(error.params.serverCode));
+}
+
+/** True for the server's `DocumentValidationError`. */
+export function isInvalidDocument(error: unknown): boolean {
+  return hasServerCode(error, 9);
+}
+
+/** True for the server's `CheckLocalNumberInvalid` and `PackageValidationError`. */
+export function isInvalidSequence(error: unknown): boolean {
+  return hasServerCode(error, 7, 10);
 }

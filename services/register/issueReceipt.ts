@@ -16,6 +16,7 @@ import { beginOfflineSession, queueOfflineReceipt } from './offlineDocuments';
 import { findPendingEntry, resolvePendingEntry, submitDocument } from './onlineDocuments';
 import { getShiftCash, requireOpenShift } from './shiftRecords';
 import { isRegisterOffline } from './syncRegister';
+import { resolveSessionEnd } from './uploadOfflineSession';
 
 export interface ReceiptKey {
   profileId: string;
@@ -100,6 +101,7 @@ function issueOffline(dependencies: AppDependencies, request: ReceiptRequest): v
 
 async function issueOnlineOrOffline(dependencies: AppDependencies, request: ReceiptRequest): Promise<void> {
   try {
+    await resolveSessionEnd(dependencies, request.profileId);
     if (!isRegisterOffline(dependencies, request.profileId)) return await issueOnline(dependencies, request);
   } catch (error) {
     if (!isConnectionFailure(error)) throw error;

@@ -9,9 +9,9 @@ import { numberOfflineDocument } from '@/domain/register/offlineNumbers';
 import { getOfflineUsage } from '@/domain/register/timeLimits';
 import type { CashRegister } from '@/domain/register/types';
 import type { CoreDependencies } from '../dependencies';
+import { assignFiscalNumber } from './assignFiscalNumber';
 import { getReceiptDraft, numberDraft, type DocumentDraft } from './documentDrafts';
 import type { RegisterState } from './fiscalClient';
-import { recordReceiptIncome } from './recordReceiptIncome';
 
 /** Gives `draft` its offline fiscal number and appends it to the outbox. Nothing is signed. */
 export function queueOfflineDocument({ database, random }: CoreDependencies, draft: DocumentDraft) {
@@ -34,16 +34,8 @@ export function queueOfflineDocument({ database, random }: CoreDependencies, dra
 }
 
 export function queueOfflineReceipt(dependencies: CoreDependencies, receiptId: string): void {
-  const { database } = dependencies;
-  const { offline, issueTime } = queueOfflineDocument(dependencies, getReceiptDraft(database, receiptId)).document;
-  updateReceipt(database, receiptId, {
-    status: 'offline',
-    isIssuedOffline: true,
-    issuedAt: new Date(issueTime),
-    fiscalNo: offline.fiscalNo,
-    previousHash: offline.previousHash ?? null,
-  });
-  recordReceiptIncome(dependencies, receiptId);
+  const { document } = queueOfflineDocument(dependencies, getReceiptDraft(dependencies.database, receiptId));
+  assignFiscalNumber(dependencies, receiptId, document, document.offline.fiscalNo);
 }
 
 export function beginOfflineSession(

@@ -1,17 +1,17 @@
 import { selectCashRegister, updateCashRegister } from '@/db/cashRegisters';
 import type { Database } from '@/db/database';
 import { deleteOutboxEntry, selectOutboxEntries, upsertOutboxEntry } from '@/db/fiscalOutbox';
-import { deleteReceipt, selectReceipt, updateReceipt } from '@/db/receipts';
+import { deleteReceipt, selectReceipt } from '@/db/receipts';
 import { updateShift } from '@/db/shifts';
 import { encodeDocument, type OutboxEntry } from '@/domain/register/documents';
 import { getServerTime } from '@/domain/register/timeLimits';
 import type { AppDependencies, CoreDependencies } from '../dependencies';
 import { writeData } from '../profiles/writeProfileData';
 import { adoptServerState } from './adoptServerState';
+import { assignFiscalNumber } from './assignFiscalNumber';
 import { fetchRegisterState, findFiscalNumber, openConnection, type Connection } from './connection';
 import { numberDraft, type DocumentDraft } from './documentDrafts';
 import { isConnectionFailure, isStateConflict, type RegisterState, type Ticket } from './fiscalClient';
-import { recordReceiptIncome } from './recordReceiptIncome';
 import { recordOpenedShift } from './shiftRecords';
 
 /** The server accepts only an online document whose time is near its own. */
@@ -29,23 +29,6 @@ export function storeEntry(database: Database, entry: Omit<OutboxEntry, 'xml'>):
   return encodedEntry;
 }
 
-export function confirmOnlineReceipt(
-  dependencies: CoreDependencies,
-  receiptId: string,
-  issueTime: number,
-  fiscalNo: string,
-): void {
-  const issuedAt = new Date(issueTime);
-  updateReceipt(dependencies.database, receiptId, {
-    status: 'fiscal',
-    fiscalNo,
-    issuedAt,
-    isIssuedOffline: false,
-    previousHash: null,
-  });
-  recordReceiptIncome(dependencies, receiptId);
-}
-
 function confirmEntry(dependencies: AppDependencies, entry: OutboxEntry, ticket: Ticket): void {
   const { profileId, shiftId, receiptId } = entry;
   const { body, register, isTest, issueTime, localNumber } = entry.document;
@@ -53,7 +36,7 @@ function confirmEntry(dependencies: AppDependencies, entry: OutboxEntry, ticket:
   writeData(dependencies, (database) => {
     deleteOutboxEntry(database, entry);
     updateCashRegister(database, profileId, { nextLocalNumber: localNumber + 1, lastDocumentTime: issueTime });
-    if (receiptId) confirmOnlineReceipt(dependencies, receiptId, issueTime, ticket.fiscalNo);
+    if (receiptId) assignFiscalNumber(dependencies, receiptId, entry.document, ticket.fiscalNo);
     if (body.kind === 'zReport') updateShift(database, shiftId, { zNumber: ticket.fiscalNo, zTotals: body.totals });
     if (body.kind === 'closeShift') updateShift(database, shiftId, { status: 'closed', closedAt: new Date(issueTime) });
     if (body.kind === 'openShift') {

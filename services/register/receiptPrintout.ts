@@ -77,12 +77,13 @@ function buildVerificationUrl({ issuedAt, totalMinor, previousHash }: Receipt, f
 
 /** Undefined while the receipt has no fiscal number, since it is not a receipt that a customer can be given yet. */
 export function buildReceiptPrintout({ receipt, shift, refundedSale }: ReceiptDetails): Printout | undefined {
-  const { kind, fiscalNo, issuedAt, isIssuedOffline, items } = receipt;
+  const { kind, fiscalNo, issuedAt, isIssuedOffline, items, replacedFiscalNos } = receipt;
   if (fiscalNo === null) return undefined;
 
   const numberLines = [
     { text: `ЧЕК № ${fiscalNo}`, isBold: true },
     { text: formatKyivTime(issuedAt, 'dd.MM.yyyy HH:mm:ss') },
+    ...replacedFiscalNos.map((replacedNo) => ({ text: `Замість чека № ${replacedNo}` })),
     ...(refundedSale ? [{ text: `Повернення за чеком № ${refundedSale.fiscalNo}` }] : []),
   ];
   const modeLines = isIssuedOffline

@@ -53,3 +53,7 @@ export function updateRegisterSettings(
 export function dismissRejectedReceipt(dependencies: AppDependencies, profileId: string): void {
   writeData(dependencies, (database) => updateCashRegister(database, profileId, { rejectedReceipt: null }));
 }
+
+export function dismissRenumberedShift(dependencies: AppDependencies, profileId: string): void {
+  writeData(dependencies, (database) => updateCashRegister(database, profileId, { renumberedShiftId: null }));
+}

@@ -2,9 +2,11 @@ import { selectCashRegister } from '@/db/cashRegisters';
 import { countOutboxReceipts, deleteOutboxEntry, findOutboxEntryBefore, selectOutboxEntries } from '@/db/fiscalOutbox';
 import type { OutboxEntry } from '@/domain/register/documents';
 import { getServerTime } from '@/domain/register/timeLimits';
+import type { AppDependencies } from '../dependencies';
 import { writeData } from '../profiles/writeProfileData';
-import { fetchRegisterState, findFiscalNumber, type Connection } from './connection';
-import { isConnectionFailure, isStateConflict, MAX_PACKAGE_DOCUMENT_COUNT, type RegisterState } from './fiscalClient';
+import { assignFiscalNumber } from './assignFiscalNumber';
+import { fetchRegisterState, findFiscalNumber, openConnection, type Connection } from './connection';
+import { isInvalidDocument, isInvalidSequence, MAX_PACKAGE_DOCUMENT_COUNT, type RegisterState } from './fiscalClient';
 import { withNumberingLock } from './locks';
 import {
   confirmOfflineEntries,
@@ -12,7 +14,7 @@ import {
   queueOfflineDocument,
   reissueOfflineReceipts,
 } from './offlineDocuments';
-import { confirmOnlineReceipt, storeEntry } from './onlineDocuments';
+import { storeEntry } from './onlineDocuments';
 import { requireOpenShift } from './shiftRecords';
 
 export interface UploadProgress {
@@ -42,7 +44,7 @@ async function restartSession(connection: Connection, state: RegisterState): Pro
     let unsentEntries = entries.filter((entry) => entry.receiptId && !isSuperseded(entry));
     if (original?.receiptId && originalFiscalNo) {
       // It is too late to revoke the original, so it stands and its offline copy is dropped.
-      confirmOnlineReceipt(dependencies, original.receiptId, original.document.issueTime, originalFiscalNo);
+      assignFiscalNumber(dependencies, original.receiptId, original.document, originalFiscalNo);
       unsentEntries = unsentEntries.filter(({ receiptId }) => receiptId !== original.receiptId);
     }
     if (unsentEntries.length > 0) reissueOfflineReceipts(dependencies, unsentEntries, state);
@@ -50,7 +52,10 @@ async function restartSession(connection: Connection, state: RegisterState): Pro
   });
 }
 
-/** Makes sure that the server has the superseded receipt, so that the numbering has no gap. False if it refuses. */
+/**
+ * Makes sure that the server has the superseded receipt, so that the numbering has no gap. False if it refuses.
+ * The receipt keeps its time, however old: a later one would put every queued document out of time order.
+ */
 async function registerOriginal(connection: Connection, state: RegisterState, original: OutboxEntry): Promise<boolean> {
   if (original.document.localNumber !== state.nextLocalNumber) {
     return (await findFiscalNumber(connection, state, original.document)) !== undefined;
@@ -59,7 +64,7 @@ async function registerOriginal(connection: Connection, state: RegisterState, or
     await connection.dependencies.fiscalClient.sendDocument(connection.signer, original.xml);
     return true;
   } catch (error) {
-    if (isConnectionFailure(error) || isStateConflict(error)) throw error;
+    if (!isInvalidDocument(error)) throw error;
     return false;
   }
 }
@@ -68,6 +73,7 @@ async function registerOriginal(connection: Connection, state: RegisterState, or
 async function reconcileOutbox(connection: Connection): Promise<{ hasGap: boolean }> {
   const { dependencies, profileId } = connection;
   const { database } = dependencies;
+  if (!selectCashRegister(database, profileId).offlineSession) return { hasGap: false };
   const state = await fetchRegisterState(connection);
 
   const lastTakenEntry = findOutboxEntryBefore(database, profileId, state.nextLocalNumber);
@@ -92,14 +98,28 @@ async function reconcileOutbox(connection: Connection): Promise<{ hasGap: boolea
   return { hasGap: false };
 }
 
+/**
+ * Finds out whether an end document that got no reply has ended the session, since a receipt numbered in an ended
+ * session would have to be renumbered. Requires the numbering lock.
+ */
+export async function resolveSessionEnd(dependencies: AppDependencies, profileId: string): Promise<void> {
+  const firstEntry = selectOutboxEntries(dependencies.database, profileId, 1).at(0);
+  if (firstEntry?.document.body.kind !== 'offlineEnd') return;
+  await reconcileOutbox(await openConnection(dependencies, profileId));
+}
+
 function countReceipts(entries: readonly OutboxEntry[]): number {
   return entries.filter((entry) => entry.receiptId).length;
 }
 
 /** Resolves to the number of receipts sent. */
-async function sendNextPackage(connection: Connection, onSigned: (receiptCount: number) => void): Promise<number> {
+async function sendNextPackage(
+  connection: Connection,
+  maxEntryCount: number,
+  onSigned: (receiptCount: number) => void,
+): Promise<number> {
   const { dependencies, profileId, signer } = connection;
-  const entries = selectOutboxEntries(dependencies.database, profileId, MAX_PACKAGE_DOCUMENT_COUNT);
+  const entries = selectOutboxEntries(dependencies.database, profileId, maxEntryCount);
   const queuedEntries = entries.filter((entry) => !isSuperseded(entry));
   const { sentCount } = await dependencies.fiscalClient.sendPackage(
     signer,
@@ -139,12 +159,14 @@ export async function uploadOfflineSession(connection: Connection, onProgress?: 
 
   while (!(await withNumberingLock(dependencies, profileId, () => finishSession(connection)))) {
     const receiptCount = sentCount + countOutboxReceipts(dependencies.database, profileId);
+    // After a gap, the begin document (the second entry) goes alone, so that a refusal cannot be about a receipt.
+    const maxEntryCount = hasGap ? 2 : MAX_PACKAGE_DOCUMENT_COUNT;
     try {
-      sentCount += await sendNextPackage(connection, (signedCount) =>
+      sentCount += await sendNextPackage(connection, maxEntryCount, (signedCount) =>
         onProgress?.({ signedCount: sentCount + signedCount, receiptCount }),
       );
     } catch (error) {
-      if (!hasGap || isConnectionFailure(error)) throw error;
+      if (!hasGap || !isInvalidSequence(error)) throw error;
       const state = await fetchRegisterState(connection);
       // An earlier copy of the package may have arrived late; the next attempt finds that out.
       if (findOutboxEntryBefore(dependencies.database, profileId, state.nextLocalNumber)) throw error;

@@ -1,6 +1,7 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { SHOP_OWNER } from '@/dev/demo/profiles';
 import { getShiftReport } from '@/services/register/queries';
+import { syncRegister } from '@/services/register/syncRegister';
 import { createTestEnvironment } from '../support/environment';
 import { COFFEE, createOpenShop, createShop, listServerKinds, sellItems } from '../support/register';
 import { fillField, openScreen, pressControl, renderApp } from '../support/screens';
@@ -142,6 +143,76 @@ it('refunds a part of a receipt, and no more than was sold', async () => {
   await pressControl('Повернути 110,00 ₴');
 
   expect(screen.getByText('ВИДАТКОВИЙ ЧЕК')).toBeOnTheScreen();
+});
+
+describe('a double tap', () => {
+  beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] }));
+  afterEach(() => jest.useRealTimers());
+
+  async function expectTemporaryGuard() {
+    expect(screen.getByTestId('double-tap-guard')).toBeOnTheScreen();
+    await act(async () => jest.advanceTimersByTime(400));
+    expect(screen.queryByTestId('double-tap-guard')).toBeNull();
+  }
+
+  it('on “add to receipt” does not reach the payment buttons', async () => {
+    await openRegisterTab(await createOpenShop());
+    await pressControl('Новий чек');
+    await pressControl('Додати товар');
+    await fillField('Назва', 'Лате');
+    await fillField('Ціна', '70');
+
+    await pressControl('Додати в чек');
+
+    await expectTemporaryGuard();
+  });
+
+  it('on a payment button does not leave the issued receipt, while a chip delays nothing', async () => {
+    await openAfterSale();
+    await pressControl('Новий чек');
+    await pressControl('Кава, 55,00 ₴');
+    expect(screen.queryByTestId('double-tap-guard')).toBeNull();
+
+    await pressControl('Картка');
+
+    await expectTemporaryGuard();
+  });
+
+  it('on “make a refund” does not submit the refund', async () => {
+    await openAfterSale();
+    await pressControl(/Кава/);
+
+    await pressControl('Оформити повернення');
+
+    await expectTemporaryGuard();
+  });
+});
+
+it('refuses an item name that would be empty in the document', async () => {
+  await openRegisterTab(await createOpenShop());
+  await pressControl('Новий чек');
+  await pressControl('Додати товар');
+
+  await fillField('Назва', '\ufe0f');
+  await pressControl('Додати в чек');
+
+  expect(screen.getByText('Введіть назву літерами або цифрами')).toBeOnTheScreen();
+});
+
+it('tells the cashier which receipts got new numbers', async () => {
+  const shop = await createOpenShop();
+  shop.register.server.setSwitches({ connectionDrop: 'beforeRegistering' });
+  const { fiscalNo } = await sellItems(shop);
+  shop.clock.setDate('2026-10-12', '11:00:00');
+  shop.register.server.setSwitches({ connectionDrop: 'none' });
+  await syncRegister(shop.dependencies, shop.profile.id);
+  await openRegisterTab(shop);
+
+  await pressControl(/Номери чеків змінилися/);
+  await pressControl(/Новий номер/);
+
+  expect(screen.getByText(`Замість чека № ${fiscalNo}`)).toBeOnTheScreen();
+  expect(screen.queryByText('Номери чеків змінилися', { includeHiddenElements: true })).toBeNull();
 });
 
 it('withdraws all the cash', async () => {

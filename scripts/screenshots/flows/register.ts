@@ -71,6 +71,27 @@ async function moveCash({ t, pressControl, fillField, captureScreen }: Session) 
   await captureScreen('register-open');
 }
 
+async function renumberReceipt({ t, page, pressControl, waitForText, captureScreen }: Session) {
+  await page.evaluate(() => window.preview.register.server.setSwitches({ connectionDrop: 'beforeRegistering' }));
+  await pressControl(t('register.sale.title'));
+  await pressControl(/^Американо, /);
+  await pressControl(t('register.payments.card'));
+  await waitForText(t('register.receipt.offlineHint'));
+  await pressControl(t('common.back'));
+  await page.evaluate(() => {
+    window.preview.clock.setDate('2026-10-12', '15:00:00');
+    window.preview.register.server.setSwitches({ connectionDrop: 'none' });
+  });
+  await page.getByText(t('register.renumbered.title')).scrollIntoViewIfNeeded();
+  await captureScreen('register-renumbered');
+  await pressControl(t('register.renumbered.title'));
+  await captureScreen('register-renumbered-list');
+  await pressControl(t('register.renumbered.badge'));
+  await captureScreen('register-renumbered-receipt');
+  await pressControl(t('common.back'));
+  await pressControl(t('common.back'));
+}
+
 async function closeShift({ t, setDate, pressControl, waitForText, captureScreen }: Session) {
   await pressControl(t('register.settings.title'));
   await captureScreen('register-settings');
@@ -92,5 +113,6 @@ async function closeShift({ t, setDate, pressControl, waitForText, captureScreen
 }
 
 export async function runFlow(session: Session): Promise<void> {
-  for (const runStep of [setUpRegister, sellOnline, sellOffline, moveCash, closeShift]) await runStep(session);
+  for (const runStep of [setUpRegister, sellOnline, sellOffline, moveCash, renumberReceipt, closeShift])
+    await runStep(session);
 }

@@ -2,7 +2,7 @@ import { updateCashRegister } from '@/db/cashRegisters';
 import { SHOP_OWNER } from '@/dev/demo/profiles';
 import { createNodeEnvironment } from '@/dev/node/environment';
 import { createProfile } from '@/services/profiles/profiles';
-import { getOpenShift, getRegister, getShiftReport } from '@/services/register/queries';
+import { getOpenShift, getRegister, getShiftReport, searchReceipts } from '@/services/register/queries';
 import { connectRegister } from '@/services/register/setup';
 import { closeShift, openShift } from '@/services/register/shifts';
 import { syncRegister } from '@/services/register/syncRegister';
@@ -19,6 +19,7 @@ import {
 
 const HOUR_MS = 3_600_000;
 const SALE_MARKER = '<CHECKBODY>';
+const OFFLINE_BEGIN_MARKER = '<DOCTYPE>102';
 const OFFLINE_END_MARKER = '<DOCTYPE>103';
 const OFFLINE_SALE = ['offlineBegin', 'sale', 'offlineEnd'];
 
@@ -212,6 +213,55 @@ describe('other documents with no reply', () => {
     await closeShift(shop.dependencies, shop.shiftId);
 
     expect(listServerKinds(shop)).toEqual(['openShift', 'zReport', 'closeShift']);
+  });
+});
+
+describe('renumbering', () => {
+  /** The sale never reached the server, and is now too old to be registered online. */
+  async function createShopWithGap() {
+    const shop = await createOpenShop();
+    failRequest(shop, SALE_MARKER, { isDelivered: false, staysOffline: true });
+    const receipt = await sellItems(shop);
+    shop.clock.advanceTime(HOUR_MS);
+    return { shop, receipt };
+  }
+
+  it('is reported, and keeps the receipt searchable by the number that the customer holds', async () => {
+    const { shop, receipt } = await createShopWithGap();
+
+    await reconnectShop(shop);
+
+    expect(getRegister(shop.dependencies, shop.profile.id).renumberedShiftId).toBe(shop.shiftId);
+    expect(searchReceipts(shop.dependencies, shop.profile.id, receipt.fiscalNo)).toMatchObject([
+      { id: receipt.id, status: 'fiscal', replacedFiscalNos: [receipt.fiscalNo] },
+    ]);
+  });
+
+  it.each([
+    [OFFLINE_BEGIN_MARKER, 'Код помилки: 2 OperatorAccessToTransactionsRegistrarNotGranted'],
+    [OFFLINE_BEGIN_MARKER, 'Bad Request'],
+    ['<ORDERTAXNUM>70001.2.', 'Код помилки: 10 PackageValidationError'],
+    ['<ORDERNUM>2<', 'Bad Request'],
+  ])('does not follow a refusal that new numbers cannot fix (%s, %s)', async (marker, replyText) => {
+    const { shop, receipt } = await createShopWithGap();
+    shop.register.server.setSwitches({ acceptsNumberGap: true });
+    interceptRequests(shop, async (forwardRequest, bodyText) =>
+      bodyText.includes(marker) ? new Response(replyText, { status: 400 }) : forwardRequest(),
+    );
+
+    await expect(reconnectShop(shop)).rejects.toThrow('fiscal server');
+
+    expect(reloadReceipt(shop, receipt)).toMatchObject({ status: 'offline', fiscalNo: receipt.fiscalNo });
+  });
+
+  it('is avoided by asking about an unanswered session end before the next sale', async () => {
+    const shop = await createOfflineShop();
+    shop.register.server.setSwitches({ rollsBackSessionEnd: false });
+    await sellItems(shop);
+    failRequest(shop, OFFLINE_END_MARKER, { isDelivered: true, staysOffline: false });
+    await expect(reconnectShop(shop)).rejects.toMatchObject({ code: 'common.errors.offline' });
+
+    expect(await sellItems(shop)).toMatchObject({ status: 'fiscal', fiscalNo: '9000000005' });
   });
 });
 

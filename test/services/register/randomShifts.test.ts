@@ -160,6 +160,9 @@ function assertShiftIsExact({ environment, shiftId, shownReceipts }) {
   expect(receipts.map(({ id, status }) => [id, status]).reverse()).toEqual(
     shownReceipts.map(({ id }) => [id, 'fiscal']),
   );
+  expect(receipts.flatMap(({ fiscalNo, replacedFiscalNos }) => [fiscalNo, ...replacedFiscalNos])).toEqual(
+    expect.arrayContaining(shownReceipts.flatMap(({ fiscalNo }) => fiscalNo ?? [])),
+  );
   for (const kind of ['sale', 'refund', 'deposit', 'withdrawal']) {
     expect(listNumbers(validDocuments, kind)).toEqual(listNumbers(receipts, kind));
   }
