@@ -8,7 +8,9 @@ import {
   isNotPostedStatus,
   parseAmountCell,
   parseDirectionCell,
-  parseIbanCell, parseMccCell, parseTaxIdCell,
+  parseIbanCell,
+  parseMccCell,
+  parseTaxIdCell,
   parseTextCell,
 } from './cells';
 import { findCurrency, parseCurrencyCell } from './currencies';

@@ -5,7 +5,13 @@ import { createCellAligner } from './createCellAligner';
 import { createRowReader, type ReadFailure } from './createRowReader';
 import { looksLikeOperation } from './findHeader';
 import { countHeaderRoles } from './headerVocabulary';
-import { checkDatedSummary, isNonOperationRow, isRepeatedHeader, type Turnover } from './nonOperationRows';
+import {
+  checkDatedSummary,
+  findWrappedText,
+  isNonOperationRow,
+  isRepeatedHeader,
+  type Turnover,
+} from './nonOperationRows';
 import type { Statement } from './openStatement';
 import { addTitleFacts, isAccountTitle, type TitleFacts } from './titles';
 import type { Cell, ColumnMapping, ParsedStatement, TableRow } from './types';
@@ -31,6 +37,7 @@ export function createStatementParser(statement: Statement, columnMapping: Colum
   let isInOtherTable = false;
   let hasEarlierHeader = false;
   let rowIndex = -1;
+  let lastOperationIndex: number | undefined;
 
   function applyNextTitle(): void {
     const isOtherAccount = nextTitle.accountIban !== undefined && nextTitle.accountIban !== title.accountIban;
@@ -58,12 +65,18 @@ export function createStatementParser(statement: Statement, columnMapping: Colum
 
   function addUnreadRow(tableRow: TableRow, failure: ReadFailure): void {
     const { cells } = tableRow;
-    if (!looksLikeOperation(cells) && countHeaderRoles(cells) > 0) {
+    const wrappedText = lastOperationIndex === rowIndex - 1 ? findWrappedText(cells, columns) : undefined;
+    if (wrappedText) {
+      const row = result.rows[result.rows.length - 1];
+      row.description = `${row.description} ${wrappedText}`.trim();
+      lastOperationIndex = rowIndex;
+    } else if (!looksLikeOperation(cells) && countHeaderRoles(cells) > 0) {
       isInOtherTable = !isRepeatedHeader(cells, statement, columns);
       applyNextTitle();
     } else if (isNonOperationRow(cells, columns, turnover)) {
-      addTitleRow(cells);} else {
- addRowError(tableRow, failure);
+      addTitleRow(cells);
+    } else {
+      addRowError(tableRow, failure);
     }
   }
 
@@ -72,6 +85,7 @@ export function createStatementParser(statement: Statement, columnMapping: Colum
     if (row.amountMinor === 0 || verdict === 'summary') return;
     if (verdict === 'possibleTotal') return addRowError(tableRow, { cause: verdict });
     result.rows.push(row);
+    lastOperationIndex = rowIndex;
     turnover[row.amountMinor > 0 ? 'creditMinor' : 'debitMinor'] += Math.abs(row.amountMinor);
     nextTitle = {};
   }

@@ -24,26 +24,7 @@ export function assertWorkbookSize(byteCount: number): void {
   assertSize(byteCount, FILE_LIMITS.workbookMegabytes, 'workbookTooLarge');
 }
 
-const ZIP_END_SIGNATURE = 0x06054b50;
-const ZIP_END_LENGTH = 22;
-const ZIP_ENTRY_SIGNATURE = 0x02014b50;
-const ZIP_ENTRY_LENGTH = 46;
-const ZIP64_SIZE_MARKER = 0xffffffff;
-
-/** Sums the sizes in a ZIP directory. xlsx unpacks a whole archive in memory and has no limit of its own. */
-export function assertUnpackedSize(bytes: Uint8Array): void {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  let endOffset = bytes.length - ZIP_END_LENGTH;
-  while (endOffset >= 0 && view.getUint32(endOffset, true) !== ZIP_END_SIGNATURE) endOffset -= 1;
-  if (endOffset < 0)
-    throw new AppError('imports.errors.corruptFile', 'assertUnpackedSize: the archive has no directory');
-
-  let byteCount = 0;
-  for (let offset = view.getUint32(endOffset + 16, true); offset + ZIP_ENTRY_LENGTH <= endOffset; offset += 1) {
-    if (view.getUint32(offset, true) !== ZIP_ENTRY_SIGNATURE) continue;
-    const entryByteCount = view.getUint32(offset + 24, true);
-    if (entryByteCount !== ZIP64_SIZE_MARKER) byteCount += entryByteCount;
-  }
+export function assertUnpackedSize(byteCount: number): void {
   assertSize(byteCount, FILE_LIMITS.unpackedWorkbookMegabytes, 'workbookTooLarge');
 }
 

@@ -56,7 +56,8 @@ function findHeaderByVocabulary(rows: Cell[][]): { cells: Cell[]; firstDataIndex
   const candidates = rows.flatMap((upperCells, rowIndex) => {
     if (!isTextRow(upperCells)) return [];
     const lowerCells = rows[rowIndex + 1] ?? [];
-    const hasSecondRow = isTextRow(lowerCells) && countHeaderRoles(lowerCells) === 0 && lowerCells.filter(interpretHeader).length > 1;
+    const hasSecondRow =
+      isTextRow(lowerCells) && countHeaderRoles(lowerCells) === 0 && lowerCells.filter(interpretHeader).length > 1;
     const cells = hasSecondRow ? joinHeaderRows(upperCells, lowerCells) : upperCells;
     const roleCount = countHeaderRoles(cells);
     return roleCount > 0 ? { cells, roleCount, firstDataIndex: rowIndex + (hasSecondRow ? 2 : 1) } : [];
@@ -81,7 +82,8 @@ export function findHeader(table: Table): TableHeader {
   const { cells, firstDataIndex } = findHeaderByVocabulary(rows) ?? findHeaderByContents(rows);
   const sampleRows = rows.slice(firstDataIndex).filter(looksLikeOperation);
   // A CSV row that is longer than its header has an unquoted delimiter, not more columns.
-  const columnCount = table.delimiter && cells.length > 0 ? cells.length : Math.max(cells.length, ...sampleRows.map((row) => row.length));
+  const columnCount =
+    table.delimiter && cells.length > 0 ? cells.length : Math.max(cells.length, ...sampleRows.map((row) => row.length));
   const headers = Array.from({ length: columnCount }, (_, index) => String(cells[index] ?? '').replace(/\s+/g, ' '));
   return { headers, firstDataIndex, sampleRows };
 }

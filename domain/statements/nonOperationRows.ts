@@ -1,7 +1,7 @@
 import { memoize } from '../memoize';
 import { foldText } from '../text';
 import type { StatementRow } from '../transactions/types';
-import { getCell, isBlankCell, isDateCell, parseLooseAmount } from './cells';
+import { getCell, isBlankCell, isDateCell, parseLooseAmount, parseTextCell } from './cells';
 import { findCurrency } from './currencies';
 import { looksLikeOperation } from './findHeader';
 import { interpretHeader } from './headerVocabulary';
@@ -38,7 +38,10 @@ function isTurnoverAmount(amountMinor: number, { creditMinor, debitMinor }: Turn
 }
 
 /** A balance or a total can carry a date, and then reads as an operation. A bare `Разом` can also be a name. */
-export function checkDatedSummary({ counterparty, description, amountMinor }: StatementRow, turnover: Turnover): SummaryVerdict {
+export function checkDatedSummary(
+  { counterparty, description, amountMinor }: StatementRow,
+  turnover: Turnover,
+): SummaryVerdict {
   if (CARRIED_BALANCE_PATTERN.test(description)) return 'summary';
   const text = counterparty || description;
   if (text.length > MAX_LABEL_LENGTH || (description !== '' && description !== text)) return 'operation';
@@ -46,20 +49,36 @@ export function checkDatedSummary({ counterparty, description, amountMinor }: St
   return verdict === 'possibleTotal' && isTurnoverAmount(amountMinor, turnover) ? 'summary' : verdict;
 }
 
+/** Allows a short prefix, such as a weekday or a currency, and rejects a label such as `Сторінка 1`. */
+function isNumericText(cell: Cell): boolean {
+  return /^\D{0,5}\d/.test(String(cell));
+}
+
+/** The rest of a purpose that a printed form wraps onto a row of its own. Text in the first column is a note. */
+export function findWrappedText(cells: Cell[], { description }: Columns): string | undefined {
+  const isWrapped = description && cells.every((cell, index) => index === description || isBlankCell(cell));
+  const text = parseTextCell(getCell(cells, description));
+  return isWrapped && !isSummaryLabel(text) ? text : undefined;
+}
+
 /** Whether a row that could not be read is a title, a note or a total. Any other must be reported. */
 export function isNonOperationRow(cells: Cell[], columns: Columns, turnover: Turnover): boolean {
   const filledTexts = cells.filter((cell) => !isBlankCell(cell)).map(String);
   const firstWords = filledTexts.find((text) => /[a-zа-яіїє]/i.test(text)) ?? '';
-  const amounts = [columns.amount, columns.credit, columns.debit].flatMap((index) => parseLooseAmount(getCell(cells, index)) ?? []);
+  const amountCells = [columns.amount, columns.credit, columns.debit].map((index) => getCell(cells, index));
+  const amounts = amountCells.flatMap((cell) => parseLooseAmount(cell) ?? []);
   // One cell is a title or a day's heading.
   if (filledTexts.length === 1 && amounts.length === 0) return !UNSPLIT_ROW_PATTERN.test(filledTexts[0]);
   // Printed forms number their columns in a row under the header.
   if (filledTexts.length > 2 && filledTexts.every((text, index) => Number(text) === index + 1)) return true;
 
   const dateCell = getCell(cells, columns.date);
-  if (DATE_START_PATTERN.test(String(dateCell)) || isDateCell(dateCell)) return interpretLabel(firstWords) !== 'operation';
+  if (DATE_START_PATTERN.test(String(dateCell)) || isDateCell(dateCell))
+    return interpretLabel(firstWords) !== 'operation';
   if (isSummaryLabel(firstWords)) return true;
-  if (amounts.length === 0) return isAccountTitle(cells) || !looksLikeOperation(cells);
+  // Digits under both the date and the amount mark an operation even when neither can be read.
+  const hasOperationDigits = isNumericText(dateCell) && amountCells.some(isNumericText);
+  if (amounts.length === 0) return isAccountTitle(cells) || !(hasOperationDigits || looksLikeOperation(cells));
   return firstWords === '' && amounts.every((amount) => isTurnoverAmount(amount, turnover));
 }
 

@@ -2,6 +2,7 @@ import { detectColumnsByContents } from './detectColumnsByContents';
 import { detectColumnsByHeader } from './detectColumnsByHeader';
 import { findHeader, type TableHeader } from './findHeader';
 import { readTable } from './readTable';
+import { resolveSplitAmount } from './resolveSplitAmount';
 import type { ColumnRole, Columns, Table } from './types';
 
 const ESSENTIAL_ROLES: ColumnRole[] = ['date', 'amount', 'credit', 'debit'];
@@ -10,7 +11,7 @@ const ESSENTIAL_ROLES: ColumnRole[] = ['date', 'amount', 'credit', 'debit'];
 export interface Statement extends TableHeader {
   table: Table;
   detectedColumns: Columns;
-  /** No header names the date or the amount, so the user should confirm the columns. */
+  /** The headers do not settle the date or the amount, so the user should confirm the columns. */
   isDetectedByContents: boolean;
 }
 
@@ -19,6 +20,8 @@ export function openStatement(bytes: Uint8Array): Statement {
   const header = findHeader(table);
   const namedColumns = detectColumnsByHeader(header);
   const detectedColumns = detectColumnsByContents(header, namedColumns);
-  const isDetectedByContents = ESSENTIAL_ROLES.some((role) => detectedColumns[role] !== namedColumns[role]);
+  const isAmountUncertain = resolveSplitAmount(header, detectedColumns);
+  const isDetectedByContents =
+    isAmountUncertain || ESSENTIAL_ROLES.some((role) => detectedColumns[role] !== namedColumns[role]);
   return { ...header, table, detectedColumns, isDetectedByContents };
 }

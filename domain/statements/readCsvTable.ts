@@ -44,9 +44,11 @@ function parseWindow(text: string, delimiter: string, isLastWindow: boolean): { 
   return { records, length };
 }
 
-/** Spreadsheets get `="0012"` from exporters that want a cell kept as text. */
+/** Spreadsheets get `="0012"` or `'0012` from exporters that want a cell kept as text. */
 function cleanCell(cell: string): string {
-  return cell.startsWith('="') ? cell.trim().slice(2, -1) : cell.trim();
+  const text = cell.trim();
+  if (text[0] === '=') return text.replace(/^="(.*)"$/, '$1');
+  return text[0] === "'" ? text.replace(/^'(?=[+-]?\d)/, '') : text;
 }
 
 /** Decodes one window at a time. On a phone, decoding a whole file takes an array element per character. */

@@ -1,10 +1,12 @@
 import { AppError } from '../errors';
 import { decodeText, detectEncoding } from './decodeText';
-import { assertFileSize, assertRowCount, assertUnpackedSize, assertWorkbookSize } from './fileLimits';
+import { decompressArchive } from './decompressArchive';
+import { assertFileSize, assertRowCount, assertWorkbookSize } from './fileLimits';
 import { readCsvTable } from './readCsvTable';
 import type { Table } from './types';
 
 const SIGNATURES = { pdf: '%PDF', zip: 'PK\x03\x04', xls: '\xd0\xcf\x11\xe0' };
+const XML_WORKBOOK_PATTERN = /<(\w+:)?Workbook[\s>]/;
 const SAMPLE_BYTE_COUNT = 16_384;
 const BINARY_SAMPLE_LENGTH = 1024;
 
@@ -13,13 +15,17 @@ function loadWorkbookTable(content: Uint8Array | string): Table {
   return readWorkbookTable(content);
 }
 
+function loadHtmlTable(html: string): Table {
+  const { readHtmlTable } = require('./readHtmlTable') as typeof import('./readHtmlTable');
+  return readHtmlTable(html);
+}
+
 function readAnyFormat(bytes: Uint8Array): Table {
   const signature = String.fromCharCode(...bytes.subarray(0, 4));
   if (signature === SIGNATURES.pdf) throw new AppError('imports.errors.pdfFile', 'readTable: bytes are a PDF');
   if (signature === SIGNATURES.zip || signature === SIGNATURES.xls) {
     assertWorkbookSize(bytes.length);
-    if (signature === SIGNATURES.zip) assertUnpackedSize(bytes);
-    return loadWorkbookTable(bytes);
+    return loadWorkbookTable(signature === SIGNATURES.zip ? decompressArchive(bytes) : bytes);
   }
 
   const encoding = detectEncoding(bytes);
@@ -30,7 +36,8 @@ function readAnyFormat(bytes: Uint8Array): Table {
     throw new AppError('imports.errors.unsupportedFile', 'readTable: bytes are neither text nor a workbook');
   if (!sample.trimStart().startsWith('<')) return readCsvTable(bytes, encoding);
   assertWorkbookSize(bytes.length);
-  return loadWorkbookTable(decodeText(bytes, encoding).trimStart());
+  const text = decodeText(bytes, encoding).trimStart();
+  return XML_WORKBOOK_PATTERN.test(sample) ? loadWorkbookTable(text) : loadHtmlTable(text);
 }
 
 /** Reads a CSV, XLS, XLSX or HTML file. The format comes from the bytes, since banks name HTML files `.xls`. */

@@ -6,7 +6,7 @@ import type { Cell, Table, TableRow } from './types';
 // Without the code pages, the text of an Excel 95 workbook is garbled.
 XLSX.set_cptable(codepages);
 
-/** Dates stay serials and HTML stays text: the library's conversions shift days and swap them with months. */
+/** Dates stay serials: the library's conversion shifts days. */
 const READ_OPTIONS: XLSX.ParsingOptions = {
   dense: true,
   raw: true,
@@ -35,7 +35,7 @@ function toCell(cell: XLSX.CellObject | undefined): Cell {
   return typeof cell?.v === 'number' ? cell.v : String(cell?.v ?? '').trim();
 }
 
-/** Reads the bytes of an XLS or XLSX workbook, or the text of an HTML or XML one. */
+/** Reads the bytes of an XLS or XLSX workbook, or the text of an XML one. */
 export function readWorkbookTable(content: Uint8Array | string): Table {
   const workbook = readWorkbook(content);
   const rows: TableRow[] = [];

@@ -23,6 +23,7 @@ const SUMMARY_LABEL_PATTERN = new RegExp(
 );
 const ACCOUNT_TITLE_PATTERN =
   /^((поточний |номер )?рахун|виписка|валюта|сч[её]т|выписка|account|statement|currency|iban)/;
+const ACCOUNT_NUMBER_PATTERN = /(рахун|сч[её]т|account)\S* (№ ?)?26\d{6}/;
 
 /** Whether `text` labels a total or a balance. A name such as `Разом ТОВ` does not. */
 export function isSummaryLabel(text: string): boolean {
@@ -42,16 +43,23 @@ function findRange(text: string): DateRange | undefined {
   return startDate && endDate && startDate <= endDate ? { startDate, endDate } : undefined;
 }
 
+/** A currency's number follows the account's as `(840)`, `/840` or `.840`. */
+function findAccountCurrency(text: string): string | undefined {
+  return parseCurrencyCell(/(?:\d ?\(|\d{8}[./])(\d{3})(?!\d)/.exec(text)?.[1] ?? '') ?? findCurrency(text);
+}
+
 /** Returns `facts` with what the title row `cells` adds to them. */
 export function addTitleFacts(facts: TitleFacts, cells: readonly Cell[]): TitleFacts {
   const text = foldText(cells.join(' '));
   const accountIban = /ua\d{2}( ?\d){25}/.exec(text)?.[0].replace(/ /g, '').toUpperCase();
   const labelledCurrency = /(?:валюта|currency)(?: рахунку| счета)?[: ]+([a-z]{3}|\d{3})\b/.exec(text)?.[1];
-  const namesAccount = accountIban !== undefined || isAccountTitle(cells);
+  const namesAccount = accountIban !== undefined || isAccountTitle(cells) || ACCOUNT_NUMBER_PATTERN.test(text);
   return {
     accountIban: accountIban ?? facts.accountIban,
     currency:
-      parseCurrencyCell(labelledCurrency ?? '') ?? (namesAccount ? findCurrency(text) : undefined) ?? facts.currency,
+      parseCurrencyCell(labelledCurrency ?? '') ??
+      (namesAccount ? findAccountCurrency(text) : undefined) ??
+      facts.currency,
     // Ten digits only: an eight-digit code in a title is the bank's own.
     ownerTaxId: /(?:рнокпп|іпн|инн|[єе][дг]рпоу|код|tax id)\D{0,12}(\d{10})(?!\d)/.exec(text)?.[1] ?? facts.ownerTaxId,
     range: facts.range ?? findRange(text),

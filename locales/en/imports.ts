@@ -93,7 +93,7 @@ export const imports = {
     personalAccount:
       'This looks like a personal card statement. Tax follows the business account, so personal receipts would overstate your income.',
     guessedColumns:
-      'The column names are unfamiliar, so they were detected from their contents. Check that money in and out are not swapped.',
+      'The column names leave the date or amount unclear. Check the chosen columns and compare the totals with your file.',
     onlyCredits:
       'Every transaction was read as money in. If the file has payments out, set the “Debit or credit” column.',
     futureDates: 'The file has dates in the future. Check the date column.',
