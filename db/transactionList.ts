@@ -1,5 +1,5 @@
-import { and, between, count, desc, eq, gte, isNull, ne, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { IsoDate } from '@/domain/dates';
+import { and, between, count, desc, eq, isNull, ne, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { DateRange, IsoDate } from '@/domain/dates';
 import { parseAmountInput } from '@/domain/money';
 import { splitSearchTerms } from '@/domain/transactions/searchText';
 import type { Transaction, TransactionFilter } from '@/domain/transactions/types';
@@ -57,18 +57,29 @@ export function selectLatestTransactions(
     .all();
 }
 
-/** Hryvnia totals of the matching rows from `startDate` on. `month` is `YYYY-MM`. */
-export function selectMonthTotals(
+/** The date of the row that `offset` newer rows of `range` precede. Undefined when `range` has no more rows. */
+export function selectDateAtOffset(
   database: Database,
   profileId: string,
-  filter: TransactionFilter,
-  startDate: IsoDate,
-) {
-  const { date, klass, taxableMinor, amountUahMinor } = transactions;
-  const month = sql<string>`substr(${date}, 1, 7)`;
+  range: DateRange,
+  offset: number,
+): IsoDate | undefined {
   return database
+    .select({ date: transactions.date })
+    .from(transactions)
+    .where(matchesFilter(profileId, { range }))
+    .orderBy(desc(transactions.date))
+    .limit(1)
+    .offset(offset)
+    .all()
+    .at(0)?.date;
+}
+
+/** Hryvnia totals of the matching rows. Unlike `selectFilterTotals`, it reads only indexed columns. */
+export function selectMonthTotals(database: Database, profileId: string, filter: TransactionFilter) {
+  const { klass, taxableMinor, amountUahMinor } = transactions;
+  const [totals] = database
     .select({
-      month,
       taxableMinor: sumValues(taxableMinor),
       expenseMinor: sumValues(sql`-${amountUahMinor}`, eq(klass, 'expense')),
       creditMinor: sumValues(amountUahMinor, sql`${amountUahMinor} > 0`),
@@ -76,13 +87,13 @@ export function selectMonthTotals(
       missingRateCount: sumValues(isNull(amountUahMinor)),
     })
     .from(transactions)
-    .where(and(matchesFilter(profileId, filter), gte(date, startDate)))
-    .groupBy(month)
+    .where(matchesFilter(profileId, filter))
     .all();
+  return totals;
 }
 
 export function selectFilterTotals(database: Database, profileId: string, filter: TransactionFilter) {
-  const { taxableMinor, amountUahMinor, feeMinor, vatMinor, manualTaxableMinor, klass } = transactions;
+  const { taxableMinor, amountUahMinor, feeMinor, vatMinor, manualTaxableMinor, klass, isCashDeposit } = transactions;
   const [totals] = database
     .select({
       rowCount: count(),
@@ -90,6 +101,10 @@ export function selectFilterTotals(database: Database, profileId: string, filter
       expenseMinor: sumValues(sql`-${amountUahMinor}`, eq(klass, 'expense')),
       feeMinor: sumValues(feeMinor),
       vatMinor: sumValues(vatMinor),
+      coveredMinor: sumValues(
+        sql`${amountUahMinor} + ${feeMinor} - ${vatMinor} - ${taxableMinor}`,
+        and(eq(isCashDeposit, true), eq(klass, 'income'), isNull(manualTaxableMinor)),
+      ),
       refundMinor: sumValues(taxableMinor, eq(klass, 'refund')),
       manualChangeMinor: sumValues(sql`${manualTaxableMinor} - ${amountUahMinor}`, eq(klass, 'income')),
       missingRateCount: sumValues(isNull(amountUahMinor)),

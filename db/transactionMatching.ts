@@ -11,12 +11,15 @@ export interface MatchingScope {
   profileId: string;
   /** Absent for all counterparties. */
   counterpartyKeys?: string[];
+  /** Signed. Absent for all amounts. */
+  amountsMinor?: number[];
 }
 
-function isInScope({ profileId, counterpartyKeys }: MatchingScope): SQL | undefined {
+function isInScope({ profileId, counterpartyKeys, amountsMinor }: MatchingScope): SQL | undefined {
   return and(
     isVisibleTransaction(profileId),
     counterpartyKeys && inArray(transactions.counterpartyKey, counterpartyKeys),
+    amountsMinor && inArray(transactions.amountMinor, amountsMinor),
   );
 }
 
@@ -30,7 +33,7 @@ function selectInScope(database: Database, scope: MatchingScope, ...conditions: 
 
 /** The expenses, and the credits that may be refunds, whose counterparty has a row with the opposite amount. */
 export function selectReversalCandidates(database: Database, scope: MatchingScope): Transaction[] {
-  const { counterpartyKey, amountMinor, klass, klassManual } = transactions;
+  const { counterpartyKey, amountMinor, klass, klassManual, isCashDeposit } = transactions;
   const credit = alias(transactions, 'credit');
   const oppositeCredits = database
     .select({ id: credit.id })
@@ -56,7 +59,7 @@ export function selectReversalCandidates(database: Database, scope: MatchingScop
   const expenses = selectInScope(database, profileScope, isPaired(-1), eq(klass, 'expense'));
   if (expenses.length === 0) return [];
   const mayBeRefund = or(eq(klass, 'refund'), and(eq(klass, 'income'), eq(klassManual, false)));
-  return [...expenses, ...selectInScope(database, profileScope, isPaired(1), mayBeRefund)];
+  return [...expenses, ...selectInScope(database, profileScope, isPaired(1), mayBeRefund, eq(isCashDeposit, false))];
 }
 
 export function selectMatchedRows(database: Database, scope: MatchingScope): Transaction[] {

@@ -1,4 +1,4 @@
-import { and, count, eq, gt, inArray, isNull, lte, ne, notInArray, or } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lte, ne, notInArray, or } from 'drizzle-orm';
 import { getRuleDirections, RULE_EXEMPT_REASONS } from '@/domain/transactions/counterpartyRules';
 import { getDirection } from '@/domain/transactions/directions';
 import type { Transaction } from '@/domain/transactions/types';
@@ -39,14 +39,14 @@ export function selectRowsWithoutRate(database: Database, profileId: string) {
     .all();
 }
 
-/** The number of other stored rows whose class would be set by a rule made from `transaction`. */
-export function countRuleTargets(database: Database, transaction: Transaction): number {
+/** The number of other stored rows whose class would be set by a rule made from `transaction`, up to `maxCount`. */
+export function countRuleTargets(database: Database, transaction: Transaction, maxCount: number): number {
   const { id, profileId, klass, counterpartyKey } = transaction;
   if (counterpartyKey === null) return 0;
   const directions = getRuleDirections(klass, getDirection(transaction));
   const signConditions = { credit: gt(transactions.amountMinor, 0), debit: lte(transactions.amountMinor, 0) };
-  const [{ rowCount }] = database
-    .select({ rowCount: count() })
+  const rows = database
+    .select({ id: transactions.id })
     .from(transactions)
     .where(
       and(
@@ -57,8 +57,9 @@ export function countRuleTargets(database: Database, transaction: Transaction): 
         notInArray(transactions.reason, ['manual', ...RULE_EXEMPT_REASONS]),
       ),
     )
+    .limit(maxCount)
     .all();
-  return rowCount;
+  return rows.length;
 }
 
 export function hasIncomeInSources(database: Database, sourceIds: string[]): boolean {
@@ -71,9 +72,15 @@ export function hasIncomeInSources(database: Database, sourceIds: string[]): boo
   return rows.length > 0;
 }
 
-/** Returns undefined, and changes nothing, when the source already has a row with this `externalId`. */
-export function insertTransaction(database: Database, transaction: NewTransaction): Transaction | undefined {
-  return database.insert(transactions).values(transaction).onConflictDoNothing().returning().all().at(0);
+/** When the source already has a row with this `externalId`, updates only its description. */
+export function upsertTransaction(database: Database, transaction: NewTransaction): Transaction {
+  const target = [transactions.sourceId, transactions.externalId];
+  return database
+    .insert(transactions)
+    .values(transaction)
+    .onConflictDoUpdate({ target, set: { description: transaction.description } })
+    .returning()
+    .all()[0];
 }
 
 export function updateTransaction(database: Database, transactionId: number, changes: Partial<NewTransaction>): void {

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { getCoveredAmount } from '@/domain/transactions/findCoveredDeposits';
 import type { Transaction } from '@/domain/transactions/types';
 import { formatDecimal, formatMoney, formatNumericDate, formatSignedMoney } from '@/utils/format';
 import { Card } from '../ui/Card';
@@ -12,7 +13,8 @@ interface Props {
 export function AmountBreakdown({ transaction }: Props) {
   const { t } = useTranslation();
   const { rateUsed, rateDate, amountUahMinor, feeMinor, vatMinor, taxableMinor, manualTaxableMinor } = transaction;
-  const hasSteps = rateUsed !== null || feeMinor > 0 || vatMinor > 0;
+  const coveredMinor = getCoveredAmount(transaction);
+  const hasSteps = rateUsed !== null || coveredMinor > 0 || feeMinor > 0 || vatMinor > 0;
 
   return (
     <Card>
@@ -25,6 +27,9 @@ export function AmountBreakdown({ transaction }: Props) {
       )}
       {hasSteps && amountUahMinor !== null && (
         <ValueRow label={t('transactions.amount.inUah')} value={formatMoney(amountUahMinor)} />
+      )}
+      {coveredMinor > 0 && (
+        <ValueRow label={t('transactions.amount.coveredCash')} value={formatSignedMoney(-coveredMinor)} />
       )}
       {feeMinor > 0 && <ValueRow label={t('transactions.amount.fee')} value={formatSignedMoney(feeMinor)} />}
       {vatMinor > 0 && <ValueRow label={t('transactions.amount.vat')} value={formatSignedMoney(-vatMinor)} />}

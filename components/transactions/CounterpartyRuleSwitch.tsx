@@ -4,7 +4,7 @@ import { getDirection } from '@/domain/transactions/directions';
 import { useAction } from '@/hooks/useAction';
 import { useDependencies } from '@/hooks/useDependencies';
 import { setCounterpartyClassRule } from '@/services/transactions/counterpartyRules';
-import type { TransactionDetails } from '@/services/transactions/getTransactionDetails';
+import { MAX_RULE_TARGET_COUNT, type TransactionDetails } from '@/services/transactions/getTransactionDetails';
 import { RowGroup } from '../ui/RowGroup';
 import { SwitchRow } from '../ui/SwitchRow';
 
@@ -22,10 +22,9 @@ export function CounterpartyRuleSwitch({ details: { transaction, rule, ruleTarge
   if (isCash || counterpartyKey === null || RULE_EXEMPT_REASONS.includes(reason)) return null;
 
   const directions = getRuleDirections(klass, getDirection(transaction));
+  const rowCount = ruleTargetCount < MAX_RULE_TARGET_COUNT ? ruleTargetCount : `${ruleTargetCount}+`;
   const scopeText =
-    ruleTargetCount > 0
-      ? t('transactions.rule.scope', { rowCount: ruleTargetCount })
-      : t('transactions.rule.futureScope');
+    ruleTargetCount > 0 ? t('transactions.rule.scope', { rowCount }) : t('transactions.rule.futureScope');
   return (
     <RowGroup>
       <SwitchRow

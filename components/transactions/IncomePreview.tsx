@@ -32,6 +32,7 @@ export function IncomePreview({ range }: Props) {
   const adjustments = [
     { label: t('transactions.preview.fees'), amountMinor: totals.feeMinor },
     { label: t('transactions.preview.vat'), amountMinor: -totals.vatMinor },
+    { label: t('transactions.amount.coveredCash'), amountMinor: -totals.coveredMinor },
     { label: t('transactions.preview.refunds'), amountMinor: totals.refundMinor },
     { label: t('transactions.preview.manualChanges'), amountMinor: totals.manualChangeMinor },
   ].filter(({ amountMinor }) => amountMinor !== 0);

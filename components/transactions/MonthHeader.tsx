@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
 import type { TransactionClass } from '@/domain/transactions/types';
 import { useDateFormats } from '@/hooks/useDateFormats';
-import type { MonthTotals } from '@/services/transactions/listTransactions';
+import type { MonthTotals } from '@/services/transactions/listTransactionsByMonth';
 import { capitalizeText, formatMoney } from '@/utils/format';
 import { AppText } from '../ui/AppText';
 
@@ -24,7 +24,7 @@ export function MonthHeader({ totals, klass }: Props) {
   return (
     <View style={styles.header}>
       <AppText role="heading" variant="section">
-        {capitalizeText(formatMonth(`${totals.month}-01`))}
+        {capitalizeText(formatMonth(totals.startDate))}
       </AppText>
       <View style={styles.totals}>
         {totalNames

@@ -26,6 +26,7 @@ const CERTAIN_REASONS: ClassificationReason[] = [
   'defaultCredit',
   'fromDistributionAccount',
   'counterpartyRule',
+  'cashEntry',
   'registerReceipt',
 ];
 

@@ -4,14 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import type { Transaction, TransactionFilter } from '@/domain/transactions/types';
-import { useActiveProfile } from '@/hooks/useActiveProfile';
+import { useTransactionMonths } from '@/hooks/transactions/useTransactionMonths';
 import { useBottomInset } from '@/hooks/useBottomInset';
-import { useDataQuery } from '@/hooks/useDataQuery';
-import {
-  listTransactionsByMonth,
-  type MonthTotals,
-  type TransactionMonths,
-} from '@/services/transactions/listTransactions';
+import { type MonthTotals, type TransactionMonths } from '@/services/transactions/listTransactionsByMonth';
+import { LoadingBlock } from '../ui/LoadingBlock';
 import { MessageCard } from '../ui/MessageCard';
 import type { ScreenLayoutProps } from '../ui/ScreenLayout';
 import { MonthHeader } from './MonthHeader';
@@ -46,7 +42,7 @@ export function TransactionList({ filter, header, emptyMessage, refresh }: Props
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
   const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
-  const { months, hasMore } = useDataQuery(listTransactionsByMonth, useActiveProfile().id, filter, rowLimit);
+  const { months, hasMore, continueSearch } = useTransactionMonths(filter, rowLimit);
   const items = useMemo(() => buildItems(months), [months]);
 
   function renderItem({ item }: { item: ListItem }) {
@@ -64,7 +60,7 @@ export function TransactionList({ filter, header, emptyMessage, refresh }: Props
       data={items}
       renderItem={renderItem}
       getItemType={(item) => item.type}
-      keyExtractor={(item) => (item.type === 'month' ? item.totals.month : String(item.transaction.id))}
+      keyExtractor={(item) => (item.type === 'month' ? item.totals.startDate : String(item.transaction.id))}
       // Each query rereads the rows above, so doubling keeps the total work linear.
       onEndReached={() => hasMore && setRowLimit(rowLimit * 2)}
       onEndReachedThreshold={2}
@@ -79,7 +75,11 @@ export function TransactionList({ filter, header, emptyMessage, refresh }: Props
       ListHeaderComponent={header}
       ListEmptyComponent={
         <View style={styles.empty}>
-          <MessageCard icon="search" tone="neutral" title={t('transactions.list.noMatches')} message={emptyMessage} />
+          {continueSearch ? (
+            <LoadingBlock />
+          ) : (
+            <MessageCard icon="search" tone="neutral" title={t('transactions.list.noMatches')} message={emptyMessage} />
+          )}
         </View>
       }
     />

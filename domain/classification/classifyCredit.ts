@@ -13,7 +13,10 @@ import {
   AMBIGUOUS_PHRASES,
   CASH_DEPOSIT_PHRASES,
   EXPLAINED_REFUND_PHRASES,
+  FOREIGN_RECEIPT_PHRASES,
   INTEREST_PHRASES,
+  OWN_SALE_PHRASES,
+  PURCHASE_OBJECT_PHRASES,
   REPAYABLE_AID_PHRASES,
   TRADE_PHRASES,
 } from './vocabulary';
@@ -21,7 +24,10 @@ import {
 const AMBIGUOUS_PATTERN = createPhrasePattern(AMBIGUOUS_PHRASES);
 const CASH_DEPOSIT_PATTERN = createPhrasePattern(CASH_DEPOSIT_PHRASES);
 const EXPLAINED_REFUND_PATTERN = createPhrasePattern(EXPLAINED_REFUND_PHRASES);
+const FOREIGN_RECEIPT_PATTERN = createPhrasePattern(FOREIGN_RECEIPT_PHRASES);
 const INTEREST_PATTERN = createPhrasePattern(INTEREST_PHRASES);
+const OWN_SALE_PATTERN = createPhrasePattern(OWN_SALE_PHRASES);
+const PURCHASE_OBJECT_PATTERN = createPhrasePattern(PURCHASE_OBJECT_PHRASES);
 const REPAYABLE_AID_PATTERN = createPhrasePattern(REPAYABLE_AID_PHRASES);
 const TRADE_PATTERN = createPhrasePattern(TRADE_PHRASES);
 
@@ -52,8 +58,8 @@ const classifyTreasuryRefund: CreditRule = ({ row, subject }) => {
 const classifyExchange: CreditRule = ({ row, text, subject, ownerEvidence }) => {
   const isCertain = isExchange(row, text, subject, ownerEvidence);
   // A counterparty that is no company may be one of the bank's internal accounts, which have arbitrary names.
-  const isLikely =
-    subject?.kind === 'exchange' && subject.isLeading && !text.party.isCompany && row.currency === HOME_CURRENCY;
+  const mayBeBank = !text.party.isCompany && getAccountKind(row.counterpartyIban) !== 'client';
+  const isLikely = subject?.kind === 'exchange' && subject.isLeading && mayBeBank && row.currency === HOME_CURRENCY;
   return isCertain || isLikely ? { klass: 'exchange', reason: 'exchangeWording', needsReview: !isCertain } : undefined;
 };
 
@@ -72,14 +78,15 @@ const classifyOwnTransfer: CreditRule = ({ row, text, subject, ownerEvidence }) 
   }
   // Banks post loans, interest, acquiring and SWIFT receipts from internal accounts in the recipient's own name.
   if (subject?.isLeading && (subject.kind === 'loan' || subject.kind === 'nonTaxable')) return undefined;
-  if (subject?.kind === 'sale' && TRADE_PATTERN.test(text.purpose)) {
+  const isForeignReceipt = subject?.kind !== 'ownAccount' && FOREIGN_RECEIPT_PATTERN.test(text.purpose);
+  if (isForeignReceipt || (subject?.kind === 'sale' && TRADE_PATTERN.test(text.purpose))) {
     return { klass: 'income', reason: 'revenueUnderOwnName', needsReview: true };
   }
   if (row.currency !== HOME_CURRENCY && !isFromClientAccount && subject?.kind !== 'ownAccount') {
     return { klass: 'ownTransfer', reason: 'foreignCreditUnderOwnName', needsReview: true };
   }
-  const mayBeNamesake = ownerEvidence === 'ownInitials' || (ownerEvidence === 'ownName' && subject?.kind === 'sale');
-  return { klass: 'ownTransfer', reason: ownerEvidence, needsReview: mayBeNamesake };
+  const needsReview = ownerEvidence === 'ownInitials' || subject?.kind === 'sale';
+  return { klass: 'ownTransfer', reason: ownerEvidence, needsReview };
 };
 
 const classifyOwnAccountCaption: CreditRule = ({ text, subject }) => {
@@ -93,8 +100,12 @@ const classifyLoanOrNonTaxable: CreditRule = ({ text, subject }) => {
   if (!subject.isLeading && !text.party.isBank && !REPAYABLE_AID_PATTERN.test(text.purpose)) return undefined;
   // A bank that pays for goods which a customer bought on credit cites the customer's loan contract.
   if (TRADE_PATTERN.test(text.purpose)) return undefined;
-  if (subject.kind === 'loan') return { klass: 'loan', reason: 'loanWording', needsReview: !subject.isLeading };
-  return { klass: 'nonTaxable', reason: 'nonTaxableWording', needsReview: !INTEREST_PATTERN.test(text.purpose) };
+  if (subject.kind === 'loan') {
+    const needsReview = !subject.isLeading || PURCHASE_OBJECT_PATTERN.test(text.purpose);
+    return { klass: 'loan', reason: 'loanWording', needsReview };
+  }
+  const isBankInterest = INTEREST_PATTERN.test(text.purpose) && (text.party.isBank || !text.party.isCompany);
+  return { klass: 'nonTaxable', reason: 'nonTaxableWording', needsReview: !isBankInterest };
 };
 
 const classifyReversal: CreditRule = ({ row, text, context, subject }) => {
@@ -111,6 +122,7 @@ const classifyRefundWording: CreditRule = ({ text, subject }) => {
   if (subject?.kind !== 'refund') return undefined;
   const isExplained = EXPLAINED_REFUND_PATTERN.test(text.purpose);
   if (!subject.isLeading && !(isExplained && text.party.isBank)) return undefined;
+  if (!isExplained && OWN_SALE_PATTERN.test(text.purpose)) return undefined;
   return { klass: 'refund', reason: 'refundWording', needsReview: !isExplained };
 };
 

@@ -15,19 +15,23 @@ function findDebitClass(
 
   const subject = findSubject(row, text.purpose);
   const ownerEvidence = identifyOwner(row, text.party, owner);
-  // A VAT payer's electronic account at the Treasury is in their own name.
-  if (ownerEvidence && isTreasuryIban(row.counterpartyIban ?? ''))
+  // A Treasury account can have any name, even the owner's (a VAT payer's electronic account), or belong to a seller.
+  if (isTreasuryIban(row.counterpartyIban ?? '') && (ownerEvidence || subject?.kind !== 'sale')) {
     return { klass: 'taxPayment', reason: 'taxRecipient' };
+  }
   if (isExchange(row, text, subject, ownerEvidence)) return { klass: 'exchange', reason: 'exchangeWording' };
   // A bank books a loan on an account in the borrower's own name.
-  if (subject?.kind === 'loan' && subject.isLeading) return { klass: 'loan', reason: 'loanWording' };
+  if (subject?.kind === 'loan' && subject.isLeading && ownerEvidence !== 'ownIban')
+    return { klass: 'loan', reason: 'loanWording' };
   if (ownerEvidence && ownerEvidence !== 'possibleNamesake') return { klass: 'ownTransfer', reason: ownerEvidence };
 
   if (subject?.kind === 'ownAccount' && (text.isCaption || text.party.isBank)) {
     return { klass: 'ownTransfer', reason: 'ownAccountWording' };
   }
   if (subject?.kind === 'loan' && text.party.isBank) return { klass: 'loan', reason: 'loanWording' };
-  if (subject?.kind === 'refund') return { klass: 'refund', reason: 'refundWording' };
+  if (subject?.kind === 'refund' && (subject.isLeading || !text.party.isCompany)) {
+    return { klass: 'refund', reason: 'refundWording' };
+  }
   return { klass: 'expense', reason: 'defaultDebit' };
 }
 

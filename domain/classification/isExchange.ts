@@ -5,8 +5,9 @@ import type { OwnerEvidence } from './identifyOwner';
 import { createPhrasePattern } from './phrasePatterns';
 import type { RowText } from './readRowText';
 import type { ClassifiableRow } from './types';
-import { EXCHANGE_WORDS } from './vocabulary';
+import { EXCHANGE_ACCOUNT_PHRASES, EXCHANGE_WORDS } from './vocabulary';
 
+const ACCOUNT_PATTERN = createPhrasePattern(EXCHANGE_ACCOUNT_PHRASES);
 const ACTION_PATTERN = createPhrasePattern(EXCHANGE_WORDS.actions);
 const CURRENCY_PATTERN = createPhrasePattern(EXCHANGE_WORDS.currencies);
 
@@ -23,7 +24,8 @@ export function isExchange(
     return party.isBank || isFromBankAccount || ownerEvidence !== undefined || (isCaption && subject.isLeading);
   }
   // A SWIFT receipt can name a correspondent bank as its payer and mention both a sale and a currency.
-  const isForeignCredit = row.currency !== HOME_CURRENCY && row.amountMinor > 0;
-  if (isForeignCredit || !(party.isBank || ownerEvidence)) return false;
-  return ACTION_PATTERN.test(purpose) && CURRENCY_PATTERN.test(purpose);
+  const isForeign = row.currency !== HOME_CURRENCY;
+  if ((isForeign && row.amountMinor > 0) || !(party.isBank || ownerEvidence)) return false;
+  if (!party.isCompany && ACCOUNT_PATTERN.test(party.foldedText)) return true;
+  return ACTION_PATTERN.test(purpose) && (isForeign || CURRENCY_PATTERN.test(purpose));
 }

@@ -69,7 +69,8 @@ const splitOwnerName = memoize((ownerName: string) => {
 });
 
 export function matchOwnerName(party: PartyName, ownerName: string): NameMatch {
-  if (party.isCompany) return 'none';
+  // «ПП» stands for a private enterprise, and formerly stood for a sole proprietor.
+  if (party.isCompany && !party.foldedText.startsWith('пп ')) return 'none';
   const owner = splitOwnerName(ownerName);
   const givenWords = party.words.filter((word) => !owner.surnameWords.some((surname) => isSameWord(word, surname)));
   const surnameWordCount = party.words.length - givenWords.length;

@@ -4,7 +4,7 @@ import { createPhrasePattern, splitWords } from './phrasePatterns';
 import { BANK_PHRASES, SETTLEMENT_PHRASES } from './vocabulary';
 
 const PERSON_TITLE_PHRASES = [
-  'фіз* особ* підпр*|физ* лицо предпр*|(приватний )?підприємець|фо п|фоп|спд( фо)?|флп',
+  'фіз* особ* підпр*|физ* лицо предпр*|(приватний )?підприємець|фо п|фоп|спд( фо)?|флп|іпн|[іи]нн|рнокпп',
   '(private|individual) entrepreneur|fop|pe|^(від|от|from)',
 ];
 

@@ -5,6 +5,7 @@ import type { TransactionClass, TransactionFacts } from '../transactions/types';
 export type ClassificationReason =
   | 'manual'
   | 'counterpartyRule'
+  | 'cashEntry'
   | 'registerReceipt'
   | 'distributionAccount'
   | 'fromDistributionAccount'
@@ -27,6 +28,7 @@ export type ClassificationReason =
   | 'taxRecipient'
   | 'cashDeposit'
   | 'recordedCashDeposit'
+  | 'partlyRecordedCashDeposit'
   | 'ambiguousWording'
   | 'defaultCredit'
   | 'defaultDebit';

@@ -1,6 +1,7 @@
 // The Ukrainian, Russian and English phrases of payment purposes. `createPhrasePattern` defines the syntax.
 
-const CURRENCY_NOUN = '(валют*|вал|ів|інвалют*|currency|fx|usd|eur|gbp|pln|chf|cad|дол|долар*|доллар*|євро|евро)';
+const CURRENCY_NOUN =
+  '(валют*|вал|ів|інвалют*|currency|fx|usd|eur|gbp|pln|chf|cad|дол|долар*|доллар*|євро|евро|фунт*|злот*|франк(ів|и|ов))';
 const FOREIGN_CURRENCY = `((ін|іноз*|иностр*|безгот*|кошт*|[ву] сумі|foreign) ){0,3}${CURRENCY_NOUN}`;
 const FOREIGN_ACCOUNT = '(доларов*|євров*|валютн*|долларов*|usd|eur) (рахун*|сч[её]т*|account)';
 const HOME_ACCOUNT = '(гривнев*|гривен*|uah|hryvnia) (рахун*|сч[её]т*|account)';
@@ -8,11 +9,11 @@ const HOME_ACCOUNT = '(гривнев*|гривен*|uah|hryvnia) (рахун*|�
 const ADJECTIVE = '*(ого|ої|их|ой|ых)';
 const CONTRACT = '(дог*|угод*)';
 const LOAN =
-  '(позик[аиуо]*|позичк*|мікропозик*|за[её]м|займ[ау]?|(мікро)?кредит(у|ом|а)?|овердрафт*|транш(у|а)? кредит*)';
-const LOAN_CONTRACT = `(кредитн* (${CONTRACT}|кошт*|ліні*|средств*|лини*)|кред ${CONTRACT}|${CONTRACT} ((про|надання|безвідс*|безпроц*|поворотн*|беспроц*) ){0,3}${LOAN})`;
-const REFUND = '(поверн*|поверта*|повер|пов|возвр|возврат*)';
+  '(позик[аиуо]*|позичк*|позичен* кошт*|мікропозик*|за[её]м|займ[ау]?|(мікро)?кредит(у|ом|а)?|овердрафт*|транш(у|а)? кредит*)';
+const LOAN_CONTRACT = `(кредитн* (${CONTRACT}|кошт*|ліні*|ліміт*|средств*|лини*)|кред ${CONTRACT}|${CONTRACT} ((про|надання|безвідс*|безпроц*|поворотн*|беспроц*) ){0,3}${LOAN})`;
+const REFUND = '(поверн*|поверта*|повер|пов( ня)?|возвр*)';
 const REFUND_CAUSE =
-  '(помилк*|надмір*|надлишк*|зайво|невірн*|невикорист*|подвійн*|незарах*|переплат*|ошибоч*|излишн*|неиспольз*|плат* (інстр*|доруч*|докум*)|п [ді])';
+  '(помилк*|надмір*|надлишк*|зайво|невірн*|невикорист*|подвійн*|незарах*|переплат*|ошибоч*|излишн*|неиспольз*|плат* (інстр*|доруч*|докум*)|п [ді]|без (виконан*|исполнен*))';
 
 /** Follows a noun that stands alone, so that `кредит згідно договору` matches and `кредит плюс` does not. */
 const NO_FURTHER_NOUN = `(?=$|[.,:;]|\\s[-–—]| ($|(за|по|від|от|на|для|згідно|зг|согласно|відповідно|у|в|з|без|через|of|for|from|to|under|per|ref) ))`;
@@ -28,17 +29,30 @@ export const SETTLEMENT_PHRASES = [
 export const TRADE_PHRASES = [
   'за ((надані|виконані|поставлен*|проданий) )?(товар*|послуг*|робот*|ремонт*|лікуван*|навчан*|услуг*|работ*)|(згідно|зг) (з )?рах*',
   'акт(у|а|ом|ів)?|інвойс*|invoice*|inv|services?|замовлен*|заказ*|накладн*',
-  'виручк*|выручк*|виторг*|[ву] (оплату|розстрочку)|споживч*|покуп(ець|ц*)|частинами',
+  'виручк*|выручк*|виторг*|[ву] (оплату|розстрочку)|споживч*|покуп(ець|ц*)|частинами|(товарн*|комерційн*) кредит*',
   'розробк*|консульт*|підготовк*|супров*|аналіз*|development|consulting|drafting|milestone',
   ...SETTLEMENT_PHRASES,
 ];
 
-export const SALE_PHRASES = ['оплат*|опл|сплат*|(перед|пред|до)о?плат*|аванс*|гонорар*|payment for', ...TRADE_PHRASES];
+export const SALE_PHRASES = [
+  'оплат*|опл|сплат*|(перед|пред|до)о?плат*|аванс*|гонорар*|payment for',
+  // Non-repayable aid is income, also when its prefix is typed as a separate word.
+  '(без|не) (поворотн*|зворотн*|возвратн*)',
+  // A state institution cites an expenditure code, such as `2240;`, when it pays a supplier.
+  'кекв|(?<!\\d)(22|31)\\d\\d(?=;)',
+  ...TRADE_PHRASES,
+];
+
+/** Names a foreign client or the route of their payment, which can arrive under the recipient's own name. */
+export const FOREIGN_RECEIPT_PHRASES = [
+  'swift|свіфт|розподільч*|контракт*|contract|inc|llc|ltd|gmbh|corp',
+  'payoneer|пайонір|(transfer)?wise|paypal|upwork|deel|fiverr',
+];
 
 const CONVERSION_PHRASES = [
   `(конвертац*|конверсі*|обмін*|обмен*) ((на|в|у) )?(${FOREIGN_CURRENCY}|гривн*)`,
   `конвертаці[яї]( кошт*|${NO_FURTHER_NOUN})|конверсійн* операц*|валютно обмінн*|валютообмінн*|у?мвру?|міжбанку?|міжбанківськ* (валютн* )?ринк*`,
-  '(currency|fx) (exchange|conversion)',
+  '(currency|fx) (exchange|conversion)|(spot|спот) (usd|eur|gbp|pln|chf|cad)',
   `купівл* продаж* ${FOREIGN_CURRENCY}`,
 ];
 const CURRENCY_SALE_PHRASES = [
@@ -63,13 +77,13 @@ export const EXCHANGE_PHRASES = {
 /** In a bank's own text, one of each in any order names an exchange. */
 export const EXCHANGE_WORDS = {
   actions: [
-    'прода*|реалізац*|купівл*|куплен*|придбан*|конверт*|конверс*|обмін*|обмен*|sale|sold|sell|bought|conversion|exchange',
+    'прода*|реалізац*|купівл*|куплен*|придбан*|конверт*|конверс*|еквівалент*|обмін*|обмен*|sale|sold|sell|bought|conversion|exchange',
   ],
   currencies: [CURRENCY_NOUN],
 };
 
 export const REPAYABLE_AID_PHRASES = [
-  '(фін* )?(доп(омог*|ом)?|помощ*) (на )?(поворотн*|зворотн*|возвратн*)',
+  '(фін* )?(доп(омог*|ом)?|помощ*) ((на )?(поворотн*|зворотн*|возвратн*)|(що )?підлягає поверненню)',
   `(${REFUND} (частин* |${ADJECTIVE} ){0,2})?(поворотн*|поворот|повор|пов|зворотн*|возвратн*) ((безвідс*|безпроц*|беспроц*|фін*|фин*) ){0,3}((фін)?доп(омог*|ом)?|(фин)?помощ*)`,
 ];
 
@@ -80,22 +94,31 @@ export const LOAN_PHRASES = [
   `(${REFUND}|погаш*|[ос]плат*|надан*|видач*|выдач*|предоставлен*|отриман*) ((за|по|згідно|зг|з|частин*|тіла|тела|основн*|борг*|долг*|заборг*|задолж*|сум*|кошт*|безвідс*|${ADJECTIVE}) ){0,5}(${LOAN_CONTRACT}|${LOAN})`,
   LOAN_CONTRACT,
   `(${LOAN}|(interest free |(short|long) term )?loan)${NO_FURTHER_NOUN}`,
-  'loan (disbursement|repayment|agreement|principal)|(repayment|disbursement) of (the )?loan',
+  '((short|long) term )?loan (disbursement|repayment|agr*|principal)|(repayment|disbursement) of (the )?loan',
 ];
+
+/** In a loan's purpose, `за` normally cites its contract. Before any other noun it may name what a customer bought. */
+export const PURCHASE_OBJECT_PHRASES = ['за (?!дог|угод|кред|кд|програм|заяв|розпис|позик|овердрафт|транш)[а-яіїєґ]*'];
 
 /** A refund that states why the money came back. */
 export const EXPLAINED_REFUND_PHRASES = [
   `${REFUND} ((кошт*|средств*|як|сум*) ){0,2}${REFUND_CAUSE}`,
   `(скасуван*|відмін[аи]|отмен[аы]|cancell?ation)(?=$|[.:]| (операц*|покупк*|плат*|переказ*|тран[сз]акц*|оплат*|списан*))`,
   '(помилков*|ошибочн*) (отриман*|зарахован*|перерахован*|сплачен*|полученн*|перечисленн*)',
-  'сторно|сторнуван*|reversal|chargeback|чарджбек',
+  'сторно|сторнуван*|reversal|chargeback|чарджбек|credit (voucher|note)',
+];
+
+/** Shows that a credit worded as a refund settles the owner's own sale. */
+export const OWN_SALE_PHRASES = [
+  '(торговц*|продавц*)|(надан*|виконан*|поставлен*|відвантажен*|реалізован*) (товар*|послуг*|робот*|продукц*)',
+  ...SETTLEMENT_PHRASES,
 ];
 
 export const REFUND_PHRASES = [
   ...EXPLAINED_REFUND_PHRASES,
-  `${REFUND} ((частин*|залишк*|ден|${ADJECTIVE}) ){0,2}(кошт*|грош*|средств*|денег|сум*|плат*|оплат*|(перед|пред)о?плат*|аванс*|товар*|покупк*|переказ*|завдатк*|вартост*|стоимост*|різниц*|застав*|забезпечен*|внеск*|коміс*|комисс*)`,
-  `(повернення|возврат|refund)${NO_FURTHER_NOUN}`,
-  'refund (payment|order|invoice)|(*payment|order|subscription|fee) refund$|return of (funds|payment)|returned payment|payment returned',
+  `${REFUND} ((частин*|залишк*|ден|${ADJECTIVE}) ){0,2}(кошт*|грош*|средств*|денег|сум*|плат*|оплат*|(перед|пред)о?плат*|аванс*|товар*|покупк*|переказ*|завдатк*|вартост*|стоимост*|різниц*|застав*|забезпечен*|внеск*|коміс*|комисс*|квитк*|билет*|покупц*|покупател*|клієнт(у|ам))`,
+  `(повернення|поверн(ут|ен)о|возврат|refund(ed)?)${NO_FURTHER_NOUN}`,
+  'refund(ed)? (payment|order|invoice)|(*payment|order|subscription|fee) refund$|return of (funds|payment)|(returned|rtn) (your )?payment|payment returned',
 ];
 
 export const NON_TAXABLE_PHRASES = [
@@ -119,6 +142,7 @@ export const OWN_ACCOUNT_PHRASES = [
   '((на|з|із) (гривнев*|доларов*|євров*)|з) рахун* фоп(?=$| для переказу)',
   '(між|между) (власн*|своїми|своими|собственн*) (рахунк*|счет*|карт*)|between own accounts',
   '(на|з|із|зі|поповнен*) (сво[юяє]*|свій|свого|власн*|особист*) ((поточн*|картков*|валютн*) )?(карт*|рахун*)',
+  '(на|со?|пополнен*) (сво[юейи]*|собственн*|личн*) (карт*|сч[её]т*)|(to|from) (my )?own (account|card)',
   '(розміщен*|поповнен*|повернен*) ((кошт*|на|з|сум*|строков*|банківськ*) ){0,3}(депозит*|вклад(у|н*)?)',
 ];
 
@@ -136,5 +160,8 @@ export const CASH_DEPOSIT_PHRASES = [
 
 export const CARRIED_BALANCE_PHRASES = ['^#?перенесення залишку'];
 
+/** Counterparty names of the internal accounts through which a bank exchanges currency. */
+export const EXCHANGE_ACCOUNT_PHRASES = [`(продаж*|купівл*) (uah|${FOREIGN_CURRENCY})`];
+
 /** Counterparty names under which a bank posts its own operations. */
-export const BANK_PHRASES = ['*банк|*банку|*bank|пумб', `(продаж*|купівл*) (uah|${FOREIGN_CURRENCY})`];
+export const BANK_PHRASES = ['*банк|*банку|*bank|пумб', ...EXCHANGE_ACCOUNT_PHRASES];

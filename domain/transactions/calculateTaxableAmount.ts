@@ -1,9 +1,10 @@
 import type { RowText } from '../classification/readRowText';
 import { HOME_CURRENCY } from '../money';
 import { convertToUah } from '../rates/convertToUah';
-import { findFee, findVat } from './adjustments';
 import type { CounterpartyRule } from './counterpartyRules';
 import { canAffectIncome } from './directions';
+import { findFee } from './findFee';
+import { findVat } from './findVat';
 import type { RefundMatch } from './matchClientRefunds';
 import type { AmountIssue, DerivableRow, DerivedFields, TransactionClass } from './types';
 
@@ -15,6 +16,7 @@ interface AmountInputs {
   isVatPayer: boolean;
   rule: CounterpartyRule | undefined;
   refundMatch: RefundMatch | undefined;
+  coveredMinor: number;
 }
 
 function createUnadjustedAmount(taxableMinor: number | null, amountIssue: AmountIssue | null = null): TaxableAmount {
@@ -24,12 +26,13 @@ function createUnadjustedAmount(taxableMinor: number | null, amountIssue: Amount
 /** Income is what the customer paid, before the acquirer's fee and without VAT (ПКУ 292.1, 292.11). */
 function calculateIncome(
   { amountMinor, currency }: DerivableRow,
-  { text, rate, isVatPayer, rule }: AmountInputs,
+  { text, rate, isVatPayer, rule, coveredMinor }: AmountInputs,
 ): TaxableAmount {
   if (rate === null) return createUnadjustedAmount(null);
 
-  const fee = findFee(amountMinor, text, rule?.feePercent);
-  const vat = isVatPayer ? findVat(amountMinor + (fee ?? 0), text, rule?.vatPercent) : 0;
+  const receivedMinor = amountMinor - coveredMinor;
+  const fee = findFee(receivedMinor, text, rule?.feePercent);
+  const vat = isVatPayer ? findVat(receivedMinor + (fee ?? 0), text, rule?.vatPercent) : 0;
   let amountIssue: AmountIssue | null = null;
   if (fee === undefined) amountIssue = 'feeNotStated';
   // A receipt in foreign currency pays for an export, which usually carries no VAT.
@@ -37,7 +40,7 @@ function calculateIncome(
 
   const feeMinor = convertToUah(fee ?? 0, rate);
   const vatMinor = convertToUah(vat ?? 0, rate);
-  return { taxableMinor: convertToUah(amountMinor, rate) + feeMinor - vatMinor, feeMinor, vatMinor, amountIssue };
+  return { taxableMinor: convertToUah(receivedMinor, rate) + feeMinor - vatMinor, feeMinor, vatMinor, amountIssue };
 }
 
 function calculateDeduction(

@@ -48,6 +48,7 @@ export function getRuleDirections(klass: TransactionClass, direction: Direction)
 export const RULE_EXEMPT_REASONS: readonly ClassificationReason[] = [
   'distributionAccount',
   'fromDistributionAccount',
+  'revenueUnderOwnName',
   'exchangeWording',
   'carriedBalance',
 ];

@@ -33,20 +33,23 @@ export interface RowEvidence {
   rate: string | null;
   reversedDebit?: Transaction;
   refundMatch?: RefundMatch;
-  /** Recorded cash income accounts for this cash deposit. */
-  isCoveredByCash?: boolean;
+  /** The part of this cash deposit that recorded cash income accounts for. */
+  coveredMinor?: number;
 }
 
 function classifyAutomatically(
   row: DerivableRow,
   text: RowText,
   context: DerivationContext,
-  { reversedDebit, isCoveredByCash }: RowEvidence,
+  { reversedDebit, coveredMinor }: RowEvidence,
 ): Classification {
   if (row.isCash) {
-    return { klass: row.amountMinor > 0 ? 'income' : 'refund', reason: 'registerReceipt', needsReview: false };
+    const reason = row.counterpartyKey ? 'registerReceipt' : 'cashEntry';
+    return { klass: row.amountMinor > 0 ? 'income' : 'refund', reason, needsReview: false };
   }
-  if (isCoveredByCash) return { klass: 'ownTransfer', reason: 'recordedCashDeposit', needsReview: true };
+  if (coveredMinor === row.amountMinor)
+    return { klass: 'ownTransfer', reason: 'recordedCashDeposit', needsReview: true };
+  if (coveredMinor) return { klass: 'income', reason: 'partlyRecordedCashDeposit', needsReview: true };
   return classifyTransaction(row, reversedDebit ? { ...context, history: [reversedDebit] } : context, text);
 }
 
@@ -89,6 +92,7 @@ export function deriveTransaction(row: DerivableRow, context: DerivationContext,
     rule,
     isVatPayer,
     refundMatch: evidence.refundMatch,
+    coveredMinor: evidence.coveredMinor ?? 0,
   });
 
   return {
@@ -97,7 +101,7 @@ export function deriveTransaction(row: DerivableRow, context: DerivationContext,
     klass,
     reason,
     needsReview: !row.klassManual && (needsReview || amount.amountIssue !== null),
-    isCashDeposit: automatic.reason === 'cashDeposit' || automatic.reason === 'recordedCashDeposit',
+    isCashDeposit: automatic.reason === 'cashDeposit' || evidence.coveredMinor !== undefined,
     category: decideCategory(row, klass, text, rule),
     amountUahMinor: rate === null ? null : convertToUah(row.amountMinor, rate),
     feeMinor: amount.feeMinor,

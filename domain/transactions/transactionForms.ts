@@ -3,8 +3,8 @@ import type { ErrorCode } from '@/locales/types';
 import type { IsoDate } from '../dates';
 import { createParsedField, dateField, positiveAmountField, withErrorCode } from '../formFields';
 import { parseDecimalInput } from '../money';
-import { MAX_VAT_PERCENT } from './adjustments';
 import { EXPENSE_CATEGORIES } from './expenseCategories';
+import { MAX_VAT_PERCENT } from './findVat';
 
 export const MAX_DESCRIPTION_LENGTH = 200;
 

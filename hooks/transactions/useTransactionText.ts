@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { getCoveredAmount } from '@/domain/transactions/findCoveredDeposits';
 import type { Transaction } from '@/domain/transactions/types';
 import { formatDecimal, formatMoney, formatNumericDate } from '@/utils/format';
 
@@ -28,8 +29,10 @@ export function useTransactionText() {
   function getAmountNote(transaction: Transaction): string | undefined {
     const { klass, feeMinor, vatMinor, manualTaxableMinor, taxableMinor, amountUahMinor } = transaction;
     const isDeduction = klass === 'refund' && Boolean(taxableMinor);
+    const coveredMinor = getCoveredAmount(transaction);
     const steps = [
       getRateText(transaction),
+      coveredMinor > 0 && t('transactions.notes.coveredCash', { amount: formatMoney(coveredMinor) }),
       feeMinor > 0 && t('transactions.notes.fee', { amount: formatMoney(feeMinor) }),
       vatMinor > 0 && t('transactions.notes.vat', { amount: formatMoney(vatMinor) }),
       isDeduction && t('transactions.notes.deduction'),

@@ -30,6 +30,7 @@ export const transactions = {
   reasons: {
     manual: 'You chose this class. A statement update will not change it.',
     counterpartyRule: 'By your rule for this counterparty.',
+    cashEntry: 'Cash that you recorded yourself.',
     registerReceipt: 'A cash receipt from your register.',
     distributionAccount:
       'A movement on the 2603 distribution account. Income arises when the currency reaches your current account.',
@@ -57,6 +58,7 @@ export const transactions = {
     cashDeposit:
       'A cash deposit. If this revenue is already recorded, choose “Own transfer” so that it is not counted twice.',
     recordedCashDeposit: 'This looks like cash that is already in your income. If it is new revenue, choose “Income”.',
+    partlyRecordedCashDeposit: 'Part of this cash is already in your income, so only the rest is added.',
     ambiguousWording: 'The purpose does not show whether this is a payment. For now it counts as income.',
     defaultCredit: 'A credit with no sign of an own transfer, exchange, refund or loan.',
     defaultDebit: 'A debit with no sign of a tax, own transfer, exchange, refund or loan.',
@@ -75,6 +77,7 @@ export const transactions = {
     manualRate: 'your rate {{rate}}',
     fee: 'with a fee of {{amount}}',
     vat: 'less VAT of {{amount}}',
+    coveredCash: 'less {{amount}} of cash already counted',
     deduction: 'reduces income',
     manualAmount: 'amount changed by you',
   },
@@ -151,6 +154,7 @@ export const transactions = {
     inUah: 'Amount in hryvnias',
     fee: 'Fee withheld',
     vat: 'VAT',
+    coveredCash: 'Already counted as cash',
     edit: 'Change the amount',
     creditLabel: 'Income amount',
     creditHint:

@@ -1,6 +1,6 @@
 import type { Database } from '@/db/database';
 import { insertSource, selectSources } from '@/db/sources';
-import { insertTransaction } from '@/db/transactions';
+import { upsertTransaction } from '@/db/transactions';
 import { HOME_CURRENCY } from '@/domain/money';
 import { deriveTransaction } from '@/domain/transactions/deriveTransaction';
 import type { Transaction } from '@/domain/transactions/types';
@@ -39,8 +39,8 @@ export function insertCashRow(
   }
   const row = { ...fields, profileId, sourceId, currency, counterparty: '', isCash: true };
   const derivedFields = deriveTransaction(row, loadDerivationContext(database, profileId), { rate: null });
-  const inserted = insertTransaction(database, { ...row, ...derivedFields });
-  if (inserted) rederiveTransactions(database, profileId, [inserted.id]);
+  const { id } = upsertTransaction(database, { ...row, ...derivedFields });
+  rederiveTransactions(database, profileId, [id]);
 }
 
 interface RegisterCashRow extends CashFacts {
@@ -50,7 +50,7 @@ interface RegisterCashRow extends CashFacts {
 
 /**
  * Records a cash sale or refund of the register, inside the caller's write transaction. A repeated `externalId`
- * changes nothing. A refund reduces income only in the reporting period of its sale.
+ * updates the description alone. A refund reduces income only in the reporting period of its sale.
  */
 export function recordRegisterCash(
   dependencies: CashDependencies,

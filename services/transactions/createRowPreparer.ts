@@ -22,6 +22,8 @@ export async function createRowPreparer(
   return (row) => {
     const fxRate = findRate(row);
     const rateUsed = fxRate?.rate ?? null;
+    const derived = deriveTransaction(row, context, { rate: rateUsed });
+    // One literal gives every row the same shape; a spread of `derived` is measurably slower in an import.
     return {
       profileId,
       date: row.date,
@@ -40,7 +42,19 @@ export async function createRowPreparer(
       klassManual: false,
       categoryManual: false,
       manualTaxableMinor: null,
-      ...deriveTransaction(row, context, { rate: rateUsed }),
+      counterpartyKey: derived.counterpartyKey,
+      searchText: derived.searchText,
+      klass: derived.klass,
+      reason: derived.reason,
+      needsReview: derived.needsReview,
+      isCashDeposit: derived.isCashDeposit,
+      category: derived.category,
+      amountUahMinor: derived.amountUahMinor,
+      feeMinor: derived.feeMinor,
+      vatMinor: derived.vatMinor,
+      taxableMinor: derived.taxableMinor,
+      amountIssue: derived.amountIssue,
+      matchedTransactionId: derived.matchedTransactionId,
     };
   };
 }

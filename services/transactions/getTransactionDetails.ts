@@ -6,12 +6,15 @@ import type { Transaction } from '@/domain/transactions/types';
 import type { CoreDependencies } from '../dependencies';
 import { loadDerivationContext } from './loadDerivationContext';
 
+/** An acquirer can have tens of thousands of rows, and counting them all would delay the screen. */
+export const MAX_RULE_TARGET_COUNT = 200;
+
 export interface TransactionDetails {
   transaction: Transaction;
   source: Pick<Source, 'provider' | 'name'>;
   matchedTransaction: Transaction | undefined;
   rule: CounterpartyRule | undefined;
-  /** The number of other stored rows that a class rule made from this row would cover. */
+  /** The number of other stored rows that a class rule made from this row would cover, up to the maximum. */
   ruleTargetCount: number;
 }
 
@@ -33,6 +36,6 @@ export function getTransactionDetails(
     source,
     matchedTransaction: matchedTransactionId ? selectTransaction(database, profileId, matchedTransactionId) : undefined,
     rule: findCounterpartyRule(counterpartyRules, counterpartyKey, direction),
-    ruleTargetCount: countRuleTargets(database, transaction),
+    ruleTargetCount: countRuleTargets(database, transaction, MAX_RULE_TARGET_COUNT),
   };
 }

@@ -27,7 +27,9 @@ export function findEditedEntry({ database }: AppDependencies, profileId: string
 
 export function addManualEntry(dependencies: AppDependencies, profileId: string, entry: ManualEntry): void {
   const { clock, random } = dependencies;
-  const fields = { ...getEntryFields(entry), externalId: random.createId(), klass: entry.klass, klassManual: true };
+  // A manual class ends review, which a VAT payer's income still needs for its VAT.
+  const klassManual = entry.klass !== 'income';
+  const fields = { ...getEntryFields(entry), externalId: random.createId(), klass: entry.klass, klassManual };
   writeProfileData(dependencies, profileId, (database) =>
     insertCashRow({ database, clock }, profileId, 'manual', fields),
   );

@@ -61,9 +61,9 @@ function refreshClientRefunds(database: Database, scope: MatchingScope, context:
 export function refreshCashDeposits(database: Database, profileId: string, context: DerivationContext): void {
   const deposits = selectCashDeposits(database, profileId);
   if (deposits.length === 0) return;
-  const coveredDeposits = findCoveredDeposits(deposits, selectDailyCashIncomes(database, listCashSourceIds(profileId)));
+  const coveredAmounts = findCoveredDeposits(deposits, selectDailyCashIncomes(database, listCashSourceIds(profileId)));
   for (const deposit of deposits)
-    refreshDerivedFields(database, deposit, context, { isCoveredByCash: coveredDeposits.has(deposit) });
+    refreshDerivedFields(database, deposit, context, { coveredMinor: coveredAmounts.get(deposit) });
 }
 
 /** Matches are computed from stored rows alone, so they do not depend on the order in which rows arrived. */
@@ -81,7 +81,12 @@ export function rederiveTransactions(database: Database, profileId: string, tran
   if (rows.length === 0) return;
   const context = loadDerivationContext(database, profileId);
   for (const row of rows) refreshDerivedFields(database, row, context);
-  refreshMatches(database, { profileId, counterpartyKeys: listCounterpartyKeys(rows) }, context);
+
+  const scope = { profileId, counterpartyKeys: listCounterpartyKeys(rows) };
+  const amountsMinor = rows.flatMap(({ amountMinor }) => [amountMinor, -amountMinor]);
+  refreshReversals(database, { ...scope, amountsMinor }, context);
+  refreshClientRefunds(database, scope, context);
+  if (rows.some((row) => row.isCash || row.isCashDeposit)) refreshCashDeposits(database, profileId, context);
 }
 
 /**

@@ -18,6 +18,13 @@ it('counts an unrecognised credit as income without review', () => {
   });
 });
 
+it.each([
+  ['ТОВ Приклад', 'Не поворотна фінансова допомога'],
+  ['ГУК у м.Києві/Печерський р-н', '0611010;2240;поточне обслуговування мережі'],
+])('counts as income what %s pays with "%s"', (counterparty, description) => {
+  expect(classifyRow({ counterparty, description }).klass).toBe('income');
+});
+
 it('does not count a credit to the distribution account', () => {
   expect(classifyRow({ currency: 'USD', accountIban: DISTRIBUTION_IBAN }).klass).toBe('ownTransfer');
 });
@@ -32,6 +39,13 @@ it.each([
   ['possibleNamesake', 'income', { counterparty: owner.name, counterpartyTaxId: '14360570' }],
   ['revenueUnderOwnName', 'income', { counterparty: owner.name, currency: 'USD', description: 'Invoice 7' }],
   ['foreignCreditUnderOwnName', 'ownTransfer', { counterparty: owner.name, currency: 'USD', description: '' }],
+  ['revenueUnderOwnName', 'income', { counterparty: owner.name, description: 'Виведення з Payoneer' }],
+  ['revenueUnderOwnName', 'income', { counterparty: owner.name, currency: 'USD', description: 'SWIFT ACME INC' }],
+  ['ownTaxId', 'ownTransfer', { counterpartyTaxId: owner.taxId, description: 'Оплата від Іваненко за манікюр' }],
+  ['loanWording', 'loan', { counterparty: 'АТ Тест Банк', description: 'Кредитні кошти Іваненко І.І. за меблі' }],
+  ['nonTaxableWording', 'nonTaxable', { description: 'Нараховані відсотки агенту за травень' }],
+  ['ambiguousWording', 'income', { description: 'Повернення коштів за надані послуги' }],
+  ['ambiguousWording', 'income', { description: 'Погашення товарного кредиту за договором 5' }],
   ['ambiguousWording', 'income', { counterparty: 'Бондар Ігор', description: 'Переказ власних коштів' }],
   ['refundWording', 'refund', { description: 'Повернення коштів' }],
   ['nonTaxableWording', 'nonTaxable', { counterparty: '', description: 'Кешбек' }],

@@ -1,5 +1,6 @@
 import { recordRegisterCash } from '@/services/transactions/cashRows';
 import { setTransactionClass } from '@/services/transactions/editTransaction';
+import { getFilterTotals } from '@/services/transactions/listTransactions';
 import { addManualEntry, removeManualEntry } from '@/services/transactions/manualEntries';
 import { createTestEnvironment } from '../../support/environment';
 import { buildRow, importRows } from '../../support/statements';
@@ -26,6 +27,13 @@ describe('the register’s cash', () => {
     recordCash(SALE);
 
     expect(readTotalIncome(environment)).toBe(1_000_00);
+  });
+
+  it('takes the new number of a renumbered receipt', () => {
+    recordCash(SALE);
+    recordCash({ ...SALE, description: 'Чек № 77' });
+
+    expect(readTransaction(environment, '№ 77').description).toBe('Чек № 77');
   });
 
   it.each([
@@ -61,6 +69,25 @@ describe('a deposit of cash revenue', () => {
     expect(readDeposit()).toMatchObject({ klass: 'income', needsReview: true });
   });
 
+  it('adds only what exceeds the recorded cash, also after it is confirmed', () => {
+    addCashIncome({ amountMinor: 950_00 });
+
+    setTransactionClass(environment.dependencies, readDeposit(), 'income');
+
+    expect(getFilterTotals(environment.dependencies, environment.profile.id, {})).toMatchObject({
+      taxableMinor: 1_000_00,
+      coveredMinor: 950_00,
+    });
+  });
+
+  it('counts in full when the user says that covered cash is new revenue', () => {
+    addCashIncome();
+
+    setTransactionClass(environment.dependencies, readDeposit(), 'income');
+
+    expect(readTotalIncome(environment)).toBe(2_000_00);
+  });
+
   it('still uses up the recorded cash after it is confirmed', async () => {
     addCashIncome();
     setTransactionClass(environment.dependencies, readDeposit(), 'ownTransfer');
@@ -81,4 +108,15 @@ describe('a deposit of cash revenue', () => {
   it('cannot be deleted as a manual entry', () => {
     expect(() => removeManualEntry(environment.dependencies, readDeposit())).toThrow('assertManualEntry');
   });
+});
+
+it.each([
+  [false, false],
+  [true, true],
+])('with vatPayer=%s, gives cash income that states no VAT needsReview=%s', async (vatPayer, needsReview) => {
+  environment = await createTestEnvironment({ vatPayer });
+
+  addCashIncome();
+
+  expect(readTransaction(environment)).toMatchObject({ klass: 'income', reason: 'cashEntry', needsReview });
 });

@@ -1,5 +1,6 @@
 import { setTaxableAmount } from '@/services/transactions/editTransaction';
-import { getFilterTotals, listTransactionsByMonth } from '@/services/transactions/listTransactions';
+import { getFilterTotals } from '@/services/transactions/listTransactions';
+import { listTransactionsByMonth } from '@/services/transactions/listTransactionsByMonth';
 import { createTestEnvironment } from '../../support/environment';
 import { buildRow, importRows } from '../../support/statements';
 import { readTransaction, readTransactions } from '../../support/transactions';
@@ -43,7 +44,7 @@ it('totals a whole month when the page ends inside it', () => {
   const { months, hasMore } = listTransactionsByMonth(environment.dependencies, environment.profile.id, {}, 1);
 
   expect(hasMore).toBe(true);
-  expect(months).toMatchObject([{ totals: { month: '2026-08', taxableMinor: 800_00, expenseMinor: 50_00 } }]);
+  expect(months).toMatchObject([{ totals: { startDate: '2026-08-01', taxableMinor: 800_00, expenseMinor: 50_00 } }]);
 });
 
 it('totals each kind of adjustment', () => {
@@ -60,4 +61,23 @@ it('totals each kind of adjustment', () => {
 
 it('lists no rows of another profile', () => {
   expect(readTransactions({ ...environment, profile: { id: 'other' } })).toEqual([]);
+});
+
+it('searches many rows in steps, and finds each match once', async () => {
+  const fillerRows = Array.from({ length: 2100 }, (_, index) => buildRow({ amountMinor: index + 1 }));
+  const rentRows = ['2026-07-01', '2026-06-30', '2025-01-05'].map((date) => buildRow({ date, description: 'Оренда' }));
+  await importRows(environment, [...fillerRows, ...rentRows]);
+  const listDates = ({ months }) => months.flatMap(({ rows }) => rows.map((row) => row.date));
+
+  const result = listTransactionsByMonth(
+    environment.dependencies,
+    environment.profile.id,
+    { searchText: 'оренда' },
+    60,
+  );
+  const finalResult = result.continueSearch();
+
+  expect(listDates(result)).toEqual(['2026-08-01', '2026-07-01']);
+  expect(listDates(finalResult)).toEqual(['2026-08-01', '2026-07-01', '2026-06-30', '2025-01-05']);
+  expect(finalResult.continueSearch).toBeUndefined();
 });

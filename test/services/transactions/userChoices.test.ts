@@ -191,3 +191,16 @@ it('counts a SWIFT receipt that passed the distribution account once', async () 
   expect(foreignIncomes.map((row) => row.amountMinor)).toEqual([3_000_00]);
   expect(readTransaction(environment, 'гривні від продажу').taxableMinor).toBe(0);
 });
+
+it('keeps a foreign receipt under the owner’s name as income despite an own-transfer rule for that name', async () => {
+  const ruleEnvironment = await createTestEnvironment();
+  const counterparty = ruleEnvironment.profile.name;
+  await importRows(ruleEnvironment, [
+    buildRow({ counterparty, description: 'Поповнення', amountMinor: 500_00 }),
+    buildRow({ counterparty, description: 'Виведення з Payoneer' }),
+  ]);
+
+  await setCounterpartyClassRule(ruleEnvironment.dependencies, readTransaction(ruleEnvironment, 'поповнення'), true);
+
+  expect(readTotalIncome(ruleEnvironment)).toBe(1_000_00);
+});
