@@ -77,13 +77,14 @@ function resolveAccount(
     const mergedSourceIds = findSameAccounts(database, unnamedSources, rows).map(({ id }) => id);
     return { source: sources.find((source) => source.iban === iban) ?? newSource, mergedSourceIds, rows };
   }
-  const source =
-    accountChoice === NEW_ACCOUNT
-      ? newSource
-      : (sources.find(({ id }) => id === accountChoice) ??
-        findSameAccounts(database, sources, rows).at(0) ??
-        unnamedSources.at(-1));
-  return { source: source ?? newSource, mergedSourceIds: [], rows };
+  const chosenSource = accountChoice === NEW_ACCOUNT ? newSource : sources.find(({ id }) => id === accountChoice);
+  if (chosenSource) return { source: chosenSource, mergedSourceIds: [], rows };
+
+  // A file that repeats the rows of two accounts shows them to be one.
+  const sameSources = findSameAccounts(database, sources, rows);
+  const source = sameSources.find((same) => same.iban) ?? sameSources.at(0) ?? unnamedSources.at(-1) ?? newSource;
+  const mergedSources = sameSources.filter((same) => same !== source && isUnnamedSource(same));
+  return { source, mergedSourceIds: mergedSources.map(({ id }) => id), rows };
 }
 
 async function findDuplicates({ database, clock }: CoreDependencies, account: AccountRows): Promise<AccountPlan> {

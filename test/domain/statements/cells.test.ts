@@ -6,15 +6,31 @@ import { formatSignedMoney } from '@/utils/format';
 
 describe('amounts', () => {
   it.each([
-    ['25000,00', 25_000_00], ['-100 000.00', -100_000_00], ['+1\u00a0234,5', 1_234_50], ['−19.99', -19_99], ['1,234.56', 1_234_56], ['1.234,56', 1_234_56],
-    ["1'234.56", 1_234_56], ['1,234,567', 1_234_567_00], ['(350.00)', -350_00], ['350,00-', -350_00], ['-$1,200.00', -1_200_00], ['12,50 грн.', 12_50], ['1500.0000', 1_500_00], ['.5', 50], ['-0.00', 0],
+    ['25000,00', 25_000_00],
+    ['-100 000.00', -100_000_00],
+    ['+1\u00a0234,5', 1_234_50],
+    ['−19.99', -19_99],
+    ['1,234.56', 1_234_56],
+    ['1.234,56', 1_234_56],
+    ["1'234.56", 1_234_56],
+    ['1,234,567', 1_234_567_00],
+    ['(350.00)', -350_00],
+    ['350,00-', -350_00],
+    ['-$1,200.00', -1_200_00],
+    ['12,50 грн.', 12_50],
+    ['1500.0000', 1_500_00],
+    ['.5', 50],
+    ['-0.00', 0],
   ])('reads %s as %d', (text, expected) => {
     expect(parseAmountText(text)).toBe(expected);
   });
 
-  it.each(['', '-', 'грн', '12,34,5', '1 23', '0.005', '1.2E+07', '05.01.2026', '26009999000007', '1.500'])('refuses "%s"', (text) => {
-    expect(parseAmountText(text)).toBeUndefined();
-  });
+  it.each(['', '-', 'грн', '12,34,5', '1 23', '0.005', '1.2E+07', '05.01.2026', '26009999000007', '1.500'])(
+    'refuses "%s"',
+    (text) => {
+      expect(parseAmountText(text)).toBeUndefined();
+    },
+  );
 
   it('reads 1.500 by the given decimal separator', () => {
     expect([parseAmountText('1.500', ','), parseAmountText('1.500', '.')]).toEqual([1_500_00, 1_50]);
@@ -23,7 +39,10 @@ describe('amounts', () => {
   it('reads any amount back exactly, from text and from a numeric cell', () => {
     fc.assert(
       fc.property(fc.integer({ min: -99_999_999_999, max: 99_999_999_999 }), (amountMinor) => {
-        expect([parseAmountCell(formatSignedMoney(amountMinor)), parseAmountCell(amountMinor / 100)]).toEqual([amountMinor, amountMinor]);
+        expect([parseAmountCell(formatSignedMoney(amountMinor)), parseAmountCell(amountMinor / 100)]).toEqual([
+          amountMinor,
+          amountMinor,
+        ]);
       }),
       { seed: 1 },
     );
@@ -35,7 +54,22 @@ it.each([32129, '32129.0', '32 129', '00032129'])('reads the company code %s', (
 });
 
 describe('dates', () => {
-  it.each(['05.03.2026', '5.3.26 10:15', '05.03.2026р.', '2026-03-05', '2026.03.05', '2026/3/5', '20260305', '2026-03-05T23:59:59', '5 березня 2026 р.', '05 марта 2026', '05-Mar-26', 'March 5, 2026', 46086, 46086.9993])('reads %s', (cell) => {
+  it.each([
+    '05.03.2026',
+    '5.3.26 10:15',
+    '05.03.2026р.',
+    '2026-03-05',
+    '2026.03.05',
+    '2026/3/5',
+    '20260305',
+    '2026-03-05T23:59:59',
+    '5 березня 2026 р.',
+    '05 марта 2026',
+    '05-Mar-26',
+    'March 5, 2026',
+    46086,
+    46086.9993,
+  ])('reads %s', (cell) => {
     expect(parseDateCell(cell)).toBe('2026-03-05');
   });
 

@@ -3,13 +3,30 @@ import { decodeText } from '@/domain/statements/decodeText';
 import { parseStatementFile } from '@/domain/statements/parseStatementFile';
 import { readFixture } from '../../support/environment';
 
-const CSV_FILES = ['basic-20-rows.csv', 'identical-rows.csv', 'identical-rows-overlap.csv', 'monobank-card.csv', 'monobank-fop-usd.csv', 'monobank-fop-utf8-bom.csv', 'privatbank-cp1251.csv', 'procredit-eur-cp1251.csv', 'pumb-cp1251.csv', 'sense-cp1251.csv'];
-const WORKBOOK_FILES = ['privatbank-biff8.xls', 'privatbank-html.xls', 'privatbank-multi-account.xlsx', 'titles-and-totals.xlsx'];
+const CSV_FILES = [
+  'basic-20-rows.csv',
+  'identical-rows.csv',
+  'identical-rows-overlap.csv',
+  'monobank-card.csv',
+  'monobank-fop-usd.csv',
+  'monobank-fop-utf8-bom.csv',
+  'privatbank-cp1251.csv',
+  'procredit-eur-cp1251.csv',
+  'pumb-cp1251.csv',
+  'sense-cp1251.csv',
+];
+const WORKBOOK_FILES = [
+  'privatbank-biff8.xls',
+  'privatbank-html.xls',
+  'privatbank-multi-account.xlsx',
+  'titles-and-totals.xlsx',
+];
 
 const parseFixture = (fileName) => parseStatementFile(readFixture(`statements/${fileName}`));
 
 function readExpectedRows(fileName) {
-  return JSON.parse(Buffer.from(readFixture(`statements/${fileName.replace(/\w+$/, 'expected.json')}`)).toString()).rows;
+  return JSON.parse(Buffer.from(readFixture(`statements/${fileName.replace(/\w+$/, 'expected.json')}`)).toString())
+    .rows;
 }
 
 it.each([...CSV_FILES, ...WORKBOOK_FILES])('reads %s with no manual mapping', (fileName) => {
@@ -28,7 +45,11 @@ it('takes a bare ЄДРПОУ and Рахунок for the owner when the counterp
   const { rows, ownerTaxIds } = parseFixture('privatbank-cp1251.csv');
 
   expect(ownerTaxIds).toEqual(['9900000114']);
-  expect(rows[0]).toMatchObject({ accountIban: 'UA373052990000026009999000001', counterpartyTaxId: '99000502', counterpartyIban: 'UA818999980314999999999000002' });
+  expect(rows[0]).toMatchObject({
+    accountIban: 'UA373052990000026009999000001',
+    counterpartyTaxId: '99000502',
+    counterpartyIban: 'UA818999980314999999999000002',
+  });
 });
 
 it('takes a bare ЄДРПОУ for the counterparty when it changes from row to row', () => {

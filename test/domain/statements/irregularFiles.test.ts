@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { zipSync } from 'fflate';
 import Papa from 'papaparse';
 import { parseStatementFile } from '@/domain/statements/parseStatementFile';
 import { readFixture } from '../../support/environment';
@@ -213,7 +214,7 @@ describe('workbooks', () => {
 
 describe('refusals', () => {
   function buildOversizedArchive() {
-    const bytes = Buffer.from(readFixture('statements/titles-and-totals.xlsx'));
+    const bytes = Buffer.from(zipSync({ 'sheet.xml': new Uint8Array(1) }, { level: 0 }));
     bytes.writeUInt32LE(2 ** 30, bytes.indexOf('PK\x01\x02') + 24);
     return bytes;
   }

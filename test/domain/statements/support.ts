@@ -12,7 +12,8 @@ export function parseLines(lines, columnMapping = undefined) {
 /** `sheets` maps a sheet's name to its rows. */
 export function buildWorkbook(sheets, workbookProps = {}) {
   const workbook = { ...XLSX.utils.book_new(), Workbook: { WBProps: workbookProps } };
-  for (const name of Object.keys(sheets)) XLSX.utils.book_append_sheet(workbook, XLSX.utils.aoa_to_sheet(sheets[name]), name);
+  for (const name of Object.keys(sheets))
+    XLSX.utils.book_append_sheet(workbook, XLSX.utils.aoa_to_sheet(sheets[name]), name);
   return new Uint8Array(XLSX.write(workbook, { type: 'array', bookType: 'xlsx' }));
 }
 

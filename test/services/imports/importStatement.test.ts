@@ -121,6 +121,16 @@ describe('duplicates', () => {
     expect(listSources()).toMatchObject([{ iban: ACCOUNT_IBAN }]);
   });
 
+  it('adds nothing for a file that repeats both an unnamed and a named account', async () => {
+    const [julyRow, augustRow] = [buildRow({ amountMinor: 1 }), buildRow({ amountMinor: 2, date: '2026-08-15' })];
+    await importRows(environment, [julyRow]);
+    await importRows(environment, [{ ...augustRow, accountIban: ACCOUNT_IBAN }]);
+
+    await importRows(environment, [julyRow, augustRow]);
+
+    expect(listAmounts(environment)).toEqual([1, 2]);
+  });
+
   it('stores one copy when two imports start together', async () => {
     await Promise.all([importRows(environment, MANY_ROWS), importRows(environment, MANY_ROWS)]);
 
