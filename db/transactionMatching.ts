@@ -66,8 +66,11 @@ export function selectMatchedRows(database: Database, scope: MatchingScope): Tra
   return selectInScope(database, scope, isNotNull(transactions.matchedTransactionId));
 }
 
-export function selectClientRefunds(database: Database, scope: MatchingScope): Transaction[] {
-  return selectInScope(database, scope, eq(transactions.klass, 'refund'), lt(transactions.amountMinor, 0));
+export function selectClientRefunds(database: Database, { profileId, counterpartyKeys }: MatchingScope): Transaction[] {
+  const { klass, amountMinor, counterpartyKey } = transactions;
+  // The unary plus makes SQLite use the small index of refunds instead of reading all of a counterparty's debits.
+  const hasCounterparty = counterpartyKeys && inArray(sql`+${counterpartyKey}`, counterpartyKeys);
+  return selectInScope(database, { profileId }, eq(klass, 'refund'), lt(amountMinor, 0), hasCounterparty);
 }
 
 export function selectReceipts(database: Database, scope: MatchingScope): Receipt[] {

@@ -48,6 +48,14 @@ describe('the list', () => {
     expect(getList()).toHaveTextContent(/Таких операцій немає/);
   });
 
+  it('finds an old row behind thousands of newer ones', async () => {
+    await openTab([...Array(2100).fill(buildRow()), { ...RENT, date: '2026-01-15' }]);
+
+    await fillField('Пошук', 'оренда');
+
+    expect(await screen.findByText('ТОВ Тест-Офіс')).toBeOnTheScreen();
+  });
+
   it('loads older rows at its end', async () => {
     await openTab(Array(70).fill(buildRow()));
 

@@ -193,14 +193,13 @@ it('counts a SWIFT receipt that passed the distribution account once', async () 
 });
 
 it('keeps a foreign receipt under the owner’s name as income despite an own-transfer rule for that name', async () => {
-  const ruleEnvironment = await createTestEnvironment();
-  const counterparty = ruleEnvironment.profile.name;
-  await importRows(ruleEnvironment, [
+  const counterparty = environment.profile.name;
+  await importRows(environment, [
     buildRow({ counterparty, description: 'Поповнення', amountMinor: 500_00 }),
     buildRow({ counterparty, description: 'Виведення з Payoneer' }),
   ]);
 
-  await setCounterpartyClassRule(ruleEnvironment.dependencies, readTransaction(ruleEnvironment, 'поповнення'), true);
+  await applyClassToCounterparty('ownTransfer', 'поповнення');
 
-  expect(readTotalIncome(ruleEnvironment)).toBe(1_000_00);
+  expect(readTotalIncome(environment)).toBe(1_000_00);
 });
