@@ -10,12 +10,13 @@ export function readTaxTotals(fields: FormFields): TaxTotals {
 
 export function readDeclaredTotals(
   fields: FormFields,
-  { period, previousQuarter }: DeclarationFigures,
+  { period, totals, previousQuarter }: DeclarationFigures,
 ): DeclaredTotals {
   const { quarter } = getQuarter(period.endDate);
+  const hasOnlyAdvances = totals.group3Ranges.length === 0 && parseFormAmount(fields.R012G3) === 0;
   return {
-    // The annual form charges nothing for Q4. Fixing that zero would hide an excess over the limit found later.
-    current: isAnnualPeriod(period) ? undefined : { quarter, ...readTaxTotals(fields) },
+    // Such forms charge nothing for their quarter. Fixing that zero would hide an excess over the limit found later.
+    current: isAnnualPeriod(period) || hasOnlyAdvances ? undefined : { quarter, ...readTaxTotals(fields) },
     previous: previousQuarter && {
       quarter: previousQuarter.quarter,
       singleTaxMinor: parseFormAmount(fields.R013G3),
