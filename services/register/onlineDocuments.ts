@@ -5,7 +5,7 @@ import { deleteReceipt, selectReceipt } from '@/db/receipts';
 import { updateShift } from '@/db/shifts';
 import { encodeDocument, type OutboxEntry } from '@/domain/register/documents';
 import { getServerTime } from '@/domain/register/timeLimits';
-import type { AppDependencies, CoreDependencies } from '../dependencies';
+import type { AppDependencies } from '../dependencies';
 import { writeData } from '../profiles/writeProfileData';
 import { adoptServerState } from './adoptServerState';
 import { assignFiscalNumber } from './assignFiscalNumber';

@@ -1,4 +1,5 @@
 import { updateCashRegister } from '@/db/cashRegisters';
+import { transactions } from '@/db/schema/transactions';
 import { SHOP_OWNER } from '@/dev/demo/profiles';
 import { createNodeEnvironment } from '@/dev/node/environment';
 import { createProfile } from '@/services/profiles/profiles';
@@ -234,6 +235,16 @@ describe('renumbering', () => {
     expect(getRegister(shop.dependencies, shop.profile.id).renumberedShiftId).toBe(shop.shiftId);
     expect(searchReceipts(shop.dependencies, shop.profile.id, receipt.fiscalNo)).toMatchObject([
       { id: receipt.id, status: 'fiscal', replacedFiscalNos: [receipt.fiscalNo] },
+    ]);
+  });
+
+  it('leaves one income row, with the registered number', async () => {
+    const { shop, receipt } = await createShopWithGap();
+
+    await reconnectShop(shop);
+
+    expect(shop.dependencies.database.select().from(transactions).all()).toMatchObject([
+      { taxableMinor: 55_00, description: `Чек № ${reloadReceipt(shop, receipt).fiscalNo}` },
     ]);
   });
 
