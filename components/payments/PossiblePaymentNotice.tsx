@@ -18,12 +18,11 @@ export function PossiblePaymentNotice({ obligation, onReview }: Props) {
   const payment = unidentifiedPayment ?? obligation.unconfirmedSurplus;
   if (!payment || obligation.remainingMinor === 0) return null;
 
-  const surplusKey = obligation.kind === 'esv' ? 'esvSurplus' : 'surplus';
   return (
     <Notice
       tone="warning"
       title={t(unidentifiedPayment ? 'payments.pay.possiblePaymentTitle' : 'payments.pay.surplusTitle')}
-      message={t(`payments.pay.${unidentifiedPayment ? 'possiblePayment' : surplusKey}`, {
+      message={t(`payments.pay.${unidentifiedPayment ? 'possiblePayment' : 'surplus'}`, {
         date: formatNumericDate(payment.date),
         amount: formatMoney(payment.amountMinor),
       })}

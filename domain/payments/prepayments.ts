@@ -1,4 +1,4 @@
-import { getMonth, getYear, type DateRange, type IsoDate } from '../dates';
+import { getYear, type IsoDate } from '../dates';
 import { getRuleYear } from '../tax/ruleYears';
 import { getPaidAmount, getRemainingAmount, isCoveredByStatements, TOLERANCE_MINOR, type Balance } from './balance';
 import type { TaxTransfer } from './types';
@@ -9,9 +9,6 @@ interface Prepayment {
   surplusMinor: number;
   target: Balance;
 }
-
-/** Rounding a quarter's ЄСВ up, as from 5,707.02 to 6,000, adds no more than this. */
-const MAX_ESV_ROUNDING_MINOR = 300_00;
 
 function isUnverified(balance: Balance): boolean {
   if (balance.isAmountIncomplete && getPaidAmount(balance) === 0) return true;
@@ -40,23 +37,6 @@ function mayRepayUnseenDebt(
   return isUnverified(previous) && surplusMinor + TOLERANCE_MINOR >= previous.openMinor;
 }
 
-function countMonths({ startDate, endDate }: DateRange): number {
-  return (getYear(endDate) - getYear(startDate)) * 12 + getMonth(endDate) - getMonth(startDate) + 1;
-}
-
-/** A proprietor may choose a base above the minimum wage, and the excess is then owed for the same months. */
-function mayBeHigherEsv({ payment, surplusMinor, target: { obligation } }: Prepayment): boolean {
-  const { kind, calcTrace, periodStart } = obligation;
-  if (kind !== 'esv' || calcTrace.formula !== 'fixed' || surplusMinor <= MAX_ESV_ROUNDING_MINOR) return false;
-
-  const monthlyMinor = calcTrace.line.resultMinor;
-  if (payment.period) return payment.amountMinor > countMonths(payment.period) * monthlyMinor + MAX_ESV_ROUNDING_MINOR;
-
-  const isForRunningQuarter = surplusMinor === payment.amountMinor && periodStart <= payment.date;
-  const isWholeMonths = (surplusMinor + TOLERANCE_MINOR) % monthlyMinor <= MAX_ESV_ROUNDING_MINOR;
-  return !isWholeMonths && !isForRunningQuarter;
-}
-
 /** Whether the surplus may already be spent, so that it must not tick `target` until the user links it. */
 export function isDoubtfulPrepayment(prepayment: Prepayment, balances: readonly Balance[], regDate: IsoDate): boolean {
   const { payment, target } = prepayment;
@@ -65,5 +45,5 @@ export function isDoubtfulPrepayment(prepayment: Prepayment, balances: readonly 
 
   const linkedBalance = balances.find(({ obligation }) => obligation.id === payment.linkedObligationId);
   if (linkedBalance && isPrepaid(linkedBalance)) return false;
-  return mayBeHigherEsv(prepayment) || mayRepayUnseenDebt(prepayment, balances, regDate);
+  return mayRepayUnseenDebt(prepayment, balances, regDate);
 }

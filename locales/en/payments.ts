@@ -63,8 +63,6 @@ export const payments = {
     surplusTitle: 'You may have overpaid',
     surplus:
       '{{amount}} is left from your payment of {{date}}. It may have gone to an older debt, so it is not counted. If it was an advance, link the payment.',
-    esvSurplus:
-      '{{amount}} is left from your payment of {{date}}. It may be a contribution above the minimum or an older debt, so it is not counted. If it was an advance, link the payment.',
     possiblePaymentAction: 'Review',
     settlement: 'Already paid?',
     settlementHint: 'Link a payment or mark it by hand',
