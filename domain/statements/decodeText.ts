@@ -1,5 +1,5 @@
 import { Buffer } from 'buffer';
-import { detect } from 'chardet';
+import { analyse } from 'chardet';
 import { decode, getDecoder } from 'iconv-lite';
 
 /** chardet scans its input once per encoding that it knows, so it gets a sample. */
@@ -16,8 +16,8 @@ export function detectEncoding(bytes: Uint8Array): string {
     0,
     bytes.findIndex((byte) => byte > 0x7f),
   );
-  const encoding = detect(bytes.subarray(sampleStart, sampleStart + SAMPLE_BYTE_COUNT));
-  return encoding?.startsWith('UTF') ? encoding : 'windows-1251';
+  const candidates = analyse(bytes.subarray(sampleStart, sampleStart + SAMPLE_BYTE_COUNT));
+  return candidates.find(({ name }) => /^UTF|1251/.test(name))?.name ?? 'windows-1251';
 }
 
 /** Decodes a bank's file or reply and drops its BOM. */

@@ -1,3 +1,4 @@
+import { memoize } from '../memoize';
 import { foldText } from '../text';
 import type { Cell, ColumnRole } from './types';
 
@@ -91,14 +92,14 @@ const RULES: [kind: HeaderKind, rank: number, ...patterns: RegExp[]][] = [
 
 const MAX_HEADER_LENGTH = 120;
 
-export function interpretHeader(cell: Cell): HeaderMeaning | undefined {
+export const interpretHeader = memoize((cell: Cell): HeaderMeaning | undefined => {
   // Digits mark a title such as `Дата формування: 01.07.2026`, or a value.
   if (typeof cell === 'number' || cell === '' || cell.length > MAX_HEADER_LENGTH || /\d{4}|\d[.,]\d/.test(cell))
     return undefined;
   const text = foldText(cell.replace(/([a-z]{2})([A-Z])/g, '$1 $2').replace(/_/g, ' '));
   const rule = RULES.find(([, , ...patterns]) => patterns.every((pattern) => pattern.test(text)));
   return rule && { kind: rule[0], rank: rule[1] };
-}
+});
 
 const AMOUNT_KINDS: HeaderKind[] = ['amount', 'operationAmount', 'credit', 'debit'];
 

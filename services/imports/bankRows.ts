@@ -24,7 +24,8 @@ import type { StatementRow } from '@/domain/transactions/types';
 import type { AppDependencies } from '../dependencies';
 import { writeData } from '../profiles/writeProfileData';
 import { createRowPreparer, type PreparedRow } from '../transactions/createRowPreparer';
-import { reconcileTransactions } from '../transactions/reconcileTransactions';
+import { loadDerivationContext } from '../transactions/loadDerivationContext';
+import { reconcileTransactions, refreshMatches } from '../transactions/reconcileTransactions';
 import { reviseTransaction } from '../transactions/reviseTransaction';
 import { findSameAccounts, isUnnamedSource } from './findSameAccounts';
 import { runExclusively } from './runExclusively';
@@ -122,7 +123,9 @@ function writePage(database: Database, page: BankPage, rows: BankRow[], prepareR
   const removedRows = selectRowsByExternalId(database, sourceId, removedExternalIds);
   for (const { id } of removedRows) deleteTransaction(database, id);
   if (coveredRange) extendBankCoverage(database, sourceId, coveredRange);
-  if (changedCount + removedRows.length > 0) reconcileTransactions(database, profileId);
+  // A page adds no own IBAN, so the table scan of `reconcileTransactions` is not needed.
+  if (changedCount + removedRows.length > 0)
+    refreshMatches(database, { profileId }, loadDerivationContext(database, profileId));
   return { newCount };
 }
 

@@ -13,3 +13,11 @@ describe.each(['utf-8', 'utf-16', 'windows-1251'])('a long file in %s', (encodin
     expect(rowErrors).toMatchObject([{ rowNumber: 3002, cause: 'invalidDate' }]);
   });
 });
+
+it('reads English text with a single non-ASCII character as UTF-8', () => {
+  const englishLines = '2026-03-06,5,Payment for the consulting services and the development\n'.repeat(50);
+
+  const { rows } = parseStatementFile(Buffer.from(`Date,Amount,Description\n2026-03-05,100,Müller\n${englishLines}`));
+
+  expect(rows[0].description).toBe('Müller');
+});
