@@ -9,6 +9,7 @@ import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
 import { ChecklistRow } from './ChecklistRow';
+import { MarkOverdueNotice } from './MarkOverdueNotice';
 
 /** Home's «Що зробити» section. It is absent until the profile has a source of transactions. */
 export function Checklist() {
@@ -20,6 +21,7 @@ export function Checklist() {
   const { openItems, unverifiedItems, doneItems, hiddenOpenCount } = getChecklistPreview(checklist);
   return (
     <Section title={t('payments.checklist.title')} testID="checklist">
+      <MarkOverdueNotice obligations={checklist.open} />
       <RowGroup>
         {openItems.length === 0 && (
           <ListRow leading={<IconTile icon="sun" tone="success" />} title={t('payments.checklist.emptyGroups.open')} />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Stack } from './Stack';
 
 interface Props {
@@ -28,6 +29,7 @@ export function ConfirmSheet({ title, message, confirmLabel, isDestructive, onCo
       <Stack gap="sm">
         <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={confirmAction} />
         <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
+        <DoubleTapGuard />
       </Stack>
     </BottomSheet>
   );

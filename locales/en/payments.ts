@@ -17,6 +17,15 @@ export const payments = {
     uncoveredHint:
       'Lichba cannot see whether these were done, so it does not count them as debts. Add a statement or mark them by hand.',
   },
+  markOverdue: {
+    title: 'Did you pay from another account?',
+    message: 'A business statement does not show payments from a personal card, so they look overdue.',
+    action: 'Mark them all as paid',
+    confirmTitle: 'Is all of this paid?',
+    confirmMessage:
+      '{{paymentCount}} payments, {{amount}} in total, due {{dates}}. If you are not sure, check your balance in the tax cabinet first.',
+    confirm: 'Yes, all paid',
+  },
   allocations: {
     statement: 'Paid on {{date}}',
     credit: 'Tax recalculated on {{date}}',
