@@ -3,7 +3,7 @@ import type { Quarter } from '@/domain/periods';
 import type { Database } from './database';
 import { externalTotals } from './schema/externalTotals';
 
-function matchYear(profileId: string, year: number) {
+function matchesYear(profileId: string, year: number) {
   return and(eq(externalTotals.profileId, profileId), eq(externalTotals.year, year));
 }
 
@@ -12,7 +12,7 @@ export function selectExternalTotals(database: Database, profileId: string, year
   return database
     .select({ quarter, origin, singleTaxMinor, militaryMinor })
     .from(externalTotals)
-    .where(matchYear(profileId, year))
+    .where(matchesYear(profileId, year))
     .all();
 }
 
@@ -28,6 +28,6 @@ export function upsertExternalTotals(database: Database, totals: typeof external
 export function deleteExternalTotals(database: Database, profileId: string, { year, quarter }: Quarter): void {
   database
     .delete(externalTotals)
-    .where(and(matchYear(profileId, year), eq(externalTotals.quarter, quarter)))
+    .where(and(matchesYear(profileId, year), eq(externalTotals.quarter, quarter)))
     .run();
 }

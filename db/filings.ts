@@ -3,12 +3,12 @@ import type { Filing, FilingKey } from '@/domain/filings/types';
 import type { Database } from './database';
 import { filings } from './schema/filings';
 
-function matchKey({ profileId, obligationId }: FilingKey) {
+function matchesKey({ profileId, obligationId }: FilingKey) {
   return and(eq(filings.profileId, profileId), eq(filings.obligationId, obligationId));
 }
 
 export function selectFiling(database: Database, key: FilingKey): Filing | undefined {
-  return database.select().from(filings).where(matchKey(key)).all().at(0);
+  return database.select().from(filings).where(matchesKey(key)).all().at(0);
 }
 
 /** The profile's filings without their files. */
@@ -39,5 +39,5 @@ export function updateFiling(
   key: FilingKey,
   changes: Partial<Omit<Filing, keyof FilingKey>>,
 ): void {
-  database.update(filings).set(changes).where(matchKey(key)).run();
+  database.update(filings).set(changes).where(matchesKey(key)).run();
 }

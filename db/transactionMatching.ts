@@ -1,7 +1,7 @@
 import { and, eq, exists, inArray, isNotNull, lt, ne, notInArray, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import type { DailyIncome } from '@/domain/tax/types';
-import type { Receipt } from '@/domain/transactions/matchClientRefunds';
+import type { IncomeRow } from '@/domain/transactions/matchClientRefunds';
 import type { Transaction } from '@/domain/transactions/types';
 import type { Database } from './database';
 import { transactions } from './schema/transactions';
@@ -73,7 +73,7 @@ export function selectClientRefunds(database: Database, { profileId, counterpart
   return selectInScope(database, { profileId }, eq(klass, 'refund'), lt(amountMinor, 0), hasCounterparty);
 }
 
-export function selectReceipts(database: Database, scope: MatchingScope): Receipt[] {
+export function selectIncomeRows(database: Database, scope: MatchingScope): IncomeRow[] {
   const { id, externalId, date, amountMinor, currency, counterpartyKey, amountUahMinor, feeMinor, taxableMinor } =
     transactions;
   return database

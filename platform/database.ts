@@ -1,8 +1,8 @@
-import { Buffer } from 'buffer';
 import { drizzle } from 'drizzle-orm/expo-sqlite';
 import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
 import type { Database } from '@/db/database';
+import { encodeHex } from '@/domain/bytes';
 import { AppError } from '@/domain/errors';
 import { excludeFromBackup } from '@/modules/backup-exclusion';
 import { random } from './random';
@@ -23,7 +23,7 @@ async function loadOrCreateKey(): Promise<string> {
   if (new File(getDatabaseDirectory(), DATABASE_NAME).exists) {
     throw new AppError('common.errors.databaseKeyMissing', `loadOrCreateKey: ${DATABASE_NAME} exists without its key`);
   }
-  const key = Buffer.from(random.getRandomBytes(KEY_BYTE_COUNT)).toString('hex');
+  const key = encodeHex(random.getRandomBytes(KEY_BYTE_COUNT));
   await secureStore.setItem(KEY_NAME, key);
   return key;
 }

@@ -1,11 +1,11 @@
-export interface KeyedMutex {
+export interface KeyedMutex<Key = string> {
   /** Starts `task` once every earlier task with the same `key` has settled. */
-  runExclusive<Result>(key: string, task: () => Result | Promise<Result>): Promise<Result>;
-  isLocked(key: string): boolean;
+  runExclusive<Result>(key: Key, task: () => Result | Promise<Result>): Promise<Result>;
+  isLocked(key: Key): boolean;
 }
 
-export function createKeyedMutex(): KeyedMutex {
-  const lastTasks = new Map<string, Promise<unknown>>();
+export function createKeyedMutex<Key = string>(): KeyedMutex<Key> {
+  const lastTasks = new Map<Key, Promise<unknown>>();
 
   return {
     async runExclusive(key, task) {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { TAX_CABINET_URL } from '@/constants/links';
+import { decodeUtf8, encodeBase64, encodeUtf8 } from '@/domain/bytes';
 import { AppError } from '@/domain/errors';
-import { decodeUtf8, encodeBase64, encodeUtf8 } from '@/domain/signature/bytes';
 import { foldText } from '@/domain/text';
 import type { Signer } from '@/services/signature/signer';
 import { sendRequest, type Fetch, type HttpResponse } from '../http';

@@ -1,9 +1,9 @@
 import { z } from 'zod';
+import { concatBytes, decodeBase64, encodeBase64, encodeUtf8 } from '@/domain/bytes';
 import { parseReceipt } from '@/domain/cabinet/receipts';
 import { encodeTransportHeader, openTransportContainer, sealSignedData } from '@/domain/cabinet/transport';
 import type { FilingReceipt } from '@/domain/cabinet/types';
 import { AppError, hasErrorCode } from '@/domain/errors';
-import { concatBytes, decodeBase64, encodeBase64, encodeUtf8 } from '@/domain/signature/bytes';
 import { isValidAt, parseCertificateFile } from '@/domain/signature/certificate';
 import type { EnvelopeCipher } from '@/domain/signature/envelope';
 import type { Certificate } from '@/domain/signature/types';

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { z } from 'zod';
 import { isSameFileName, parseReceipt } from '@/domain/cabinet/receipts';
 import type { FiledDocument, FilingReceipt } from '@/domain/cabinet/types';
@@ -17,7 +18,7 @@ const BASE_PATH = '/ws/public_api';
 const MAX_PAGE_COUNT = 25;
 const RECEIPT_FORM_PATTERN = /^[FJ]1499[12]/;
 /** How far the phone's clock may be ahead of the cabinet's. */
-const CLOCK_SKEW_MS = 10 * 60_000;
+const CLOCK_SKEW_MS = 10 * millisecondsInMinute;
 
 export function createReadApi({ requestBytes, getAuthorizedHeaders }: CabinetConnection) {
   const fetchFile = (signer: Signer, path: string) =>

@@ -1,7 +1,6 @@
 import type { z } from 'zod';
+import { concatBytes, decodeBase64, decodeUtf8, encodeUtf8, prefixWithLength, type Bytes } from '@/domain/bytes';
 import { formatKyivTime } from '@/domain/register/documents';
-import { concatBytes, decodeBase64, decodeUtf8, encodeUtf8 } from '@/domain/signature/bytes';
-import type { Bytes } from '@/domain/signature/types';
 import { decodeXml } from '@/domain/xml';
 import type { RandomSource } from '@/services/device';
 import { MAX_PACKAGE_DOCUMENT_COUNT, type FiscalClient } from '@/services/register/fiscalClient';
@@ -19,12 +18,6 @@ const PACKAGE_TIMEOUT_MS_PER_DOCUMENT = 1_000;
 
 /** The server's 200 KB, less room for the package's own signature and certificate. */
 const MAX_PACKAGE_BYTE_COUNT = 190_000;
-
-function prefixWithLength(bytes: Uint8Array): Uint8Array {
-  const prefix = new Uint8Array(4);
-  new DataView(prefix.buffer).setUint32(0, bytes.length, true);
-  return concatBytes(prefix, bytes);
-}
 
 function readTicket(signedTicket: Uint8Array) {
   const { readSignedContent } =

@@ -17,7 +17,7 @@ export const FAULTS = {
   novapay: ['rateLimit', 'outage', 'soapFault', 'droppedSignIn', 'expiredToken'],
 } as const;
 
-export type Fault = (typeof FAULTS)[BankProvider][number];
+type Fault = (typeof FAULTS)[BankProvider][number];
 
 export const OPENING_BALANCE_MINOR = 60_000_00;
 
@@ -34,7 +34,7 @@ interface FakeBankState {
 }
 
 /** The account is the business account of `customerName` in `currency`; the date and time default to now. */
-export interface NewOperation extends Partial<Operation> {
+interface NewOperation extends Partial<Operation> {
   amountMinor: number;
   customerName?: CustomerName;
   currency?: string;

@@ -1,5 +1,5 @@
 import { GeneralizedTime } from 'asn1js';
-import { concatBytes, encodeHex } from '@/domain/signature/bytes';
+import { concatBytes, encodeHex } from '@/domain/bytes';
 import { KEY_ID_OFFSETS } from '@/domain/signature/certificateLookup';
 import {
   getChildren,

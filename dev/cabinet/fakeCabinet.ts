@@ -1,17 +1,15 @@
 import type { HttpRequest } from '@/api/http';
+import { decodeUtf8 } from '@/domain/bytes';
 import { getKyivInstant } from '@/domain/dates';
-import { decodeUtf8, encodeUtf8 } from '@/domain/signature/bytes';
 import { createEnvelopeCipher, type EnvelopeCipher } from '@/domain/signature/envelope';
 import type { Credential } from '@/domain/signature/types';
 import type { CoreDependencies } from '@/services/dependencies';
+import { createHtmlReply, createReply, getBodyBytes, type Reply } from '../replies';
 import { answerExchangeRequest } from './fakeExchangeApi';
 import { answerReadRequest } from './fakeReadApi';
-import { createBytesReply, getBodyBytes, type Reply } from './replies';
 import type { CabinetFault, ServerState } from './serverState';
 import { getRandomBytes } from './testCertificates';
 import { getTaxServiceCredential } from './testKeys';
-
-const UNAVAILABLE_PAGE = '<html><body><h1>503 Service Temporarily Unavailable</h1></body></html>';
 
 /** Kept between requests for the shared secrets that a cipher caches. */
 const ciphers = new Map<Credential, EnvelopeCipher>();
@@ -38,11 +36,11 @@ export function answerCabinetRequest(
   request: HttpRequest,
 ): Reply {
   const { fault } = state.getSettings();
-  if (fault === 'unavailable') return createBytesReply(encodeUtf8(UNAVAILABLE_PAGE), 503);
+  if (fault === 'unavailable') return createHtmlReply(503, 'Service Temporarily Unavailable');
   if (url.pathname.startsWith('/ws/public_api/'))
     return answerReadRequest(core, state, url, request.headers?.Authorization);
   if (url.pathname === '/ws/api/crypto/public_sign/data/EK_C_NEW.cer') {
-    return createBytesReply(getAgreementCredential(fault === 'staleCertificate' ? 'none' : fault).certificate.der);
+    return createReply(200, getAgreementCredential(fault === 'staleCertificate' ? 'none' : fault).certificate.der);
   }
   const context = { state, cipher: getCipher(getAgreementCredential(fault)), now: core.clock.getNow() };
   return answerExchangeRequest(context, url.pathname, decodeUtf8(getBodyBytes(request.body)));

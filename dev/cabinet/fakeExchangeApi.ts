@@ -1,8 +1,10 @@
 import { z } from 'zod';
+import { concatBytes, decodeUtf8, encodeBase64 } from '@/domain/bytes';
 import { encodeTransportHeader, sealSignedData } from '@/domain/cabinet/transport';
-import { concatBytes, decodeUtf8, encodeBase64, encodeUtf8 } from '@/domain/signature/bytes';
 import type { EnvelopeCipher } from '@/domain/signature/envelope';
 import type { Certificate } from '@/domain/signature/types';
+import { createJsonReply, createReply, type Reply } from '../replies';
+import { createErrorReply } from './createErrorReply';
 import { listReceipts, type FakeReceipt } from './fakeReceipts';
 import {
   checkDocument,
@@ -11,7 +13,6 @@ import {
   Refusal,
   type CheckedDocument,
 } from './fakeReportChecks';
-import { createBytesReply, createErrorReply, createJsonReply, type Reply } from './replies';
 import type { ServerState, StoredFiling } from './serverState';
 import { signAsTaxService } from './testKeys';
 
@@ -92,13 +93,13 @@ function answerReport(context: ExchangeContext, body: string): Reply {
   if (fault === 'dropAfterStoring') throw new TypeError('Network request failed');
   const kvt1Base64 = sealReceipt(context, filing, listReceipts(filing)[0], containers[0].sender);
   const json = JSON.stringify({ ...EMPTY_RESULT, status: 'OK', kvt1Fname: getReceiptName(filing), kvt1Base64 });
-  return createBytesReply(encodeUtf8(json.replace('"id":null', `"id":${filing.id}`)));
+  return createReply(200, json.replace('"id":null', `"id":${filing.id}`));
 }
 
 function answerReceiptRequest(context: ExchangeContext, body: string): Reply {
   const { sender, content, signerTaxId } = openClientContainer(body, context.cipher, context.now);
   const [filing] = context.state.pollFilings(({ id, taxId }) => id === decodeUtf8(content) && taxId === signerTaxId);
-  if (!filing) return createJsonReply({ ...EMPTY_RESULT, status: 'NOT_KVT' });
+  if (!filing) return createJsonReply(200, { ...EMPTY_RESULT, status: 'NOT_KVT' });
 
   const kvtList = listReceipts(filing).map((receipt) => ({
     numKvt: receipt.number,
@@ -107,7 +108,7 @@ function answerReceiptRequest(context: ExchangeContext, body: string): Reply {
     kvtFname: getReceiptName(filing),
     kvtBase64: sealReceipt(context, filing, receipt, sender),
   }));
-  return createJsonReply({ ...EMPTY_RESULT, status: 'OK', kvtList });
+  return createJsonReply(200, { ...EMPTY_RESULT, status: 'OK', kvtList });
 }
 
 export function answerExchangeRequest(context: ExchangeContext, path: string, body: string): Reply {
@@ -117,6 +118,6 @@ export function answerExchangeRequest(context: ExchangeContext, path: string, bo
     return createErrorReply(404, 'Не знайдено');
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    return createJsonReply({ ...EMPTY_RESULT, status: error.status, message: error.message });
+    return createJsonReply(200, { ...EMPTY_RESULT, status: error.status, message: error.message });
   }
 }

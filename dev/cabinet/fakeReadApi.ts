@@ -1,7 +1,7 @@
 import { selectProfiles } from '@/db/profiles';
+import { decodeBase64, decodeUtf8 } from '@/domain/bytes';
 import { sumBy } from '@/domain/collections';
 import { getYear } from '@/domain/dates';
-import { decodeBase64, decodeUtf8 } from '@/domain/signature/bytes';
 import { isValidAt } from '@/domain/signature/certificate';
 import { verifySignedData } from '@/domain/signature/signedData';
 import type { TaxKind } from '@/domain/tax/kinds';
@@ -9,9 +9,10 @@ import { encodeWindows1251 } from '@/domain/xml';
 import type { CoreDependencies } from '@/services/dependencies';
 import { getToday } from '@/services/getToday';
 import { getObligations } from '@/services/payments/getObligations';
+import { createJsonReply, createReply, type Reply } from '../replies';
+import { createErrorReply } from './createErrorReply';
 import { formatReceivedTime, getRegistrationNumber, listReceipts } from './fakeReceipts';
 import { buildPayerCard, buildTaxAccounts } from './fakeRegistry';
-import { createBytesReply, createErrorReply, createJsonReply, type Reply } from './replies';
 import type { ServerState, StoredFiling } from './serverState';
 
 const PAGE_SIZE = 20;
@@ -30,7 +31,7 @@ function authenticateRequest(authorization: string, now: Date): string | undefin
 
 function createPageReply(items: unknown[], query: URLSearchParams): Reply {
   const startIndex = Number(query.get('page')) * PAGE_SIZE;
-  return createJsonReply({
+  return createJsonReply(200, {
     content: items.slice(startIndex, startIndex + PAGE_SIZE),
     last: startIndex + PAGE_SIZE >= items.length,
   });
@@ -81,9 +82,10 @@ export function answerReadRequest(core: CoreDependencies, state: ServerState, ur
   const isOwnFiling = (filing: StoredFiling) => filing.taxId === taxId;
   const filings = state.listFilings().filter(isOwnFiling);
 
-  if (path === '/payer_card') return createJsonReply(buildPayerCard(profile, getToday(core), hasOtherGroup));
+  if (path === '/payer_card') return createJsonReply(200, buildPayerCard(profile, getToday(core), hasOtherGroup));
   if (path === '/ta/splatp') {
     return createJsonReply(
+      200,
       buildTaxAccounts(balanceScenario, (kind) => sumPayments(core, profile.id, kind, getNumber('year'))),
     );
   }
@@ -106,8 +108,8 @@ export function answerReadRequest(core: CoreDependencies, state: ServerState, ur
   const message = listInboxMessages(filings).find(
     ({ entry }) => path === `/post/incoming/${entry.periodYear}/${entry.id}/xml`,
   );
-  if (message) return createBytesReply(message.bytes);
+  if (message) return createReply(200, message.bytes);
   const filing = filings.find(({ periodYear, id }) => path === `/reg_doc/doc/${periodYear}/${id}/xml`);
-  if (filing) return createBytesReply(encodeWindows1251(filing.files[0].xml));
+  if (filing) return createReply(200, encodeWindows1251(filing.files[0].xml));
   return createErrorReply(404, 'Не знайдено');
 }

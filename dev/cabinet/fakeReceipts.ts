@@ -1,6 +1,6 @@
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { encodeUtf8 } from '@/domain/bytes';
 import { KYIV_TIME_ZONE } from '@/domain/dates';
-import { encodeUtf8 } from '@/domain/signature/bytes';
 import { encodeXml, writeXml, type XmlElement } from '@/domain/xml';
 import type { StoredFiling } from './serverState';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { decodeBase64 } from '@/domain/bytes';
 import { decodeTransportBlocks } from '@/domain/cabinet/transport';
-import { decodeBase64 } from '@/domain/signature/bytes';
 import { isValidAt, parseCertificate } from '@/domain/signature/certificate';
 import type { EnvelopeCipher } from '@/domain/signature/envelope';
 import { verifySignedData } from '@/domain/signature/signedData';

@@ -3,8 +3,8 @@ import { selectProfile } from '@/db/profiles';
 import { createCabinetDependencies } from '@/entry/cabinet';
 import { saveSignatureKey } from '@/services/signature/signatureKey';
 import type { DevContext } from '../devContext';
+import { createReply, getBodyBytes } from '../replies';
 import { CABINET_HOST, ISSUER_HOST, TIMESTAMP_HOST } from './hosts';
-import { createBytesReply, getBodyBytes } from './replies';
 import { createServerState } from './serverState';
 import type { TestKeyOptions } from './testKeys';
 
@@ -19,7 +19,7 @@ export function createCabinetStandIns({ core, network, storage }: DevContext) {
   function createAuthorityHandler(answerRequest: (request: Uint8Array) => Uint8Array): Fetch {
     return async (_url, { body }) => {
       if (server.getSettings().authorityFault === 'unreachable') throw new TypeError('Network request failed');
-      return createBytesReply(answerRequest(getBodyBytes(body)));
+      return createReply(200, answerRequest(getBodyBytes(body)));
     };
   }
 

@@ -1,5 +1,5 @@
 import { BitString, PrintableString, Utf8String } from 'asn1js';
-import { concatBytes, encodeUtf8 } from '@/domain/signature/bytes';
+import { concatBytes, encodeUtf8 } from '@/domain/bytes';
 import { computeKeyId, parseCertificate } from '@/domain/signature/certificate';
 import { computePublicKey, createPrivateKey, signDigest } from '@/domain/signature/curve';
 import {

@@ -1,7 +1,7 @@
 import { sha1 } from '@noble/hashes/legacy';
 import { Buffer } from 'buffer';
 import { init as createGostCipher } from 'gost89';
-import { concatBytes, decodeHex, encodeUtf8, reverseBytes, xorBytes } from '@/domain/signature/bytes';
+import { concatBytes, decodeHex, encodeUtf8, reverseBytes, xorBytes, type Bytes } from '@/domain/bytes';
 import { deriveLegacyKey, derivePbkdf2Key } from '@/domain/signature/containers/keyDerivation';
 import { reverseBits } from '@/domain/signature/containers/privateKeyInfo';
 import type { Progressive } from '@/domain/signature/containers/types';
@@ -22,7 +22,7 @@ import { createGostHmac, DEFAULT_S_BOX, encryptGostCfb } from '@/domain/signatur
 import { encryptKalynaCbc, KALYNA_BLOCK_SIZE } from '@/domain/signature/kalyna';
 import { createKupynaMac } from '@/domain/signature/kupyna';
 import { OID } from '@/domain/signature/oids';
-import type { Bytes, Credential, Credentials, PrivateKey } from '@/domain/signature/types';
+import type { Credential, Credentials, PrivateKey } from '@/domain/signature/types';
 import { encodeKeyParameters, getRandomBytes } from './testCertificates';
 import { TEST_KEY_PASSWORD } from './testKeys';
 

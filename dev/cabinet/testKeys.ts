@@ -1,6 +1,7 @@
+import type { Bytes } from '@/domain/bytes';
 import { getKyivInstant, type IsoDate } from '@/domain/dates';
 import { createSignature, encodeSignedData } from '@/domain/signature/signedData';
-import type { Bytes, Credential, Credentials, HashName } from '@/domain/signature/types';
+import type { Credential, Credentials, HashName } from '@/domain/signature/types';
 import { SHOP_OWNER } from '../demo/profiles';
 import { getRandomBytes, getTestCredential, type CertificateRequest } from './testCertificates';
 

@@ -6,7 +6,7 @@ import { assertRegisterAccess, listTaxObjects, type Cashier } from './taxObjects
 
 export type Command = Record<string, string | number | undefined>;
 
-export interface CommandContext {
+interface CommandContext {
   state: ServerState;
   now: Date;
   /** Undefined for an unsigned command. */

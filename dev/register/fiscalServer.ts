@@ -1,10 +1,10 @@
 import { Buffer } from 'buffer';
 import type { Fetch, HttpRequest } from '@/api/http';
+import { decodeUtf8 } from '@/domain/bytes';
 import { formatDocumentTime } from '@/domain/register/documents';
-import { decodeUtf8 } from '@/domain/signature/bytes';
 import { encodeXml, type XmlElement } from '@/domain/xml';
 import type { Clock } from '@/services/device';
-import { createBytesReply, getBodyBytes } from '../cabinet/replies';
+import { createReply, getBodyBytes } from '../replies';
 import type { DevStorage } from '../storage';
 import { answerCommand, getOfflineFields, listDocuments, type Command } from './answerCommand';
 import { parseDocument } from './parseDocument';
@@ -131,7 +131,7 @@ export function createFiscalServer({ storage, clock, isVatPayer, verifySignature
     if (outage === 'unreachable' || drop === 'beforeRegistering') throw new TypeError('Network request failed');
     const { status, body }: Reply = outage === 'status503' ? { status: 503 } : handleRequest(pathname, request);
     if (drop === 'afterRegistering') throw new TypeError('Network request failed');
-    return createBytesReply(getBodyBytes(body), status);
+    return createReply(status, body);
   };
 
   return {

@@ -1,8 +1,8 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { encodeBase64 } from '@/domain/bytes';
 import { getKyivDate } from '@/domain/dates';
 import { toDecimalString } from '@/domain/money';
 import { calculateControlNumber, hashDocument } from '@/domain/register/offlineNumbers';
-import { encodeBase64 } from '@/domain/signature/bytes';
 import { addCounters, type ParsedDocument } from './parseDocument';
 import { assertRule } from './rejection';
 import type { DocumentRecord, ServerRegister, ServerState } from './serverState';
@@ -12,7 +12,7 @@ const MAX_CLOCK_SKEW_MS = 5 * millisecondsInMinute;
 const MAX_PACKAGE_DOCUMENT_COUNT = 100;
 const ONLINE_NUMBER_BASE = 9_000_000_000;
 
-export interface ReceivedDocument extends ParsedDocument {
+interface ReceivedDocument extends ParsedDocument {
   cashier: Cashier;
   xml: Uint8Array;
   signedBytes: Uint8Array;

@@ -1,11 +1,11 @@
 import { Buffer } from 'buffer';
-import { concatBytes, encodeUtf8 } from '../signature/bytes';
+import { concatBytes, encodeUtf8, prefixWithLength, type Bytes } from '../bytes';
 import { parseCertificate } from '../signature/certificate';
 import { parseDer, readContentInfo } from '../signature/derReader';
 import type { EnvelopeCipher } from '../signature/envelope';
 import { OID } from '../signature/oids';
 import { verifySignedData } from '../signature/signedData';
-import type { Bytes, Certificate } from '../signature/types';
+import type { Certificate } from '../signature/types';
 import { encodeWindows1251 } from '../xml';
 
 // The tax service's transport container: a series of blocks, each an ASCII tag, a zero byte, a little-endian uint32
@@ -20,9 +20,7 @@ const MAX_LAYER_COUNT = 8;
 type BlockTag = 'TRANSPORTABLE' | 'CERTCRYPT' | 'UA1_CRYPT' | 'UA1_SIGN';
 
 export function encodeTransportBlock(tag: BlockTag, payload: Uint8Array): Bytes {
-  const length = Buffer.alloc(LENGTH_SIZE);
-  length.writeUInt32LE(payload.length, 0);
-  return concatBytes(encodeUtf8(`${tag}\0`), length, payload);
+  return concatBytes(encodeUtf8(`${tag}\0`), prefixWithLength(payload));
 }
 
 /** The payloads of the leading blocks by tag; empty when `bytes` does not start with a block. */

@@ -1,6 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2';
-import { byteSwap, bytesToHex } from '@noble/hashes/utils';
+import { byteSwap } from '@noble/hashes/utils';
 import CRC32 from 'crc-32';
+import { encodeHex } from '../bytes';
 import { toDecimalString } from '../money';
 import { encodeDocument, formatDocumentTime, type FiscalDocument } from './documents';
 import type { OfflineSession } from './types';
@@ -12,7 +13,7 @@ export function calculateControlNumber(fields: readonly (string | number | undef
 }
 
 export function hashDocument(bytes: Uint8Array): string {
-  return bytesToHex(sha256(bytes));
+  return encodeHex(sha256(bytes));
 }
 
 /**

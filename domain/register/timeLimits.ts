@@ -28,7 +28,7 @@ export function getOfflineUsage({ offlineSession, offlineUsage }: OfflineHistory
   return { month, durationMs: finishedMs + Math.max(time - startTime, 0) };
 }
 
-export interface OfflineWindow {
+interface OfflineWindow {
   /** Until the first of the two limits. */
   remainingMs: number;
   monthRemainingMs: number;
@@ -40,7 +40,7 @@ export function getOfflineWindow(history: OfflineHistory, time: number): Offline
   return { remainingMs: Math.min(Math.max(MAX_OFFLINE_SESSION_MS - sessionMs, 0), monthRemainingMs), monthRemainingMs };
 }
 
-export type SaleRestriction = 'shiftClosing' | 'offlineLimitReached' | 'shiftExpired';
+type SaleRestriction = 'shiftClosing' | 'offlineLimitReached' | 'shiftExpired';
 
 /** Why the open `shift` accepts no receipt at `time`, if so. */
 export function getSaleRestriction(register: OfflineHistory, shift: Shift, time: number): SaleRestriction | undefined {

@@ -1,4 +1,4 @@
-import { areBytesEqual, decodeBase64, decodeUtf8, encodeHex } from './bytes';
+import { areBytesEqual, decodeBase64, decodeUtf8, encodeHex, type Bytes } from '../bytes';
 import { readCurveDegree } from './curve';
 import {
   findValueByOid,
@@ -17,7 +17,7 @@ import {
 import { encodeOctets, encodeSequence } from './derWriter';
 import { HASH_PROFILES } from './hashes';
 import { OID } from './oids';
-import type { Bytes, Certificate, HashName, PublicKey } from './types';
+import type { Certificate, HashName, PublicKey } from './types';
 
 const DIGITAL_SIGNATURE_BIT = 0x80;
 const KEY_AGREEMENT_BIT = 0x08;

@@ -1,9 +1,10 @@
 import { Buffer } from 'buffer';
+import type { Bytes } from '../bytes';
 import { parseDer, readContentInfo, readOctets } from './derReader';
 import { encodeContentInfo, encodeOctets } from './derWriter';
 import { OID } from './oids';
 import { readSignedDataCertificates } from './signedData';
-import type { Bytes, Certificate } from './types';
+import type { Certificate } from './types';
 
 // The certificate lookup that Ukrainian issuers call "CMP". It is a fixed binary layout, unrelated to RFC 4210.
 

@@ -1,10 +1,10 @@
 import { Buffer } from 'buffer';
 // The package's root module requires `fs`, which a phone bundle cannot resolve.
 import { Field, std_curve } from 'jkurwa/lib/curve.js';
-import { concatBytes, encodeHex, reverseBytes } from './bytes';
+import { concatBytes, encodeHex, reverseBytes, type Bytes } from '../bytes';
 import { getFirstChild, isSequence, parseDer, readInteger, readOctets, readOid, type DerNode } from './derReader';
 import { OID } from './oids';
-import type { Bytes, CurveDegree, GetRandomBytes, PrivateKey, PublicKey } from './types';
+import type { CurveDegree, GetRandomBytes, PrivateKey, PublicKey } from './types';
 
 // DSTU 4145 over jkurwa's curve arithmetic.
 

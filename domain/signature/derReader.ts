@@ -1,5 +1,5 @@
 import * as asn1 from 'asn1js';
-import { concatBytes } from './bytes';
+import { concatBytes } from '../bytes';
 
 /** A parsed element. Undefined stands for a missing child, which every reader refuses with a TypeError. */
 export type DerNode = asn1.AsnType | undefined;

@@ -1,6 +1,5 @@
 import * as asn1 from 'asn1js';
-import { compareBytes, concatBytes } from './bytes';
-import type { Bytes } from './types';
+import { compareBytes, concatBytes, type Bytes } from '../bytes';
 
 // Each function returns encoded bytes and nests encoded bytes, so an element of a certificate is never re-encoded.
 

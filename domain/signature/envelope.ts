@@ -1,4 +1,4 @@
-import { concatBytes, encodeHex } from './bytes';
+import { concatBytes, encodeHex, type Bytes } from '../bytes';
 import { encodeCertificateId, matchesCertificateId, parseSupportedCertificates, readPoint } from './certificate';
 import { computePublicKey, deriveSharedSecret, generatePrivateKey } from './curve';
 import {
@@ -28,7 +28,7 @@ import {
 } from './derWriter';
 import { computeGostHash, decryptGostCfb, DEFAULT_S_BOX, encryptGostCfb, unwrapKey, wrapKey } from './gost';
 import { OID } from './oids';
-import type { Bytes, Certificate, Credential, GetRandomBytes, PublicKey } from './types';
+import type { Certificate, Credential, GetRandomBytes, PublicKey } from './types';
 
 const KEY_AGREEMENT_RECIPIENT_TAG = 1;
 const ORIGINATOR_KEY_TAG = 1;

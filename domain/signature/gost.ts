@@ -1,7 +1,7 @@
 import './bufferGlobal';
 import { Buffer } from 'buffer';
 import { gosthash, Hash, init, unwrap_key, wrap_key } from 'gost89';
-import { concatBytes, decodeHex } from './bytes';
+import { concatBytes, decodeHex } from '../bytes';
 
 // GOST 34.311 and GOST 28147 over gost89, which takes only Buffers.
 

@@ -1,6 +1,5 @@
-import { concatBytes, xorBytes } from './bytes';
+import { concatBytes, xorBytes, type Bytes } from '../bytes';
 import { addColumns, createRound } from './round';
-import type { Bytes } from './types';
 
 // Kalyna with a 256-bit block and key (DSTU 7624:2014).
 

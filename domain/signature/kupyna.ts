@@ -1,6 +1,5 @@
-import { xorBytes } from './bytes';
+import { xorBytes, type Bytes } from '../bytes';
 import { addColumns, createRound, ROW_COUNT } from './round';
-import type { Bytes } from './types';
 
 const COLUMN_COUNT = 8;
 const BLOCK_SIZE = 64;

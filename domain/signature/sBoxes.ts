@@ -1,4 +1,4 @@
-import { decodeHex } from './bytes';
+import { decodeHex } from '../bytes';
 
 /** The four S-boxes that DSTU 7564 (Kupyna) and DSTU 7624 (Kalyna) share. */
 export const S_BOXES = [

@@ -1,6 +1,6 @@
+import { areBytesEqual } from '../bytes';
 import { sortBy } from '../collections';
 import { AppError } from '../errors';
-import { areBytesEqual } from './bytes';
 import { isValidAt } from './certificate';
 import type { Certificate, Credential, Credentials, PrivateKey, PublicKey } from './types';
 

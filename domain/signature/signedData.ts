@@ -1,4 +1,4 @@
-import { areBytesEqual, concatBytes } from './bytes';
+import { areBytesEqual, concatBytes, type Bytes } from '../bytes';
 import { encodeCertificateId, matchesCertificateId, parseSupportedCertificates } from './certificate';
 import { signDigest, verifyDigest } from './curve';
 import {
@@ -27,7 +27,7 @@ import {
 } from './derWriter';
 import { getHashProfile, HASH_PROFILES } from './hashes';
 import { OID } from './oids';
-import type { Bytes, Certificate, Credential, GetRandomBytes } from './types';
+import type { Certificate, Credential, GetRandomBytes } from './types';
 
 const SET_IDENTIFIER = Uint8Array.of(0x31);
 const DIRECTORY_NAME_TAG = 4;
@@ -40,7 +40,7 @@ interface SigningOptions {
 }
 
 /** A computed signature. It is encoded separately, because a time-stamp token covers `value`. */
-export interface Signature {
+interface Signature {
   content: Uint8Array;
   contentOid: string;
   certificate: Certificate;

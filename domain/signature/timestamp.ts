@@ -1,9 +1,9 @@
-import { areBytesEqual } from './bytes';
+import { areBytesEqual, type Bytes } from '../bytes';
 import { getChildren, getEncoding, getFirstChild, parseDer, readInteger, readOctets } from './derReader';
 import { encodeAlgorithm, encodeInteger, encodeOctets, encodeSequence } from './derWriter';
 import { HASH_PROFILES } from './hashes';
 import { readSignedContent } from './signedData';
-import type { Bytes, HashName } from './types';
+import type { HashName } from './types';
 
 // The Time-Stamp Protocol (RFC 3161).
 

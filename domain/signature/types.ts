@@ -1,5 +1,3 @@
-export type Bytes = Uint8Array<ArrayBuffer>;
-
 /** The hash family of a signature: GOST 34.311 or Kupyna-256 (DSTU 7564). */
 export type HashName = 'gost' | 'kupyna';
 

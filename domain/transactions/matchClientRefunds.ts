@@ -8,7 +8,7 @@ import type { Transaction } from './types';
 
 type MatchableRow = Pick<Transaction, 'id' | 'externalId' | 'date' | 'amountMinor' | 'currency' | 'counterpartyKey'>;
 
-export type Receipt = MatchableRow & Pick<Transaction, 'amountUahMinor' | 'feeMinor' | 'taxableMinor'>;
+export type IncomeRow = MatchableRow & Pick<Transaction, 'amountUahMinor' | 'feeMinor' | 'taxableMinor'>;
 
 export interface RefundMatch {
   receiptId: number;
@@ -20,7 +20,7 @@ export interface RefundMatch {
 
 /** Amounts are in the receipt's currency. */
 interface ReceiptBalance {
-  receipt: Receipt;
+  receipt: IncomeRow;
   grossMinor: number;
   remainingMinor: number;
 }
@@ -38,7 +38,7 @@ function getReportingPeriodStart(taxRegimes: readonly TaxRegime[], date: IsoDate
 }
 
 /** The customer is refunded what they paid, which includes the fee that the acquirer withheld. */
-function createBalance(receipt: Receipt): ReceiptBalance {
+function createBalance(receipt: IncomeRow): ReceiptBalance {
   const { amountMinor, amountUahMinor, feeMinor } = receipt;
   const grossMinor =
     feeMinor && amountUahMinor ? multiplyAmount(amountMinor, amountUahMinor + feeMinor, amountUahMinor) : amountMinor;
@@ -85,7 +85,7 @@ function sortByDate<Row extends MatchableRow>(rows: readonly Row[]): Row[] {
 /** Maps the id of each refund to a client to the receipts that it returns. No part of a receipt is returned twice. */
 export function matchClientRefunds(
   refunds: readonly MatchableRow[],
-  receipts: readonly Receipt[],
+  receipts: readonly IncomeRow[],
   taxRegimes: readonly TaxRegime[],
 ): Map<number, RefundMatch> {
   const getClientKey = (row: MatchableRow) => `${row.currency}|${row.counterpartyKey}`;

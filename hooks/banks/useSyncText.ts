@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { countDaysBetween, toIsoDate } from '@/domain/dates';
 import type { SyncProgress } from '@/services/banks/syncBankConnection';
@@ -18,7 +19,7 @@ export function useSyncText() {
       return t('banks.sync.earlier', { time: formatDateTime(lastSyncAt) });
     },
     getTimeLeftText({ remainingMs }: SyncProgress): string {
-      const minuteCount = Math.round(remainingMs / 60_000);
+      const minuteCount = Math.round(remainingMs / millisecondsInMinute);
       return minuteCount > 0 ? t('banks.sync.minutesLeft', { minuteCount }) : t('banks.sync.secondsLeft');
     },
   };

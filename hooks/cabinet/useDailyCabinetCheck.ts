@@ -1,10 +1,11 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { checkCabinetsIfDue } from '@/services/cabinet/snapshot';
 import type { AppDependencies } from '@/services/dependencies';
 import { runCabinetCheck, useCabinetStore } from '@/store/cabinetStore';
 import { useForegroundTask } from '../useForegroundTask';
 
 /** Each attempt signs, which stalls the UI for a moment, so a failing cabinet is not retried on every resume. */
-const RETRY_DELAY_MS = 15 * 60_000;
+const RETRY_DELAY_MS = 15 * millisecondsInMinute;
 
 function runDueChecks(dependencies: AppDependencies): Promise<void> {
   return checkCabinetsIfDue(dependencies, async (_dependencies, profileId) => {

@@ -1,17 +1,17 @@
-import { useEffect } from 'react';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { AppError } from '@/domain/errors';
 import type { AppDependencies } from '@/services/dependencies';
 import { listProfiles } from '@/services/profiles/profiles';
 import { isConnectionFailure } from '@/services/register/fiscalClient';
 import { hasUnsentDocuments, syncRegister } from '@/services/register/syncRegister';
 import { publishUploadProgress, updateRegisterSyncState, useRegisterSyncStore } from '@/store/registerSyncStore';
-import { useDependencies } from '../useDependencies';
 import { useForegroundTask } from '../useForegroundTask';
+import { usePeriodicTask } from '../usePeriodicTask';
 
 const RETRY_INTERVAL_MS = 10_000;
 
 /** A refusal is unlikely to clear by itself, and each attempt signs the receipts again. */
-const RETRY_AFTER_REFUSAL_MS = 5 * 60_000;
+const RETRY_AFTER_REFUSAL_MS = 5 * millisecondsInMinute;
 
 /** `syncRegister` with its progress and failure published to the screens. */
 export async function uploadReceipts(dependencies: AppDependencies, profileId: string): Promise<void> {
@@ -40,13 +40,12 @@ async function uploadAllProfiles(dependencies: AppDependencies, refusalDelayMs =
   }
 }
 
+function retryUploads(dependencies: AppDependencies): Promise<void> {
+  return uploadAllProfiles(dependencies, RETRY_AFTER_REFUSAL_MS);
+}
+
 /** Sends unsent documents at launch, on resume, and periodically: only a request shows that the server is back. */
 export function useOfflineUpload(): void {
-  const dependencies = useDependencies();
   useForegroundTask(uploadAllProfiles);
-
-  useEffect(() => {
-    const timer = setInterval(() => uploadAllProfiles(dependencies, RETRY_AFTER_REFUSAL_MS), RETRY_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [dependencies]);
+  usePeriodicTask(retryUploads, RETRY_INTERVAL_MS);
 }

@@ -3,7 +3,7 @@ import { answerTimestampRequest } from '@/dev/cabinet/fakeAuthority';
 import { getRandomBytes } from '@/dev/cabinet/testCertificates';
 import { getTaxServiceCredential, getTestCredentials } from '@/dev/cabinet/testKeys';
 import { FREELANCER } from '@/dev/demo/profiles';
-import { encodeHex } from '@/domain/signature/bytes';
+import { encodeHex } from '@/domain/bytes';
 import { deriveSharedSecret, generatePrivateKey } from '@/domain/signature/curve';
 import { HASH_PROFILES } from '@/domain/signature/hashes';
 import { encryptKalynaCbc } from '@/domain/signature/kalyna';

@@ -6,7 +6,7 @@ import type { StorePurchase } from './dependencies';
 import { hasPaidAccess, refreshEntitlement } from './entitlement';
 import { getAccountUser, saveSession } from './session';
 
-export type SubscriptionOutcome = 'active' | 'pending' | 'cancelled';
+type SubscriptionOutcome = 'active' | 'pending' | 'cancelled';
 
 /** Has the server verify `purchase`. Until it has, the purchase stays unfinished and the store reports it again. */
 export async function confirmPurchase(dependencies: AppDependencies, purchase: StorePurchase): Promise<void> {

@@ -1,10 +1,11 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { selectBankConnection, updateBankConnection } from '@/db/bankConnections';
 import { AppError, hasErrorCode } from '@/domain/errors';
 import type { AppDependencies } from '../dependencies';
 import { writeData } from '../profiles/writeProfileData';
 
 export const RATE_LIMIT_DELAY_MS = 61_000;
-const MAX_RETRY_DELAY_MS = 30 * 60_000;
+const MAX_RETRY_DELAY_MS = 30 * millisecondsInMinute;
 
 export const HEALTHY_STATUS = { status: 'ok', errorCode: null, failureCount: 0, retryAt: null } as const;
 

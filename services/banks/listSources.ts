@@ -29,7 +29,7 @@ export interface ConnectionSummary extends Pick<
 }
 
 /** An account known from files, or one whose rows were kept when its bank was disconnected. */
-export interface UnconnectedSource {
+interface UnconnectedSource {
   id: string;
   name: string;
   coveredRange?: DateRange;

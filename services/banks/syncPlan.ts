@@ -1,3 +1,4 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { selectBankAccounts, updateBankAccount, type BankAccount } from '@/db/bankAccounts';
 import { updateBankConnection, type BankConnection } from '@/db/bankConnections';
 import { selectProfile } from '@/db/profiles';
@@ -14,16 +15,13 @@ import type { CoreDependencies } from '../dependencies';
 import type { Clock } from '../device';
 import { getToday } from '../getToday';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
-
 /** How old the newest rows and the account list may be before a sync reads them again. */
 const MAX_AGE_MS = {
   // While the app stays open, only a new day causes a refresh.
-  daily: { rows: DAY_MS, accounts: DAY_MS },
-  automatic: { rows: 15 * MINUTE_MS, accounts: DAY_MS },
+  daily: { rows: millisecondsInDay, accounts: millisecondsInDay },
+  automatic: { rows: 15 * millisecondsInMinute, accounts: millisecondsInDay },
   // monobank limits calls for the account list too.
-  manual: { rows: 0, accounts: 5 * MINUTE_MS },
+  manual: { rows: 0, accounts: 5 * millisecondsInMinute },
 };
 
 export type RefreshMode = keyof typeof MAX_AGE_MS;

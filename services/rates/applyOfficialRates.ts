@@ -1,3 +1,4 @@
+import { runTransaction } from '@/db/database';
 import { selectProfiles } from '@/db/profiles';
 import { selectRowsWithoutRate, updateTransaction } from '@/db/transactions';
 import { splitIntoBatches } from '@/domain/collections';
@@ -25,7 +26,7 @@ async function applyOfficialRates(
   for (const [batchIndex, batch] of splitIntoBatches(updates, BATCH_SIZE).entries()) {
     if (batchIndex > 0) await dependencies.clock.sleep(0);
     const transactionIds = batch.map(({ id }) => id);
-    dependencies.database.transaction((database) => {
+    runTransaction(dependencies.database, (database) => {
       for (const { id, ...rateFields } of batch) updateTransaction(database, id, rateFields);
       rederiveTransactions(database, profileId, transactionIds);
     });

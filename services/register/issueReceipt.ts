@@ -11,7 +11,6 @@ import { getKeyStatus } from '../signature/signatureKey';
 import { openConnection } from './connection';
 import { getReceiptDraft } from './documentDrafts';
 import { isConnectionFailure } from './fiscalClient';
-import { withNumberingLock } from './locks';
 import { beginOfflineSession, queueOfflineReceipt } from './offlineDocuments';
 import { findPendingEntry, resolvePendingEntry, submitDocument } from './onlineDocuments';
 import { getShiftCash, requireOpenShift } from './shiftRecords';
@@ -117,7 +116,7 @@ export function issueReceipt(dependencies: AppDependencies, request: ReceiptRequ
   const { database } = dependencies;
   const { profileId, receiptId } = request;
 
-  return withNumberingLock(dependencies, profileId, async () => {
+  return dependencies.numberingMutex.runExclusive(profileId, async () => {
     assertProfileWritable(dependencies, profileId);
     try {
       if (!findReceipt(database, receiptId)) await issueOnlineOrOffline(dependencies, request);

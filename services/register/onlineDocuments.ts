@@ -98,7 +98,7 @@ export async function resolvePendingEntry(connection: Connection): Promise<void>
 
 /**
  * Stores the draft under the next local number, in the transaction of `createDraft`, and sends it. After a connection
- * failure the document stays pending; after a rejection it is gone. Requires the numbering lock and an empty outbox.
+ * failure the document stays pending; after a rejection it is gone. Requires `numberingMutex` and an empty outbox.
  */
 export async function submitDocument(
   connection: Connection,

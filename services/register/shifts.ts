@@ -7,7 +7,6 @@ import { assertProfileWritable } from '../profiles/writeProfileData';
 import { adoptServerState } from './adoptServerState';
 import { fetchRegisterState, openConnection, type Connection } from './connection';
 import { isConnectionFailure } from './fiscalClient';
-import { withNumberingLock } from './locks';
 import { resolvePendingEntry, submitDocument } from './onlineDocuments';
 import { isRegisterOffline, syncRegister } from './syncRegister';
 import type { ProgressListener } from './uploadOfflineSession';
@@ -36,7 +35,7 @@ async function refreshDetails({
 export function openShift(dependencies: AppDependencies, profileId: string): Promise<void> {
   const { database, random } = dependencies;
 
-  return withNumberingLock(dependencies, profileId, async () => {
+  return dependencies.numberingMutex.runExclusive(profileId, async () => {
     assertProfileWritable(dependencies, profileId);
     if (findOpenShift(database, profileId)) return;
     const connection = await openSyncedConnection(dependencies, profileId);
@@ -71,7 +70,7 @@ export async function closeShift(
     throw isBlockedByReceipts ? createUnsentReceiptsError(shiftId, error) : error;
   }
 
-  await withNumberingLock(dependencies, profileId, async () => {
+  await dependencies.numberingMutex.runExclusive(profileId, async () => {
     if (selectShift(database, shiftId).status === 'closed') return;
     if (isRegisterOffline(dependencies, profileId)) throw createUnsentReceiptsError(shiftId);
     const connection = await openSyncedConnection(dependencies, profileId);

@@ -1,7 +1,6 @@
 import { findCashRegister } from '@/db/cashRegisters';
 import type { AppDependencies, CoreDependencies } from '../dependencies';
 import { openConnection } from './connection';
-import { withNumberingLock, withUploadLock } from './locks';
 import { findPendingEntry, resolvePendingEntry } from './onlineDocuments';
 import { uploadOfflineSession, type ProgressListener } from './uploadOfflineSession';
 
@@ -19,11 +18,11 @@ export function syncRegister(
   profileId: string,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  return withUploadLock(dependencies, profileId, async () => {
+  return dependencies.uploadMutex.runExclusive(profileId, async () => {
     if (!hasUnsentDocuments(dependencies, profileId)) return;
-    // Outside the numbering lock, so that a sale never waits for this check to time out.
+    // Outside `numberingMutex`, so that a sale never waits for this check to time out.
     const connection = await openConnection(dependencies, profileId);
-    await withNumberingLock(dependencies, profileId, () => resolvePendingEntry(connection));
+    await dependencies.numberingMutex.runExclusive(profileId, () => resolvePendingEntry(connection));
     if (isRegisterOffline(dependencies, profileId)) await uploadOfflineSession(connection, onProgress);
   });
 }

@@ -7,7 +7,6 @@ import { writeData } from '../profiles/writeProfileData';
 import { assignFiscalNumber } from './assignFiscalNumber';
 import { fetchRegisterState, findFiscalNumber, openConnection, type Connection } from './connection';
 import { isInvalidDocument, isInvalidSequence, MAX_PACKAGE_DOCUMENT_COUNT, type RegisterState } from './fiscalClient';
-import { withNumberingLock } from './locks';
 import {
   confirmOfflineEntries,
   endOfflineSession,
@@ -100,7 +99,7 @@ async function reconcileOutbox(connection: Connection): Promise<{ hasGap: boolea
 
 /**
  * Finds out whether an end document that got no reply has ended the session, since a receipt numbered in an ended
- * session would have to be renumbered. Requires the numbering lock.
+ * session would have to be renumbered. Requires `numberingMutex`.
  */
 export async function resolveSessionEnd(dependencies: AppDependencies, profileId: string): Promise<void> {
   const firstEntry = selectOutboxEntries(dependencies.database, profileId, 1).at(0);
@@ -154,10 +153,11 @@ async function finishSession(connection: Connection): Promise<boolean> {
 /** Signs and sends the queued documents in order and ends the session. It can be interrupted at any point. */
 export async function uploadOfflineSession(connection: Connection, onProgress?: ProgressListener): Promise<void> {
   const { dependencies, profileId } = connection;
-  let { hasGap } = await withNumberingLock(dependencies, profileId, () => reconcileOutbox(connection));
+  const { numberingMutex } = dependencies;
+  let { hasGap } = await numberingMutex.runExclusive(profileId, () => reconcileOutbox(connection));
   let sentCount = 0;
 
-  while (!(await withNumberingLock(dependencies, profileId, () => finishSession(connection)))) {
+  while (!(await numberingMutex.runExclusive(profileId, () => finishSession(connection)))) {
     const receiptCount = sentCount + countOutboxReceipts(dependencies.database, profileId);
     // After a gap, the begin document (the second entry) goes alone, so that a refusal cannot be about a receipt.
     const maxEntryCount = hasGap ? 2 : MAX_PACKAGE_DOCUMENT_COUNT;
@@ -170,7 +170,7 @@ export async function uploadOfflineSession(connection: Connection, onProgress?: 
       const state = await fetchRegisterState(connection);
       // An earlier copy of the package may have arrived late; the next attempt finds that out.
       if (findOutboxEntryBefore(dependencies.database, profileId, state.nextLocalNumber)) throw error;
-      await withNumberingLock(dependencies, profileId, () => restartSession(connection, state));
+      await numberingMutex.runExclusive(profileId, () => restartSession(connection, state));
     }
     hasGap = false;
   }

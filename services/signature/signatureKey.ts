@@ -1,8 +1,8 @@
 import { deleteCabinetSnapshot } from '@/db/cabinetSnapshots';
 import { selectProfile } from '@/db/profiles';
 import { deleteSignatureKey, selectSignatureKey, upsertSignatureKey } from '@/db/signatureKeys';
+import { encodeBase64 } from '@/domain/bytes';
 import { AppError } from '@/domain/errors';
-import { encodeBase64 } from '@/domain/signature/bytes';
 import { evaluateKey, getKeyDetails } from '@/domain/signature/keyStatus';
 import type { Credentials, KeyStatus } from '@/domain/signature/types';
 import type { AppDependencies, CoreDependencies } from '../dependencies';

@@ -1,10 +1,10 @@
 import type { SignatureKeyRow } from '@/db/signatureKeys';
-import { decodeBase64 } from '@/domain/signature/bytes';
+import { decodeBase64, type Bytes } from '@/domain/bytes';
 import { parseCertificate } from '@/domain/signature/certificate';
 import { createEnvelopeCipher, type EnvelopeCipher } from '@/domain/signature/envelope';
 import { getKeyDetails } from '@/domain/signature/keyStatus';
 import { createSignature, encodeSignedData } from '@/domain/signature/signedData';
-import type { Bytes, Credential, KeyDetails, PrivateKey } from '@/domain/signature/types';
+import type { Credential, KeyDetails, PrivateKey } from '@/domain/signature/types';
 import type { AppDependencies } from '../dependencies';
 
 /** A profile's key, ready for use. Each signature blocks the JavaScript thread for one curve operation. */

@@ -1,3 +1,4 @@
+import { runTransaction } from '@/db/database';
 import {
   deleteReclassification,
   insertReclassification,
@@ -23,7 +24,7 @@ export async function runReclassification(
   for (const [batchIndex, transactionIds] of batches.entries()) {
     if (batchIndex > 0) await dependencies.clock.sleep(0);
     if (!isPending()) return;
-    dependencies.database.transaction((database) => {
+    runTransaction(dependencies.database, (database) => {
       const context = loadDerivationContext(database, profileId);
       for (const row of selectTransactions(database, transactionIds)) refreshDerivedFields(database, row, context);
     });

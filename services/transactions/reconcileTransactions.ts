@@ -4,7 +4,7 @@ import {
   selectClientRefunds,
   selectDailyCashIncomes,
   selectMatchedRows,
-  selectReceipts,
+  selectIncomeRows,
   selectReversalCandidates,
   selectRowsAffectedByIbans,
   type MatchingScope,
@@ -51,7 +51,7 @@ function refreshReversals(database: Database, scope: MatchingScope, context: Der
 function refreshClientRefunds(database: Database, scope: MatchingScope, context: DerivationContext): void {
   const refunds = selectClientRefunds(database, scope);
   const receipts = splitIntoBatches(listCounterpartyKeys(refunds), BATCH_SIZE).flatMap((counterpartyKeys) =>
-    selectReceipts(database, { ...scope, counterpartyKeys }),
+    selectIncomeRows(database, { ...scope, counterpartyKeys }),
   );
   const matches = matchClientRefunds(refunds, receipts, context.taxRegimes);
   for (const refund of refunds)

@@ -1,7 +1,7 @@
-import { Buffer } from 'buffer';
 import { z } from 'zod';
 import { sendRequest, type Fetch } from '@/api/http';
 import { novaPayCredentialSchema } from '@/domain/banks/credentials';
+import { decodeBase64, decodeUtf8 } from '@/domain/bytes';
 import { AppError } from '@/domain/errors';
 import { parseXml, writeXml } from '@/domain/xml';
 import type { CredentialStore } from '@/services/banks/statementProvider';
@@ -71,7 +71,7 @@ function readResult<Result>(method: Method, schema: z.ZodType<Result>, { result,
 
 /** A JWT with no readable `exp` claim is used until the service refuses it. */
 function getExpiryTime(jwt: string): number {
-  const claims = jwtClaimsSchema.safeParse(decodeJson(Buffer.from(jwt.split('.')[1] ?? '', 'base64')));
+  const claims = jwtClaimsSchema.safeParse(decodeJson(decodeBase64(jwt.split('.')[1] ?? '')));
   return claims.success ? claims.data.exp * 1000 - JWT_EXPIRY_MARGIN_MS : Infinity;
 }
 
@@ -95,7 +95,7 @@ export function createNovaPayClient(
       timeoutMs,
     });
     if (status !== 200) throw createStatusError('novapay', status);
-    return readEnvelope(method, Buffer.from(bytes).toString('utf8'));
+    return readEnvelope(method, decodeUtf8(bytes));
   }
 
   /** The service voids the stored token and certificate, so their replacements are saved before anything else. */

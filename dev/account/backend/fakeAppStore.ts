@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import jwt from 'jsonwebtoken';
 import appConfig from '@/app.json';
 import type { FakeSubscription, FakeSubscriptionStatus } from '../fakeSubscription';
@@ -19,7 +20,7 @@ const STATUS_CODES: Partial<Record<FakeSubscriptionStatus, number>> = {
   refunded: 5,
 };
 
-const GRACE_PERIOD_MS = 16 * 24 * 3_600_000;
+const GRACE_PERIOD_MS = 16 * millisecondsInDay;
 
 function getEnvironment({ transactionOverrides }: FakeSubscription): string {
   return transactionOverrides?.environment ?? 'Production';

@@ -3,11 +3,11 @@ import { getUnixTime } from 'date-fns/getUnixTime';
 import type { Fetch } from '@/api/http';
 import { getKyivDate, getKyivInstant, isDateInRange, type IsoDate } from '@/domain/dates';
 import type { DevContext } from '../../devContext';
+import { createHtmlReply, createJsonReply, type Reply } from '../../replies';
 import { CUSTOMERS } from '../data/accounts';
 import { buildIban } from '../data/parties';
 import type { CustomerName, FakeAccount, Operation } from '../data/types';
 import { OPENING_BALANCE_MINOR, type FakeBank } from '../fakeBank';
-import { createHtmlReply, createReply, type Reply } from './replies';
 
 const RATE_LIMIT_MS = 60_000;
 const MAX_RANGE_SECONDS = 2_682_000;
@@ -23,8 +23,7 @@ const MANAGED_CLIENT = {
   accounts: [{ id: 'managedAccount01', type: 'fop', currencyCode: 980, iban: buildIban('monobank', '26009999007005') }],
 };
 
-const createError = (status: number, errorDescription: string) =>
-  createReply(status, JSON.stringify({ errorDescription }));
+const createError = (status: number, errorDescription: string) => createJsonReply(status, { errorDescription });
 
 function buildItem(operation: Operation, account: FakeAccount, balance: number) {
   const { counterparty, amountMinor, mcc } = operation;
@@ -54,7 +53,7 @@ export function addMonobankServer({ core, network, storage }: DevContext, bank: 
   let historyStartDate: IsoDate = CUSTOMERS.freelancer.regDate;
 
   /** Records the call unless it is refused. The limit is per token and endpoint. */
-  function passRateLimit(token: string, endpoint: string): boolean {
+  function consumeRateLimit(token: string, endpoint: string): boolean {
     const key = `banks.monobank.lastCallTime.${token}.${endpoint}`;
     const now = core.clock.getNow().getTime();
     if (Math.abs(now - storage.readValue(key, 0)) < RATE_LIMIT_MS) return false;
@@ -79,7 +78,7 @@ export function addMonobankServer({ core, network, storage }: DevContext, bank: 
       jars: [],
       managedClients: [MANAGED_CLIENT],
     };
-    return createReply(200, JSON.stringify(clientInfo));
+    return createJsonReply(200, clientInfo);
   }
 
   function getStatement(account: FakeAccount | undefined, fromTime: number, toTime: number): Reply {
@@ -96,7 +95,7 @@ export function addMonobankServer({ core, network, storage }: DevContext, bank: 
       return isDateInRange(operation.date, range) ? buildItem(operation, account, balance) : [];
     });
     const newestItems = items.filter(({ time }) => fromTime <= time && time <= toTime).reverse();
-    return createReply(200, JSON.stringify(newestItems.slice(0, MAX_ROW_COUNT)));
+    return createJsonReply(200, newestItems.slice(0, MAX_ROW_COUNT));
   }
 
   const handleRequest: Fetch = async (url, { method, headers }) => {
@@ -110,7 +109,7 @@ export function addMonobankServer({ core, network, storage }: DevContext, bank: 
       '/',
     );
     if (method !== 'GET' || !['client-info', 'statement'].includes(endpoint)) return createError(404, 'Unknown method');
-    if (bank.getFault() === 'rateLimit' || !passRateLimit(token, endpoint))
+    if (bank.getFault() === 'rateLimit' || !consumeRateLimit(token, endpoint))
       return createError(429, 'Too many requests');
     if (endpoint === 'client-info') return getClientInfo(customerName);
     const account = bank.listAccounts(customerName).find(({ id }) => id === decodeURIComponent(accountId));

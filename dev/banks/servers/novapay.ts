@@ -1,16 +1,17 @@
-import { Buffer } from 'buffer';
+import { getUnixTime } from 'date-fns/getUnixTime';
 import { z } from 'zod';
 import type { Fetch } from '@/api/http';
+import { encodeBase64, encodeUtf8 } from '@/domain/bytes';
 import { isDateInRange, parseDateInput } from '@/domain/dates';
 import { toDecimalString } from '@/domain/money';
 import { parseXml, writeXml, type XmlElement } from '@/domain/xml';
 import { formatNumericDate } from '@/utils/format';
 import type { DevContext } from '../../devContext';
+import { createHtmlReply, createReply } from '../../replies';
 import { CUSTOMERS, getHolder } from '../data/accounts';
 import { buildCompany } from '../data/parties';
 import type { CustomerName, FakeAccount, Operation, Party } from '../data/types';
 import type { FakeBank } from '../fakeBank';
-import { createHtmlReply, createReply } from './replies';
 
 const JWT_LIFETIME_SECONDS = 60;
 const ACTION_PREFIX = 'http://tempuri.org/IClientAPIService/';
@@ -61,7 +62,7 @@ function buildDocument(operation: Operation, account: FakeAccount): XmlElement {
 /** NovaPay's SOAP service. Each method returns the XML inside its `Result` element. */
 export function addNovaPayServer({ core, network }: DevContext, bank: FakeBank) {
   const sessions = new Map<string, { customerName: CustomerName; exp: number }>();
-  const getUnixNow = () => Math.floor(core.clock.getNow().getTime() / 1000);
+  const getUnixNow = () => getUnixTime(core.clock.getNow());
   let payloadFormat: 'escaped' | 'cdata' = 'escaped';
 
   function signIn({ refresh_token, login, public_certificate = '' }: Fields): string {
@@ -79,7 +80,7 @@ export function addNovaPayServer({ core, network }: DevContext, bank: FakeBank) 
     if (bank.getFault() === 'droppedSignIn') throw new TypeError('Network request failed');
 
     const exp = getUnixNow() + JWT_LIFETIME_SECONDS;
-    const jwt = `test.${Buffer.from(JSON.stringify({ exp })).toString('base64')}.${sessions.size}`;
+    const jwt = `test.${encodeBase64(encodeUtf8(JSON.stringify({ exp })))}.${sessions.size}`;
     sessions.set(jwt, { customerName, exp });
     const { token, certificate } = bank.getCredential(customerName);
     return writeXml({ jwt, refresh_token: token, public_certificate: certificate }).replaceAll('\n', '&#xD;\n');

@@ -1,3 +1,4 @@
+import { encode } from 'iconv-lite';
 import type { Fetch } from '@/api/http';
 import { sumBy } from '@/domain/collections';
 import {
@@ -12,11 +13,11 @@ import { toDecimalString } from '@/domain/money';
 import { getToday } from '@/services/getToday';
 import { formatNumericDate } from '@/utils/format';
 import type { DevContext } from '../../devContext';
+import { createHtmlReply, createReply } from '../../replies';
 import { getHolder } from '../data/accounts';
 import { BANK_CODES } from '../data/parties';
 import type { CustomerName, FakeAccount, Operation } from '../data/types';
 import { OPENING_BALANCE_MINOR, type FakeBank } from '../fakeBank';
-import { createHtmlReply, createReply } from './replies';
 
 const DEFAULT_PAGE_SIZE = 20;
 const MAX_PAGE_SIZE = 500;
@@ -170,8 +171,7 @@ export function addPrivatBankServer({ core, network }: DevContext, bank: FakeBan
     const { status, body } = routeRequest(new URL(url), headers);
     return createReply(
       status,
-      JSON.stringify(body),
-      /charset=utf-?8/.test(headers['Content-Type']) ? 'utf8' : 'cp1251',
+      encode(JSON.stringify(body), /charset=utf-?8/.test(headers['Content-Type']) ? 'utf8' : 'cp1251'),
     );
   };
 

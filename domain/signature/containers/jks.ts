@@ -1,7 +1,7 @@
 import '../bufferGlobal';
 import { Buffer } from 'buffer';
 import { decode, parse } from 'jksreader';
-import { encodeHex } from '../bytes';
+import { encodeHex } from '../../bytes';
 import { parseSupportedCertificates } from '../certificate';
 import { getChildren, parseDer, readOctets } from '../derReader';
 import { readPrivateKeyInfo } from './privateKeyInfo';

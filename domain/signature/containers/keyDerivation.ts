@@ -1,4 +1,4 @@
-import { concatBytes, xorBytes } from '../bytes';
+import { concatBytes, xorBytes } from '../../bytes';
 import { createGostHasher } from '../gost';
 import type { Progressive } from './types';
 

@@ -1,6 +1,6 @@
+import { areBytesEqual, encodeUtf8 } from '../../bytes';
 import { AppError } from '../../errors';
 import { encodeWindows1251 } from '../../xml';
-import { areBytesEqual, encodeUtf8 } from '../bytes';
 import { parseCertificateFile } from '../certificate';
 import { isJks, openJks } from './jks';
 import { openPkcsContainer } from './pkcs';

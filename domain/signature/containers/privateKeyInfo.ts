@@ -1,4 +1,4 @@
-import { reverseBytes } from '../bytes';
+import { reverseBytes } from '../../bytes';
 import { createPrivateKey, readCurveDegree } from '../curve';
 import {
   findValueByOid,

@@ -1,5 +1,5 @@
 import { ACCOUNTS } from '@/dev/banks/data/accounts';
-import { createReply } from '@/dev/banks/servers/replies';
+import { createJsonReply } from '@/dev/replies';
 import {
   buildOperations,
   createBankEnvironment,
@@ -48,7 +48,7 @@ describe('rows', () => {
       counterEdrpou: '99000011',
       counterIban: 'UA533052990000026009999000101',
     };
-    interceptRequests(environment, () => createReply(200, JSON.stringify([item])));
+    interceptRequests(environment, () => createJsonReply(200, [item]));
 
     expect((await fetchPage()).rows).toEqual([
       {

@@ -1,5 +1,5 @@
-import { createReply } from '@/dev/banks/servers/replies';
 import { FREELANCER, SHOP_OWNER } from '@/dev/demo/profiles';
+import { createReply } from '@/dev/replies';
 import {
   buildOperations,
   createBankEnvironment,

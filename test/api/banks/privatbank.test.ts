@@ -1,4 +1,4 @@
-import { createReply } from '@/dev/banks/servers/replies';
+import { createReply } from '@/dev/replies';
 import { buildOperations, createBankEnvironment, interceptRequests, openSession, SEPTEMBER } from '../../support/banks';
 
 const IBAN = 'UA373052990000026009999000001';

@@ -1,9 +1,9 @@
 import { answerCabinetRequest } from '@/dev/cabinet/fakeCabinet';
 import { CABINET_HOST } from '@/dev/cabinet/hosts';
-import { createBytesReply, createJsonReply } from '@/dev/cabinet/replies';
 import { getTaxServiceCredential } from '@/dev/cabinet/testKeys';
+import { createJsonReply, createReply } from '@/dev/replies';
+import { decodeBase64, decodeUtf8 } from '@/domain/bytes';
 import { decodeTransportBlocks } from '@/domain/cabinet/transport';
-import { decodeBase64, decodeUtf8 } from '@/domain/signature/bytes';
 import { buildReportFile, createKeyEnvironment } from '../../support/cabinet';
 
 const FILE = buildReportFile();
@@ -104,11 +104,11 @@ it.each([
 });
 
 it.each([
-  ['a gateway timeout', createJsonReply('', 504), { outcome: 'unknown' }],
-  ['an unreadable success', createJsonReply('<html>'), { outcome: 'unknown' }],
-  ['a success without an id', createJsonReply({ status: 'OK' }), { outcome: 'unknown' }],
-  ['a 403', createJsonReply('', 403), { outcome: 'refused', errorCode: 'cabinet.errors.accessDenied' }],
-  ['an array of results', createJsonReply([{ id: 7, status: 'OK' }]), { outcome: 'received', submissionId: '7' }],
+  ['a gateway timeout', createJsonReply(504, ''), { outcome: 'unknown' }],
+  ['an unreadable success', createJsonReply(200, '<html>'), { outcome: 'unknown' }],
+  ['a success without an id', createJsonReply(200, { status: 'OK' }), { outcome: 'unknown' }],
+  ['a 403', createJsonReply(403, ''), { outcome: 'refused', errorCode: 'cabinet.errors.accessDenied' }],
+  ['an array of results', createJsonReply(200, [{ id: 7, status: 'OK' }]), { outcome: 'received', submissionId: '7' }],
 ])('classifies %s', async (_name, reply, expectedResult) => {
   const environment = await createKeyEnvironment();
   overrideReply(environment, '/report', reply);
@@ -126,7 +126,7 @@ it.each([
   overrideReply(
     environment,
     '.cer',
-    createBytesReply(getTaxServiceCredential({ purpose: 'agreement', ...overrides }).certificate.der),
+    createReply(200, getTaxServiceCredential({ purpose: 'agreement', ...overrides }).certificate.der),
   );
 
   await expect(environment.client.submitReport(environment.signer, [FILE])).rejects.toMatchObject({
@@ -148,7 +148,7 @@ it('keeps the status of a receipt that cannot be decrypted', async () => {
   overrideReply(
     environment,
     '/kvt_by_id',
-    createJsonReply({ status: 'OK', kvtList: [{ finalKvt: 1, status: -1, kvtBase64: 'MAA=' }] }),
+    createJsonReply(200, { status: 'OK', kvtList: [{ finalKvt: 1, status: -1, kvtBase64: 'MAA=' }] }),
   );
 
   expect(await environment.client.fetchReceipts(environment.signer, '7')).toEqual([

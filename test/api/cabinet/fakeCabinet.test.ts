@@ -1,6 +1,6 @@
 import { getTaxServiceCredential } from '@/dev/cabinet/testKeys';
+import { concatBytes, encodeBase64, encodeUtf8 } from '@/domain/bytes';
 import { encodeTransportBlock, encodeTransportHeader, sealSignedData } from '@/domain/cabinet/transport';
-import { concatBytes, encodeBase64, encodeUtf8 } from '@/domain/signature/bytes';
 import { buildReportFile, createKeyEnvironment } from '../../support/cabinet';
 
 // The client's tests mean something only if the fake refuses what the live service is known to refuse.

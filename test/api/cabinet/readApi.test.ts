@@ -1,5 +1,5 @@
 import { CABINET_HOST } from '@/dev/cabinet/hosts';
-import { createJsonReply } from '@/dev/cabinet/replies';
+import { createJsonReply } from '@/dev/replies';
 import { buildReportFile, createKeyEnvironment } from '../../support/cabinet';
 
 const FILE = buildReportFile();
@@ -15,7 +15,7 @@ const ACCOUNT = {
 
 async function createReplyingEnvironment(body, status = 200) {
   const environment = await createKeyEnvironment();
-  environment.network.addServer(CABINET_HOST, async () => createJsonReply(body, status));
+  environment.network.addServer(CABINET_HOST, async () => createJsonReply(status, body));
   return environment;
 }
 

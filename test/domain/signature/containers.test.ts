@@ -4,7 +4,7 @@ import jkurwa from 'jkurwa';
 import { buildTestContainer, CONTAINER_FORMATS, runToCompletion } from '@/dev/cabinet/testContainers';
 import { getTestCredentials, TEST_KEY_PASSWORD } from '@/dev/cabinet/testKeys';
 import { FREELANCER } from '@/dev/demo/profiles';
-import { decodeHex, encodeHex, encodeUtf8 } from '@/domain/signature/bytes';
+import { decodeHex, encodeHex, encodeUtf8 } from '@/domain/bytes';
 import { openContainer } from '@/domain/signature/containers/openContainer';
 import { readPrivateKeyInfo } from '@/domain/signature/containers/privateKeyInfo';
 import { parseDer } from '@/domain/signature/derReader';

@@ -3,6 +3,7 @@ import jkurwa from 'jkurwa';
 import { getRandomBytes } from '@/dev/cabinet/testCertificates';
 import { getTaxServiceCredential, getTestCredentials, signAsTaxService } from '@/dev/cabinet/testKeys';
 import { FREELANCER } from '@/dev/demo/profiles';
+import { concatBytes, decodeUtf8, encodeHex, encodeUtf8 } from '@/domain/bytes';
 import {
   decodeTransportBlocks,
   encodeTransportBlock,
@@ -10,7 +11,6 @@ import {
   openTransportContainer,
   sealSignedData,
 } from '@/domain/cabinet/transport';
-import { concatBytes, decodeUtf8, encodeHex, encodeUtf8 } from '@/domain/signature/bytes';
 import { createEnvelopeCipher } from '@/domain/signature/envelope';
 
 const CONTENT = encodeUtf8('Квитанція №2');

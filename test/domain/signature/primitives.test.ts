@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { dumb_kdf, gosthash, pbkdf } from 'gost89';
 import { runToCompletion } from '@/dev/cabinet/testContainers';
-import { encodeHex, encodeUtf8 } from '@/domain/signature/bytes';
+import { encodeHex, encodeUtf8 } from '@/domain/bytes';
 import { deriveLegacyKey, derivePbkdf2Key } from '@/domain/signature/containers/keyDerivation';
 import { computeGostHash, createGostHmac } from '@/domain/signature/gost';
 import { decryptKalynaCbc, encryptKalynaCbc } from '@/domain/signature/kalyna';

@@ -2,7 +2,7 @@ import { getRandomBytes } from '@/dev/cabinet/testCertificates';
 import { getTestCredentials } from '@/dev/cabinet/testKeys';
 import { answerTimestampRequest } from '@/dev/cabinet/fakeAuthority';
 import { FREELANCER } from '@/dev/demo/profiles';
-import { decodeUtf8, encodeBase64, encodeUtf8 } from '@/domain/signature/bytes';
+import { decodeUtf8, encodeBase64, encodeUtf8 } from '@/domain/bytes';
 import { parseCertificateFile } from '@/domain/signature/certificate';
 import { signDigest, verifyDigest } from '@/domain/signature/curve';
 import { encodeSequence } from '@/domain/signature/derWriter';

@@ -1,6 +1,9 @@
+import { sql } from 'drizzle-orm';
+import { i18n } from '@/locales/i18n';
 import { removeProfile } from '@/services/profiles/profiles';
 import { fetchMissingRates, fetchOfficialRate, retryMissingRates } from '@/services/rates/applyOfficialRates';
 import { setManualRate } from '@/services/transactions/editTransaction';
+import { getErrorMessage } from '@/utils/errorMessages';
 import { createTestEnvironment } from '../../support/environment';
 import { buildRow, importRows } from '../../support/statements';
 import { readTotalIncome, readTransaction } from '../../support/transactions';
@@ -44,6 +47,18 @@ it('ends quietly when the profile is deleted during a retry', async () => {
   await removeProfile(dependencies, profile.id);
 
   await expect(retry).resolves.toBeUndefined();
+});
+
+it('reports the error of a write that SQLite rolled back, as it does on a full disk', async () => {
+  const { dependencies, profile } = await importOffline();
+  dependencies.database.run(sql`
+    create trigger fail_update before update on transactions
+    begin select raise(rollback, 'database or disk is full'); end
+  `);
+
+  const error = await fetchMissingRates(dependencies, profile.id).catch((thrownError) => thrownError);
+
+  expect(getErrorMessage(i18n.t, error)).toMatch(/закінчилося місце/);
 });
 
 it('keeps a typed rate through a retry', async () => {

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { updateCashRegister } from '@/db/cashRegisters';
 import { transactions } from '@/db/schema/transactions';
 import { SHOP_OWNER } from '@/dev/demo/profiles';
@@ -18,7 +19,6 @@ import {
   sellItems,
 } from '../../support/register';
 
-const HOUR_MS = 3_600_000;
 const SALE_MARKER = '<CHECKBODY>';
 const OFFLINE_BEGIN_MARKER = '<DOCTYPE>102';
 const OFFLINE_END_MARKER = '<DOCTYPE>103';
@@ -105,10 +105,10 @@ describe('offline work', () => {
   it('stops sales at the monthly limit until the connection returns', async () => {
     const shop = await createOfflineShop();
     updateCashRegister(shop.dependencies.database, shop.profile.id, {
-      offlineUsage: { month: '2026-10', durationMs: 167 * HOUR_MS },
+      offlineUsage: { month: '2026-10', durationMs: 167 * millisecondsInHour },
     });
     await sellItems(shop);
-    shop.clock.advanceTime(HOUR_MS);
+    shop.clock.advanceTime(millisecondsInHour);
 
     await expect(sellItems(shop)).rejects.toMatchObject({ code: 'register.errors.offlineLimitReached' });
     await reconnectShop(shop);
@@ -127,7 +127,7 @@ describe('offline work', () => {
   it('keeps receipt times in order when the phone’s clock is set back', async () => {
     const shop = await createOfflineShop();
     const firstReceipt = await sellItems(shop);
-    shop.clock.advanceTime(-HOUR_MS);
+    shop.clock.advanceTime(-millisecondsInHour);
 
     expect((await sellItems(shop)).issuedAt).toEqual(firstReceipt.issuedAt);
   });
@@ -163,7 +163,7 @@ describe('a receipt with no reply', () => {
       shop.register.server.setSwitches({ acceptsNumberGap });
       failRequest(shop, SALE_MARKER, { isDelivered: false, staysOffline: true });
       const receipt = await sellItems(shop);
-      shop.clock.advanceTime(HOUR_MS);
+      shop.clock.advanceTime(millisecondsInHour);
 
       await reconnectShop(shop);
 
@@ -178,7 +178,7 @@ describe('a receipt with no reply', () => {
     await openShift(shop.dependencies, shop.profile.id);
     failRequest(shop, SALE_MARKER, { isDelivered: false, staysOffline: true });
     const receipt = await sellItems(shop);
-    shop.clock.advanceTime(HOUR_MS);
+    shop.clock.advanceTime(millisecondsInHour);
 
     await reconnectShop(await restartEnvironment(shop));
 
@@ -223,7 +223,7 @@ describe('renumbering', () => {
     const shop = await createOpenShop();
     failRequest(shop, SALE_MARKER, { isDelivered: false, staysOffline: true });
     const receipt = await sellItems(shop);
-    shop.clock.advanceTime(HOUR_MS);
+    shop.clock.advanceTime(millisecondsInHour);
     return { shop, receipt };
   }
 

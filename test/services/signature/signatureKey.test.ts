@@ -3,7 +3,7 @@ import { selectSignatureKey } from '@/db/signatureKeys';
 import { TIMESTAMP_HOST } from '@/dev/cabinet/hosts';
 import { getTestCredentials, TEST_KEY_PASSWORD } from '@/dev/cabinet/testKeys';
 import { FREELANCER, SHOP_OWNER } from '@/dev/demo/profiles';
-import { encodeUtf8 } from '@/domain/signature/bytes';
+import { encodeUtf8 } from '@/domain/bytes';
 import { verifySignedData } from '@/domain/signature/signedData';
 import { updateProfileDetails } from '@/services/profiles/profiles';
 import { assertKeyPassword, getKeyStatus, loadSigner, removeSignatureKey } from '@/services/signature/signatureKey';

@@ -1,5 +1,6 @@
 import { Buffer } from 'buffer';
-import type { Bytes } from './types';
+
+export type Bytes = Uint8Array<ArrayBuffer>;
 
 export const concatBytes = (...parts: Uint8Array[]): Bytes => new Uint8Array(Buffer.concat(parts));
 export const compareBytes = (left: Uint8Array, right: Uint8Array): number => Buffer.compare(left, right);
@@ -16,4 +17,11 @@ export const decodeUtf8 = (bytes: Uint8Array): string => Buffer.from(bytes).toSt
 /** Changes `target` in place. */
 export function xorBytes(target: Uint8Array, operand: Uint8Array): void {
   for (let index = 0, { length } = target; index < length; index++) target[index] ^= operand[index];
+}
+
+/** Precedes `bytes` with their count as a little-endian uint32. */
+export function prefixWithLength(bytes: Uint8Array): Bytes {
+  const prefix = Buffer.alloc(4);
+  prefix.writeUInt32LE(bytes.length, 0);
+  return concatBytes(prefix, bytes);
 }
