@@ -23,6 +23,7 @@ const CREDIT =
   /кредит|зарахуван|зараховано|зачислен|надходжен|поступлен|прих[іо]д|прибут|дох[іо]д|credit|\b(cr|ct)\b|^кт$|(money|paid) in|inflow|deposit|income/;
 const DEBIT = /дебет|списан|витрат|видат|расход|debit|\b(db|dt|dr)\b|^дт$|(money|paid) out|outflow|withdraw|expense/;
 const AMOUNT = /(^| )сумм?[аи]|amount|\b(sum|summa|suma|amt)\b/;
+export const REFUND_PATTERN = /^((сумм?а|amount) )?(поверн|возвр|refund)/;
 const CURRENCY = /валют|currency|\b(cur|ccy)\b/;
 const HRYVNIA = /грн|гривн|uah|нац/;
 const OPERATION = /операц|транзакц|платеж|transaction|operation|original/;
@@ -49,6 +50,7 @@ const RULES: [kind: HeaderKind, rank: number, ...patterns: RegExp[]][] = [
     0,
     /^(db|cr) sum|ліміт|limit|(дебет|кредит|debit|credit).*(iban|name)|^cr iban$|^(рахунок|сч[её]т) (за )?(дебет|кредит)/,
   ],
+  ['ignored', 0, REFUND_PATTERN],
   ['accountIban', 0, OWNER, ACCOUNT, /^(?!назва)/],
   ['credit', 1, CREDIT, HRYVNIA],
   ['debit', 1, DEBIT, HRYVNIA],

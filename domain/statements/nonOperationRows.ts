@@ -10,6 +10,8 @@ import { isAccountTitle, isSummaryLabel } from './titles';
 import type { Cell, Columns } from './types';
 
 const MAX_LABEL_LENGTH = 40;
+/** A row with more filled cells is an operation, even when its cells have shifted. */
+const MAX_NOTE_CELL_COUNT = 6;
 
 export interface Turnover {
   creditMinor: number;
@@ -78,6 +80,7 @@ export function isNonOperationRow(cells: Cell[], columns: Columns, turnover: Tur
   if (isSummaryLabel(firstWords)) return true;
   // Digits under both the date and the amount mark an operation even when neither can be read.
   const hasOperationDigits = isNumericText(dateCell) && amountCells.some(isNumericText);
+  if (filledTexts.length > MAX_NOTE_CELL_COUNT && filledTexts.some(isNumericText)) return false;
   if (amounts.length === 0) return isAccountTitle(cells) || !(hasOperationDigits || looksLikeOperation(cells));
   return firstWords === '' && amounts.every((amount) => isTurnoverAmount(amount, turnover));
 }

@@ -2,29 +2,29 @@ import { sumBy } from '../collections';
 import { foldText } from '../text';
 import { getAmounts } from './columnSamples';
 import type { TableHeader } from './findHeader';
-import { interpretHeader } from './headerVocabulary';
+import { interpretHeader, REFUND_PATTERN } from './headerVocabulary';
 import type { Columns } from './types';
 
-const TOTAL_PATTERN = /[ву]сього|разом|загал|підсум|итого|всего|total/;
+const TOTAL_PATTERN = /[ву]сього|разом|загал|підсум|скориг|итого|всего|total/;
 /** In a bank's layout this header means a card number. */
 const CARD_PATTERN = /^(на )?карт/;
 
 /**
  * An income book splits a day's amount, as into cash and card. Returns the later column that holds the sum of the
- * columns from `firstIndex` on. A fee or a debit ends the search, since income is counted before them.
+ * columns from `firstIndex` on, less refunds. A fee or a debit ends the search, since income is counted before them.
  */
 function findTotalColumn({ headers, sampleRows }: TableHeader, firstIndex: number): number | undefined {
   const parts = [getAmounts(sampleRows, firstIndex)];
   for (let index = firstIndex + 1; index < headers.length; index += 1) {
     const text = foldText(headers[index]);
-    const kind = CARD_PATTERN.test(text) ? 'amount' : interpretHeader(text)?.kind;
+    const kind = CARD_PATTERN.test(text) || REFUND_PATTERN.test(text) ? 'amount' : interpretHeader(text)?.kind;
     if (kind && kind !== 'amount' && kind !== 'credit') return undefined;
     const amounts = getAmounts(sampleRows, index);
     const isTotal =
       TOTAL_PATTERN.test(text) &&
       amounts.every((amount, rowIndex) => amount === sumBy(parts, (part) => part[rowIndex]));
     if (isTotal && parts.slice(1).some((part) => part.some(Boolean))) return index;
-    parts.push(amounts);
+    parts.push(REFUND_PATTERN.test(text) ? amounts.map((amount) => -Math.abs(amount)) : amounts);
   }
   return undefined;
 }

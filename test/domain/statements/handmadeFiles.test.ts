@@ -13,6 +13,19 @@ describe('an amount split over columns', () => {
     },
   );
 
+  it.each(['Повернення;Всього', 'Сума повернутих коштів;Скоригована сума доходу'])(
+    'is net of refunds under "%s"',
+    (headers) => {
+      const lines = [
+        `Дата;Дохід готівка;Дохід безготівка;${headers}`,
+        '05.03.2026;1500;2000;300;3200',
+        '06.03.2026;;900;;900',
+      ];
+
+      expect(listAmounts(lines)).toEqual([3_200_00, 900_00]);
+    },
+  );
+
   it('is not reduced by a fee', () => {
     expect(listAmounts(['Дата;Сума;Комісія;Разом', '05.03.2026;1000;-15;985'])).toEqual([1_000_00]);
   });
@@ -53,4 +66,14 @@ it('reports a row whose date and amount are both unreadable', () => {
   expect(describeStatement(parseLines(['Дата;Сума;Контрагент', 'пн 5 бер;5 тис;Коваль']))).toEqual([
     'row 2: invalidDate',
   ]);
+});
+
+it('reports an operation whose cells have shifted', () => {
+  const { rowErrors } = parseLines([
+    '№;Дата;Час;Сума;Валюта;Призначення;ЄДРПОУ;Контрагент;Референс',
+    '1;03.02.2026;10:15;100.00;UAH;Оплата;99000011;ТОВ Приклад;A1',
+    '204.02.2026;10:15;200.00;UAH;Оплата;99000011;ТОВ Приклад;A2',
+  ]);
+
+  expect(rowErrors).toMatchObject([{ rowNumber: 3 }]);
 });
