@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '@/constants/theme';
+import { getYearRange } from '@/domain/periods';
 import { usePaidAccess } from '@/hooks/account/usePaidAccess';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
 import { useDataQuery } from '@/hooks/useDataQuery';
 import { getLimitForecast } from '@/services/insights/getLimitForecast';
+import { hasUnrecordedDays } from '@/services/tax/getIncomeCompleteness';
 import { getLimitUsage } from '@/services/tax/getLimitUsage';
 import { formatMoney } from '@/utils/format';
 import { ForecastRow } from '../insights/ForecastRow';
@@ -26,6 +28,7 @@ export function LimitCard({ year }: Props) {
   const profileId = useActiveProfile().id;
   const usage = useDataQuery(getLimitUsage, profileId, year);
   const forecast = useDataQuery(getLimitForecast, profileId, year);
+  const isIncomplete = useDataQuery(hasUnrecordedDays, profileId, getYearRange(year));
   const isPaid = usePaidAccess();
 
   if (!usage) return null;
@@ -45,6 +48,11 @@ export function LimitCard({ year }: Props) {
             </AppText>
           </Stack>
           <LimitBar usage={usage} forecastMinor={isPaid ? forecast?.forecastMinor : undefined} />
+          {isIncomplete && (
+            <AppText variant="note" color="muted">
+              {t('home.limit.incomplete')}
+            </AppText>
+          )}
           <LimitNotice usage={usage} />
         </Stack>
         {forecast && <ForecastRow forecast={forecast} />}

@@ -35,7 +35,7 @@ export function KeyFigures({ period, report }: Props) {
   const navigation = useNavigation();
   const { formatPeriod } = useDateFormats();
   const { getLabel, formatValue, formatChange } = useFigureText();
-  const { current, previous } = report;
+  const { current, previous, isPreviousIncomplete } = report;
   const openCalculation = (name: FigureName) => navigation.navigate('FigureCalculation', { name, period });
 
   return (
@@ -60,7 +60,10 @@ export function KeyFigures({ period, report }: Props) {
       </Inline>
       {previous && (
         <AppText variant="note" color="muted" align="center">
-          {t('insights.performance.comparedWith', { period: formatPeriod(previous.range) })}
+          {t(
+            isPreviousIncomplete ? 'insights.performance.comparedWithIncomplete' : 'insights.performance.comparedWith',
+            { period: formatPeriod(previous.range) },
+          )}
         </AppText>
       )}
     </Stack>

@@ -5,9 +5,10 @@ import type { StatementGap } from '@/domain/tax/statementGaps';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
 import { useDataQuery } from '@/hooks/useDataQuery';
 import { getIncomeCompleteness } from '@/services/tax/getIncomeCompleteness';
-import { isCashOnly } from '@/services/tax/isCashOnly';
+import { findCashOnlyStartDate } from '@/services/tax/isCashOnly';
 import { formatDateRange } from '@/utils/format';
 import { Notice } from '../ui/Notice';
+import { CashOnlyNotice } from './CashOnlyNotice';
 
 type Cause = 'gaps' | 'missingRates' | 'unreviewed';
 
@@ -24,7 +25,8 @@ export function CompletenessNotices({ range, causes = ['gaps', 'missingRates', '
   const navigation = useNavigation();
   const profileId = useActiveProfile().id;
   const { gaps, missingRateCount, unreviewedCount } = useDataQuery(getIncomeCompleteness, profileId, range);
-  const hasOnlyCash = useDataQuery(isCashOnly, profileId);
+  const cashStartDate = useDataQuery(findCashOnlyStartDate, profileId);
+  const showsGaps = causes.includes('gaps') && gaps.length > 0;
 
   function describeGap(gap: StatementGap): string {
     const dates = formatDateRange(gap);
@@ -39,11 +41,12 @@ export function CompletenessNotices({ range, causes = ['gaps', 'missingRates', '
 
   return (
     <>
-      {causes.includes('gaps') && gaps.length > 0 && (
+      {showsGaps && cashStartDate && <CashOnlyNotice range={range} cashStartDate={cashStartDate} />}
+      {showsGaps && !cashStartDate && (
         <Notice
-          tone={hasOnlyCash ? 'neutral' : 'warning'}
-          title={hasOnlyCash ? undefined : t('tax.completeness.gapsTitle')}
-          message={hasOnlyCash ? t('tax.completeness.cashOnly') : gapLines.join('\n')}
+          tone="warning"
+          title={t('tax.completeness.gapsTitle')}
+          message={gapLines.join('\n')}
           action={{ label: t('tax.completeness.gapsAction'), onPress: () => navigation.navigate('Banks') }}
         />
       )}

@@ -53,7 +53,7 @@ export const banks = {
   accounts: {
     title: 'Business accounts',
     hint: 'We will load transactions from {{date}}, newest first. Lichba does not read personal cards.',
-    omitted: 'Receipts on unticked accounts will not be loaded, so your tax may come out too low.',
+    omitted: 'Income on unticked accounts will not be loaded, so your tax may come out too low.',
     submit: 'Load statements',
     coveredSince: 'since {{date}}',
     noStatement: 'no statement yet',
@@ -72,7 +72,7 @@ export const banks = {
   },
   problems: {
     title: '{{bank}} is not updating',
-    revoked: 'The token no longer works. Until you enter a new one, recent receipts are left out of your taxes.',
+    revoked: 'The token no longer works. Until you enter a new one, recent income is left out of your taxes.',
     noAccounts: 'One step is left: choose the accounts to load statements from.',
     retry: 'Next attempt at {{time}}.',
   },

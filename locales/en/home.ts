@@ -36,7 +36,7 @@ export const home = {
     incomeFor: 'Income for {{period}}',
     otherQuarter: 'Items for {{period}} are still open',
     beforeRegistration:
-      'Receipts of {{amount}} are dated before your registration, so they are not counted. Check the registration date.',
+      'Payments of {{amount}} are dated before your registration, so they are not counted. Check the registration date.',
     generalSystem:
       'In groups 1–2 the single tax starts the month after registration. Income of {{amount}} in the registration month falls under the general system, and Lichba does not calculate that tax.',
   },
@@ -44,11 +44,19 @@ export const home = {
     title: 'Income limit {{year}}',
     ofLimit: 'of {{limit}} for group {{group}}',
     warning: '{{amount}} is left before the limit. Income above it is taxed at {{rate}}.',
+    incomplete: 'Some days of the year have no data, so income may be higher.',
     exceededTitle: 'Limit exceeded by {{amount}}',
     exceeded:
       'The excess is taxed at {{rate}}. From the next quarter you must move to a higher group or the general system: apply by the 20th of the month after the quarter of the excess.',
     exceededGroup3:
       'The excess is taxed at {{rate}}. From the next quarter you must move to the general system: apply by the 20th of the month after the quarter of the excess.',
   },
-  shortcuts: { title: 'Shortcuts', ImportFile: 'Import', Banks: 'Banks', Performance: 'Insights', Ledger: 'Ledger' },
+  shortcuts: {
+    title: 'Shortcuts',
+    ManualEntry: 'Cash',
+    ImportFile: 'Import',
+    Banks: 'Banks',
+    Performance: 'Insights',
+    Ledger: 'Ledger',
+  },
 };

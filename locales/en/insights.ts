@@ -9,10 +9,11 @@ export const insights = {
     upTo: 'up to {{date}}',
   },
   performance: {
-    title: 'Business performance',
+    title: 'Business insights',
     loss: 'Loss',
     beforeTaxes: 'Result before taxes',
     comparedWith: 'Compared with {{period}}',
+    comparedWithIncomplete: 'Compared with {{period}}, whose data is incomplete.',
     noChange: 'no change',
     percentagePoints: '{{value}} pp',
     noRules: 'Taxes for this period are not calculated, but you still have to pay them.',
@@ -26,7 +27,7 @@ export const insights = {
       'This is the income that your taxes are based on: before withheld fees, without VAT and refunds to clients.',
     expenses: 'Your own single tax, military levy and social contribution are not here: they count once, as taxes.',
     taxes:
-      'This is what the period incurs, whenever you pay. Tax on income falls on the day of the receipt, and fixed payments count in full for each month that has begun.',
+      'This is what the period incurs, whenever you pay. Tax on income falls on the day it arrives, and fixed payments count in full for each month that has begun.',
     burden: 'Taxes ÷ income × 100. Taxes on employees’ wages are not included: they are expenses.',
     partOf: 'part of {{amount}} for {{period}}',
     comparison: 'Comparison',
@@ -58,7 +59,8 @@ export const insights = {
       supplierRefunds: 'Refunded by suppliers',
     },
     notes: {
-      withheldFees: 'These fees were withheld from receipts. Income is the full payment, so the fee is an expense.',
+      withheldFees:
+        'These fees were withheld from incoming payments. Income is the full payment, so the fee is an expense.',
       payrollTaxes:
         'Income tax, military levy and social contribution for employees. Like wages, they count when paid.',
       otherTaxes: 'Budget payments that Lichba does not calculate. VAT is not included: it is already outside income.',
@@ -94,8 +96,8 @@ export const insights = {
     page: 'Page {{pageNumber}} of {{pageCount}}',
     moreNames: 'and {{otherCount}} more',
     warning: 'The totals may be incomplete: {{causes}}.',
-    gaps: 'statements do not cover every day',
-    missingRates: 'receipts without a rate are left out',
+    gaps: 'some days have no data',
+    missingRates: 'payments without a rate are left out',
     columns: {
       date: 'Date',
       cashMinor: 'Cash, UAH',
@@ -116,7 +118,7 @@ export const insights = {
     yearChart: 'Chart of the year',
     shareOfLimit: '{{percent}} of the limit',
     willFit: 'At this pace you will stay within the limit',
-    didFit: 'You stayed within the limit',
+    didFit: 'The recorded income is within the limit',
     willReach: 'At this pace you will reach the limit on {{date}}',
     didReach: 'You reached the limit on {{date}}',
     adviceTitle: 'The forecast is {{amount}} over the limit',

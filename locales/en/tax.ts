@@ -31,6 +31,8 @@ export const tax = {
   },
   completeness: {
     cashOnly: 'Only cash is counted. If you were also paid to an account, add its statement.',
+    cashGap: 'Only cash is counted, and the first entry is dated {{date}}. If you had income before that, add it.',
+    cashGapAction: 'Add income',
     gapsTitle: 'The amount may be higher',
     gap: 'No statement for {{dates}}.',
     sourceGap: '{{source}}: no statement for {{dates}}.',

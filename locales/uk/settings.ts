@@ -9,7 +9,7 @@ export const settings = {
     developer: 'Інші наші застосунки',
   },
   editProfile: 'Редагувати',
-  signatureKey: 'Електронний підпис (КЕП)',
+  signatureKey: 'Ключ підпису (КЕП)',
   version: 'Лічба {{version}}',
   lock: {
     title: 'Блокування',

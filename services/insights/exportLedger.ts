@@ -12,7 +12,7 @@ import type { AppDependencies } from '../dependencies';
 import { reportProgress } from '../imports/reportProgress';
 import { recordSuccess } from '../ratingPrompt';
 import { runInBackground } from '../runInBackground';
-import { getIncomeCompleteness } from '../tax/getIncomeCompleteness';
+import { getIncomeCompleteness, hasUnrecordedDays } from '../tax/getIncomeCompleteness';
 import { getLedger } from './getLedger';
 import { buildLedgerDocument, type LedgerDocument } from './ledgerDocument';
 import { A4_PAGE_SIZE, renderLedgerHtml } from './renderLedgerHtml';
@@ -76,11 +76,13 @@ export async function exportLedger(dependencies: AppDependencies, request: Expor
     );
   }
 
+  const totalsRange = getTotalsRange(ledger.range);
   const document = buildLedgerDocument({
     ledger,
     language,
     profile: selectProfile(dependencies.database, profileId),
-    completeness: getIncomeCompleteness(dependencies, profileId, getTotalsRange(ledger.range)),
+    hasGaps: hasUnrecordedDays(dependencies, profileId, totalsRange),
+    hasMissingRates: getIncomeCompleteness(dependencies, profileId, totalsRange).missingRateCount > 0,
     counterpartiesByDate: await loadCounterparties(dependencies, request, ledger),
   });
   const bytes = await renderFile(dependencies, format, document);

@@ -7,6 +7,7 @@ import { RULE_YEARS, RULE_YEARS_RANGE } from '@/domain/tax/ruleYears';
 import { cacheUntilDataChanges } from '../cacheUntilDataChanges';
 import type { CoreDependencies } from '../dependencies';
 import { getToday } from '../getToday';
+import { hasUnrecordedDays } from '../tax/getIncomeCompleteness';
 import { getCalculatedObligations, getDailyIncomes, getTaxInput } from '../tax/taxInputs';
 import { getExpenseEntries } from './expenses';
 
@@ -18,8 +19,9 @@ export interface ChartMonth {
 
 export interface PerformanceReport {
   current: Performance;
-  /** Undefined when the previous period precedes registration or the first rule year. */
+  /** Undefined when the previous period precedes registration or the first rule year, or nothing is known of it. */
   previous: Performance | undefined;
+  isPreviousIncomplete: boolean;
   /** The dates of the rows behind `current`. */
   rowRange: DateRange;
   chartMonths: ChartMonth[];
@@ -66,9 +68,15 @@ export function getPerformanceReport(
     return isReportable ? calculatePerformance(input, getElapsedRange(otherRange, today)) : undefined;
   }
 
+  const comparisonRange = getComparisonRange(period, today);
+  const previous = calculateIfReportable(comparisonRange);
+  const isPreviousIncomplete = hasUnrecordedDays(dependencies, profileId, comparisonRange);
+  const isPreviousEmpty = previous?.figures.income === 0 && previous.figures.expenses === 0;
+
   return {
     current: calculatePerformance(input, range),
-    previous: calculateIfReportable(getComparisonRange(period, today)),
+    previous: isPreviousIncomplete && isPreviousEmpty ? undefined : previous,
+    isPreviousIncomplete,
     rowRange: intersectRanges(range, reportableRange) ?? range,
     chartMonths: listPeriods('month', getChartRange(period, reportableRange)).map((month) => ({
       month,

@@ -5,7 +5,6 @@ import type { Language } from '@/domain/settings';
 import { i18n } from '@/locales/i18n';
 import { createDateFormats } from '@/utils/format';
 import { formatSectionTitle } from '@/utils/ledgerText';
-import type { IncomeCompleteness } from '../tax/getIncomeCompleteness';
 
 /** A day with several foreign amounts takes a row for each; only the first row has `amounts`. */
 export interface DayRow {
@@ -36,7 +35,8 @@ interface DocumentInput {
   ledger: Ledger;
   profile: Profile;
   language: Language;
-  completeness: IncomeCompleteness;
+  hasGaps: boolean;
+  hasMissingRates: boolean;
   counterpartiesByDate: Map<IsoDate, string>;
 }
 
@@ -49,11 +49,11 @@ function listDayRows(day: LedgerDay, counterparties: string | undefined): DayRow
 }
 
 export function buildLedgerDocument(input: DocumentInput): LedgerDocument {
-  const { ledger, profile, language, completeness, counterpartiesByDate } = input;
+  const { ledger, profile, language, hasGaps, hasMissingRates, counterpartiesByDate } = input;
   const t = i18n.getFixedT(language);
   const causes = [
-    completeness.gaps.length > 0 && t('insights.document.gaps'),
-    completeness.missingRateCount > 0 && t('insights.document.missingRates'),
+    hasGaps && t('insights.document.gaps'),
+    hasMissingRates && t('insights.document.missingRates'),
   ].filter(Boolean);
 
   return {

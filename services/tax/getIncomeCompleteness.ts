@@ -4,12 +4,14 @@ import { selectProfile } from '@/db/profiles';
 import { sumBy } from '@/domain/collections';
 import { intersectRanges } from '@/domain/dateRanges';
 import { isDateInRange, shiftDays, type DateRange } from '@/domain/dates';
+import { getPeriod } from '@/domain/insights/periods';
 import { getObligationPeriod } from '@/domain/tax/obligation';
 import { findStatementGaps, type StatementGap } from '@/domain/tax/statementGaps';
 import type { CalculatedObligation } from '@/domain/tax/types';
 import { cacheUntilDataChanges } from '../cacheUntilDataChanges';
 import type { CoreDependencies } from '../dependencies';
 import { getToday } from '../getToday';
+import { findCashOnlyStartDate } from './isCashOnly';
 
 /** The reasons why the income of a period may be wrong. */
 export interface IncomeCompleteness {
@@ -41,6 +43,13 @@ export function getIncomeCompleteness(
     missingRateCount: countRowsInRange(missingRateCounts, range),
     unreviewedCount: countRowsInRange(unreviewedCounts, range),
   };
+}
+
+/** Whether `range` has days without a statement. Cash-only entries replace statements from their first month on. */
+export function hasUnrecordedDays(dependencies: CoreDependencies, profileId: string, range: DateRange): boolean {
+  const { gaps } = getIncomeCompleteness(dependencies, profileId, range);
+  const cashStartDate = findCashOnlyStartDate(dependencies, profileId);
+  return gaps.some(({ startDate }) => !cashStartDate || startDate < getPeriod('month', cashStartDate).startDate);
 }
 
 /** False while more income can still raise the amount: the quarter is running, or its income is not all known. */

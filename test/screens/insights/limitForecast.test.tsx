@@ -21,6 +21,12 @@ it('shows the forecast and the limit date on Home', async () => {
   expect(getLimitCard()).toHaveTextContent(/13 161 166,35 ₴.*ліміт буде досягнуто 19 липня/);
 });
 
+it('says on Home that statements lack a part of the year', async () => {
+  await openHome(1_000_000_00);
+
+  expect(getLimitCard()).toHaveTextContent(/Дані є не за всі дні року/);
+});
+
 it('opens the remaining amount and the formula from Home', async () => {
   await openHome(1_000_000_00);
 

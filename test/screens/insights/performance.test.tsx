@@ -44,6 +44,14 @@ it('switches to an earlier quarter', async () => {
   expect(getProfit()).toHaveTextContent(/69 492,98 ₴/);
 });
 
+it('says when statements cover only a part of the previous period', async () => {
+  await openPerformance(ROWS, { date: '2027-01-07' });
+
+  await pressControl('Квартал', 'radio');
+
+  expect(screen.getByText(/Дані за нього неповні/)).toBeOnTheScreen();
+});
+
 it('explains net profit', async () => {
   await openPerformance();
 

@@ -2,6 +2,7 @@ import * as XLSX from 'xlsx';
 import { shiftDays } from '@/domain/dates';
 import { getYearRange } from '@/domain/periods';
 import { exportLedger } from '@/services/insights/exportLedger';
+import { addManualEntry } from '@/services/transactions/manualEntries';
 import { createPaidEnvironment } from '../../support/insights';
 
 const DOLLAR_RECEIPT = { date: '2026-03-07', amountMinor: 100_00, currency: 'USD' };
@@ -110,4 +111,17 @@ it('refuses a range before registration', async () => {
   const environment = await createPaidEnvironment([], { regDate: '2026-04-01' });
 
   await expect(exportFile(environment, 'pdf')).rejects.toMatchObject({ code: 'insights.errors.emptyRange' });
+});
+
+it.each([
+  { date: '2026-01-09', hasWarning: false },
+  { date: '2026-03-09', hasWarning: true },
+])('has hasWarning=$hasWarning for a cash-only ledger whose entries start on $date', async ({ date, hasWarning }) => {
+  const environment = await createPaidEnvironment();
+  const entry = { klass: 'income', date, amountMinor: 1_250_00, description: '' };
+  addManualEntry(environment.dependencies, environment.profile.id, entry);
+
+  const { bytes } = await exportFile(environment, 'pdf');
+
+  expect(Buffer.from(bytes).includes('Підсумки можуть бути неповними')).toBe(hasWarning);
 });

@@ -126,6 +126,19 @@ describe('comparison', () => {
     expect(readReport(environment, 'month', '2026-10-01').previous.figures.income).toBe(1_000_00);
   });
 
+  it('is absent when no statement covers the previous period', async () => {
+    expect(readReport(await createPaidEnvironment([SALE])).previous).toBeUndefined();
+  });
+
+  it('is kept when a statement shows that the previous period had no rows', async () => {
+    const environment = await createPaidEnvironment([{ date: '2026-05-15' }, SALE]);
+
+    expect(readReport(environment)).toMatchObject({
+      previous: { figures: { income: 0 } },
+      isPreviousIncomplete: false,
+    });
+  });
+
   it('is absent in the period of registration', async () => {
     expect(readReport(await createPaidEnvironment([], { regDate: '2026-07-10' })).previous).toBeUndefined();
   });

@@ -1,0 +1,39 @@
+import { screen } from '@testing-library/react-native';
+import { navigationRef } from '@/app/navigation/navigationRef';
+import { SHOP_FILING_DETAILS } from '@/dev/reports/demoData';
+import { saveFilingDetails } from '@/services/filings/filingDetails';
+import { addManualEntry } from '@/services/transactions/manualEntries';
+import { createTestEnvironment } from '../support/environment';
+import { getHero } from '../support/home';
+import { openScreen, pressControl, renderApp } from '../support/screens';
+
+async function openHomeWithEntry({ klass = 'income', date = '2027-01-07', group = 1 } = {}) {
+  const environment = await createTestEnvironment({ date, group });
+  const entry = { klass, date, amountMinor: 1_250_00, description: '', category: 'other' };
+  addManualEntry(environment.dependencies, environment.profile.id, entry);
+  saveFilingDetails(environment.dependencies, environment.profile.id, SHOP_FILING_DETAILS);
+  await renderApp(environment);
+}
+
+it('warns on a declaration whose period precedes the first cash entry', async () => {
+  await openHomeWithEntry();
+
+  await openScreen('Filing', { obligationId: 'declaration:2026-01-01:2026-12-31' });
+  await pressControl(/^Сформувати/);
+
+  expect(screen.getByText(/перший запис — 07.01.2027/)).toBeOnTheScreen();
+});
+
+it('offers the next cash entry on Home', async () => {
+  await openHomeWithEntry();
+
+  await pressControl('Готівка');
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'ManualEntry', params: { klass: 'income' } });
+});
+
+it('still asks for a statement when the only entry is an expense', async () => {
+  await openHomeWithEntry({ klass: 'expense', date: '2026-11-02', group: 3 });
+
+  expect(getHero()).toHaveTextContent(/Додайте виписку/);
+});
