@@ -20,7 +20,7 @@ export interface DateRange {
 }
 
 /** Older Android versions reject the current name, `Europe/Kyiv`. */
-export const KYIV_TIME_ZONE = 'Europe/Kiev';
+const KYIV_TIME_ZONE = 'Europe/Kiev';
 
 export function isIsoDate(text: string): boolean {
   return /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
@@ -36,10 +36,12 @@ export function buildIsoDate(year: number, month: number, day: number): IsoDate 
   return `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
 }
 
+export function formatKyivTime(time: Date | number, pattern: string): string {
+  return formatInTimeZone(time, KYIV_TIME_ZONE, pattern);
+}
+
 // A time zone conversion goes through Intl, which is slow on a phone. Kyiv's offset is a whole number of hours.
-const getKyivDateOfHour = memoize((hourIndex: number) =>
-  formatInTimeZone(hourIndex * millisecondsInHour, KYIV_TIME_ZONE, 'yyyy-MM-dd'),
-);
+const getKyivDateOfHour = memoize((hourIndex: number) => formatKyivTime(hourIndex * millisecondsInHour, 'yyyy-MM-dd'));
 
 export function getKyivDate(instant: Date): IsoDate {
   return getKyivDateOfHour(Math.floor(instant.getTime() / millisecondsInHour));

@@ -31,6 +31,11 @@ export function toDecimalString(amountMinor: number): string {
   return `${amountMinor < 0 ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
 }
 
+/** The inverse of `toDecimalString`. A fraction of a minor unit is rounded. */
+export function parseDecimalString(decimal: string): number {
+  return decimal.startsWith('-') ? multiplyAmount(-100, decimal.slice(1)) : multiplyAmount(100, decimal);
+}
+
 /** Reads a non-negative number typed into a form (`1 234,5`) as a decimal string (`1234.5`). */
 export function parseDecimalInput(text: string, maxFractionDigits: number): string | undefined {
   const match = /^(\d{0,12})(?:[.,](\d*))?$/.exec(text.replace(/\s/g, ''));
@@ -43,5 +48,5 @@ export function parseDecimalInput(text: string, maxFractionDigits: number): stri
 /** Reads a non-negative amount typed into a form as minor units. */
 export function parseAmountInput(text: string): number | undefined {
   const decimal = parseDecimalInput(text.replace(/₴|грн\.?/i, ''), 2);
-  return decimal === undefined ? undefined : multiplyAmount(100, decimal);
+  return decimal === undefined ? undefined : parseDecimalString(decimal);
 }

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppError } from '@/domain/errors';
+import { logUnexpectedError } from '@/services/logUnexpectedError';
 import { getErrorMessage } from '@/utils/errorMessages';
 import { useDependencies } from './useDependencies';
 import { useFeedback } from './useFeedback';
@@ -23,7 +23,7 @@ export function useAction<Args extends unknown[]>(
   { successMessage, errorDisplay = 'toast' }: ActionOptions = {},
 ) {
   const { t } = useTranslation();
-  const { logError } = useDependencies();
+  const dependencies = useDependencies();
   const { showSuccess, showError } = useFeedback();
   const [state, setState] = useState<ActionState>({ status: 'idle' });
   const isRunningRef = useRef(false);
@@ -39,7 +39,7 @@ export function useAction<Args extends unknown[]>(
     } catch (error) {
       setState({ status: 'failed', error });
       if (errorDisplay === 'toast') showError(error);
-      if (!(error instanceof AppError)) logError(error);
+      logUnexpectedError(dependencies, error);
     } finally {
       isRunningRef.current = false;
     }

@@ -1,7 +1,7 @@
-import { AppError } from '@/domain/errors';
 import { continueBankSyncs } from './banks/automaticSync';
 import { checkCabinetsIfDue } from './cabinet/snapshot';
 import type { AppDependencies } from './dependencies';
+import { logUnexpectedError } from './logUnexpectedError';
 import { listProfiles } from './profiles/profiles';
 import { syncRegister } from './register/syncRegister';
 import { rescheduleReminders } from './reminders/rescheduleReminders';
@@ -18,7 +18,7 @@ export async function refreshInBackground(dependencies: AppDependencies): Promis
     checkCabinetsIfDue(dependencies),
   ]);
   for (const result of results) {
-    if (result.status === 'rejected' && !(result.reason instanceof AppError)) dependencies.logError(result.reason);
+    if (result.status === 'rejected') logUnexpectedError(dependencies, result.reason);
   }
   await rescheduleReminders(dependencies);
 }

@@ -2,14 +2,14 @@ import { selectSettings, upsertSettings } from '@/db/settings';
 import type { Language, Settings } from '@/domain/settings';
 import { i18n } from '@/locales/i18n';
 import type { CoreDependencies } from './dependencies';
+import { writeData } from './profiles/writeProfileData';
 
 export function getSettings({ database }: CoreDependencies): Settings {
   return selectSettings(database);
 }
 
-export function updateSettings({ database, dataChanges }: CoreDependencies, changes: Partial<Settings>): void {
-  database.transaction((transaction) => upsertSettings(transaction, changes));
-  dataChanges.notify();
+export function updateSettings(dependencies: CoreDependencies, changes: Partial<Settings>): void {
+  writeData(dependencies, (database) => upsertSettings(database, changes));
 }
 
 export async function changeLanguage(dependencies: CoreDependencies, language: Language): Promise<void> {

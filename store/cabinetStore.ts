@@ -1,7 +1,7 @@
 import { create } from 'zustand';
-import { AppError } from '@/domain/errors';
 import { checkCabinet } from '@/services/cabinet/snapshot';
 import type { AppDependencies } from '@/services/dependencies';
+import { logUnexpectedError } from '@/services/logUnexpectedError';
 
 interface CabinetCheckState {
   isRunning?: boolean;
@@ -22,6 +22,6 @@ export async function runCabinetCheck(dependencies: AppDependencies, profileId: 
     setState({});
   } catch (error) {
     setState({ failure: { error, failedAt: dependencies.clock.getNow() } });
-    if (!(error instanceof AppError)) dependencies.logError(error);
+    logUnexpectedError(dependencies, error);
   }
 }

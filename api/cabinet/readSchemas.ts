@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { PayerCard, TaxAccount } from '@/domain/cabinet/types';
 import { sortBy } from '@/domain/collections';
 import { getKyivInstant, parseDateInput } from '@/domain/dates';
-import { multiplyAmount } from '@/domain/money';
+import { parseDecimalString } from '@/domain/money';
 import { BUDGET_CODES } from '@/domain/payments/budgetCodes';
 import { TAX_KINDS } from '@/domain/tax/kinds';
 import { foldText } from '@/domain/text';
@@ -20,7 +20,7 @@ const textField = z
 const amountField = z
   .number()
   .nullable()
-  .transform((amount) => (amount ? Math.sign(amount) * multiplyAmount(100, Math.abs(amount).toFixed(4)) : 0));
+  .transform((amount) => parseDecimalString((amount ?? 0).toFixed(4)));
 
 const timestampField = textField.transform((text) => {
   const match = /^(\d{4}-\d{2}-\d{2})[ T](\d{2}:\d{2}:\d{2})/.exec(text);

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { concatBytes, decodeBase64, decodeUtf8, encodeUtf8, prefixWithLength, type Bytes } from '@/domain/bytes';
-import { formatKyivTime } from '@/domain/register/documents';
+import { formatKyivTime } from '@/domain/dates';
 import { decodeXml } from '@/domain/xml';
 import type { RandomSource } from '@/services/device';
 import { MAX_PACKAGE_DOCUMENT_COUNT, type FiscalClient } from '@/services/register/fiscalClient';

@@ -1,6 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
+import { parseDecimalString } from '@/domain/money';
 import type { OfflineCredentials, RegisterDetails, TurnoverTotals } from '@/domain/register/types';
 import type { RegisterState, ServerShift } from '@/services/register/fiscalClient';
 
@@ -10,7 +11,7 @@ const decimal = z
   .union([z.string().min(1), z.number()])
   .transform(Number)
   .pipe(z.number());
-const amount = decimal.nullish().transform((hryvnias) => Math.round((hryvnias ?? 0) * 100));
+const amount = decimal.nullish().transform((hryvnias) => parseDecimalString((hryvnias ?? 0).toFixed(4)));
 const instant = z
   .string()
   .transform((text) => parseISO(text))

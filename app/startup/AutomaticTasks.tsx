@@ -2,7 +2,6 @@ import { useAccountSession } from '@/hooks/account/useAccountSession';
 import { useAutomaticSync } from '@/hooks/banks/useAutomaticSync';
 import { useDailyCabinetCheck } from '@/hooks/cabinet/useDailyCabinetCheck';
 import { useOfflineUpload } from '@/hooks/register/useOfflineUpload';
-import { useShiftReminders } from '@/hooks/register/useShiftReminders';
 import { useReminders } from '@/hooks/reminders/useReminders';
 import { usePendingFilings } from '@/hooks/reports/usePendingFilings';
 import { useMissingRateRetry } from '@/hooks/transactions/useMissingRateRetry';
@@ -20,6 +19,5 @@ export function AutomaticTasks() {
   useDailyCabinetCheck();
   usePendingFilings();
   useOfflineUpload();
-  useShiftReminders();
   return null;
 }

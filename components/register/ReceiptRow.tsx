@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { formatKyivTime } from '@/domain/register/documents';
+import { formatKyivTime } from '@/domain/dates';
 import { getSignedTotal } from '@/domain/register/receipts';
 import type { Receipt } from '@/domain/register/types';
 import { formatMoney } from '@/utils/format';

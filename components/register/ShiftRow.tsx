@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { getKyivDate } from '@/domain/dates';
-import { formatKyivTime } from '@/domain/register/documents';
+import { formatKyivTime, getKyivDate } from '@/domain/dates';
 import { getNetTakings } from '@/domain/register/totals';
 import { useDateFormats } from '@/hooks/useDateFormats';
 import type { ShiftSummary } from '@/services/register/queries';

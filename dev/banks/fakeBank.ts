@@ -1,8 +1,7 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import type { CredentialFormValues } from '@/domain/banks/credentials';
 import type { BankProvider } from '@/domain/banks/types';
 import { sortBy } from '@/domain/collections';
-import { KYIV_TIME_ZONE } from '@/domain/dates';
+import { formatKyivTime } from '@/domain/dates';
 import { HOME_CURRENCY } from '@/domain/money';
 import type { DevContext } from '../devContext';
 import { ACCOUNTS, CUSTOMERS } from './data/accounts';
@@ -56,7 +55,7 @@ export function createFakeBank({ core, storage }: DevContext, provider: BankProv
     storage.writeValue(storageKey, state);
   }
 
-  const getKyivTime = () => formatInTimeZone(core.clock.getNow(), KYIV_TIME_ZONE, 'yyyy-MM-dd HH:mm:ss');
+  const getKyivTime = () => formatKyivTime(core.clock.getNow(), 'yyyy-MM-dd HH:mm:ss');
   const getOperationTime = ({ date, time }: Operation) => `${date} ${time}`;
 
   const listAccounts = (customerName: CustomerName = 'freelancer') =>

@@ -1,6 +1,5 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { encodeUtf8 } from '@/domain/bytes';
-import { KYIV_TIME_ZONE } from '@/domain/dates';
+import { formatKyivTime } from '@/domain/dates';
 import { encodeXml, writeXml, type XmlElement } from '@/domain/xml';
 import type { StoredFiling } from './serverState';
 
@@ -13,7 +12,7 @@ export interface FakeReceipt {
 const NIL = { '@xsi:nil': 'true' };
 
 export const formatReceivedTime = (filing: StoredFiling, pattern: string) =>
-  formatInTimeZone(filing.receivedTime, KYIV_TIME_ZONE, pattern);
+  formatKyivTime(filing.receivedTime, pattern);
 
 export const getRegistrationNumber = (filing: StoredFiling) => `9${filing.id.slice(-9)}`;
 

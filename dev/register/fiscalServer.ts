@@ -4,7 +4,7 @@ import { decodeUtf8 } from '@/domain/bytes';
 import { formatDocumentTime } from '@/domain/register/documents';
 import { encodeXml, type XmlElement } from '@/domain/xml';
 import type { Clock } from '@/services/device';
-import { createReply, getBodyBytes } from '../replies';
+import { createReply } from '../replies';
 import type { DevStorage } from '../storage';
 import { answerCommand, getOfflineFields, listDocuments, type Command } from './answerCommand';
 import { parseDocument } from './parseDocument';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { AppError } from '../errors';
-import { multiplyAmount } from '../money';
+import { parseDecimalString } from '../money';
 import { parseXml } from '../xml';
 
 /** Element texts by element name. An empty or nil element is absent. */
@@ -56,7 +56,6 @@ export function parseReturnForm(xml: string): ParsedForm {
 
 /** Minor units of an amount element. An absent element is zero. */
 export function parseFormAmount(text = '0'): number {
-  const match = /^(-?)(\d+(?:\.\d+)?)$/.exec(text);
-  if (!match) throw new AppError('reports.errors.unreadableReturn', 'parseFormAmount: text is not a decimal number');
-  return multiplyAmount(match[1] ? -100 : 100, match[2]);
+  if (/^-?\d+(\.\d+)?$/.test(text)) return parseDecimalString(text);
+  throw new AppError('reports.errors.unreadableReturn', 'parseFormAmount: text is not a decimal number');
 }

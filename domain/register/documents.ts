@@ -1,5 +1,4 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
-import { KYIV_TIME_ZONE } from '../dates';
+import { formatKyivTime } from '../dates';
 import { toDecimalString } from '../money';
 import { encodeXml, type XmlElement } from '../xml';
 import { sumItemCosts } from './receipts';
@@ -49,10 +48,6 @@ const TYPE_ELEMENTS: Record<DocumentBody['kind'], XmlElement> = {
   offlineEnd: { DOCTYPE: 103 },
   zReport: {},
 };
-
-export function formatKyivTime(time: Date | number, pattern: string): string {
-  return formatInTimeZone(time, KYIV_TIME_ZONE, pattern);
-}
 
 /** The values of `ORDERDATE` and `ORDERTIME`. */
 export function formatDocumentTime(time: number): string[] {

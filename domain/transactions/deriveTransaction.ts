@@ -68,7 +68,7 @@ function decideCategory(row: DerivableRow, klass: TransactionClass, text: RowTex
   return klass === 'expense' ? (rule?.category ?? suggestCategory(row.mcc, text)) : null;
 }
 
-/** The first test spares most profiles a sort for every row. */
+/** For most profiles, the first condition avoids a sort for every row. */
 function isVatPayerOn(taxRegimes: readonly TaxRegime[], date: string): boolean {
   return taxRegimes.some((regime) => regime.vatPayer) && getTaxRegime(taxRegimes, date).vatPayer;
 }

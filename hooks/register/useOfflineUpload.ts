@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { AppError } from '@/domain/errors';
 import type { AppDependencies } from '@/services/dependencies';
+import { logUnexpectedError } from '@/services/logUnexpectedError';
 import { listProfiles } from '@/services/profiles/profiles';
 import { isConnectionFailure } from '@/services/register/fiscalClient';
 import { hasUnsentDocuments, syncRegister } from '@/services/register/syncRegister';
@@ -35,7 +35,7 @@ async function uploadAllProfiles(dependencies: AppDependencies, refusalDelayMs =
     try {
       await uploadReceipts(dependencies, profileId);
     } catch (error) {
-      if (!(error instanceof AppError)) dependencies.logError(error);
+      logUnexpectedError(dependencies, error);
     }
   }
 }

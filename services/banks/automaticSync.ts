@@ -12,7 +12,7 @@ function listIdleConnections({ database, clock, bankSyncMutex }: AppDependencies
 /** For launch and resume. A failed connection is tried at once, since the phone may be back online. */
 export async function syncAllBanks(dependencies: AppDependencies, options: SyncOptions = {}): Promise<void> {
   const syncs = selectBankConnections(dependencies.database).map(({ id, provider }) => {
-    // Leaving the app during a sign-in can lose a single-use credential, so it is used once a day, not at every glance.
+    // Leaving the app during a sign-in can lose a single-use credential, so it is used once a day, not on every resume.
     const refreshMode = dependencies.statementProviders[provider].hasSingleUseCredential ? 'daily' : 'automatic';
     return syncBankConnection(dependencies, id, { ...options, refreshMode });
   });

@@ -9,7 +9,7 @@ const MAX_RETRY_DELAY_MS = 30 * millisecondsInMinute;
 
 export const HEALTHY_STATUS = { status: 'ok', errorCode: null, failureCount: 0, retryAt: null } as const;
 
-/** Only the bank's own refusal of the credential stops the sync for good. Any other failure is retried, ever less often. */
+/** Only the bank's own refusal of the credential ends syncing. Any other failure is retried with exponential backoff. */
 export function recordSyncFailure(dependencies: AppDependencies, connectionId: string, error: unknown): void {
   const errorCode = error instanceof AppError ? error.code : 'common.errors.unexpected';
   const isRevoked = hasErrorCode(error, 'banks.errors.credentialRefused', 'banks.errors.accessRestricted');

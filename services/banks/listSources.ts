@@ -1,11 +1,11 @@
 import { selectBankAccounts } from '@/db/bankAccounts';
 import { selectBankConnections, type BankConnection } from '@/db/bankConnections';
 import { selectCoverage } from '@/db/coverage';
-import { selectSources } from '@/db/sources';
 import { sortBy } from '@/domain/collections';
 import { getEarlierDate, getLaterDate, type DateRange } from '@/domain/dates';
 import type { SourceCoverage } from '@/domain/tax/statementGaps';
 import type { CoreDependencies } from '../dependencies';
+import { listStatementSources } from '../imports/planImport';
 
 export interface AccountSummary {
   id: string;
@@ -75,7 +75,7 @@ export function listUnconnectedSources(dependencies: CoreDependencies, profileId
   const connectedSourceIds = listBankConnections(dependencies, profileId).flatMap(({ accounts }) =>
     accounts.map((account) => account.sourceId),
   );
-  return selectSources(dependencies.database, profileId)
-    .filter(({ id, provider }) => provider !== 'manual' && provider !== 'register' && !connectedSourceIds.includes(id))
+  return listStatementSources(dependencies, profileId)
+    .filter(({ id }) => !connectedSourceIds.includes(id))
     .map(({ id, name }) => ({ id, name, coveredRange: getCoveredRange(coverage, id) }));
 }

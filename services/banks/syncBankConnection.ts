@@ -1,7 +1,7 @@
 import { selectBankAccounts } from '@/db/bankAccounts';
 import { selectBankConnection, updateBankConnection, type BankConnection } from '@/db/bankConnections';
-import { AppError } from '@/domain/errors';
 import type { AppDependencies } from '../dependencies';
+import { logUnexpectedError } from '../logUnexpectedError';
 import { isProfileReadOnly, writeData } from '../profiles/writeProfileData';
 import { HEALTHY_STATUS, RATE_LIMIT_DELAY_MS, recordSyncFailure } from './connectionStatus';
 import { createSecureCredentialStore } from './credentials';
@@ -98,7 +98,7 @@ async function runSync(dependencies: AppDependencies, connectionId: string, opti
   try {
     await sendPendingRequests(dependencies, session, connectionId, options);
   } catch (error) {
-    if (!(error instanceof AppError)) dependencies.logError(error);
+    logUnexpectedError(dependencies, error);
     // The refusal of a credential that has just been replaced must not revoke the new one.
     if (!(await credentialStore.isOutdated())) recordSyncFailure(dependencies, connectionId, error);
   } finally {

@@ -40,7 +40,7 @@ function isImported(account: BankAccount): boolean {
   return account.sourceId !== null && account.isAvailable;
 }
 
-/** Newest first across accounts. Among equals the least recently synced goes first, so that short syncs take turns. */
+/** Newest first across accounts. Among equals the least recently synced goes first, so that short syncs alternate. */
 export function listPendingRequests(dependencies: CoreDependencies, connection: BankConnection): StatementRequest[] {
   const { database } = dependencies;
   const syncRange = getSyncRange(selectProfile(database, connection.profileId).regDate, getToday(dependencies));

@@ -2,9 +2,9 @@ import { selectCabinetSnapshot, upsertCabinetSnapshot } from '@/db/cabinetSnapsh
 import { selectProfile, selectProfiles, updateProfile } from '@/db/profiles';
 import type { CabinetSnapshot, PayerCard } from '@/domain/cabinet/types';
 import { getKyivDate, getYear } from '@/domain/dates';
-import { AppError } from '@/domain/errors';
 import type { AppDependencies, CoreDependencies } from '../dependencies';
 import { getToday } from '../getToday';
+import { logUnexpectedError } from '../logUnexpectedError';
 import { storeCabinetAccounts } from '../payments/storeCabinetAccounts';
 import { writeData } from '../profiles/writeProfileData';
 import { getKeyStatus, loadSigner } from '../signature/signatureKey';
@@ -53,7 +53,7 @@ export async function checkCabinetsIfDue(dependencies: AppDependencies, runCheck
     try {
       if (isCheckDue(dependencies, profileId)) await runCheck(dependencies, profileId);
     } catch (error) {
-      if (!(error instanceof AppError)) dependencies.logError(error);
+      logUnexpectedError(dependencies, error);
     }
   }
 }

@@ -1,7 +1,7 @@
 // The lines of forms ФКЧ-1 and ФКЧ-2 (Ministry of Finance Order 13), which are Ukrainian in every app language.
 import { TAX_CABINET_URL } from '@/constants/links';
+import { formatKyivTime } from '@/domain/dates';
 import { toDecimalString } from '@/domain/money';
-import { formatKyivTime } from '@/domain/register/documents';
 import { sumItemCosts } from '@/domain/register/receipts';
 import { calculateVatTotals, VAT_LETTERS } from '@/domain/register/totals';
 import type { Receipt, ReceiptItem, ReceiptKind, Shift } from '@/domain/register/types';

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { formatKyivTime } from '@/domain/register/documents';
+import { formatKyivTime } from '@/domain/dates';
 import { getCashTurnover } from '@/domain/register/totals';
 import type { TurnoverTotals } from '@/domain/register/types';
 import { i18n } from '@/locales/i18n';

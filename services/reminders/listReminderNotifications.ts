@@ -11,8 +11,6 @@ import { getSettings } from '../settings';
 import { listReminderItems, type ReminderItem } from './listReminderItems';
 import type { ScheduledNotification } from './notifier';
 
-export const REMINDER_ID_PREFIX = 'reminder:';
-
 const REMINDER_TIME = '09:00';
 
 /** The future reminders of all profiles, nearest first: one a day for each profile. */
@@ -38,7 +36,7 @@ export function listReminderNotifications(dependencies: CoreDependencies): Sched
       }),
     );
     return {
-      id: `${REMINDER_ID_PREFIX}${profile.id}:${date}`,
+      id: `reminder:${profile.id}:${date}`,
       fireAt: parseISO(`${date}T${REMINDER_TIME}`),
       title: profiles.length > 1 ? `${title} · ${profile.name}` : title,
       body: lines.join('\n'),

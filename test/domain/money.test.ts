@@ -1,4 +1,11 @@
-import { applyPercent, divideRounded, multiplyAmount, parseAmountInput, toDecimalString } from '@/domain/money';
+import {
+  applyPercent,
+  divideRounded,
+  multiplyAmount,
+  parseAmountInput,
+  parseDecimalString,
+  toDecimalString,
+} from '@/domain/money';
 
 it.each([
   [5, 2, 3],
@@ -39,4 +46,12 @@ it.each([
 
 it.each(['', ',', '1,234', '1.234,50', '-5', '1e3', '1234567890123'])('rejects the typed amount "%s"', (text) => {
   expect(parseAmountInput(text)).toBeUndefined();
+});
+
+it.each([
+  ['-1234.5', -1_234_50],
+  ['1.005', 1_01],
+  ['-0.00', 0],
+])('reads the decimal string %s as %i minor units', (decimal, expectedMinor) => {
+  expect(parseDecimalString(decimal)).toBe(expectedMinor);
 });

@@ -99,10 +99,10 @@ describe.each(['appStore', 'googlePlay'])('%s', (store) => {
 
   it("refuses a receipt with another user's account token, in any case of letters", async () => {
     const { receipt } = await createSubscription({ store, accountToken: buyer.accountToken.toUpperCase() });
-    const stranger = await createSignedInUser();
+    const otherUser = await createSignedInUser();
 
-    await expect(stranger.client.verifyPurchase(receipt)).rejects.toMatchObject(FOREIGN_PURCHASE);
-    expect(await fetchEntitlement(stranger)).toEqual(FREE);
+    await expect(otherUser.client.verifyPurchase(receipt)).rejects.toMatchObject(FOREIGN_PURCHASE);
+    expect(await fetchEntitlement(otherUser)).toEqual(FREE);
   });
 
   it('binds a purchase without an account token to one of two concurrent claimants', async () => {

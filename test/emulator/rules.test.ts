@@ -4,7 +4,7 @@ import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, setLogLevel, updat
 import { EMULATOR_PROJECT_ID } from '@/dev/account/emulators';
 
 const SERVER_COLLECTIONS = ['accountTokens', 'purchases', 'signInCodes', 'sendQuotas', 'usageCounters', 'unknown'];
-const ROLES = ['owner', 'stranger', 'signedOut'];
+const ROLES = ['owner', 'otherUser', 'signedOut'];
 const RECORD = { uid: 'owner', tier: 'paid', until: '2030-01-01T00:00:00.000Z' };
 
 let testEnvironment;
@@ -47,7 +47,7 @@ it('lets the owner read an entitlement and do nothing else with it', async () =>
   expect(await listAllowedOperations('owner', 'entitlements')).toEqual(['get']);
 });
 
-it.each(['stranger', 'signedOut'])('denies %s every operation on an entitlement', async (role) => {
+it.each(['otherUser', 'signedOut'])('denies %s every operation on an entitlement', async (role) => {
   expect(await listAllowedOperations(role, 'entitlements')).toEqual([]);
 });
 

@@ -1,5 +1,6 @@
 import { FUNCTIONS_EMULATOR_URL } from '@/dev/account/emulators';
 import { postJson } from '@/dev/account/postJson';
+import { sumBy } from '@/domain/collections';
 import { incrementUsageCounter } from '@/functions/src/usage/incrementUsageCounter';
 import { adminFirestore, listDocuments } from './support';
 
@@ -8,7 +9,7 @@ const EVENT = { name: 'payOpened', analyticsOn: true };
 const sendEvent = (event) => postJson(`${FUNCTIONS_EMULATOR_URL}/recordUsageEvent`, event);
 
 async function sumCounter(name) {
-  return (await listDocuments('usageCounters')).reduce((total, shard) => total + shard[name], 0);
+  return sumBy(await listDocuments('usageCounters'), (shard) => shard[name]);
 }
 
 it('stores only a date and a count', async () => {

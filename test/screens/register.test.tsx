@@ -61,7 +61,7 @@ it('schedules the closing reminder when a shift opens', async () => {
   await pressControl('Відкрити зміну');
   await screen.findByText('Зміну відкрито');
 
-  expect(await shop.notifier.getPendingIds()).toContain(`shift:${shop.profile.id}`);
+  await waitFor(async () => expect(await shop.notifier.getPendingIds()).toContain(`shift:${shop.profile.id}`));
 });
 
 it.each([

@@ -69,6 +69,6 @@ export function buildOperations(count, date, getTime = (_index) => '12:00:00') {
 }
 
 /** Puts seven operations into each second from 12:00:00 on, so that a page of 500 ends inside a second. */
-export function getBusyTime(index) {
+export function getBurstTime(index) {
   return new Date(Date.UTC(2026, 0, 1, 12, 0, Math.floor(index / 7))).toISOString().slice(11, 19);
 }

@@ -15,7 +15,7 @@ export async function claimAccount(email: string): Promise<string> {
   const { uid, emailVerified } = await getOrCreateUser(email);
   if (emailVerified) return uid;
 
-  // Anyone can sign up with another person's address, so its password and sessions may be a stranger's.
+  // Anyone can sign up with another person's address, so its password and sessions may be another user's.
   // The address is marked verified last: after a failure, the next sign-in repeats all three steps.
   await getAuth().updateUser(uid, { password: randomBytes(32).toString('base64') });
   await getAuth().revokeRefreshTokens(uid);

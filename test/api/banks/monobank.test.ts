@@ -3,7 +3,7 @@ import { createJsonReply } from '@/dev/replies';
 import {
   buildOperations,
   createBankEnvironment,
-  getBusyTime,
+  getBurstTime,
   interceptRequests,
   openSession,
   SEPTEMBER,
@@ -114,7 +114,7 @@ describe('rows', () => {
 
 describe('ranges and pages', () => {
   it('loses no row of the second in which a page ends', async () => {
-    bank.addOperations(buildOperations(700, '2026-09-10', getBusyTime));
+    bank.addOperations(buildOperations(700, '2026-09-10', getBurstTime));
 
     const firstPage = await fetchPage();
     environment.clock.advanceTime(60_000);

@@ -10,7 +10,7 @@ import { getIncomeCompleteness } from '@/services/tax/getIncomeCompleteness';
 import {
   buildOperations,
   createConnectedEnvironment,
-  getBusyTime,
+  getBurstTime,
   getConnection,
   listStoredAmounts,
   listStoredRows,
@@ -191,7 +191,7 @@ describe('after the app is killed', () => {
 
   it('continues from the stored page of a range', async () => {
     const environment = await createConnectedEnvironment('monobank', { regDate: '2026-10-01' });
-    environment.bank.addOperations(buildOperations(700, '2026-10-05', getBusyTime));
+    environment.bank.addOperations(buildOperations(700, '2026-10-05', getBurstTime));
     await killSyncAtRequest(environment, 3);
     const restarted = await restartEnvironment(environment);
 

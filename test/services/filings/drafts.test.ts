@@ -109,9 +109,9 @@ it.each([
 });
 
 it('prefills valid declaration details from the cabinet', async () => {
-  const fresh = await createFilingEnvironment({ hasDetails: false, taxOfficeCode: '' });
-  await checkCabinet(fresh.dependencies, fresh.profile.id);
-  const { details } = getInitialDetails(fresh.dependencies, fresh.profile.id);
+  const newEnvironment = await createFilingEnvironment({ hasDetails: false, taxOfficeCode: '' });
+  await checkCabinet(newEnvironment.dependencies, newEnvironment.profile.id);
+  const { details } = getInitialDetails(newEnvironment.dependencies, newEnvironment.profile.id);
 
   expect(createFilingDetailsSchema('declaration').safeParse(details).error).toBeUndefined();
 });

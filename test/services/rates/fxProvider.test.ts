@@ -3,14 +3,14 @@ import { buildRateTable } from '@/domain/rates/rateTable';
 import { createFxProvider } from '@/services/rates/createFxProvider';
 import { createTestEnvironment } from '../../support/environment';
 
-async function setUp(bundledRates = []) {
+async function createRateEnvironment(bundledRates = []) {
   const { dependencies, network } = await createTestEnvironment();
   const client = createNbuClient(network.fetch);
   return { network, fxProvider: createFxProvider(dependencies.database, client, () => buildRateTable(bundledRates)) };
 }
 
 it('reads the bundled table without a request', async () => {
-  const { fxProvider, network } = await setUp([{ currency: 'USD', date: '2026-03-09', rate: '40.5' }]);
+  const { fxProvider, network } = await createRateEnvironment([{ currency: 'USD', date: '2026-03-09', rate: '40.5' }]);
 
   const { rates } = await fxProvider.getRates('USD', ['2026-03-09']);
 
@@ -19,7 +19,7 @@ it('reads the bundled table without a request', async () => {
 });
 
 it('fetches the dates of one year in one request', async () => {
-  const { fxProvider, network } = await setUp();
+  const { fxProvider, network } = await createRateEnvironment();
 
   await fxProvider.getRates('USD', ['2026-01-05', '2026-09-01', '2026-03-09']);
 
@@ -27,7 +27,7 @@ it('fetches the dates of one year in one request', async () => {
 });
 
 it('serves a fetched rate offline', async () => {
-  const { fxProvider, network } = await setUp();
+  const { fxProvider, network } = await createRateEnvironment();
   await fxProvider.getRates('USD', ['2026-03-09']);
   network.setOffline(true);
 
@@ -37,7 +37,7 @@ it('serves a fetched rate offline', async () => {
 });
 
 it('reports a failed request instead of using the previous day', async () => {
-  const { fxProvider, network } = await setUp([{ currency: 'USD', date: '2026-03-09', rate: '40.5' }]);
+  const { fxProvider, network } = await createRateEnvironment([{ currency: 'USD', date: '2026-03-09', rate: '40.5' }]);
   network.setOffline(true);
 
   expect(await fxProvider.getRates('USD', ['2026-03-10'])).toMatchObject({

@@ -90,7 +90,7 @@ async function createFaultyPhone(faults, rollsBackSessionEnd) {
   return phone;
 }
 
-/** A delayed copy of a package makes the server refuse the next one, and the following attempt sorts that out. */
+/** A delayed copy of a package makes the server refuse the next one, and the following attempt reconciles them. */
 function ignoreRetryableError(error) {
   const isRetryable = hasErrorCode(error, 'register.errors.unsentReceipts', 'register.errors.rejected');
   if (!isRetryable && !isConnectionFailure(error) && !isStateConflict(error)) throw error;
@@ -121,7 +121,7 @@ async function runShift({ steps, faults, rollsBackSessionEnd }) {
   const findShift = () => getOpenShift(phone.environment.dependencies, phone.environment.profile.id);
   async function retryUntil(isDone, task) {
     for (let attemptCount = 0; !isDone(); attemptCount += 1) {
-      if (attemptCount > 60) throw new Error('retryUntil: the register is stuck after every fault has passed');
+      if (attemptCount > 60) throw new Error('retryUntil: isDone is still false at attemptCount=61');
       await phone.runTask((environment) => task(environment).catch(ignoreRetryableError));
     }
   }

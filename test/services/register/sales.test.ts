@@ -10,8 +10,9 @@ import { sendToPrinter } from '@/services/register/printouts';
 import { buildReceiptPrintout } from '@/services/register/receiptPrintout';
 import { issueCashMovement, issueRefund, issueSale } from '@/services/register/receipts';
 import { updateRegisterSettings } from '@/services/register/setup';
-import { rescheduleShiftReminders } from '@/services/register/shiftReminders';
 import { closeShift, openShift } from '@/services/register/shifts';
+import { rescheduleReminders } from '@/services/reminders/rescheduleReminders';
+import { updateSettings } from '@/services/settings';
 import {
   COFFEE,
   COOKIES,
@@ -81,15 +82,27 @@ describe('a shift', () => {
   it('has a reminder an hour before its end, until it closes', async () => {
     const { dependencies, notifier, shiftId } = await createOpenShop();
     notifier.setPermission('granted');
+    updateSettings(dependencies, { remindersOn: false });
 
-    await rescheduleShiftReminders(dependencies);
+    await rescheduleReminders(dependencies);
     expect(notifier.listNotifications()).toMatchObject([
       { fireAt: new Date('2026-10-13T09:00:00+03:00'), target: { screen: 'register' } },
     ]);
 
     await closeShift(dependencies, shiftId);
-    await rescheduleShiftReminders(dependencies);
+    await rescheduleReminders(dependencies);
     expect(notifier.listNotifications()).toEqual([]);
+  });
+
+  it('has its reminder within the limit of 50 pending notifications', async () => {
+    const { dependencies, notifier, profile } = await createOpenShop({ group: 2, date: '2025-01-02' });
+    notifier.setPermission('granted');
+
+    await rescheduleReminders(dependencies);
+
+    const pendingIds = await notifier.getPendingIds();
+    expect(pendingIds).toHaveLength(50);
+    expect(pendingIds).toContain(`shift:${profile.id}`);
   });
 
   it('keeps its mode while it is open', async () => {

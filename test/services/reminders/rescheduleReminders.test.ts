@@ -17,7 +17,7 @@ async function createPermittedEnvironment(overrides = {}) {
 }
 
 /** Reschedules, then lists the notifications whose body matches `pattern`, with plain spaces. */
-async function listScheduled({ dependencies, notifier }, pattern = /./) {
+async function listReminders({ dependencies, notifier }, pattern = /./) {
   await rescheduleReminders(dependencies);
   return notifier
     .listNotifications()
@@ -30,7 +30,7 @@ async function listScheduled({ dependencies, notifier }, pattern = /./) {
 }
 
 it('reminds at 09:00 on the first day, three days before and on the last day', async () => {
-  const notifications = await listScheduled(await createPermittedEnvironment(), /ЄСВ за IV/);
+  const notifications = await listReminders(await createPermittedEnvironment(), /ЄСВ за IV/);
 
   expect(notifications.map(({ fireAt }) => format(fireAt, 'yyyy-MM-dd HH:mm'))).toEqual([
     '2027-01-01 09:00',
@@ -40,13 +40,13 @@ it('reminds at 09:00 on the first day, three days before and on the last day', a
 });
 
 it('adds the Friday before a weekend deadline', async () => {
-  const notifications = await listScheduled(await createPermittedEnvironment({ group: 2 }), /за грудень 2026/);
+  const notifications = await listReminders(await createPermittedEnvironment({ group: 2 }), /за грудень 2026/);
 
   expect(notifications.map(({ date }) => date)).toEqual(['2026-12-01', '2026-12-17', '2026-12-18', '2026-12-20']);
 });
 
 it('names all that is due on a day in one notification, with amounts', async () => {
-  const notifications = await listScheduled(await createPermittedEnvironment({ group: 2 }));
+  const notifications = await listReminders(await createPermittedEnvironment({ group: 2 }));
 
   expect(notifications.filter(({ date }) => date === '2026-10-20')).toMatchObject([
     {
@@ -57,7 +57,7 @@ it('names all that is due on a day in one notification, with amounts', async () 
 });
 
 it('reminds of a group 3 tax whose income is unknown', async () => {
-  const [notification] = await listScheduled(await createPermittedEnvironment(), /Єдиний податок за III/);
+  const [notification] = await listReminders(await createPermittedEnvironment(), /Єдиний податок за III/);
 
   expect(notification.body).toContain('до 19 листопада. Оновіть виписку');
 });
@@ -72,13 +72,13 @@ it.each([
     coverage: { startDate: '2026-07-01', endDate },
   });
 
-  expect((await listScheduled(environment, /Єдиний податок за III/))[0].body).toContain(expected);
+  expect((await listReminders(environment, /Єдиний податок за III/))[0].body).toContain(expected);
 });
 
 it('reminds group 2 of the January 2027 advances, which have no rules', async () => {
   const environment = await createPermittedEnvironment({ group: 2, date: '2027-01-07' });
 
-  expect(await listScheduled(environment, /за січень 2027/)).toMatchObject([
+  expect(await listReminders(environment, /за січень 2027/)).toMatchObject([
     { date: '2027-01-17' },
     {
       date: '2027-01-20',
@@ -88,7 +88,7 @@ it('reminds group 2 of the January 2027 advances, which have no rules', async ()
 });
 
 it('reminds group 3 of no advance in 2027', async () => {
-  expect(await listScheduled(await createPermittedEnvironment({ date: '2027-01-07' }), /за січень/)).toEqual([]);
+  expect(await listReminders(await createPermittedEnvironment({ date: '2027-01-07' }), /за січень/)).toEqual([]);
 });
 
 it('cancels the reminders of a paid obligation', async () => {
@@ -96,7 +96,7 @@ it('cancels the reminders of a paid obligation', async () => {
   await rescheduleReminders(environment.dependencies);
   await payObligations(environment, ({ dueDate }) => dueDate === '2026-10-19');
 
-  expect(await listScheduled(environment, /ЄСВ за III/)).toEqual([]);
+  expect(await listReminders(environment, /ЄСВ за III/)).toEqual([]);
 });
 
 it('reminds of unpaid taxes on wages', async () => {
@@ -108,7 +108,7 @@ it('reminds of unpaid taxes on wages', async () => {
   ];
   savePayroll(dependencies, profile.id, '2026-10-01', { wages, paymentDate: '2026-11-05', areTaxesPaid: false });
 
-  expect(await listScheduled(environment, /із зарплати/)).toMatchObject([
+  expect(await listReminders(environment, /із зарплати/)).toMatchObject([
     { date: '2026-11-02' },
     { body: 'Податки із зарплати за жовтень 2026: 9 000,00 ₴ до 5 листопада' },
   ]);
@@ -119,14 +119,14 @@ it('follows the language', async () => {
   await rescheduleReminders(environment.dependencies);
   await changeLanguage(environment.dependencies, 'en');
 
-  expect((await listScheduled(environment))[0].body).toBe('Social contribution for Q3 2026: 5 707,02 ₴ by 19 October');
+  expect((await listReminders(environment))[0].body).toBe('Social contribution for Q3 2026: 5 707,02 ₴ by 19 October');
 });
 
 it('leaves out the types that are turned off', async () => {
   const environment = await createPermittedEnvironment();
   updateSettings(environment.dependencies, { reminderTypes: { start: false, minus3: false, lastDay: true } });
 
-  expect(await listScheduled(environment, /ЄСВ за IV/)).toMatchObject([{ date: '2027-01-19' }]);
+  expect(await listReminders(environment, /ЄСВ за IV/)).toMatchObject([{ date: '2027-01-19' }]);
 });
 
 it('cancels everything when reminders are turned off', async () => {
@@ -134,14 +134,14 @@ it('cancels everything when reminders are turned off', async () => {
   await rescheduleReminders(environment.dependencies);
   updateSettings(environment.dependencies, { remindersOn: false });
 
-  expect(await listScheduled(environment)).toEqual([]);
+  expect(await listReminders(environment)).toEqual([]);
 });
 
 it('schedules nothing without permission', async () => {
   const environment = await createTestEnvironment();
   environment.notifier.setPermission('denied');
 
-  expect(await listScheduled(environment)).toEqual([]);
+  expect(await listReminders(environment)).toEqual([]);
 });
 
 it('makes no native call for an unchanged reminder', async () => {
@@ -160,7 +160,7 @@ describe('with two group 2 profiles and two years ahead', () => {
     const environment = await createPermittedEnvironment({ group: 2, date: '2025-01-02' });
     await environment.account.setPaidAccess(true);
     createProfile(environment.dependencies, SHOP_OWNER, { group: 2, vatPayer: false });
-    notifications = await listScheduled(environment);
+    notifications = await listReminders(environment);
   });
 
   it('keeps only 50 pending', () => {

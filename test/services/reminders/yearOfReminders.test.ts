@@ -13,7 +13,7 @@ import { payObligations } from '../../support/taxPayments';
 const MONTHLY_INCOME_MINOR = 83_333_33;
 
 /** Acts only on what last-day reminders name, from registration until every 2026 deadline has passed. */
-async function followReminders(group) {
+async function simulateYear(group) {
   const environment = await createTestEnvironment({ group, date: '2026-01-01', regDate: '2026-01-01' });
   const { dependencies, notifier, clock, profile } = environment;
   notifier.setPermission('granted');
@@ -47,6 +47,6 @@ it.each([
 ])(
   'keeps a group %i proprietor who pays on each last-day reminder from ever being overdue',
   async (group, paidMinor) => {
-    expect(await followReminders(group)).toEqual({ overdueIds: [], paidMinor });
+    expect(await simulateYear(group)).toEqual({ overdueIds: [], paidMinor });
   },
 );

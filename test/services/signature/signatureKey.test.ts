@@ -55,9 +55,9 @@ it.each([
     ({ dependencies: { database, secureStore }, profile }) =>
       secureStore.removeItem(selectSecretKeys(database, profile.id)[0]),
   ],
-])('refuses to load a signer with %s', async (errorName, arrange) => {
+])('refuses to load a signer with %s', async (errorName, injectFault) => {
   const environment = await createKeyEnvironment();
-  await arrange(environment);
+  await injectFault(environment);
 
   await expect(loadSigner(environment.dependencies, environment.profile.id)).rejects.toMatchObject({
     code: `cabinet.errors.${errorName}`,

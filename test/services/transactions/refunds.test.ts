@@ -8,7 +8,7 @@ import { readTotalIncome, readTransaction, readTransactions } from '../../suppor
 const buildRefund = (overrides = {}) =>
   buildRow({ date: '2026-08-10', amountMinor: -1_000_00, description: 'Повернення коштів', ...overrides });
 
-async function setUp(rows, profileOptions = {}) {
+async function createEnvironment(rows, profileOptions = {}) {
   const environment = await createTestEnvironment(profileOptions);
   await importRows(environment, rows);
   return environment;
@@ -16,11 +16,11 @@ async function setUp(rows, profileOptions = {}) {
 
 describe('a refund to a client', () => {
   it('reduces income in the quarter of its receipt', async () => {
-    expect(readTotalIncome(await setUp([buildRow(), buildRefund({ amountMinor: -400_00 })]))).toBe(600_00);
+    expect(readTotalIncome(await createEnvironment([buildRow(), buildRefund({ amountMinor: -400_00 })]))).toBe(600_00);
   });
 
   it('asks for a corrective declaration in a later quarter', async () => {
-    const environment = await setUp([buildRow(), buildRefund({ date: '2026-10-01' })]);
+    const environment = await createEnvironment([buildRow(), buildRefund({ date: '2026-10-01' })]);
 
     expect(readTransaction(environment)).toMatchObject({
       taxableMinor: 0,
@@ -30,11 +30,13 @@ describe('a refund to a client', () => {
   });
 
   it('reduces income all year in group 2', async () => {
-    expect(readTotalIncome(await setUp([buildRow(), buildRefund({ date: '2026-10-01' })], { group: 2 }))).toBe(0);
+    expect(
+      readTotalIncome(await createEnvironment([buildRow(), buildRefund({ date: '2026-10-01' })], { group: 2 })),
+    ).toBe(0);
   });
 
   it('deducts only the part received in its own quarter', async () => {
-    const environment = await setUp([
+    const environment = await createEnvironment([
       buildRow({ date: '2026-06-30' }),
       buildRow(),
       buildRefund({ amountMinor: -2_000_00 }),
@@ -51,7 +53,7 @@ describe('a refund to a client', () => {
     ['more than was received', { amountMinor: -1_000_01 }],
     ['a later receipt', { date: '2026-07-14' }],
   ])('deducts nothing for %s', async (_case, overrides) => {
-    const environment = await setUp([buildRow(), buildRefund(overrides)]);
+    const environment = await createEnvironment([buildRow(), buildRefund(overrides)]);
 
     expect(readTransaction(environment, 'повернення')).toMatchObject({
       taxableMinor: 0,
@@ -60,15 +62,19 @@ describe('a refund to a client', () => {
   });
 
   it('deducts a receipt only once', async () => {
-    expect(readTotalIncome(await setUp([buildRow(), buildRefund(), buildRefund({ date: '2026-08-11' })]))).toBe(0);
+    expect(
+      readTotalIncome(await createEnvironment([buildRow(), buildRefund(), buildRefund({ date: '2026-08-11' })])),
+    ).toBe(0);
   });
 
   it('matches another spelling of the client’s name', async () => {
-    expect(readTotalIncome(await setUp([buildRow(), buildRefund({ counterparty: '"ПРИКЛАД" ТОВ' })]))).toBe(0);
+    expect(readTotalIncome(await createEnvironment([buildRow(), buildRefund({ counterparty: '"ПРИКЛАД" ТОВ' })]))).toBe(
+      0,
+    );
   });
 
   it('uses the exchange rate of its receipt', async () => {
-    const environment = await setUp([
+    const environment = await createEnvironment([
       buildRow({ date: '2026-03-06', amountMinor: 100_00, currency: 'USD' }),
       buildRefund({ date: '2026-03-09', amountMinor: -100_00, currency: 'USD' }),
     ]);
@@ -79,13 +85,13 @@ describe('a refund to a client', () => {
   it('leaves out the VAT of its receipt', async () => {
     const receipt = buildRow({ amountMinor: 1_200_00, description: 'Оплата, у т.ч. ПДВ 200 грн' });
 
-    expect(readTotalIncome(await setUp([receipt, buildRefund({ amountMinor: -600_00 })], { vatPayer: true }))).toBe(
-      500_00,
-    );
+    expect(
+      readTotalIncome(await createEnvironment([receipt, buildRefund({ amountMinor: -600_00 })], { vatPayer: true })),
+    ).toBe(500_00);
   });
 
   it('stops reducing income when its receipt is no longer income', async () => {
-    const environment = await setUp([buildRow(), buildRefund()]);
+    const environment = await createEnvironment([buildRow(), buildRefund()]);
 
     setTransactionClass(environment.dependencies, readTransaction(environment, 'оплата'), 'loan');
 
@@ -93,7 +99,7 @@ describe('a refund to a client', () => {
   });
 
   it('deducts the amount that the user typed', async () => {
-    const environment = await setUp([buildRow(), buildRefund({ counterparty: 'Коваль Анна' })]);
+    const environment = await createEnvironment([buildRow(), buildRefund({ counterparty: 'Коваль Анна' })]);
 
     setTaxableAmount(environment.dependencies, readTransaction(environment), 300_00);
 
@@ -106,7 +112,7 @@ describe('a credit that reverses a debit', () => {
   const credit = buildRow({ description: '' });
 
   it('is matched when the debit is imported later', async () => {
-    const environment = await setUp([credit]);
+    const environment = await createEnvironment([credit]);
 
     await importRows(environment, [debit]);
 
@@ -114,7 +120,7 @@ describe('a credit that reverses a debit', () => {
   });
 
   it('is income again when the import of the debit is undone', async () => {
-    const environment = await setUp([credit]);
+    const environment = await createEnvironment([credit]);
     const { importId } = await importRows(environment, [debit]);
 
     await undoImport(environment.dependencies, environment.profile.id, importId);
@@ -123,7 +129,7 @@ describe('a credit that reverses a debit', () => {
   });
 
   it('uses the debit only once', async () => {
-    expect(readTotalIncome(await setUp([debit, credit, credit]))).toBe(1_000_00);
+    expect(readTotalIncome(await createEnvironment([debit, credit, credit]))).toBe(1_000_00);
   });
 });
 

@@ -5,10 +5,9 @@ import { findOpenShift } from '@/db/shifts';
 import { getShiftEndTime, SHIFT_WARNING_MS } from '@/domain/register/timeLimits';
 import { i18n } from '@/locales/i18n';
 import type { CoreDependencies } from '../dependencies';
-import type { ScheduledNotification } from '../reminders/notifier';
+import type { ScheduledNotification } from './notifier';
 
-const ID_PREFIX = 'shift:';
-
+/** One reminder to close each open shift. The switches for tax reminders do not apply to it. */
 export function listShiftReminders({ database, clock }: CoreDependencies): ScheduledNotification[] {
   return selectProfiles(database).flatMap(({ id: profileId }) => {
     const shift = findOpenShift(database, profileId);
@@ -18,24 +17,11 @@ export function listShiftReminders({ database, clock }: CoreDependencies): Sched
     const fireAt = startOfMinute(getShiftEndTime(shift) - SHIFT_WARNING_MS - clockOffsetMs);
     if (fireAt <= clock.getNow()) return [];
     return {
-      id: ID_PREFIX + profileId,
+      id: `shift:${profileId}`,
       fireAt,
       title: i18n.t('register.reminder.title'),
       body: i18n.t('register.reminder.body', { point: shift.register.pointName }),
       target: { profileId, screen: 'register' },
     };
   });
-}
-
-/** Leaves one pending reminder for each open shift, and none for a closed one. */
-export async function rescheduleShiftReminders(dependencies: CoreDependencies): Promise<void> {
-  const { notifier } = dependencies;
-  const isGranted = (await notifier.getPermissionStatus()) === 'granted';
-  const pendingIds = await notifier.getPendingIds();
-  const reminders = isGranted ? listShiftReminders(dependencies) : [];
-  const staleIds = pendingIds.filter((id) => id.startsWith(ID_PREFIX) && !reminders.some((item) => item.id === id));
-  await Promise.all([
-    ...staleIds.map((id) => notifier.cancelNotification(id)),
-    ...reminders.map((reminder) => notifier.scheduleNotification(reminder)),
-  ]);
 }
