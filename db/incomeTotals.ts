@@ -1,4 +1,4 @@
-import { and, count, eq, isNull, sql } from 'drizzle-orm';
+import { and, count, eq, isNull, ne, sql } from 'drizzle-orm';
 import { sumBy } from '@/domain/collections';
 import type { IsoDate } from '@/domain/dates';
 import type { DailyIncome } from '@/domain/tax/types';
@@ -11,7 +11,7 @@ export function selectDailyIncomes(database: Database, profileId: string): Daily
   return database
     .select({ date: transactions.date, amountMinor })
     .from(transactions)
-    .where(isVisibleTransaction(profileId))
+    .where(and(ne(transactions.taxableMinor, 0), isVisibleTransaction(profileId)))
     .groupBy(transactions.date)
     .having(sql`${amountMinor} <> 0`)
     .all();

@@ -1,3 +1,4 @@
+import { looksLikeOperation } from './findHeader';
 import type { Statement } from './openStatement';
 import type { Cell, Columns } from './types';
 
@@ -15,6 +16,8 @@ export function createCellAligner({ table: { delimiter }, headers, sampleRows }:
 
   return function alignCells(cells: Cell[]): Cell[] | undefined {
     const surplusCount = cells.length - rowLength;
+    const hasSecondOperation = surplusCount >= usedCount - 1 && looksLikeOperation(cells.slice(usedCount));
+    if (hasSecondOperation) return undefined;
     if (!delimiter || surplusCount <= 0 || cells.slice(usedCount).every((cell) => cell === '')) return cells;
     const mayBeSplitAmount =
       delimiter === ',' && amountIndexes.some((index) => /^\d{1,3}(\.\d+)?$/.test(String(cells[index + 1])));

@@ -4,7 +4,7 @@ import type { TaxGroup } from '../profiles/types';
 import type { TaxInput } from './types';
 import { calculateYearToDateTotals } from './yearToDateTotals';
 
-export const LIMIT_WARNING_PERCENT = 90;
+const LIMIT_WARNING_PERCENT = 90;
 
 export type LimitLevel = 'normal' | 'warning' | 'exceeded';
 

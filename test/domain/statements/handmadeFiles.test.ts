@@ -77,3 +77,13 @@ it('reports an operation whose cells have shifted', () => {
 
   expect(rowErrors).toMatchObject([{ rowNumber: 3 }]);
 });
+
+it('reports two operations that have lost the line break between them', () => {
+  const { rowErrors } = parseLines([
+    'Дата;Сума;Призначення',
+    '02.02.2026;50.00;Оплата',
+    '03.02.2026;100.00;Оплата;04.02.2026;200.00;Оплата',
+  ]);
+
+  expect(rowErrors).toMatchObject([{ rowNumber: 3, cause: 'extraCells' }]);
+});
