@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, typography } from '@/constants/theme';
 import type { SubscriptionOffer } from '@/services/account/dependencies';
-import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { FittedText } from '../ui/FittedText';
+import { HeroCaption } from '../ui/HeroCaption';
 import { HeroCard } from '../ui/HeroCard';
 import { Stack } from '../ui/Stack';
 
@@ -19,7 +19,7 @@ export function OfferCard({ offer }: Props) {
   return (
     <HeroCard>
       <Stack gap="xs">
-        <AppText color="onHeroMuted">{t('account.paywall.plan')}</AppText>
+        <HeroCaption>{t('account.paywall.plan')}</HeroCaption>
         {offer ? (
           <FittedText variant="hero" color="onHero">
             {offer.displayPrice}

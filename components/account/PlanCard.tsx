@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { usePaidAccess } from '@/hooks/account/usePaidAccess';
 import { usePlanText } from '@/hooks/account/usePlanText';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { HeroCard } from '../ui/HeroCard';
+import { HeroCaption } from '../ui/HeroCaption';
+import { HeroCard, heroStyles } from '../ui/HeroCard';
 import { Stack } from '../ui/Stack';
 
 export function PlanCard() {
@@ -17,13 +17,11 @@ export function PlanCard() {
   return (
     <HeroCard>
       <Stack gap="xs">
-        <AppText variant="caption" color="onHeroMuted">
-          {t('account.plan.caption')}
-        </AppText>
+        <HeroCaption>{t('account.plan.caption')}</HeroCaption>
         <AppText variant="figure" color="onHero">
           {name}
         </AppText>
-        <AppText color="onHeroMuted" style={styles.status}>
+        <AppText color="onHeroMuted" style={heroStyles.smallText}>
           {status}
         </AppText>
       </Stack>
@@ -38,8 +36,3 @@ export function PlanCard() {
     </HeroCard>
   );
 }
-
-const styles = StyleSheet.create({
-  // Keeps the small text on the dark side of the gradient.
-  status: { maxWidth: '75%' },
-});

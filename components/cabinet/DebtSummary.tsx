@@ -3,6 +3,7 @@ import { useDateFormats } from '@/hooks/useDateFormats';
 import { formatMoney } from '@/utils/format';
 import { AppText } from '../ui/AppText';
 import { FittedText } from '../ui/FittedText';
+import { HeroCaption } from '../ui/HeroCaption';
 import { HeroCard, heroStyles } from '../ui/HeroCard';
 import { Stack } from '../ui/Stack';
 
@@ -19,9 +20,7 @@ export function DebtSummary({ owedMinor, fetchedAt }: Props) {
   return (
     <HeroCard>
       <Stack gap="xs">
-        <AppText color="onHeroMuted" style={heroStyles.smallText}>
-          {t(hasDebt ? 'cabinet.balance.totalDebt' : 'cabinet.balance.title')}
-        </AppText>
+        <HeroCaption>{t(hasDebt ? 'cabinet.balance.totalDebt' : 'cabinet.balance.title')}</HeroCaption>
         <FittedText variant={hasDebt ? 'hero' : 'title'} color="onHero">
           {hasDebt ? formatMoney(owedMinor) : t('cabinet.balance.noDebt')}
         </FittedText>

@@ -6,6 +6,7 @@ import { useDependencies } from '@/hooks/useDependencies';
 import { countRowsRemovedByUndo, undoImport } from '@/services/imports/importHistory';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { formatDecimal } from '@/utils/format';
 
 interface Props {
   importId: number;
@@ -34,7 +35,7 @@ export function UndoImportButton({ importId, accessibilityLabel, onUndone }: Pro
         label={t('imports.undo.action')}
         accessibilityLabel={accessibilityLabel}
         variant="text"
-        icon="rotate-ccw"
+        icon="trash-2"
         isCompact
         isLoading={undo.isRunning}
         onPress={() => setRemovedCount(countRowsRemovedByUndo(dependencies, importId))}
@@ -43,9 +44,11 @@ export function UndoImportButton({ importId, accessibilityLabel, onUndone }: Pro
         <ConfirmSheet
           title={t('imports.undo.title')}
           message={
-            removedCount > 0 ? t('imports.undo.message', { count: removedCount }) : t('imports.undo.nothingRemoved')
+            removedCount > 0
+              ? t('imports.undo.message', { count: removedCount, formattedCount: formatDecimal(removedCount) })
+              : t('imports.undo.nothingRemoved')
           }
-          confirmLabel={t('imports.undo.confirm')}
+          confirmLabel={t('common.delete')}
           isDestructive
           onConfirm={undo.run}
           onClose={() => setRemovedCount(undefined)}

@@ -58,6 +58,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentTint,
     boxShadow: shadows.floating,
   },
-  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs, borderRadius: radii.card },
+  // Short labels get equal widths, and the longest label takes the remainder.
+  tab: {
+    flexGrow: 1,
+    minWidth: '18%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    borderRadius: radii.card,
+  },
   selectedTab: { backgroundColor: colors.card },
 });

@@ -1,9 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { spacing } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
-import { Card } from '../ui/Card';
+import { ListCell } from '../ui/ListCell';
 
 interface Props<Item> {
   items: Item[];
@@ -13,7 +12,7 @@ interface Props<Item> {
   onEndReached?: () => void;
 }
 
-/** A long list with one card for each row, for a `Screen` that does not scroll itself. */
+/** A long list drawn as one card, for a `Screen` that does not scroll itself. */
 export function CardList<Item>({ items, getKey, renderRow, emptyState, onEndReached }: Props<Item>) {
   const bottomInset = useBottomInset();
 
@@ -22,10 +21,10 @@ export function CardList<Item>({ items, getKey, renderRow, emptyState, onEndReac
     <FlashList
       data={items}
       keyExtractor={getKey}
-      renderItem={({ item }) => (
-        <Card isPadded={false} style={styles.card}>
+      renderItem={({ item, index }) => (
+        <ListCell isFirst={index === 0} isLast={index === items.length - 1}>
           {renderRow(item)}
-        </Card>
+        </ListCell>
       )}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -34,7 +33,3 @@ export function CardList<Item>({ items, getKey, renderRow, emptyState, onEndReac
     />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { marginBottom: spacing.sm },
-});

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { getShiftEndTime, SHIFT_WARNING_MS } from '@/domain/register/timeLimits';
 import { getNetTakings } from '@/domain/register/totals';
 import type { ShiftReport } from '@/services/register/queries';
@@ -9,6 +8,7 @@ import { formatDuration } from '@/utils/registerText';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { FittedText } from '../ui/FittedText';
+import { HeroCaption } from '../ui/HeroCaption';
 import { HeroCard, heroStyles } from '../ui/HeroCard';
 import { Inline } from '../ui/Inline';
 import { Stack } from '../ui/Stack';
@@ -28,13 +28,11 @@ export function ShiftHero({ report: { shift, totals, cashMinor }, time, children
     <HeroCard testID="shift-hero">
       <Stack gap="xxs">
         <Inline isSpread isWrapping gap="xs">
-          <AppText variant="caption" color="onHeroMuted" style={styles.caption}>
-            {t('register.shift.takings')}
-          </AppText>
+          <HeroCaption>{t('register.shift.takings')}</HeroCaption>
           {remainingMs > 0 && (
             <Badge
               icon="clock"
-              tone={remainingMs <= SHIFT_WARNING_MS ? 'danger' : 'warning'}
+              tone={remainingMs <= SHIFT_WARNING_MS ? 'danger' : 'neutral'}
               label={t('register.shift.timeLeft', { duration: formatDuration(t, remainingMs) })}
             />
           )}
@@ -42,17 +40,14 @@ export function ShiftHero({ report: { shift, totals, cashMinor }, time, children
         <FittedText variant="hero" color="onHero">
           {formatMoney(getNetTakings(totals))}
         </FittedText>
-        <AppText color="onHeroMuted" style={heroStyles.smallText}>
-          {t('register.shift.saleCount', { count: totals.sales.receiptCount })}
-          {' · '}
-          {t('register.shift.cashBalance', { amount: formatMoney(cashMinor) })}
-        </AppText>
+        <Stack gap="xxs" style={heroStyles.smallText}>
+          <AppText variant="strong" color="onHero">
+            {t('register.shift.saleCount', { count: totals.sales.receiptCount })}
+          </AppText>
+          <AppText color="onHeroMuted">{t('register.shift.cashBalance', { amount: formatMoney(cashMinor) })}</AppText>
+        </Stack>
       </Stack>
       {children}
     </HeroCard>
   );
 }
-
-const styles = StyleSheet.create({
-  caption: { textTransform: 'uppercase' },
-});

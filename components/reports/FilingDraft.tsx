@@ -44,17 +44,23 @@ export function FilingDraft({ taxReturn, filing, files, onSign }: Props) {
   const openExport = () => setIsExportOpen(true);
 
   function getMainAction(): ComponentProps<typeof Button> {
-    if (!hasPeriodEnded) {
-      const date = formatDate(shiftDays(period.endDate, 1));
-      return { label: t('reports.filing.opensOn', { date }), isDisabled: true, onPress: onSign };
-    }
     if (reconciliation.isRunning) return { label: t('reports.filing.reconciling'), isLoading: true, onPress: onSign };
     if (keyProblem) return { label: t('reports.export.title'), icon: 'share', onPress: openExport };
     return { label: t('reports.filing.sign'), icon: 'pen-tool', onPress: onSign };
   }
 
+  const footer = hasPeriodEnded ? (
+    <Button {...getMainAction()} />
+  ) : (
+    <Notice
+      icon="calendar"
+      tone="accent"
+      message={t('reports.filing.opensOn', { date: formatDate(shiftDays(period.endDate, 1)) })}
+    />
+  );
+
   return (
-    <FilingLayout taxReturn={taxReturn} footer={<Button {...getMainAction()} />}>
+    <FilingLayout taxReturn={taxReturn} footer={footer}>
       <Stack>
         <ReturnStatusBadge taxReturn={taxReturn} />
         <DraftNotices filing={filing} />

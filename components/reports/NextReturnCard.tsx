@@ -8,6 +8,7 @@ import type { TaxReturn } from '@/services/filings/returns';
 import { capitalizeText } from '@/utils/format';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { HeroCaption } from '../ui/HeroCaption';
 import { HeroCard, heroStyles } from '../ui/HeroCard';
 import { Inline } from '../ui/Inline';
 import { Stack } from '../ui/Stack';
@@ -28,9 +29,7 @@ export function NextReturnCard({ taxReturn, onOpen }: Props) {
   return (
     <HeroCard testID="next-return">
       <Inline isSpread isWrapping gap="xs">
-        <AppText variant="caption" color="onHeroMuted" style={styles.caption}>
-          {t('reports.list.next')}
-        </AppText>
+        <HeroCaption>{t('reports.list.next')}</HeroCaption>
         <ReturnStatusBadge taxReturn={taxReturn} />
       </Inline>
       <Stack gap="xxs" style={heroStyles.smallText}>
@@ -53,6 +52,5 @@ export function NextReturnCard({ taxReturn, onOpen }: Props) {
 }
 
 const styles = StyleSheet.create({
-  caption: { textTransform: 'uppercase' },
   button: { alignSelf: 'flex-start', paddingHorizontal: spacing.xxl },
 });

@@ -4,7 +4,6 @@ import type { DateRange } from '@/domain/dates';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
 import { useDataQuery } from '@/hooks/useDataQuery';
 import { listPeriodPayrolls } from '@/services/payroll/payrolls';
-import { Button } from '../ui/Button';
 import { Section } from '../ui/Section';
 import { PayrollMonthList } from './PayrollMonthList';
 
@@ -22,14 +21,7 @@ export function ReturnPayrolls({ period }: Props) {
   return (
     <Section
       title={t('reports.payroll.months')}
-      trailing={
-        <Button
-          isCompact
-          variant="text"
-          label={t('reports.payroll.employees')}
-          onPress={() => navigation.navigate('Payroll')}
-        />
-      }
+      action={{ label: t('reports.payroll.employees'), onPress: () => navigation.navigate('Payroll') }}
     >
       <PayrollMonthList payrolls={payrolls} />
     </Section>

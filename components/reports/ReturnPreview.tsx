@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Filing, ReturnFile } from '@/domain/filings/types';
 import { useParsedForms } from '@/hooks/reports/useParsedForms';
 import { useReturnSummary } from '@/hooks/reports/useReturnSummary';
 import { AppText } from '../ui/AppText';
 import { FittedText } from '../ui/FittedText';
+import { HeroCaption } from '../ui/HeroCaption';
 import { HeroCard } from '../ui/HeroCard';
 import { Stack } from '../ui/Stack';
 import { DeclarationFields } from './DeclarationFields';
@@ -27,9 +28,7 @@ export function ReturnPreview({ filing: { type, period }, files, children }: Pro
     <>
       <HeroCard testID="return-summary">
         <Stack gap="xxs">
-          <AppText variant="caption" color="onHeroMuted" style={styles.caption}>
-            {headline.label}
-          </AppText>
+          <HeroCaption>{headline.label}</HeroCaption>
           <FittedText variant="hero" color="onHero">
             {headline.value}
           </FittedText>
@@ -55,7 +54,3 @@ export function ReturnPreview({ filing: { type, period }, files, children }: Pro
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  caption: { textTransform: 'uppercase' },
-});

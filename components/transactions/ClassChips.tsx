@@ -29,6 +29,6 @@ export function ClassChips({ transaction, onSelect }: Props) {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  cell: { flexGrow: 1, minWidth: '48%' },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
+  cell: { flexGrow: 1, minWidth: '50%', paddingHorizontal: spacing.xs },
 });

@@ -2,7 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { ListCell } from '@/components/ui/ListCell';
+import { spacing } from '@/constants/theme';
 import type { Transaction, TransactionFilter } from '@/domain/transactions/types';
 import { useTransactionMonths } from '@/hooks/transactions/useTransactionMonths';
 import { useBottomInset } from '@/hooks/useBottomInset';
@@ -48,9 +49,9 @@ export function TransactionList({ filter, header, emptyMessage, refresh }: Props
   function renderItem({ item }: { item: ListItem }) {
     if (item.type === 'month') return <MonthHeader totals={item.totals} klass={filter.klass} />;
     return (
-      <View style={[styles.cell, item.isFirst && styles.firstCell, item.isLast && styles.lastCell]}>
+      <ListCell isFirst={item.isFirst} isLast={item.isLast}>
         <TransactionRow transaction={item.transaction} />
-      </View>
+      </ListCell>
     );
   }
 
@@ -87,18 +88,5 @@ export function TransactionList({ filter, header, emptyMessage, refresh }: Props
 }
 
 const styles = StyleSheet.create({
-  cell: {
-    backgroundColor: colors.card,
-    borderWidth: sizes.border,
-    borderBottomWidth: 0,
-    borderColor: colors.border,
-    borderTopColor: colors.divider,
-  },
-  firstCell: { borderTopColor: colors.border, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  lastCell: {
-    borderBottomWidth: sizes.border,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
   empty: { paddingTop: spacing.md },
 });

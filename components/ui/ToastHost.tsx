@@ -26,13 +26,15 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
+  // Sized to its text, so that a short message does not cover the header's buttons.
   toast: {
-    width: '92%',
+    marginHorizontal: spacing.lg,
     maxWidth: sizes.maxContentWidth,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
+    gap: spacing.sm,
+    padding: spacing.sm,
+    paddingRight: spacing.lg,
     borderRadius: radii.card,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,

@@ -12,26 +12,34 @@ interface Props {
 
 /** A label and its value on one line, for breakdowns inside a padded `Card`. */
 export function ValueRow({ label, value, note, valueColor, isTotal }: Props) {
+  // A single word or a total's larger type would break mid-word, so there the value wraps instead of the label.
+  const canLabelWrap = !isTotal && label.includes(' ');
+
   return (
-    <View accessible style={styles.row}>
-      <View style={styles.label}>
-        <AppText variant={isTotal ? 'section' : 'body'} color={isTotal ? 'text' : 'secondary'}>
+    <View accessible>
+      <View style={styles.row}>
+        <AppText
+          variant={isTotal ? 'section' : 'body'}
+          color={isTotal ? 'text' : 'secondary'}
+          style={canLabelWrap && styles.wrappingLabel}
+        >
           {label}
         </AppText>
-        {note ? (
-          <AppText variant="note" color="muted">
-            {note}
-          </AppText>
-        ) : null}
+        <AppText variant={isTotal ? 'section' : 'strong'} color={valueColor} style={styles.value}>
+          {value}
+        </AppText>
       </View>
-      <AppText variant={isTotal ? 'section' : 'strong'} color={valueColor}>
-        {value}
-      </AppText>
+      {note ? (
+        <AppText variant="note" color="muted">
+          {note}
+        </AppText>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: spacing.md },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  wrappingLabel: { flexGrow: 1, flexBasis: '45%' },
+  value: { marginLeft: 'auto' },
 });

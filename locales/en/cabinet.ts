@@ -68,7 +68,7 @@ export const cabinet = {
   },
   balance: {
     title: 'Tax service records',
-    screenTitle: 'Tax records',
+    screenTitle: 'Tax service records',
     estimateTitle: 'Estimated from statements',
     estimateMessage: 'Add your signature key to see the debts and overpayments on record',
     fetchedAt: 'As of {{time}}',
@@ -106,7 +106,7 @@ export const cabinet = {
       uncoveredPeriods:
         'The tax service shows {{amount}} more. Lichba has no statements for some periods, so the debt may come from those.',
       cabinetHigher:
-        'The tax service shows {{amount}} more. It may be an old debt, a fine, or a payment sent to another account. Check the operations in the tax cabinet.',
+        'The tax service shows {{amount}} more. It may be an old debt, a fine, or a payment sent to another account. Check the entries in the tax cabinet.',
       appHigher:
         'Lichba counts {{amount}} more. The tax service sees no amount until the declaration is filed, and Lichba sees no payment that is missing from your statements.',
       paidEarly:

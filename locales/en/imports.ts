@@ -6,7 +6,7 @@ export const imports = {
   intro: {
     title: 'A statement from any bank',
     message: 'Lichba finds the date, amount and counterparty itself. The file stays on your phone.',
-    refusedTitle: 'This file will not work',
+    refusedTitle: 'This file cannot be imported',
     stepsTitle: 'Where to get the file',
     openBank: 'Open your business account in the bank’s app or website.',
     choosePeriod: 'Request a statement from the start of the year to today.',
@@ -34,7 +34,7 @@ export const imports = {
     showAll: 'Other columns',
     none: 'Not in the file',
     fromParties: 'Payer or recipient',
-    fromDescription: 'From the purpose',
+    fromDescription: 'From the description',
     unnamed: 'Column {{number}}',
     roles: {
       date: 'Date',
@@ -43,7 +43,7 @@ export const imports = {
       debit: 'Money out',
       direction: 'Debit or credit',
       counterparty: 'Counterparty',
-      description: 'Purpose',
+      description: 'Description',
       currency: 'Account currency',
       counterpartyTaxId: 'Counterparty’s tax ID',
       counterpartyIban: 'Counterparty’s IBAN',
@@ -91,7 +91,7 @@ export const imports = {
     noRows: 'No transaction was read. Check the date and amount columns below.',
     otherOwner: 'The statement names a different tax ID from your profile’s. It may be someone else’s.',
     personalAccount:
-      'This looks like a personal card statement. Tax follows the business account, so personal receipts would overstate your income.',
+      'This looks like a personal card statement. Tax follows the business account, so personal transfers would overstate your income.',
     guessedColumns:
       'The column names leave the date or amount unclear. Check the chosen columns and compare the totals with your file.',
     onlyCredits:
@@ -99,7 +99,7 @@ export const imports = {
     futureDates: 'The file has dates in the future. Check the date column.',
     similarRows:
       'Some transactions have the same date and amount as stored ones but another counterparty. If this is the same statement in another format, income will double.',
-    unreadRows: 'Unread rows enter no calculation, so income may be understated.',
+    unreadRows: 'Unread rows are not counted, so income may be understated.',
   },
   rowErrors: {
     title_one: '{{count}} row was not read',
@@ -136,21 +136,20 @@ export const imports = {
   history: {
     title: 'Import history',
     emptyTitle: 'No files yet',
-    emptyMessage: 'Imported statements will appear here. Each import can be undone.',
+    emptyMessage: 'Imported statements will appear here. Each import can be deleted.',
     importFile: 'Import a file',
     importedAt: 'Imported {{dateTime}}',
   },
   undo: {
-    action: 'Undo import',
-    actionForFile: 'Undo the import of {{fileName}}',
-    title: 'Undo this import?',
+    action: 'Delete import',
+    actionForFile: 'Delete the import of {{fileName}}',
+    title: 'Delete this import?',
     message_one:
-      '{{count}} transaction will be deleted, with your edits. Whatever another statement or a bank also supplied will stay.',
+      '{{formattedCount}} transaction will be deleted, with your edits. Whatever another statement or a bank also supplied will stay.',
     message_other:
-      '{{count}} transactions will be deleted, with your edits. Whatever another statement or a bank also supplied will stay.',
+      '{{formattedCount}} transactions will be deleted, with your edits. Whatever another statement or a bank also supplied will stay.',
     nothingRemoved: 'All transactions will stay: another statement or a bank also supplied them.',
-    confirm: 'Delete the import',
-    done: 'Import undone',
+    done: 'Import deleted',
   },
   errors: {
     pdfFile: 'This is a PDF, and amounts cannot be read from it reliably. Ask the bank for a CSV or Excel statement.',

@@ -120,7 +120,7 @@ export const payments = {
   markFiled: {
     title: 'Filed elsewhere',
     subtitle: 'In the tax cabinet or through an accountant',
-    message: 'Mark it only if the tax service accepted the return, as receipt No. 2 confirms.',
+    message: 'Mark it only if the tax service accepted the return, as receipt no. 2 confirms.',
     date: 'Filing date',
     action: 'Mark as filed',
   },

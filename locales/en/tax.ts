@@ -8,8 +8,8 @@ export const tax = {
   },
   excessTax: 'Tax above the limit',
   titleWithPeriod: '{{title}} for {{period}}',
-  dueBy: 'by {{date}}',
-  dueBySafeDate: 'by {{safeDate}} (legal deadline {{date}})',
+  dueBy: 'by\u00a0{{date}}',
+  dueBySafeDate: 'by\u00a0{{safeDate}} (legal deadline {{date}})',
   status: {
     paid: 'Paid',
     paidSoFar: 'Paid on known income',
@@ -39,8 +39,8 @@ export const tax = {
     moreGaps: 'Other gaps: {{gapCount}}.',
     gapsAction: 'Add a statement',
     missingRateTitle: 'Income is incomplete',
-    missingRate_one: '{{count}} foreign receipt has no NBU rate yet.',
-    missingRate_other: '{{count}} foreign receipts have no NBU rate yet.',
+    missingRate_one: '{{count}} foreign-currency payment has no NBU rate yet.',
+    missingRate_other: '{{count}} foreign-currency payments have no NBU rate yet.',
     missingRateAction: 'Set the rate',
     unreviewed_one: '{{count}} transaction needs review: your tax may depend on it.',
     unreviewed_other: '{{count}} transactions need review: your tax may depend on them.',
@@ -70,11 +70,11 @@ export const tax = {
     correction:
       'Income changed after filing: the tax differs by {{amount}}. File a corrective declaration in the tax cabinet; Lichba does not create them.',
     negative: 'Year-to-date income went down, so there is nothing to pay for this quarter.',
-    accruing: 'The quarter is in progress, so the amount grows with each receipt.',
+    accruing: 'The quarter is in progress, so the amount grows with your income.',
     deadline: 'Deadline and rules',
     dueDate: 'Last day',
     safeDate: 'Best paid by',
-    safeDateNote: 'The deadline falls on a weekend, and a weekend transfer may not clear until Monday.',
+    safeDateNote: 'The usual deadline falls on a weekend, and a weekend transfer may not clear until Monday.',
     deadlineRules: {
       monthlyAdvance: 'The 20th of the same month; a weekend does not extend it.',
       quarterlyTax: '50 days after the quarter ends.',
@@ -85,10 +85,9 @@ export const tax = {
     },
     ruleYear: 'Rule year',
     esvExemptions:
-      'Lichba applies no exemptions: for pensioners, people with a disability, the mobilised, or those whose employer pays the contribution.',
+      'Lichba does not apply the exemptions for pensioners, people with a disability, the mobilised, or those whose employer pays the contribution.',
     advanceExemptions:
-      'Lichba applies no exemptions: for a month of leave, a long illness, or an address in a combat area.',
-    transactions: 'What makes up the income',
+      'Lichba does not apply the exemptions for a month of leave, a long illness, or an address in a combat area.',
     pay: 'Pay {{amount}}',
     payments: 'Matched payments',
   },

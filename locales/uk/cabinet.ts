@@ -2,7 +2,7 @@ export const cabinet = {
   key: {
     title: 'Ключ підпису (КЕП)',
     benefits: {
-      balance: { title: 'Дані податкової', message: 'Борги, пеня й переплати — щодня' },
+      balance: { title: 'Дані податкової', message: 'Щоденна звірка боргів і переплат' },
       filing: { title: 'Звіти з телефона', message: 'Лише після вашого підтвердження' },
       register: { title: 'Каса (ПРРО)', message: 'Фіскальні чеки з вашим підписом' },
     },
@@ -11,7 +11,7 @@ export const cabinet = {
     whereTitle: 'Де взяти файл ключа',
     whereMessage:
       'Його видають ПриватБанк (.jks), податкова (Key-6.dat) та інші надавачі (.pfx). Дія.Підпис, SmartID і токени файлу не мають, тому не підійдуть.',
-    add: 'Додати ключ',
+    add: 'Додати КЕП',
     addNew: 'Додати новий ключ',
     replace: 'Замінити ключ',
     remove: 'Видалити ключ',
@@ -36,7 +36,7 @@ export const cabinet = {
     signingOnlyMessage: 'У ньому немає сертифіката шифрування. Звірка з податковою й каса працюють.',
   },
   import: {
-    title: 'Додати ключ',
+    title: 'Додати КЕП',
     file: 'Файл ключа',
     chooseFile: 'Обрати файл',
     formats: '.jks, Key-6.dat або .pfx',
@@ -64,7 +64,7 @@ export const cabinet = {
     },
     addCertificate: 'Додати файл .cer',
     certificateAdded: 'Сертифікат додано',
-    retryLookup: 'Запитати видавця ще раз',
+    retryLookup: 'Повторити пошук',
     saveSigningOnly: 'Зберегти без нього',
     saved: 'Ключ додано',
   },

@@ -18,7 +18,7 @@ beforeEach(async () => {
   await pressControl('Підготувати');
   await pressControl('Сформувати');
   await pressControl('Підписати й подати');
-  await fillField('Пароль КЕП', TEST_KEY_PASSWORD);
+  await fillField('Пароль ключа', TEST_KEY_PASSWORD);
 });
 
 it('keeps the draft and sends nothing when the confirmation is cancelled', async () => {

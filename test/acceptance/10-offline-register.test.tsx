@@ -29,9 +29,9 @@ it('issues a receipt offline, makes it fiscal on reconnection, and closes the sh
 
   await pressControl('Назад');
   await pressControl('Закрити зміну');
-  await pressControl('Закрити й надіслати Z-звіт');
+  await pressControl('Закрити із Z-звітом');
 
-  expect(await screen.findByText('Податкова зареєструвала Z-звіт № 9000000005.')).toBeOnTheScreen();
+  expect(await screen.findByText('Податкова зареєструвала Z\u2011звіт № 9000000005.')).toBeOnTheScreen();
   expect(within(screen.getByTestId('shift-hero')).getByText('55,00 ₴')).toBeOnTheScreen();
   expect(listServerKinds(shop)).toEqual(['openShift', 'offlineBegin', 'sale', 'offlineEnd', 'zReport', 'closeShift']);
 });

@@ -30,7 +30,8 @@ async function submitAndPickNext(file) {
 it('shows the totals and the first rows', async () => {
   await pickStatement(environment, 'basic-20-rows.csv');
 
-  for (const text of ['20 операцій', '+205 000,00 ₴', '−104 330,00 ₴', '+25 000,00 ₴']) expect(screen.getByText(text)).toBeOnTheScreen();
+  for (const text of ['20 операцій', '+205 000,00 ₴', '−104 330,00 ₴', '+25 000,00 ₴'])
+    expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
 it('explains why a PDF is refused', async () => {
@@ -156,9 +157,9 @@ it('undoes an import from the history', async () => {
   await submitImport();
   await openScreen('ImportHistory');
 
-  await pressControl('Скасувати імпорт basic-20-rows.csv');
-  await pressControl('Видалити імпорт');
+  await pressControl('Видалити імпорт basic-20-rows.csv');
+  await pressControl('Видалити');
 
-  expect(await screen.findByText('Імпорт скасовано')).toBeOnTheScreen();
+  expect(await screen.findByText('Імпорт видалено')).toBeOnTheScreen();
   expect(listAmounts(environment)).toEqual([]);
 });

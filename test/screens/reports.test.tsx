@@ -19,7 +19,7 @@ async function openDraft(environment, obligationId = Q3_DECLARATION_ID) {
 
 async function signDraft(password = TEST_KEY_PASSWORD) {
   await pressControl('Підписати й подати');
-  await fillField('Пароль КЕП', password);
+  await fillField('Пароль ключа', password);
   await pressControl('Підтвердити й надіслати');
 }
 
@@ -72,7 +72,7 @@ describe('the declaration', () => {
     await signDraft('wrong');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/пароль/i);
-    expect(screen.getByLabelText('Пароль КЕП')).toHaveDisplayValue('wrong');
+    expect(screen.getByLabelText('Пароль ключа')).toHaveDisplayValue('wrong');
   });
 
   it('shows the receipt text of a rejection, and is accepted when sent again', async () => {

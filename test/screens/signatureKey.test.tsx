@@ -16,7 +16,7 @@ async function openImportScreen() {
   jest.spyOn(environment.clock, 'sleep').mockResolvedValue();
   await renderApp(environment);
   await pressControl(/Оцінка за виписками/);
-  await pressControl('Додати ключ');
+  await pressControl('Додати КЕП');
   return environment;
 }
 
@@ -93,7 +93,7 @@ it('says so when a second request to the issuers brings nothing', async () => {
   environment.network.setOffline(true);
   await submitKeyFile(environment, buildTestContainer('key6', credentials, { iterationCount: 10 }));
 
-  await pressControl('Запитати видавця ще раз');
+  await pressControl('Повторити пошук');
 
   expect(await screen.findByText('Видавець не відповів або не знайшов сертифіката.')).toBeVisible();
 });

@@ -69,7 +69,7 @@ export async function runFlow(session: Session): Promise<void> {
   await captureScreen('import-progress');
   await pressControl(t('imports.undo.action'));
   await captureScreen('import-undo');
-  await pressControl(t('imports.undo.confirm'));
+  await pressControl(t('common.delete'));
   await pressControl(t('imports.history.title'));
   await captureScreen('import-history');
 }
