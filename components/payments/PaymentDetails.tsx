@@ -19,17 +19,14 @@ export function PaymentDetails({ order, account }: Props) {
   const navigation = useNavigation();
   const { fields, copyAllFields } = useOrderFields(order);
 
-  const editButton = (
-    <Button
-      isCompact
-      variant="text"
-      label={t('payments.accounts.edit')}
-      onPress={() => navigation.navigate('RecipientAccount', { kind: account.kind })}
-    />
-  );
-
   return (
-    <Section title={t('payments.pay.details')} trailing={editButton}>
+    <Section
+      title={t('payments.pay.details')}
+      action={{
+        label: t('payments.accounts.edit'),
+        onPress: () => navigation.navigate('RecipientAccount', { kind: account.kind }),
+      }}
+    >
       <RowGroup>
         {fields.map((field) => (
           <CopyRow key={field.label} {...field} />

@@ -28,9 +28,9 @@ export function FigureCard({ icon, tone, label, value, note, noteColor = 'muted'
         </AppText>
         <FittedText variant="header">{value}</FittedText>
         {note ? (
-          <AppText variant="caption" color={noteColor}>
+          <FittedText variant="caption" color={noteColor}>
             {note}
-          </AppText>
+          </FittedText>
         ) : null}
       </Card>
     </Touchable>

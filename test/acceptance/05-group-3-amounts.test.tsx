@@ -24,7 +24,7 @@ describe('group 3 with a quarter income of 200,000 UAH', () => {
     fireEvent.press(getPeriodRow('singleTax:2026-01-01:2026-03-31'));
 
     expect(await screen.findByTestId('formula')).toHaveTextContent(
-      /01.01.2026 – 31.03.2026200 000,00 ₴Ставка× 5%Сума за період10 000,00 ₴/,
+      /200 000,00 ₴01.01.2026 – 31.03.2026Ставка× 5%Сума за період10 000,00 ₴/,
     );
   });
 });
