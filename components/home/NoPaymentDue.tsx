@@ -28,11 +28,12 @@ export function NoPaymentDue({ step: { state, upcoming } }: Props) {
   const navigation = useNavigation();
   const { getFullTitle, getDeadlineText } = useObligationText();
   const year = getYear(useToday());
+  const isPastRuleYears = year > LATEST_RULE_YEAR.year;
 
   function getHeading(): string {
     if (state === 'needsStatement') return t('home.hero.statementTitle');
     // Past the last rule year the app cannot say that nothing is owed.
-    if (year > LATEST_RULE_YEAR.year) {
+    if (isPastRuleYears) {
       return state === 'allPaid'
         ? t('home.hero.settledYearTitle', { year: LATEST_RULE_YEAR.year })
         : t('home.hero.notCalculatedTitle', { year });
@@ -48,7 +49,7 @@ export function NoPaymentDue({ step: { state, upcoming } }: Props) {
           {getHeading()}
         </AppText>
       </Inline>
-      {(state === 'needsStatement' || state === 'cashOnly') && (
+      {(state === 'needsStatement' || (state === 'cashOnly' && !isPastRuleYears)) && (
         <AppText color="onHeroMuted" style={heroStyles.smallText}>
           {t(state === 'cashOnly' ? 'home.hero.cashOnlyMessage' : 'home.hero.statementMessage')}
         </AppText>

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { navigationRef } from '@/app/navigation/navigationRef';
 import { SHOP_FILING_DETAILS } from '@/dev/reports/demoData';
 import { saveFilingDetails } from '@/services/filings/filingDetails';
+import { markObligation } from '@/services/payments/corrections';
 import { addManualEntry } from '@/services/transactions/manualEntries';
 import { createTestEnvironment } from '../support/environment';
 import { getHero } from '../support/home';
@@ -13,6 +14,7 @@ async function openHomeWithEntry({ klass = 'income', date = '2027-01-07', group 
   addManualEntry(environment.dependencies, environment.profile.id, entry);
   saveFilingDetails(environment.dependencies, environment.profile.id, SHOP_FILING_DETAILS);
   await renderApp(environment);
+  return environment;
 }
 
 it('warns on a declaration whose period precedes the first cash entry', async () => {
@@ -36,4 +38,12 @@ it('still asks for a statement when the only entry is an expense', async () => {
   await openHomeWithEntry({ klass: 'expense', date: '2026-11-02', group: 3 });
 
   expect(getHero()).toHaveTextContent(/Додайте виписку/);
+});
+
+it('does not cite cash entries for a year without rules', async () => {
+  const { dependencies, profile } = await openHomeWithEntry();
+
+  await act(async () => markObligation(dependencies, profile.id, 'esv:2026-10-01:2026-12-31', '2027-01-07'));
+
+  expect(getHero()).toHaveTextContent(/2027 рік не розрахованоДалі — Декларація/);
 });
