@@ -1,12 +1,10 @@
 import { getAccountKind } from './accountKinds';
 import { classifyCredit } from './classifyCredit';
 import { classifyDebit } from './classifyDebit';
-import { createPhrasePattern } from './phrasePatterns';
 import { readRowText } from './readRowText';
 import type { ClassifiableRow, Classification, ClassificationContext } from './types';
-import { CARRIED_BALANCE_PHRASES } from './vocabulary';
 
-const CARRIED_BALANCE_PATTERN = createPhrasePattern(CARRIED_BALANCE_PHRASES);
+const CARRIED_BALANCE_PATTERN = /^#?перенесення залишку/;
 
 /** Decides a row's class from its own fields and `context`. A caller that has read the row's `text` may pass it. */
 export function classifyTransaction(

@@ -1,42 +1,59 @@
+import { memoize } from '../memoize';
 import { HOME_CURRENCY } from '../money';
 import { createPhraseFinder, createPhrasePattern, splitWords } from './phrasePatterns';
+import type { RowText } from './readRowText';
 import type { ClassifiableRow } from './types';
 import {
   EXCHANGE_PHRASES,
   FEE_PHRASES,
+  INTRODUCTORY_WORDS,
   LOAN_PHRASES,
   NON_TAXABLE_PHRASES,
   OWN_ACCOUNT_PHRASES,
   REFUND_PHRASES,
   SALE_PHRASES,
+  TOPIC_WORDS,
 } from './vocabulary';
 
 type SubjectKind = 'exchange' | 'nonTaxable' | 'loan' | 'ownAccount' | 'refund' | 'fee' | 'sale';
 
 export interface Subject {
-  kind: SubjectKind;
+  /** `topic`: the phrase follows the name of some work, as in `виготовлення вивіски «Обмін валют»`. */
+  kind: SubjectKind | 'topic';
   /** Only introductory words precede the phrase, so it names the payment itself and not a topic of the work. */
   isLeading: boolean;
 }
 
-const INTRODUCTORY_WORD_PATTERN = createPhrasePattern([
-  'перерах*|зарах*|нарах*|переказ*|списан*|надходж*|надан*|видач*|виплат*|отриман*|виведен*|внесен*|поповнен*',
-  'перечисл*|зачисл*|перевод*|предоставл*|выплат*|кошт*|грош*|средств*|сум[аи]|гривн*|грн?|екв*|транш*|операці*',
-  "частков*|частичн*|повн[еа]|достроков*|вільн*|обов'язков*|безвідс*|безпроц*|беспроц*|поворотн*|фінансов*|банківськ*",
-  'згідно|зг|согласно|за|по|від|от|для|на|з|до|дог*|заяв*|лист*|narr|partial|full|transfer|payment|card|purchase|proceeds|from|of|under',
-]);
+const INTRODUCTORY_WORD_PATTERN = createPhrasePattern(INTRODUCTORY_WORDS);
+
+const isIntroductoryWord = memoize((word: string) => INTRODUCTORY_WORD_PATTERN.test(word));
+
+const ACTION_NOUN_PATTERN = /^(?!поверн).+(ння|ція|ние|ция)$/;
+const TOPIC_WORD_PATTERN = createPhrasePattern(TOPIC_WORDS);
+
+/** A preposition must follow a content word: in `заява про продаж валюти` it follows a document of the payment. */
+function namesWork([firstWord = '', ...otherWords]: string[]): boolean {
+  return ACTION_NOUN_PATTERN.test(firstWord) || otherWords.some((word) => TOPIC_WORD_PATTERN.test(word));
+}
+
+/** The words before `index` in the purpose that are neither introductory nor part of the counterparty's name. */
+export function listPrecedingContentWords({ purpose, party }: RowText, index: number): string[] {
+  return splitWords(purpose.slice(0, index)).filter((word) => !isIntroductoryWord(word) && !party.words.includes(word));
+}
 
 function createSubjectFinder(exchangePhrases: string[]) {
   // Longer readings come first: `повернення позики` is a loan, although it starts like a refund.
-  return createPhraseFinder<SubjectKind>({
-    exchange: exchangePhrases,
-    nonTaxable: NON_TAXABLE_PHRASES,
-    loan: LOAN_PHRASES,
-    ownAccount: OWN_ACCOUNT_PHRASES,
-    refund: REFUND_PHRASES,
-    fee: FEE_PHRASES,
-    sale: SALE_PHRASES,
-  });
+  return memoize(
+    createPhraseFinder<SubjectKind>({
+      exchange: exchangePhrases,
+      nonTaxable: NON_TAXABLE_PHRASES,
+      loan: LOAN_PHRASES,
+      ownAccount: OWN_ACCOUNT_PHRASES,
+      refund: REFUND_PHRASES,
+      fee: FEE_PHRASES,
+      sale: SALE_PHRASES,
+    }),
+  );
 }
 
 const SUBJECT_FINDERS = {
@@ -50,11 +67,14 @@ const SUBJECT_FINDERS = {
   },
 };
 
-/** What the folded `purpose` names first. In `оплата за повернення боргу` that is a sale, not a refund. */
-export function findSubject(row: ClassifiableRow, purpose: string): Subject | undefined {
+/** What the purpose names first. In `оплата за повернення боргу` that is a sale, not a refund. */
+export function findSubject(row: ClassifiableRow, text: RowText): Subject | undefined {
   const finders = row.currency === HOME_CURRENCY ? SUBJECT_FINDERS.home : SUBJECT_FINDERS.foreign;
-  const match = row.amountMinor > 0 ? finders.credit(purpose) : finders.debit(purpose);
+  // Purposes that differ only in numbers share a cache entry. An expenditure code, which precedes `;`, is kept.
+  const template = text.purpose.replace(/\d(?!\d*;)/g, '0');
+  const match = row.amountMinor > 0 ? finders.credit(template) : finders.debit(template);
   if (!match) return undefined;
-  const precedingWords = splitWords(purpose.slice(0, match.index));
-  return { kind: match.kind, isLeading: precedingWords.every((word) => INTRODUCTORY_WORD_PATTERN.test(word)) };
+  const contentWords = listPrecedingContentWords(text, match.index);
+  const isTopic = match.kind !== 'sale' && match.kind !== 'fee' && namesWork(contentWords);
+  return { kind: isTopic ? 'topic' : match.kind, isLeading: contentWords.length === 0 };
 }

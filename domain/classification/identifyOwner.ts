@@ -1,3 +1,4 @@
+import { getAccountKind } from './accountKinds';
 import { matchOwnerName, type NameMatch } from './matchOwnerName';
 import type { PartyName } from './parsePartyName';
 import type { ClassifiableRow, Owner } from './types';
@@ -26,4 +27,9 @@ export function identifyOwner(row: ClassifiableRow, party: PartyName, owner: Own
   const evidence = EVIDENCE_BY_NAME_MATCH[matchOwnerName(party, owner.name)];
   // A card transfer can carry the sender's name with the code of the sender's bank.
   return evidence && hasOtherCode ? 'possibleNamesake' : evidence;
+}
+
+/** Whether the other account is certainly the owner's, and not a bank's internal account in the owner's name. */
+export function isOwnAccount(row: ClassifiableRow, evidence: OwnerEvidence | undefined): boolean {
+  return evidence === 'ownIban' || (evidence === 'ownTaxId' && getAccountKind(row.counterpartyIban) === 'client');
 }

@@ -1,31 +1,52 @@
 import { HOME_CURRENCY } from '../money';
 import { getAccountKind } from './accountKinds';
-import type { Subject } from './findSubject';
+import { listPrecedingContentWords, type Subject } from './findSubject';
 import type { OwnerEvidence } from './identifyOwner';
 import { createPhrasePattern } from './phrasePatterns';
 import type { RowText } from './readRowText';
 import type { ClassifiableRow } from './types';
-import { EXCHANGE_ACCOUNT_PHRASES, EXCHANGE_WORDS } from './vocabulary';
+import {
+  EXCHANGE_ACCOUNT_PHRASES,
+  EXCHANGE_WORDS,
+  FOREIGN_RECEIPT_PHRASES,
+  PURCHASE_OBJECT_PHRASES,
+} from './vocabulary';
 
 const ACCOUNT_PATTERN = createPhrasePattern(EXCHANGE_ACCOUNT_PHRASES);
-const ACTION_PATTERN = createPhrasePattern(EXCHANGE_WORDS.actions);
+const SALE_ACTION_PATTERN = createPhrasePattern(EXCHANGE_WORDS.saleActions);
+const PURCHASE_ACTION_PATTERN = createPhrasePattern(EXCHANGE_WORDS.purchaseActions);
 const CURRENCY_PATTERN = createPhrasePattern(EXCHANGE_WORDS.currencies);
+const DETAIL_PATTERN = createPhrasePattern(EXCHANGE_WORDS.details);
+const FOREIGN_RECEIPT_PATTERN = createPhrasePattern(FOREIGN_RECEIPT_PHRASES);
+const PURCHASE_OBJECT_PATTERN = createPhrasePattern(PURCHASE_OBJECT_PHRASES);
 
 /** Only a bank exchanges currency, so the same words from any other counterparty describe something else. */
 export function isExchange(
   row: ClassifiableRow,
-  { party, purpose, isCaption }: RowText,
+  text: RowText,
   subject: Subject | undefined,
   ownerEvidence: OwnerEvidence | undefined,
 ): boolean {
-  if (subject) {
-    if (subject.kind !== 'exchange') return false;
-    const isFromBankAccount = getAccountKind(row.counterpartyIban) === 'bankInternal';
-    return party.isBank || isFromBankAccount || ownerEvidence !== undefined || (isCaption && subject.isLeading);
-  }
-  // A SWIFT receipt can name a correspondent bank as its payer and mention both a sale and a currency.
+  // A fee that follows other words is a detail of the deal.
+  if (subject && subject.kind !== 'exchange' && (subject.kind !== 'fee' || subject.isLeading)) return false;
+  const { party, purpose, isCaption } = text;
+  const isBankOrOwner = party.isBank || ownerEvidence !== undefined;
+  const isFromBankAccount = getAccountKind(row.counterpartyIban) === 'bankInternal';
+  if (!isBankOrOwner && !isFromBankAccount && !isCaption) return false;
+  if (subject?.kind === 'exchange') return isBankOrOwner || subject.isLeading;
+
   const isForeign = row.currency !== HOME_CURRENCY;
-  if ((isForeign && row.amountMinor > 0) || !(party.isBank || ownerEvidence)) return false;
-  if (!party.isCompany && ACCOUNT_PATTERN.test(party.foldedText)) return true;
-  return ACTION_PATTERN.test(purpose) && (isForeign || CURRENCY_PATTERN.test(purpose));
+  const isCredit = row.amountMinor > 0;
+  const isForeignCredit = isForeign && isCredit;
+  if (!subject && !isForeignCredit && !party.isCompany && ACCOUNT_PATTERN.test(party.foldedText)) return true;
+
+  const action = (isForeign === isCredit ? PURCHASE_ACTION_PATTERN : SALE_ACTION_PATTERN).exec(purpose);
+  if (!action || PURCHASE_OBJECT_PATTERN.test(purpose)) return false;
+  const isLeading = listPrecedingContentWords(text, action.index).every((word) => CURRENCY_PATTERN.test(word));
+  const hasCurrency = (isForeign && !isCredit) || CURRENCY_PATTERN.test(purpose);
+  if (!hasCurrency) return isLeading && isBankOrOwner && DETAIL_PATTERN.test(purpose);
+  if (isBankOrOwner && !isForeignCredit) return true;
+  // Clients' payments also arrive from transit accounts and correspondent banks, and can mention a currency.
+  if (isForeignCredit) return isLeading && party.isBank && !FOREIGN_RECEIPT_PATTERN.test(purpose);
+  return isLeading && (isFromBankAccount || !party.foldedText);
 }

@@ -2,7 +2,7 @@ import { memoize } from '../memoize';
 import { replaceLatinHomoglyphs } from '../text';
 import { parsePartyName, type PartyName } from './parsePartyName';
 
-/** `similar`: the surname matches and the rest neither confirms nor rules out the owner. */
+/** `similar`: one part of the name matches and the rest neither confirms nor rules out the owner. */
 export type NameMatch = 'full' | 'initials' | 'similar' | 'none';
 
 // prettier-ignore
@@ -61,6 +61,27 @@ function hasSameConsonants(word: string, ownerWord: string): boolean {
   return compareKeys(word, ownerWord, (key, ownerKey) => removeVowels(key) === removeVowels(ownerKey));
 }
 
+/** True for the grammatical cases of a name: `Сергій`, `Сергія`, `Сергію`. */
+function hasSameStem(word: string, ownerWord: string): boolean {
+  const removeEnding = (key: string) => key.replace(/(oho|omu|[aeiou]+)$/, '');
+  return compareKeys(word, ownerWord, (key, ownerKey) => removeEnding(key) === removeEnding(ownerKey));
+}
+
+/** Requires the patronymic: without it, the genitive of `Іванов Олександр` is also a woman's name. */
+function isInflectedFullName(words: string[], ownerWords: string[]): boolean {
+  if (words.length < 3 || words.length !== ownerWords.length) return false;
+  return (
+    /(ич[ау]|н[иіые])$/.test(words[words.length - 1]) &&
+    words.every((word, index) => hasSameStem(word, ownerWords[index]))
+  );
+}
+
+/** A card transfer can show a first name and the surname's initial: `Сергій Т.` */
+function hasAbbreviatedSurname(words: string[], ownerSurname = '', ownerFirstName = ''): boolean {
+  if (words.length !== 2 || !isInitial(words[1])) return false;
+  return isSameWord(words[0], ownerFirstName) && isWordOrAbbreviation(words[1], ownerSurname, false);
+}
+
 /** The profile holds the surname first. A double surname is hyphenated. */
 const splitOwnerName = memoize((ownerName: string) => {
   const { words, foldedText } = parsePartyName(ownerName);
@@ -68,10 +89,10 @@ const splitOwnerName = memoize((ownerName: string) => {
   return { surnameWords: words.slice(0, surnameWordCount), givenWords: words.slice(surnameWordCount) };
 });
 
-export function matchOwnerName(party: PartyName, ownerName: string): NameMatch {
-  // «ПП» stands for a private enterprise, and formerly stood for a sole proprietor.
-  if (party.isCompany && !party.foldedText.startsWith('пп ')) return 'none';
+function compareNames(party: PartyName, ownerName: string): NameMatch {
+  if (isInflectedFullName(party.words, parsePartyName(ownerName).words)) return 'full';
   const owner = splitOwnerName(ownerName);
+  if (hasAbbreviatedSurname(party.words, owner.surnameWords[0], owner.givenWords[0])) return 'similar';
   const givenWords = party.words.filter((word) => !owner.surnameWords.some((surname) => isSameWord(word, surname)));
   const surnameWordCount = party.words.length - givenWords.length;
   if (surnameWordCount === 0 || surnameWordCount !== owner.surnameWords.length) return 'none';
@@ -83,4 +104,17 @@ export function matchOwnerName(party: PartyName, ownerName: string): NameMatch {
     return pairs[0].some(isInitial) ? 'initials' : 'full';
   }
   return pairs.every(([word, ownerWord]) => hasSameConsonants(word, ownerWord)) ? 'similar' : 'none';
+}
+
+/** The name without the note, bank or address that can follow it: `Тестенко Сергій (monobank)`. */
+const parseLeadingName = memoize((foldedText: string) =>
+  parsePartyName(/[a-zа-яіїєґ][^(,/\d]*/.exec(foldedText)?.[0] ?? ''),
+);
+
+export function matchOwnerName(party: PartyName, ownerName: string): NameMatch {
+  // «ПП» stands for a private enterprise, and formerly stood for a sole proprietor.
+  if (party.isCompany && !party.foldedText.startsWith('пп ')) return 'none';
+  const leadingName = parseLeadingName(party.foldedText);
+  // A comma can also follow the surname.
+  return compareNames(leadingName.words.length > 1 ? leadingName : party, ownerName);
 }

@@ -4,13 +4,13 @@ import { createPhrasePattern, splitWords } from './phrasePatterns';
 import { BANK_PHRASES, SETTLEMENT_PHRASES } from './vocabulary';
 
 const PERSON_TITLE_PHRASES = [
-  'фіз* особ* підпр*|физ* лицо предпр*|(приватний )?підприємець|фо п|фоп|спд( фо)?|флп|іпн|[іи]нн|рнокпп',
-  '(private|individual) entrepreneur|fop|pe|^(від|от|from)',
+  'фіз* особ*( підпр*)?|фізособа|физ* лицо( предпр*)?|(приватний )?підприємець|ф( )?о(( )?п)?|спд( фо)?|флп|чп|ип|іпн|[іи]нн|рнокпп',
+  '(private|individual) entrepreneur|sole proprietor|fop|pe|пані?|mrs?|ms|^(від|от|from|платник|відправник|плательщик|отправитель|payer|sender)',
 ];
 
 const COMPANY_FORM_PHRASES = [
   'товариство з обмеженою відповідальністю|приватне підприємство|((приватне|публічне) )?акціонерне товариство',
-  'тов|тзов|ооо|пп|прат|пат|ат|кп|дп|llc|ltd|inc|corp|gmbh|sarl|bv',
+  'тов|tob|тзов|ооо|пп|прат|пат|ат|кп|дп|llc|ltd|inc|corp|gmbh|sarl|bv',
 ];
 
 const LEGAL_FORM_PATTERN = new RegExp(createPhrasePattern([...COMPANY_FORM_PHRASES, ...PERSON_TITLE_PHRASES]), 'g');

@@ -1,12 +1,13 @@
-export const LETTERS = "a-zа-яіїєґё'";
+/** `а-ґ` spans the Ukrainian and Russian letters. It is short because V8 does not optimize a source above 20 KiB. */
+export const LETTERS = "a-zа-ґ'";
 
 function expandPhrase(phrase: string): string {
-  return phrase.replaceAll('*', `[${LETTERS}]*`).replaceAll(' ', `[^${LETTERS}]{1,40}`);
+  return phrase.replaceAll('*', `[${LETTERS}]*`).replaceAll(' ', `[^${LETTERS}]+`);
 }
 
 function compileAsWholeWords(source: string): RegExp {
-  // `\b` treats Cyrillic letters as non-word characters.
-  return new RegExp(`(?<![${LETTERS}])(?:${source})(?![${LETTERS}])`);
+  // `\b` treats Cyrillic letters as non-word characters. The lookahead skips digits and punctuation in one step.
+  return new RegExp(`(?<![${LETTERS}])(?=[${LETTERS}])(?:${source})(?![${LETTERS}])`);
 }
 
 function joinPhrases(phrases: readonly string[]): string {

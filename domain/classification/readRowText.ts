@@ -1,9 +1,21 @@
-import { foldText } from '../text';
+import { foldText, replaceLatinHomoglyphs } from '../text';
 import { parsePartyName, type PartyName } from './parsePartyName';
 import type { ClassifiableRow } from './types';
 
 /** A card statement can name the payer in its caption alone. */
-const SENDER_CAPTION_PATTERN = /^(?:Від|От|From): .+/;
+const SENDER_CAPTION_PATTERN = /^(?:(?:Від|От|From): |Від [А-ЯІЇЄҐ]).+/;
+
+/** After a number, the sign is a percentage. */
+const INTEREST_SIGN_PATTERN = /%(?<!\d ?%)%?/;
+const CYRILLIC_PATTERN = /[а-я]/;
+/** `foldText` keeps a word without any Cyrillic letter, such as `KAPTKY`. With `i`, this would match `iPay`. */
+const HOMOGLYPH_WORD_PATTERN = /\b[abcehkmoptxy]{2,}\b/g;
+
+function normalizePurpose(description: string): string {
+  // Phrases consist of words, so the signs that banks write for interest and currency are spelled out.
+  const purpose = description.replace(INTEREST_SIGN_PATTERN, ' відсотки ').replace(/[$€£]/, ' валюти ');
+  return CYRILLIC_PATTERN.test(purpose) ? purpose.replace(HOMOGLYPH_WORD_PATTERN, replaceLatinHomoglyphs) : purpose;
+}
 
 /** A row's text, folded once for all the rules that read it. */
 export interface RowText {
@@ -18,11 +30,8 @@ export interface RowText {
 export function readRowText(row: Pick<ClassifiableRow, 'counterparty' | 'description'>): RowText {
   const party = parsePartyName(row.counterparty || (SENDER_CAPTION_PATTERN.exec(row.description)?.[0] ?? ''));
   const description = foldText(row.description);
-  // Phrases consist of words, so the signs that banks write for interest and currency are spelled out.
-  const purpose = description.replace('%%', ' відсотки ').replace(/[$€£]/, ' валюти ');
-  if (party.isCompany) {
-    return { party, description, purpose: purpose.replace(party.foldedText, ''), isCaption: false };
-  }
-  const isCaption = !description || description.startsWith(party.foldedText);
-  return { party, description, purpose: purpose || party.foldedText, isCaption };
+  const isCaption = !party.isCompany && (!description || description.startsWith(party.foldedText));
+  // A bank can put the start of its caption in the counterparty field, so a caption keeps that text.
+  const purpose = isCaption ? description || party.foldedText : description.replace(party.foldedText, '.');
+  return { party, description, purpose: normalizePurpose(purpose), isCaption };
 }

@@ -1,22 +1,44 @@
 // The Ukrainian, Russian and English phrases of payment purposes. `createPhrasePattern` defines the syntax.
 
 const CURRENCY_NOUN =
-  '(валют*|вал|ів|інвалют*|currency|fx|usd|eur|gbp|pln|chf|cad|дол|долар*|доллар*|євро|евро|фунт*|злот*|франк(ів|и|ов))';
-const FOREIGN_CURRENCY = `((ін|іноз*|иностр*|безгот*|кошт*|[ву] сумі|foreign) ){0,3}${CURRENCY_NOUN}`;
-const FOREIGN_ACCOUNT = '(доларов*|євров*|валютн*|долларов*|usd|eur) (рахун*|сч[её]т*|account)';
-const HOME_ACCOUNT = '(гривнев*|гривен*|uah|hryvnia) (рахун*|сч[её]т*|account)';
+  '(валю*|вал|ів|[іи]нвал(ют*)?|currency|fcy|fx|usd|eur|euros?|dollars?|gbp|pln|chf|cad|долл?|долар*|доллар*|євро|евро|фунт*|злот*|франк(ів|и|ов))';
+const FOREIGN_CURRENCY = `(([іи]н|іноз*|иностр*|безгот*|безнал*|кошт*|[ву]( сумі)?|foreign) ){0,3}${CURRENCY_NOUN}`;
+const FOREIGN_ACCOUNT = '(доларов*|євров*|валютн*|долларов*|usd|eur) (рах*|сч[её]т*|карт*|account)';
+const HOME_ACCOUNT = '(гривнев*|гривен*|uah|hryvnia) (рах*|сч[её]т*|карт*|account)';
 /** Any adjective or participle in the genitive, as in `повернення гарантійного платежу`. */
 const ADJECTIVE = '*(ого|ої|их|ой|ых)';
 const CONTRACT = '(дог*|угод*)';
 const LOAN =
-  '(позик[аиуо]*|позичк*|позичен* кошт*|мікропозик*|за[её]м|займ[ау]?|(мікро)?кредит(у|ом|а)?|овердрафт*|транш(у|а)? кредит*)';
-const LOAN_CONTRACT = `(кредитн* (${CONTRACT}|кошт*|ліні*|ліміт*|средств*|лини*)|кред ${CONTRACT}|${CONTRACT} ((про|надання|безвідс*|безпроц*|поворотн*|беспроц*) ){0,3}${LOAN})`;
-const REFUND = '(поверн*|поверта*|повер|пов( ня)?|возвр*)';
+  '(поз[иі]к[аиуо]*|позиці|позичк*|позичен* (кошт*|грош*)|мікропозик*|за[её]м|займ[ау]?|за[её]мн* средств*|ссуд[аыу]|(мікро)?кредит(у|ом|а|ів)?|овердр?|овердрафт*|overdraft|po[sz][yi]k[ayi])';
+const LOAN_CONTRACT = `(кред(итн*|ит)? (${CONTRACT}|кошт*|транш*|лін*|лім*|заборг*|средств*|лини*|лимит*)|(?<=(по|за|зг*) )кд|credit (line|facility|repayment)|${CONTRACT} ((про|надання|безвідс*|безпроц*|поворотн*|беспроц*|${ADJECTIVE}) ){0,3}${LOAN})`;
+const DEBT_BY_RECEIPT = '(борг*|долг*|кошт*) (за|по|зг*) р[оа][зс]писк*';
+const LOAN_ACTION =
+  '((авто)?погаш*|погас*|закритт*|відда[юв]|отда[юл]|оказан*|[ос]плат*|опл|надан*|видач*|выдач*|предоставлен*|отриман*)';
+const AID = '((фін)?доп(ом*| г[аиу])?|(фин)?пом(ощ*)?|dopomo*)';
+const REPAYABLE = '(повор*|пов|зворотн*|возвратн*|возвр|povorotn*)';
+const REFUND = '(пов(ерн*|ерта*|рен*|ен+ення|ерен+я|ер| ня)?|возвр*|вернул*|povern*|vozvrat)';
 const REFUND_CAUSE =
-  '(помилк*|надмір*|надлишк*|зайво|невірн*|невикорист*|подвійн*|незарах*|переплат*|ошибоч*|излишн*|неиспольз*|плат* (інстр*|доруч*|докум*)|п [ді]|без (виконан*|исполнен*))';
+  '(помилк*|помил|надмір*|надм|надлишк*|зайво|невірн*|невикорист*|подвійн*|незарах*|переплат*|ошиб*|излишн*|неиспольз*|плат* (інстр*|доруч*|докум*)|п [ді]|без (виконан*|исполнен*))';
+const CANCELLATION = '(скасуван*|відмін[аи]|анулюван*|отмен[аы]|cancell?ation)';
+const OPERATION = '(операц*|покупк*|плат*|переказ*|перевод*|тран[сз]акц*|оплат*|списан*|авторизац*)';
 
 /** Follows a noun that stands alone, so that `кредит згідно договору` matches and `кредит плюс` does not. */
-const NO_FURTHER_NOUN = `(?=$|[.,:;]|\\s[-–—]| ($|(за|по|від|от|на|для|згідно|зг|согласно|відповідно|у|в|з|без|через|of|for|from|to|under|per|ref) ))`;
+const NO_FURTHER_NOUN = `(?=$|\\s?[.,:;/()№#"«\\d]|\\s[-–—]| ($|(за|по|від|от|на|для|до|зг*|согл*|відп*|дог*|у|в|з|із|без|через|банком|продавцем|постачальником|отримувачем|*ed|строком|терміном|сроком|фоп|засновник*|працівник*|due|of|for|from|to|under|per|as|acc*|ref|no|id)( |$)))`;
+
+/** What follows one of these is the topic of some work, as in `стаття про кредити`. */
+export const TOPIC_WORDS = ['про|щодо|стосовно|питан*|тему|вопрос*|about|regarding'];
+
+/** Words that can precede the subject of a payment without becoming the subject themselves. */
+export const INTRODUCTORY_WORDS = [
+  'перерах*|зарах*|нарах*|переказ*|(авто)?спис*|переміщ*|перемещ*|надходж*|надан*|видач*|виплат*|отриман*|виведен*|внес*|поповнен*|утриман*',
+  'розрахун*|бізнес|здійснен*|проведен*|виконан*|погаш*|відшкодуван*|фінансуван*|доручен*|скасован*|розірван*|коригуван*|корректировк*|booking|order|ticket',
+  'пополнен*|выдач*|перечисл*|зачисл*|перевод*|предоставл*|выплат*|поступл*|получен*|плат[іе]ж*|переплат*|використан*|резерв*|операц*',
+  'кошт*|грош*|средств*|сумм?[аиы]|грив*|грн?|uah|[еэ]кв|[еэ]кв[іи]в*|транш*|частин[аи]|решт[аи]|залиш*|клієнт*|фоп|фін|фин',
+  // Adjectives, by their endings.
+  '*([^аеиіоуя\\s]н|ов|ськ)(ий|ій|а|е|і|у|ого|ої|их|ый|ая|ое|ые|ой|ых)|*(ed|al|ary|ly)|частк*|безвідс*|безпроц*|беспроц*|(перш|друг|трет)(ий|ій|а|я)',
+  'згідно|зг|согласно|за|по|від|от|для|на|з|до|[ву]|рахун(ок|ку)|кредитуван*|дог*|заяв*|лист*',
+  'customer|client|shareholder|narr|rfb|roc|full|transfer|payment|card|purchase|merchant|proceeds|funds|from|of|for|under|the',
+];
 
 export const SETTLEMENT_PHRASES = [
   '(інтернет)?[еэ]квайр*|acquiring|cmps|мерчант*|pos термінал*',
@@ -28,18 +50,35 @@ export const SETTLEMENT_PHRASES = [
 /** Names what was sold or done, or the document of a sale. */
 export const TRADE_PHRASES = [
   'за ((надані|виконані|поставлен*|проданий) )?(товар*|послуг*|робот*|ремонт*|лікуван*|навчан*|услуг*|работ*)|(згідно|зг) (з )?рах*',
-  'акт(у|а|ом|ів)?|інвойс*|invoice*|inv|services?|замовлен*|заказ*|накладн*',
+  'акт(у|а|ом|ів)?|інвойс*|invoice*|inv|services?|замовлен*|заказ*|накл(адн*)?|за (кредитний )?договір',
+  'кредитн(ими|ою) (кошт*|карт*)',
+  // An invoice number is shorter than an account number.
+  '(рах*|сч[её]т*)(?=[\\s.№]{1,4}\\d{1,6}(?!\\d))',
   'виручк*|выручк*|виторг*|[ву] (оплату|розстрочку)|споживч*|покуп(ець|ц*)|частинами|(товарн*|комерційн*) кредит*',
-  'розробк*|консульт*|підготовк*|супров*|аналіз*|development|consulting|drafting|milestone',
+  'розробк*|консульт*|підготовк*|супров*|аналіз*|висновок|переклад*|оцінк*|експертиз*|складан*|перевірк*|аудит*',
+  'реклам*|дизайн*|верстк*|агентськ*|разработк*|составлен*|оценк*|анализ*',
+  'development|consulting|drafting|review|design|milestone|analytics|integration|module|software|api|app|ui',
   ...SETTLEMENT_PHRASES,
 ];
 
+const PERIOD =
+  'кв(арт|[^а-яі]|$)|[іi]+\\s|міс|мес|рік|год(?!ин)|півр|період|січ|лют|берез|квіт(ен|н)|трав(ен|н)|черв|лип|серп|верес|жовт|листоп|груд';
+
+/** `за` before a noun names what was bought, unless the noun is a period, a document, a term of the deal or a loan. */
+const PURCHASE_OBJECT = `за (?!${PERIOD}|дог|угод|контракт|кред|кд|програм|заяв|доруч|розпис|позик|овердрафт|транш|курсом|грив|дол|валют|комерц|вирах|мінус|прода[нж]|куп|операц|повернут|повернени)[а-яіїєґ]*`;
+
+export const PURCHASE_OBJECT_PHRASES = [PURCHASE_OBJECT];
+
+/** Such aid is income, also when the prefix is typed as a separate word. */
+const NON_REPAYABLE = '(без|не)( )?(повор*|зворотн*|возвратн*)|не підлягає поверненню|non (refundable|repayable)';
+
 export const SALE_PHRASES = [
   'оплат*|опл|сплат*|(перед|пред|до)о?плат*|аванс*|гонорар*|payment for',
-  // Non-repayable aid is income, also when its prefix is typed as a separate word.
-  '(без|не) (поворотн*|зворотн*|возвратн*)',
+  `^${PURCHASE_OBJECT}`,
+  'обслуговуван*|обслуживан*|страхуван*|доставк*|оренд[аиу]|аренд[аыу]|налаштуван*',
+  NON_REPAYABLE,
   // A state institution cites an expenditure code, such as `2240;`, when it pays a supplier.
-  'кекв|(?<!\\d)(22|31)\\d\\d(?=;)',
+  'кекв|(?<=(?<!\\d)(22|31)\\d\\d;[\\d;\\s]{0,12})*',
   ...TRADE_PHRASES,
 ];
 
@@ -49,107 +88,148 @@ export const FOREIGN_RECEIPT_PHRASES = [
   'payoneer|пайонір|(transfer)?wise|paypal|upwork|deel|fiverr',
 ];
 
+/** `оплата за продану валюту` starts like a sale of goods. */
+const PAYMENT_FOR = '([ос]плат* (за )?)?';
+
 const CONVERSION_PHRASES = [
-  `(конвертац*|конверсі*|обмін*|обмен*) ((на|в|у) )?(${FOREIGN_CURRENCY}|гривн*)`,
-  `конвертаці[яї]( кошт*|${NO_FURTHER_NOUN})|конверсійн* операц*|валютно обмінн*|валютообмінн*|у?мвру?|міжбанку?|міжбанківськ* (валютн* )?ринк*`,
-  '(currency|fx) (exchange|conversion)|(spot|спот) (usd|eur|gbp|pln|chf|cad)',
+  `(конверт(ац|ов|ув)*|конверс*|обмін*|обмен*) ((на|в|у) )?(${FOREIGN_CURRENCY}|гривн*)`,
+  `конвертац[іи][яї]( кошт*| средств|${NO_FURTHER_NOUN})|конверсійн* операц*|валютно обмінн*|валютн* (угод*|сделк*)|валютообм*|у?мвру?|м[іе]жбанк[уе]?|міжбанківськ* (валютн* )?ринк*`,
+  '(currency|fx|foreign) (exchange|conversion|deal|trade)|(spot|спот) (usd|eur|gbp|pln|chf|cad)',
   `купівл* продаж* ${FOREIGN_CURRENCY}`,
 ];
 const CURRENCY_SALE_PHRASES = [
   ...CONVERSION_PHRASES,
-  `((виручк*|выручк*) (від|от) )?(продаж*|продан*|прод|sale of) ${FOREIGN_CURRENCY}`,
+  `${PAYMENT_FOR}((виручк*|выручк*) (від|от) (вільн* )?)?(обмін*|конвертац*|продаж*|продан*|прод|реалізац*|sale of) ${FOREIGN_CURRENCY}`,
   '(currency|fx) sale|^продаж uah',
 ];
 const CURRENCY_PURCHASE_PHRASES = [
   ...CONVERSION_PHRASES,
-  `(купівл*|куплен*|придбан*|purchase of) ${FOREIGN_CURRENCY}`,
-  'валют* (куплен*|придбан*)|покупк* (иностр* )?валют*|(currency|fx) purchase',
+  `${PAYMENT_FOR}(купівл*|куплен*|куп|придбан*|покупк*|приобретен*|purchase of) ${FOREIGN_CURRENCY}`,
+  'валют* (куплен*|придбан*)|(currency|fx) purchase',
 ];
 
 /** A sale can only credit hryvnias or debit foreign currency, and a purchase the reverse. */
 export const EXCHANGE_PHRASES = {
   homeCredit: [...CURRENCY_SALE_PHRASES, `(з|із|с|from) ${FOREIGN_ACCOUNT}`],
-  foreignDebit: [...CURRENCY_SALE_PHRASES, '(на|для) продаж*', `(на|to) ${HOME_ACCOUNT}`],
+  foreignDebit: [...CURRENCY_SALE_PHRASES, '(валют* )?(на|для) продаж*', `(на|to) ${HOME_ACCOUNT}`],
   homeDebit: [...CURRENCY_PURCHASE_PHRASES, `(на|to) ${FOREIGN_ACCOUNT}`],
   foreignCredit: [...CURRENCY_PURCHASE_PHRASES, `(з|із|с|from) ${HOME_ACCOUNT}`],
 };
 
-/** In a bank's own text, one of each in any order names an exchange. */
+const CONVERSION_ACTIONS = 'конверт(ац|ов|ув)*|конверс*|[еэ]кв[іи]вал*|обмін*|обмен*|conver*|exchanged?|fx|forex';
+
+/** In a bank's own text, an action and a currency in any order name an exchange. */
 export const EXCHANGE_WORDS = {
-  actions: [
-    'прода*|реалізац*|купівл*|куплен*|придбан*|конверт*|конверс*|еквівалент*|обмін*|обмен*|sale|sold|sell|bought|conversion|exchange',
+  saleActions: [
+    CONVERSION_ACTIONS,
+    'прод|прода*|реалізац*|(за|по) курс(ом|у)|(грн?|грив*) ([еэ]кв|за)|sale|sold|sell',
+    // The same deal from the bank's side.
+    'викуп*|(купівл*|куплен*|придбан*|покупк*) (банком|грив*|(* )?у клієнт*)',
   ],
+  purchaseActions: [CONVERSION_ACTIONS, 'куп|купівл*|куплен*|придбан*|buy|bought|(usd|eur) purchase$'],
   currencies: [CURRENCY_NOUN],
+  /** What a bank states about a deal. */
+  details: ['курс*|rate|заяв*|у?мвру?|usd|eur|gbp|pln|chf|cad|валют[иы]|гривнев*|конверс*|конвертац*'],
 };
 
-export const REPAYABLE_AID_PHRASES = [
-  '(фін* )?(доп(омог*|ом)?|помощ*) ((на )?(поворотн*|зворотн*|возвратн*)|(що )?підлягає поверненню)',
-  `(${REFUND} (частин* |${ADJECTIVE} ){0,2})?(поворотн*|поворот|повор|пов|зворотн*|возвратн*) ((безвідс*|безпроц*|беспроц*|фін*|фин*) ){0,3}((фін)?доп(омог*|ом)?|(фин)?помощ*)`,
+const REPAYABLE_AID_PHRASES = [
+  `(ф[іи]н* )?${AID} ((на |ф[іи]н* )?${REPAYABLE}|(що |яка )?підлягає поверненню|позик[аи]|(з|із|на умовах) повернен*${NO_FURTHER_NOUN})`,
+  // Only aid that is repaid can be temporary or free of interest.
+  `(тимчасов*|безвідс*|безпроц*|временн*|беспроц*) ф[іи]н* ${AID}`,
+  `(${REFUND} (частин* |${ADJECTIVE} ){0,2})?${REPAYABLE} ((безвідс*|безпроц*|беспроц*|ф[іи]н*|матер*|fin*) ){0,3}${AID}`,
+  '((return|repayment) of )?(?<!non.)(repayable|refundable) (financial )?(aid|assistance)',
 ];
 
 export const LOAN_PHRASES = [
-  ...REPAYABLE_AID_PHRASES,
-  '[ву] (борг|позику|долг)',
-  `${REFUND} (фін* доп(омог*|ом)?|фіндоп(омог*|ом)?|фин* помощ*|финпомощ*)|(${REFUND} )?б?пфд`,
-  `(${REFUND}|погаш*|[ос]плат*|надан*|видач*|выдач*|предоставлен*|отриман*) ((за|по|згідно|зг|з|частин*|тіла|тела|основн*|борг*|долг*|заборг*|задолж*|сум*|кошт*|безвідс*|${ADJECTIVE}) ){0,5}(${LOAN_CONTRACT}|${LOAN})`,
+  `(${LOAN_ACTION} ((за|по|зг*|согл*|з|дог*|про|надання|частин*) ){0,5})?(${REPAYABLE_AID_PHRASES.join('|')}|б?пфд|вфп)`,
+  '[ву] (борг|позику|долг)|позича[юєе]*|позичи(в|ла)|взаймы',
+  `(${REFUND}|погаш*) (частин* |${ADJECTIVE} ){0,2}(ф[іи]н* ${AID}|фіндоп*|финпом*|б?пфд|${DEBT_BY_RECEIPT})`,
+  `(${REFUND}|${LOAN_ACTION}) ((за|по|зг*|согл*|[зву]|част*|транш*|тіла|тела|осн*|борг*|долг*|заборг*|задолж*|сум*|кошт*|внеск*|платеж*|средств*|безвідс*|${ADJECTIVE}) ){0,5}(${LOAN_CONTRACT}|${LOAN})`,
   LOAN_CONTRACT,
-  `(${LOAN}|(interest free |(short|long) term )?loan)${NO_FURTHER_NOUN}`,
-  '((short|long) term )?loan (disbursement|repayment|agr*|principal)|(repayment|disbursement) of (the )?loan',
+  `(видач*|надан*|погаш*) транш*|т[іе]л[оа] ${LOAN}|погаш* (тіла|тела)|транш* кредит*`,
+  `(${LOAN}|(interest free |(short|long) term |business )?loan)${NO_FURTHER_NOUN}`,
+  '((short|long) term )?loan (disburs*|repay*|return|agr*|contract|principal|tranche|drawdown|proceeds|instal*)',
+  '(repayment|disbursement|return|refund|provision|granting) of (the |a )?loan',
 ];
 
-/** In a loan's purpose, `за` normally cites its contract. Before any other noun it may name what a customer bought. */
-export const PURCHASE_OBJECT_PHRASES = ['за (?!дог|угод|кред|кд|програм|заяв|розпис|позик|овердрафт|транш)[а-яіїєґ]*'];
+/** Only a financial institution grants credit, so such a payment to the owner settles a customer's purchase. */
+export const CREDIT_PURCHASE_PHRASES = ['^[ос]плат* ((за|по|зг*|з|дог*) ){0,3}кред*'];
+
+/** Starts the clause that says what borrowed money will be spent on. */
+export const GOAL_PHRASES = ['для|на|з метою'];
+
+/** A bank's caption for a cancelled card payment; the merchant's name follows it. */
+export const CANCELLATION_CAPTION_PHRASES = [`${CANCELLATION}(?=$|\\s?[.:]|\\s[a-z])`];
 
 /** A refund that states why the money came back. */
 export const EXPLAINED_REFUND_PHRASES = [
   `${REFUND} ((кошт*|средств*|як|сум*) ){0,2}${REFUND_CAUSE}`,
-  `(скасуван*|відмін[аи]|отмен[аы]|cancell?ation)(?=$|[.:]| (операц*|покупк*|плат*|переказ*|тран[сз]акц*|оплат*|списан*))`,
-  '(помилков*|ошибочн*) (отриман*|зарахован*|перерахован*|сплачен*|полученн*|перечисленн*)',
-  'сторно|сторнуван*|reversal|chargeback|чарджбек|credit (voucher|note)',
+  `(${CANCELLATION}|відхилен*|скасован*|невиконан*|отклон*) (картков* )?${OPERATION}`,
+  `${OPERATION} (відхилено|скасовано|повернуто|повернено|не виконано|отклон[её]н|возвращ[её]н)`,
+  '(помилков*|надмір*|зайво|ошибочн*|излишне) (отриман*|зарах*|перерах*|сплач*|полученн*|перечисл*|уплач*)',
+  'не (зараховано|зачислено)',
+  'реверс операц*|рефанд|money back|purchase return|(відшкодуван*|перерах*) переплати|retn|rejt',
+  `(reversal|chargeback|credit note)${NO_FURTHER_NOUN}`,
+  'сторно|сторнуван*|чарджбек|credit voucher|(payment|transaction) (reversed|rejected)',
 ];
 
 /** Shows that a credit worded as a refund settles the owner's own sale. */
 export const OWN_SALE_PHRASES = [
-  '(торговц*|продавц*)|(надан*|виконан*|поставлен*|відвантажен*|реалізован*) (товар*|послуг*|робот*|продукц*)',
+  'борг*|заборг*|долг*|задолж*|прострочен*|торговц*|продавц*',
+  '(?<!не )(надан*|виконан*|поставлен*|відвантажен*|реалізован*) (товар*|послуг*|робот*|продукц*)',
   ...SETTLEMENT_PHRASES,
 ];
 
 export const REFUND_PHRASES = [
   ...EXPLAINED_REFUND_PHRASES,
-  `${REFUND} ((частин*|залишк*|ден|${ADJECTIVE}) ){0,2}(кошт*|грош*|средств*|денег|сум*|плат*|оплат*|(перед|пред)о?плат*|аванс*|товар*|покупк*|переказ*|завдатк*|вартост*|стоимост*|різниц*|застав*|забезпечен*|внеск*|коміс*|комисс*|квитк*|билет*|покупц*|покупател*|клієнт(у|ам))`,
-  `(повернення|поверн(ут|ен)о|возврат|refund(ed)?)${NO_FURTHER_NOUN}`,
-  'refund(ed)? (payment|order|invoice)|(*payment|order|subscription|fee) refund$|return of (funds|payment)|(returned|rtn) (your )?payment|payment returned',
+  ...CANCELLATION_CAPTION_PHRASES,
+  `${REFUND} ((част*|залишк*|остатк*|ден|гарант*|раніше|ранее|двічі|повторно|${ADJECTIVE}) ){0,3}(д( )?[кс]|замовлен*|заказ*|абонплат*|брон*|кош*|kosht*|замовник*|депозит*|задатк*|залог*|перевод*|грош*|средств*|денег|сум*|плат*|оплат*|(перед|пред)о?плат*|аванс*|товар*|покупк*|переказ*|завдатк*|вартост*|стоимост*|різниц*|застав*|забезпечен*|внеск*|коміс*|комисс*|квитк*|билет*|покупц*|покупател*|кл[іи][єе]нт(у|ам|ці|ке|ові))`,
+  '((відшкодуван*|компенсац*) ((кошт*|вартост*|клієнт*|покупц*) ){0,2}|кошт* |^)за (повернут*|повернени*|бракован*|неякісн*|ненадан*)',
+  `(поверн(ен+я|уто|ено)?|повертаємо|возврат|povernen*|refund(ed)?)${NO_FURTHER_NOUN}`,
+  // A word in Latin letters is the merchant's name.
+  '(повернення|возврат)(?=\\s[a-z])',
+  'refund(ed)? (payment|order|invoice)|(*payment|order|subscription|fee) refund$',
+  'reimbursement of overpa*|(return(ed)?|rtn) (of )?((your|unused) )?(funds|*payment|advance|transfer|wire)|(payment|funds|transfer) return(ed)?',
+];
+
+/** A credit from the Treasury or the tax service without any of these words may pay for a purchase. */
+export const TAX_REFUND_PHRASES = [
+  `${REFUND}|${REFUND_CAUSE}|refund|відшкодуван*|висновк*|подат(ок|к[уі]в?)|налог*|зб(ір|ору)|внес*|[єе]п|[єе]св|вз|пдфо`,
 ];
 
 export const NON_TAXABLE_PHRASES = [
   '([ос]плат* )?((нарах*|начисл*) )?(відсотк*|процент*|проц) (на|за|по|згідно) ((дог*|середн*|строков*|банківськ*) ){0,2}(залиш*|остат*|депозит*|вклад*|позик*)',
   '(нарах*|капіталіз*|начисл*) (відсотк*|процент*)(?! (від|от|з) )|interest (on|paid|payment|earned)',
   `(кешбек*|кешбэк*|кэшб[еэ]к*|cashback)${NO_FURTHER_NOUN}`,
-  `дивіденд*|дивиденд*|dividends?|страхов* (відшкодуван*|виплат*|возмещен*)|(мікро)?грант(у|и)?${NO_FURTHER_NOUN}`,
+  `дивіденд*|дивиденд*|dividends?${NO_FURTHER_NOUN}|страхов* (відшкодуван*|виплат*|возмещен*)|(мікро)?грант(у|и)?${NO_FURTHER_NOUN}`,
 ];
 
 /** Bank interest is the one kind of non-taxable credit that needs no confirmation. */
-export const INTEREST_PHRASES = ['відсотк*|процент*|проц|interest'];
+export const INTEREST_PHRASES = ['відсот(ок|к(и|ів|ами))|процент(и|ів|ы|ов)?|проц|interest'];
 
 export const FEE_PHRASES = [
-  'коміс*|комисс*|ком|винагор* банк*|fees?|commission|плата|пен[яі]|штраф*',
+  'коміс*|комисс*|ком|винагор* банк*|fees?|(bank )?charges|commission|плата|пен[яі]|штраф*',
   ...INTEREST_PHRASES,
 ];
 
 /** Captions that a bank writes only for transfers between one client's accounts. */
 export const OWN_ACCOUNT_PHRASES = [
-  '(на|з|із|зі) (чорн*|біл*|платинов*|залізн*|жовт*) карт*|(на|с) (ч[её]рн*|бел*) карт*|(to|from) (the )?(black|white) card',
+  '(на|з|із|зі|поповнен*) (чорн*|біл*|платинов*|залізн*|жовт*) карт*|(на|с) (ч[её]рн*|бел*) карт*|(to|from) (the )?(black|white) card',
   '((на|з|із) (гривнев*|доларов*|євров*)|з) рахун* фоп(?=$| для переказу)',
-  '(між|между) (власн*|своїми|своими|собственн*) (рахунк*|счет*|карт*)|between own accounts',
-  '(на|з|із|зі|поповнен*) (сво[юяє]*|свій|свого|власн*|особист*) ((поточн*|картков*|валютн*) )?(карт*|рахун*)',
-  '(на|со?|пополнен*) (сво[юейи]*|собственн*|личн*) (карт*|сч[её]т*)|(to|from) (my )?own (account|card)',
-  '(розміщен*|поповнен*|повернен*) ((кошт*|на|з|сум*|строков*|банківськ*) ){0,3}(депозит*|вклад(у|н*)?)',
+  '(між|между) ((власн*|сво[їи]ми|мо[їи]ми|собственн*) (рах*|сч[её]т*|карт*)|(рахунками|счетами)(?=$| клі?[єи]| фоп))',
+  '(на|з|із|зі|поповнен*) (сво[юяєї]*|свій|свого|мо[юєї]*|мій|мого|власн*|особист*) ((поточн*|картков*|валютн*|гривнев*|інш*|кредитн*|банківськ*) ){0,2}(карт*|рах*)',
+  '(на|со?|пополнен*) (сво[юейи]*|мо[юей]|моей|моего|собственн*|личн*) (карт*|сч[её]т*)|(собі|себе) на карт*|(переказ|перевод) (собі|себе)',
+  '((to|from|between) (my |your )?)?own (accounts?|cards?)|(to|from|between) my (accounts?|cards?)',
+  '(розміщен*|поповнен*|повернен*) ((кошт*|на|з|сум*|строков*|банківськ*) ){0,3}(депозит*|вклад(у|н*)?)(?! за (?!дог|угод))',
 ];
+
+/** A client's transfer can carry the same words, so they decide the class of a debit only. */
+export const OWN_FUNDS_PHRASES = ['(власн*|особист*) кошт*|(собственн*|личн*) средств*|own funds|^на рахунок фоп$'];
 
 /** Words that raise doubt about a credit that matched no phrase in a position that decides its class. */
 export const AMBIGUOUS_PHRASES = [
   'поверн*|поверта*|возврат*|refund*|позик*|займ[ау]?|кредит(у|ом)?|loan|(?<!безповоротн* )фін* допомог*|кешбек*|роялті|компенсац*',
-  '(власн*|особист*) кошт*|own funds',
+  ...OWN_FUNDS_PHRASES,
 ];
 
 export const CASH_DEPOSIT_PHRASES = [
@@ -158,10 +238,11 @@ export const CASH_DEPOSIT_PHRASES = [
   'інкасац*|інкасован*|cash deposit|через (касу|банкомат|тсо)|термінал* самообслуг*',
 ];
 
-export const CARRIED_BALANCE_PHRASES = ['^#?перенесення залишку'];
-
 /** Counterparty names of the internal accounts through which a bank exchanges currency. */
 export const EXCHANGE_ACCOUNT_PHRASES = [`(продаж*|купівл*) (uah|${FOREIGN_CURRENCY})`];
 
 /** Counterparty names under which a bank posts its own operations. */
-export const BANK_PHRASES = ['*банк|*банку|*bank|пумб', ...EXCHANGE_ACCOUNT_PHRASES];
+export const BANK_PHRASES = [
+  '*банк|*банку|*банка|*bank|пумб|pumb|fuib|райф*|raiffeisen|аваль|приват|privat|ощад|mono|моно|укрсиб|агріколь|agricole',
+  ...EXCHANGE_ACCOUNT_PHRASES,
+];

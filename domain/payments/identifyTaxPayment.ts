@@ -1,3 +1,4 @@
+import { createPhrasePattern, splitWords } from '../classification/phrasePatterns';
 import { memoize } from '../memoize';
 import { TAX_KINDS, type TaxKind } from '../tax/kinds';
 import { foldText } from '../text';
@@ -12,31 +13,43 @@ export interface PayerContext {
   hasEmployees: boolean;
 }
 
-/** `\b` does not match next to Cyrillic letters. */
-function buildWordPattern(alternatives: string): RegExp {
-  return new RegExp(`(?:^|[^а-яіїєґ])(?:${alternatives})(?![а-яіїєґ])`);
-}
-
 const TAX_NAMES: Record<TaxKind, string> = {
-  singleTax: '[єе]дин\\S* ?(?:подат|налог)\\S*|[єе]п',
-  military: '(?:військ|воен)\\S* ?(?:зб|сбор)\\S*|вз',
-  esv: '[єе]дин\\S* ?(?:соц\\S* ?)?(?:внес|взнос)\\S*|[єе]св',
+  singleTax: '[єе]д(ин*)?( )?(под(ат*)?|налог*)|[єе]п|ен(?=$|\\sза)|(single|unified) tax|y?ed[iy]n* podat*',
+  military: '(військ*|війс|воен*)( )?(зб*|сбор*)|в/?з|military (levy|tax|fee|duty)|vi*kov* zbir',
+  esv: '([єе]д(ин*)?( )?(соц*( )?)?|соц*( )?)(внес*|вн|взнос*)|[єе]св|ecb|y?esv|(unified |single )?social contribution',
 };
-const TAX_NAME_PATTERNS = TAX_KINDS.map((kind) => ({ kind, pattern: buildWordPattern(TAX_NAMES[kind]) }));
-const LEADING_TAX_NAME_PATTERN = new RegExp(
-  `^[^а-яіїєґa-z]*(?:[соу]плата )?(?:${Object.values(TAX_NAMES).join('|')}|пдфо)(?![а-яіїєґ])`,
-);
-// «Гук» is also a surname, so the abbreviation counts only before a preposition or a slash-separated name.
-// A bare «Податкова» is the user's own label for the recipient of any tax.
-const TREASURY_PATTERN =
-  /^г?ук(?: [ув] |[ .][^/]*\/|\/)| г?ук ?\/|^(?:державн\S+ |держ\.? ?)?казначейств|казначейськ\S+ служб|дксу|^податкова$/;
-const TAX_OFFICE_PATTERN =
-  /^(?:гу ?|головне управління )?(?:д[пф][сі]|гнс)(?: [ув] | україни|$)|податков\S+ (?:служб|інспекц)/;
-const PAYROLL_PATTERN = buildWordPattern(
-  'пдфо|ндфл|з/?п|(?:зарплат|заробітн|заработн|найман|працівник|співробітник)\\S*|на доходи фіз\\S*|оплат\\S+ праці',
-);
-const OTHER_PAYMENT_PATTERN = buildWordPattern('(?:судов|нерухом|земел|акциз|туристичн)\\S*|додану вартість');
-const FINE_PATTERN = buildWordPattern('штраф\\S*|пен[яіюи]|^[*;| ]*121(?!\\d)');
+const TAX_NAME_PATTERNS = TAX_KINDS.map((kind) => ({ kind, pattern: createPhrasePattern([TAX_NAMES[kind]]) }));
+const ANY_TAX_PATTERN = createPhrasePattern([
+  ...Object.values(TAX_NAMES),
+  'пдфо|ндфл|подат(ок|ку|ки|ків)|налог(а|и|ов)?|податков* (борг*|зобов*)|(туристичн*|[со]плата) зб(ір|ору)|^([соу]плата )?(пдв|ндс)',
+  'до бюджету|[ву] бюджет|tax payment|payment of tax*|(personal )?income tax',
+]);
+/** Words that can precede a tax's name in a payment of that tax. */
+const PAYMENT_WORD_PATTERN = createPhrasePattern([
+  '([соу]|до)пл(ат*|ач*)?|перерах*|перечисл*|погаш*|плат[іе]ж*|аванс*|внес*|взнос*|борг*|недоїмк*|штраф*|пен[яі]',
+  "щомісячн*|обов'язков*|земельн*|акцизн*|бюджет*|кв(артал)?|рік|фоп|з[аі]?|із|по|до|[ву]|payment|of|splata",
+]);
+const TREASURY_PATTERN = createPhrasePattern([
+  // «Гук» is also a surname, so the abbreviation counts only before a preposition, a region or a slash-separated name.
+  '^г?ук(?=\\s[ув]\\s|[\\s.][^/]{0,80}/)|г?ук(?=\\s?/)|^гук (* )?(обл(аст*)?|ки[їє]ві?)',
+  '^((гу|гол*|упр*|главн*|держ*|гос*) ){0,3}(держ|гос)?(казнач|казначейств*)|(держ|гос)?казнач* служб*|(г?у)?дксу?|^guk [uv]|^state treasury',
+  // The user's own label for the recipient of any tax.
+  '^(податкова|налоговая|treasury|((державний|місцевий) |держ)?бюджет( україни)?)$',
+]);
+const TAX_OFFICE_PATTERN = createPhrasePattern([
+  '([гм]у|упр(ав*)?) (д[пф][сі]|гнс)|^гудпс|^(д[пф][сі]|гн[си])($| ([ув]|україни|м|*ої|*ого))',
+  '(податков*|налогов*) (служб*|[іи]нспекц*|адм[іи]н*)|^state tax service',
+]);
+/** Each could also be a surname, part of a company's name or a public seller, so the purpose must name a tax as well. */
+const POSSIBLE_TAX_RECIPIENT_PATTERN = createPhrasePattern([
+  'г?ук|д[пф][сі]|казнач*|податк(ова|и)|налог(овая|и)|бюджет|tax|taxes|treasury|dps|guk',
+  '[мос]?тг|громада|(міськ|сільськ|селищн)* рада|пенсійн* фонд*|пфу',
+]);
+const PAYROLL_PATTERN = createPhrasePattern([
+  'пдфо|ндфл|з/?п|(зарплат|заробітн|заработн|найман|працівник|співробітник)*|на доходи фіз*|оплат* праці',
+]);
+const OTHER_PAYMENT_PATTERN = createPhrasePattern(['(судов|нерухом|земел|акциз|туристичн)*|додану вартість']);
+const FINE_PATTERN = /(?<![а-яіїєґ])(?:штраф|пен[яіюи](?![а-яіїєґ]))|^[*;| ]*121(?!\d)/;
 
 /** «Платник єдиного податку» describes the payer, not the payment. */
 const TAX_STATUS_PATTERN = /платник\S* (?:[єе]дин\S*|[єе]п)/;
@@ -60,7 +73,15 @@ const isTaxRecipientName = memoize((counterparty: string) => {
   return TREASURY_PATTERN.test(name) || TAX_OFFICE_PATTERN.test(name) || findKnownBudgetCode(name) !== undefined;
 });
 
-const startsWithTaxName = memoize((text: string) => LEADING_TAX_NAME_PATTERN.test(foldText(text)));
+const mayBeTaxRecipientName = memoize(
+  (counterparty: string) => !counterparty || POSSIBLE_TAX_RECIPIENT_PATTERN.test(foldText(counterparty)),
+);
+
+const startsWithTaxName = memoize((text: string) => {
+  const foldedText = foldText(text);
+  const index = foldedText.search(ANY_TAX_PATTERN);
+  return index >= 0 && splitWords(foldedText.slice(0, index)).every((word) => PAYMENT_WORD_PATTERN.test(word));
+});
 
 function hasTaxRecipient({ counterparty, description, counterpartyIban, budgetCode }: Row): boolean {
   if (budgetCode || isTaxRecipientName(counterparty)) return true;
@@ -72,7 +93,7 @@ function hasTaxRecipient({ counterparty, description, counterpartyIban, budgetCo
     );
   }
   // Wording counts only where no other recipient is named: «на ЄСВ» to one's own card pays no tax.
-  return startsWithTaxName(counterparty || description);
+  return startsWithTaxName(counterparty) || (mayBeTaxRecipientName(counterparty) && startsWithTaxName(description));
 }
 
 /** Which tax a row pays, given that it is a tax payment. Evidence is taken strongest first. */
