@@ -4,7 +4,7 @@ import { getChecklist } from '@/services/payments/getChecklist';
 import { addManualEntry } from '@/services/transactions/manualEntries';
 import { createTestEnvironment } from '../support/environment';
 import { chooseQuarter, getHero, getPeriodRow } from '../support/home';
-import { buildPaymentRow, ESV_Q2, ESV_Q3 } from '../support/payments';
+import { buildPaymentRow, ESV_Q2 } from '../support/payments';
 import { openScreen, pressControl, renderApp, resumeApp } from '../support/screens';
 import { buildRow, importFixture, importRows } from '../support/statements';
 import { payObligations } from '../support/taxPayments';
@@ -96,13 +96,18 @@ it('lists the unknown and the unverified tax after a statement that ends in Marc
   );
 });
 
-it('offers the excess of an earlier ЄСВ payment on the Pay sheet', async () => {
-  const environment = await createTestEnvironment();
-  await importRows(environment, [buildPaymentRow(environment, ESV_Q2, '2026-07-10', { amountMinor: -13_200_00 })]);
+it('offers the excess of an earlier advance on the Pay sheet', async () => {
+  const environment = await createTestEnvironment({ group: 2 });
+  await importRows(environment, [
+    buildPaymentRow(environment, 'singleTax:2026-07-01:2026-07-31', '2026-07-10', {
+      amountMinor: -5_188_20,
+      description: '101 єдиний податок',
+    }),
+  ]);
   await renderApp(environment);
-  await openScreen('Pay', { obligationId: ESV_Q3 });
+  await openScreen('Pay', { obligationId: 'singleTax:2026-08-01:2026-08-31' });
 
-  expect(screen.getByText(/Від платежу 10.07.2026 лишилося 7 492,98 ₴/)).toBeOnTheScreen();
+  expect(screen.getByText(/Від платежу 10.07.2026 лишилося 3 458,80 ₴/)).toBeOnTheScreen();
 });
 
 describe('in January 2027', () => {
@@ -185,7 +190,7 @@ describe('the income limit', () => {
     await openScreen('HowCalculated', { obligationId: 'singleTax:2026-07-01:2026-09-30' });
 
     expect(screen.getByTestId('formula')).toHaveTextContent(
-      /Дохід понад ліміт.*10 000,00 ₴Ставка× 15%Сума за період1 500,00 ₴/,
+      /Дохід понад ліміт10 000,00 ₴.*Ставка× 15%Сума за період1 500,00 ₴/,
     );
   });
 });
