@@ -1,5 +1,5 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
 import type { RootRoutes } from './routes';
 
-/** For navigation that no screen starts, such as a tap on a notification. */
+/** Lets tests and screenshot flows open a screen directly. */
 export const navigationRef = createNavigationContainerRef<RootRoutes>();

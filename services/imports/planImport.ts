@@ -1,3 +1,4 @@
+import { getAccountLabel } from '@/domain/banks/getAccountLabel';
 import { selectSources, type Source } from '@/db/sources';
 import { selectComparableRows } from '@/db/statementRows';
 import { groupBy } from '@/domain/collections';
@@ -45,7 +46,7 @@ export function listStatementSources({ database }: CoreDependencies, profileId: 
 }
 
 function getSourceName({ accountIban, currency }: StatementAccount, sources: Source[]): string {
-  if (accountIban) return `${currency}\u00a0••${accountIban.slice(-4)}`;
+  if (accountIban) return getAccountLabel({ currency, iban: accountIban });
   const baseName = i18n.t('imports.unnamedAccount', { currency });
   let name = baseName;
   for (let suffix = 2; sources.some((source) => source.name === name); suffix += 1) name = `${baseName} ${suffix}`;

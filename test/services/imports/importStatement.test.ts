@@ -43,7 +43,7 @@ describe('storing', () => {
   it('creates one account per IBAN of a file', async () => {
     await importFixture(environment, 'privatbank-multi-account.xlsx');
 
-    expect(listSources().map(({ name }) => name)).toEqual(['USD\u00a0••0005', 'USD\u00a0••0004', 'UAH\u00a0••0001']);
+    expect(listSources().map(({ name }) => name)).toEqual(['USD ••0005', 'USD ••0004', 'UAH ••0001']);
   });
 
   it('covers the period of a statement with no operations', async () => {

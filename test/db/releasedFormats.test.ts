@@ -1,0 +1,54 @@
+import { gunzipSync } from 'node:zlib';
+import { sql } from 'drizzle-orm';
+import { createNodeEnvironment, openMemoryDatabase } from '@/dev/node/environment';
+import { sumBy } from '@/domain/collections';
+import { getObligations } from '@/services/payments/getObligations';
+import { getActiveProfile } from '@/services/profiles/profiles';
+import { getShiftReport, listShifts } from '@/services/register/queries';
+import { getLimitUsage } from '@/services/tax/getLimitUsage';
+import { readFixture } from '../support/environment';
+
+const selectSchema = ({ database }) => database.values(sql`SELECT sql FROM sqlite_master ORDER BY name`);
+
+describe('a database of format 1', () => {
+  let dependencies;
+  let profileId;
+
+  beforeAll(async () => {
+    const database = await openMemoryDatabase(gunzipSync(readFixture('databases/format-1.db.gz')));
+    ({ dependencies } = await createNodeEnvironment({ database }));
+    profileId = getActiveProfile(dependencies).id;
+  });
+
+  it('migrates to the schema of a fresh install', async () => {
+    expect(selectSchema(dependencies)).toEqual(selectSchema((await createNodeEnvironment()).dependencies));
+  });
+
+  it('keeps every transaction', () => {
+    expect(dependencies.database.values(sql`SELECT count(*) FROM transactions`)).toEqual([[998]]);
+  });
+
+  it('keeps its income', () => {
+    expect(getLimitUsage(dependencies, profileId, 2026).usedMinor).toBe(2_797_427_56);
+  });
+
+  it('keeps its payments, marks and filing', () => {
+    const openObligations = getObligations(dependencies, profileId).filter(
+      ({ status, dueDate }) => status !== 'paid' && dueDate <= '2026-11-09',
+    );
+
+    expect(openObligations.map(({ kind, dueDate }) => [kind, dueDate])).toEqual([
+      ['esv', '2026-10-19'],
+      ['singleTax', '2026-10-20'],
+      ['military', '2026-10-20'],
+    ]);
+  });
+
+  it('keeps its receipts', () => {
+    const receipts = listShifts(dependencies, profileId, 10).flatMap(
+      ({ shift }) => getShiftReport(dependencies, shift.id).receipts,
+    );
+
+    expect(sumBy(receipts, ({ totalMinor }) => totalMinor)).toBe(2_106_50);
+  });
+});
