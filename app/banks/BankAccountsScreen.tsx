@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { friendlyFormatIBAN } from 'ibantools';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BankMonogram } from '@/components/banks/BankMonogram';
@@ -22,6 +21,7 @@ import { chooseBankAccounts } from '@/services/banks/accounts';
 import { formatNumericDate } from '@/utils/format';
 import type { ScreenProps } from '../navigation/screenRegistry';
 import type { BankRoutes } from './routes';
+import { formatIban } from '@/utils/formatIban';
 
 export function BankAccountsScreen({ route }: ScreenProps<BankRoutes['BankAccounts']>) {
   const { connectionId } = route.params;
@@ -61,7 +61,7 @@ export function BankAccountsScreen({ route }: ScreenProps<BankRoutes['BankAccoun
           <CheckboxRow
             key={id}
             title={getAccountLabel({ currency, iban })}
-            subtitle={friendlyFormatIBAN(iban) ?? iban}
+            subtitle={formatIban(iban)}
             value={chosenIds.includes(id)}
             onChange={(isChosen) =>
               setChosenIds(isChosen ? [...chosenIds, id] : chosenIds.filter((other) => other !== id))

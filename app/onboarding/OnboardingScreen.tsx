@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { PrivacyStep } from '@/components/onboarding/PrivacyStep';
 import { WelcomeStep } from '@/components/onboarding/WelcomeStep';
-import { PROFILE_STEP_COUNT, ProfileWizard, useNewProfileForm } from '@/components/profile/ProfileWizard';
+import { PROFILE_STEP_COUNT, ProfileWizard } from '@/components/profile/ProfileWizard';
+import { useNewProfileForm } from '@/hooks/profile/useNewProfileForm';
 import { useDependencies } from '@/hooks/useDependencies';
 import { trackEvent } from '@/services/analytics/trackEvent';
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { ProfileWizard, useNewProfileForm } from '@/components/profile/ProfileWizard';
+import { ProfileWizard } from '@/components/profile/ProfileWizard';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { useNewProfileForm } from '@/hooks/profile/useNewProfileForm';
 
 /** Creating the profile makes it active, which replaces the navigator and so closes this screen. */
 export function NewProfileScreen() {

@@ -9,6 +9,7 @@ import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { FittedText } from '../ui/FittedText';
+import { HeroCaption } from '../ui/HeroCaption';
 import { heroStyles } from '../ui/HeroCard';
 import { Inline } from '../ui/Inline';
 import { Stack } from '../ui/Stack';
@@ -32,9 +33,7 @@ export function NextPayment({ step: { obligation, caveat, sameDayPayments } }: P
     <>
       <Stack gap="xxs">
         <Inline isSpread isWrapping gap="xs">
-          <AppText variant="caption" color="onHeroMuted" style={styles.caption}>
-            {t(isOverdue ? 'home.hero.overdue' : 'home.hero.next')}
-          </AppText>
+          <HeroCaption>{t(isOverdue ? 'home.hero.overdue' : 'home.hero.next')}</HeroCaption>
           <Badge
             icon={isOverdue ? 'alert-circle' : 'clock'}
             tone={isOverdue ? 'danger' : 'warning'}
@@ -89,7 +88,6 @@ export function NextPayment({ step: { obligation, caveat, sameDayPayments } }: P
 }
 
 const styles = StyleSheet.create({
-  caption: { textTransform: 'uppercase' },
   button: { paddingHorizontal: spacing.xxl },
   pairedButton: { flexGrow: 1 },
 });

@@ -72,7 +72,7 @@ export function PeriodCard({ quarter, otherOpenQuarter, onQuarterChange }: Props
       <RowGroup>
         <ListRow
           leading={<IconTile icon="trending-up" tone="success" />}
-          title={t('home.periodCard.income')}
+          title={t('transactions.classes.income')}
           value={formatMoney(incomeMinor)}
           onPress={openIncome}
           testID="quarter-income"

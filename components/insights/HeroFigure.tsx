@@ -1,7 +1,6 @@
 import { formatMoney } from '@/utils/format';
-import { AppText } from '../ui/AppText';
 import { FittedText } from '../ui/FittedText';
-import { heroStyles } from '../ui/HeroCard';
+import { HeroCaption } from '../ui/HeroCaption';
 import { Stack } from '../ui/Stack';
 
 interface Props {
@@ -13,9 +12,7 @@ interface Props {
 export function HeroFigure({ label, amountMinor }: Props) {
   return (
     <Stack gap="xxs">
-      <AppText color="onHeroMuted" style={heroStyles.smallText}>
-        {label}
-      </AppText>
+      <HeroCaption>{label}</HeroCaption>
       <FittedText variant="hero" color="onHero">
         {formatMoney(amountMinor)}
       </FittedText>

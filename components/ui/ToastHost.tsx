@@ -12,7 +12,7 @@ function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>) {
   return (
     <View aria-hidden={!isVisible} testID="toast" style={styles.toast}>
       <IconTile size="small" icon={isError ? 'alert-circle' : 'check'} tone={isError ? 'danger' : 'success'} />
-      <AppText>{text1}</AppText>
+      <AppText color="onHero">{text1}</AppText>
     </View>
   );
 }
@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingRight: spacing.lg,
     borderRadius: radii.card,
-    backgroundColor: colors.card,
+    backgroundColor: colors.heroStart,
     boxShadow: shadows.floating,
   },
 });

@@ -1,7 +1,7 @@
 export const banks = {
   title: 'Banks and statements',
   intro: {
-    title: 'Statements will arrive by themselves',
+    title: 'Statements arrive automatically',
     message: 'Lichba only reads them, straight from the bank. Tokens and transactions stay on this phone.',
   },
   providers: {
@@ -45,7 +45,7 @@ export const banks = {
     certificate: 'Public certificate',
     paste: 'Paste: {{field}}',
     scopeTitle: 'What the token allows',
-    storage: 'Lichba only reads business statements, and keeps the token in the phone’s secure store.',
+    storage: 'Lichba only reads business statements, and keeps the token in the phone’s secure storage.',
     slowCheck: 'NovaPay can take a few minutes to answer. Keep the app open.',
     submit: 'Check the token',
     accepted: 'The bank accepted the token',

@@ -3,12 +3,12 @@ export const onboarding = {
   welcome: {
     title: 'Your taxes, on time',
     subtitle: 'Lichba reads your statement and shows how much to pay, by when and where.',
-    acknowledge: 'I understand this is not a state service',
+    acknowledge: 'I understand this is not a government service',
   },
   independence: {
     title: 'This is an independent app',
     message:
-      'Lichba is not a state service and is not linked to the tax service, the Pension Fund, the Ministry of Finance or any other state body. It helps you calculate but does not replace an accountant: check amounts before you pay or file.',
+      'Lichba is not a government service and is not linked to the tax service, the Pension Fund, the Ministry of Finance or any other government body. It helps you calculate but does not replace an accountant: check amounts before you pay or file.',
     cabinet: 'Tax cabinet',
     taxService: 'Tax service website',
   },

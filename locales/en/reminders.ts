@@ -21,7 +21,7 @@ export const reminders = {
   emptyTitle: 'No reminders yet',
   emptyMessage: 'The calculated periods have no deadline left to remind you of.',
   request: {
-    title: 'Remind you of deadlines?',
+    title: 'Want deadline reminders?',
     message: 'We will send the amount 3 days ahead and on the last day.',
     action: 'Turn on reminders',
   },

@@ -59,7 +59,7 @@ export const settings = {
     title: 'Delete all data?',
     message:
       'All profiles, transactions, returns, receipts, bank tokens and keys will be gone from this phone for good. This does not cancel a subscription.',
-    confirm: 'Delete for good',
+    confirm: 'Delete permanently',
   },
   errors: { noPasscode: 'Set a passcode or biometrics in the phone’s settings first.' },
 };

@@ -59,6 +59,13 @@ describe('the declaration', () => {
     expect(screen.queryByText('22 828,08 ₴')).toBeNull();
   });
 
+  it('shows the first filing date instead of the sign button until the period ends', async () => {
+    await openDraft(await createFilingEnvironment(), Q4_DECLARATION_ID);
+
+    expect(screen.getByText('Подати можна з 1 січня 2027')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Підписати й подати' })).toBeNull();
+  });
+
   it('names a gap in statements in the preview, and warns again before signing', async () => {
     await openDraft(await createFilingEnvironment({ date: '2027-01-07' }), Q4_DECLARATION_ID);
     expect(screen.getByText(/Немає виписки за 01.10.2026 – 31.12.2026/)).toBeOnTheScreen();

@@ -63,7 +63,7 @@ it('shows progress while the file is being made', async () => {
 it('shows a free user the offer, with no preview or export', async () => {
   await act(() => environment.account.setPaidAccess(false));
 
-  expect(screen.getByRole('button', { name: 'Відкрити з Лічба Плюс' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Переглянути підписку' })).toBeOnTheScreen();
   expect(screen.queryByTestId('ledger-total')).toBeNull();
   expect(screen.queryByRole('button', { name: /Експортувати/ })).toBeNull();
 });

@@ -71,6 +71,6 @@ describe('a free user', () => {
     await openScreen('LimitForecast', { year: 2026 });
 
     expect(screen.queryByTestId('forecast')).toBeNull();
-    expect(screen.getByRole('button', { name: 'Відкрити з Лічба Плюс' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Переглянути підписку' })).toBeOnTheScreen();
   });
 });

@@ -172,5 +172,5 @@ it('replaces the figures with the offer when paid access ends', async () => {
   await act(() => account.setPaidAccess(false));
 
   expect(screen.queryByTestId('profit')).toBeNull();
-  expect(screen.getByRole('button', { name: 'Відкрити з Лічба Плюс' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Переглянути підписку' })).toBeOnTheScreen();
 });
