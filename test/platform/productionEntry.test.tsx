@@ -1,5 +1,5 @@
 import notifee from '@notifee/react-native';
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { render, waitFor } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 import { readFixture } from '../support/environment';
 import { chooseQuarter, getPeriodRow } from '../support/home';

@@ -12,7 +12,7 @@ function classifyFixture(fileName) {
   }));
 }
 
-describe.each([1, 2, 3, 4, 5, 6, 7])('the model-labelled rows of set %i', (setNumber) => {
+describe.each([1, 2, 3, 4, 5, 6, 7, 8])('the model-labelled rows of set %i', (setNumber) => {
   const rows = classifyFixture(`reworded-${setNumber}.csv`);
   const mismatches = rows.filter((row) => row.klass !== row.expected);
 
