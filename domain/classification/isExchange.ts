@@ -6,6 +6,8 @@ import { createPhrasePattern } from './phrasePatterns';
 import type { RowText } from './readRowText';
 import type { ClassifiableRow } from './types';
 import {
+  CURRENCY_PURCHASE_PHRASES,
+  CURRENCY_SALE_PHRASES,
   EXCHANGE_ACCOUNT_PHRASES,
   EXCHANGE_WORDS,
   FOREIGN_RECEIPT_PHRASES,
@@ -13,6 +15,7 @@ import {
 } from './vocabulary';
 
 const ACCOUNT_PATTERN = createPhrasePattern(EXCHANGE_ACCOUNT_PHRASES);
+const EITHER_DEAL_PATTERN = createPhrasePattern([...CURRENCY_SALE_PHRASES, ...CURRENCY_PURCHASE_PHRASES]);
 const SALE_ACTION_PATTERN = createPhrasePattern(EXCHANGE_WORDS.saleActions);
 const PURCHASE_ACTION_PATTERN = createPhrasePattern(EXCHANGE_WORDS.purchaseActions);
 const CURRENCY_PATTERN = createPhrasePattern(EXCHANGE_WORDS.currencies);
@@ -39,6 +42,9 @@ export function isExchange(
   const isCredit = row.amountMinor > 0;
   const isForeignCredit = isForeign && isCredit;
   if (!subject && !isForeignCredit && !party.isCompany && ACCOUNT_PATTERN.test(party.foldedText)) return true;
+
+  // A bank may name the deal from its own side, where the client's sale is a purchase.
+  if (isBankOrOwner && !isForeignCredit && EITHER_DEAL_PATTERN.exec(purpose)?.index === 0) return true;
 
   const action = (isForeign === isCredit ? PURCHASE_ACTION_PATTERN : SALE_ACTION_PATTERN).exec(purpose);
   if (!action || PURCHASE_OBJECT_PATTERN.test(purpose)) return false;

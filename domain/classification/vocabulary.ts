@@ -97,12 +97,12 @@ const CONVERSION_PHRASES = [
   '(currency|fx|foreign) (exchange|conversion|deal|trade)|(spot|спот) (usd|eur|gbp|pln|chf|cad)',
   `купівл* продаж* ${FOREIGN_CURRENCY}`,
 ];
-const CURRENCY_SALE_PHRASES = [
+export const CURRENCY_SALE_PHRASES = [
   ...CONVERSION_PHRASES,
   `${PAYMENT_FOR}((виручк*|выручк*) (від|от) (вільн* )?)?(обмін*|конвертац*|продаж*|продан*|прод|реалізац*|sale of) ${FOREIGN_CURRENCY}`,
   '(currency|fx) sale|^продаж uah',
 ];
-const CURRENCY_PURCHASE_PHRASES = [
+export const CURRENCY_PURCHASE_PHRASES = [
   ...CONVERSION_PHRASES,
   `${PAYMENT_FOR}(купівл*|куплен*|куп|придбан*|покупк*|приобретен*|purchase of) ${FOREIGN_CURRENCY}`,
   'валют* (куплен*|придбан*)|(currency|fx) purchase',

@@ -27,6 +27,8 @@ it.each([
   ['a note after the owner name', 'ownTransfer', 'Тестенко Сергій (monobank)', ''],
   ['a title before the owner name', 'ownTransfer', 'Фізична особа Тестенко Сергій', ''],
   ['a payment word before an exchange', 'exchange', BANK, 'Оплата за продану валюту'],
+  ['a sale that the bank calls a purchase', 'exchange', BANK, 'Купівля іноземної валюти 500 USD'],
+  ['a bank’s purchase of goods', 'income', BANK, 'Придбання детектора валют'],
   ['a fee after an exchange', 'exchange', BANK, 'USD 100 продано, комісія 12 грн'],
   ['a sale worded from the bank’s side', 'exchange', BANK, 'Купівля банком валюти у клієнта'],
   ['a bank named by its brand', 'exchange', 'Райффайзен', 'Sold 100 USD'],
