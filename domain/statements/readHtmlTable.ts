@@ -3,6 +3,7 @@ import { AppError } from '../errors';
 import type { Table, TableRow } from './types';
 
 const CELL_TAG_PATTERN = /^t[dh]$/;
+const CELL_MARKUP_PATTERN = /<\/?t[dhr]\b/i;
 const ROW_TAG_PATTERN = /^(tr|table)$/;
 const LINE_BREAK_TAG_PATTERN = /^(br|p|div|h\d|li|caption)$/;
 const HIDDEN_TAG_PATTERN = /^(style|script|title)$/;
@@ -60,6 +61,10 @@ export function readHtmlTable(html: string): Table {
 
   const parser = new Parser({
     onopentag(name, attributes) {
+      // An unclosed quote absorbs the cells that follow it.
+      if (Object.values(attributes).some((value) => CELL_MARKUP_PATTERN.test(value))) {
+        throw new AppError('imports.errors.corruptFile', `readHtmlTable: an attribute of <${name}> holds table cells`);
+      }
       handleTag(name, true);
       if (CELL_TAG_PATTERN.test(name)) grid.startCell(attributes);
     },

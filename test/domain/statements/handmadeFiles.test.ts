@@ -87,3 +87,13 @@ it('reports two operations that have lost the line break between them', () => {
 
   expect(rowErrors).toMatchObject([{ rowNumber: 3, cause: 'extraCells' }]);
 });
+
+it('refuses an HTML table with an unclosed attribute quote', () => {
+  const lines = [
+    '<table><tr><td>Дата</td><td>Сума</td></tr>',
+    '<tr><td class="date>02.02.2026</td><td>50.00</td></tr>',
+    '<tr><td class="date">03.02.2026</td><td>100.00</td></tr></table>',
+  ];
+
+  expect(() => parseLines(lines)).toThrow(expect.objectContaining({ code: 'imports.errors.corruptFile' }));
+});
