@@ -16,7 +16,7 @@ export function createCellAligner({ table: { delimiter }, headers, sampleRows }:
 
   return function alignCells(cells: Cell[]): Cell[] | undefined {
     const surplusCount = cells.length - rowLength;
-    const hasSecondOperation = surplusCount >= usedCount - 1 && looksLikeOperation(cells.slice(usedCount));
+    const hasSecondOperation = cells.length >= 2 * usedCount - 1 && looksLikeOperation(cells.slice(usedCount));
     if (hasSecondOperation) return undefined;
     if (!delimiter || surplusCount <= 0 || cells.slice(usedCount).every((cell) => cell === '')) return cells;
     const mayBeSplitAmount =

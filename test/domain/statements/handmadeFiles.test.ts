@@ -97,3 +97,12 @@ it('refuses an HTML table with an unclosed attribute quote', () => {
 
   expect(() => parseLines(lines)).toThrow(expect.objectContaining({ code: 'imports.errors.corruptFile' }));
 });
+
+it('reports two operations in one row of an HTML table', () => {
+  const { rowErrors } = parseLines([
+    '<table><tr><td>Дата</td><td>Сума</td></tr>',
+    '<tr><td>02.02.2026</td><td>50.00</td><td>03.02.2026</td><td>100.00</td></tr></table>',
+  ]);
+
+  expect(rowErrors).toMatchObject([{ cause: 'extraCells' }]);
+});
