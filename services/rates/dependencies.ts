@@ -1,5 +1,4 @@
 import type { DateRange, IsoDate } from '@/domain/dates';
-import type { AppError } from '@/domain/errors';
 import type { FxRate } from '@/domain/rates/fxRate';
 
 export interface RateClient {
@@ -7,16 +6,12 @@ export interface RateClient {
   fetchRates(range: DateRange, currency?: string): Promise<FxRate[]>;
 }
 
-export interface RateLookup {
-  /** By requested date. A date whose rate is unknown is absent. */
-  rates: Map<IsoDate, FxRate>;
-  /** Set when the NBU could not be asked for the absent dates. */
-  error?: AppError;
-}
-
 export interface FxProvider {
-  /** The rate in force on each of `dates`. A weekend takes Friday's rate. */
-  getRates(currency: string, dates: readonly IsoDate[]): Promise<RateLookup>;
+  /**
+   * The rate in force on `date`; a weekend takes Friday's. Resolves to undefined when the NBU has published none, and
+   * rejects with an `AppError` when it could not be asked. Calls made together share one request a currency and year.
+   */
+  getRate(currency: string, date: IsoDate): Promise<FxRate | undefined>;
 }
 
 export interface RateDependencies {

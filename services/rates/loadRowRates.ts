@@ -1,5 +1,4 @@
-import { groupBy } from '@/domain/collections';
-import type { AppError } from '@/domain/errors';
+import { AppError } from '@/domain/errors';
 import { HOME_CURRENCY } from '@/domain/money';
 import type { FxRate } from '@/domain/rates/fxRate';
 import type { StatementRow } from '@/domain/transactions/types';
@@ -13,18 +12,29 @@ interface RowRates {
   error?: AppError;
 }
 
-/** Looks up the official rates of all foreign-currency `rows`, with one lookup a currency. */
+function getRateKey({ currency, date }: DatedAmount): string {
+  return `${currency}:${date}`;
+}
+
+/** Looks up the official rates of all foreign-currency `rows` together, once for each currency and date. */
 export async function loadRowRates({ fxProvider }: RateDependencies, rows: readonly DatedAmount[]): Promise<RowRates> {
   const foreignRows = rows.filter((row) => row.currency !== HOME_CURRENCY);
-  const lookups = await Promise.all(
-    [...groupBy(foreignRows, (row) => row.currency)].map(async ([currency, currencyRows]) => {
-      const dates = [...new Set(currencyRows.map((row) => row.date))];
-      return { currency, ...(await fxProvider.getRates(currency, dates)) };
+  const rowsByKey = new Map(foreignRows.map((row) => [getRateKey(row), row]));
+  const ratesByKey = new Map<string, FxRate | undefined>();
+  let firstError: AppError | undefined;
+
+  await Promise.all(
+    [...rowsByKey].map(async ([key, { currency, date }]) => {
+      try {
+        ratesByKey.set(key, await fxProvider.getRate(currency, date));
+      } catch (error) {
+        if (!(error instanceof AppError)) throw error;
+        firstError ??= error;
+      }
     }),
   );
-  const ratesByCurrency = new Map(lookups.map(({ currency, rates }) => [currency, rates]));
   return {
-    findRate: ({ currency, date }) => ratesByCurrency.get(currency)?.get(date),
-    error: lookups.find((lookup) => lookup.error)?.error,
+    findRate: (row) => (row.currency === HOME_CURRENCY ? undefined : ratesByKey.get(getRateKey(row))),
+    error: firstError,
   };
 }
