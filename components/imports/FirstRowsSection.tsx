@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { TruncatedText } from '@/components/ui/TruncatedText';
 import type { StatementRow } from '@/domain/transactions/types';
 import { useDateFormats } from '@/hooks/useDateFormats';
 import { formatSignedMoney } from '@/utils/format';
-import { AppText } from '../ui/AppText';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
@@ -27,13 +27,13 @@ export function FirstRowsSection({ rows }: Props) {
             value={formatSignedMoney(amountMinor, currency)}
             valueColor={amountMinor > 0 ? 'success' : 'text'}
           >
-            <AppText variant="note" color="secondary" numberOfLines={1}>
+            <TruncatedText variant="note" color="secondary">
               {counterparty || t('imports.preview.noCounterparty')}
-            </AppText>
+            </TruncatedText>
             {description !== '' && description !== counterparty && (
-              <AppText variant="note" color="muted" numberOfLines={1}>
+              <TruncatedText variant="note" color="muted">
                 {description}
-              </AppText>
+              </TruncatedText>
             )}
           </ListRow>
         ))}

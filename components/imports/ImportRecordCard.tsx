@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { TruncatedText } from '@/components/ui/TruncatedText';
 import { useDateFormats } from '@/hooks/useDateFormats';
 import type { ImportRecord } from '@/services/imports/importHistory';
 import { capitalizeText, formatDecimal } from '@/utils/format';
@@ -27,9 +28,9 @@ export function ImportRecordCard({ record }: Props) {
         <AppText variant="note" color="secondary">
           {[countText, ...sourceNames].join(' · ')}
         </AppText>
-        <AppText variant="note" color="muted" numberOfLines={1} ellipsizeMode="middle">
+        <TruncatedText variant="note" color="muted" ellipsizeMode="middle">
           {fileName}
-        </AppText>
+        </TruncatedText>
         <AppText variant="note" color="muted">
           {t('imports.history.importedAt', { dateTime: formatDateTime(createdAt) })}
         </AppText>

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { TruncatedText } from '@/components/ui/TruncatedText';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import type { Product } from '@/domain/register/types';
 import { formatMoney } from '@/utils/format';
@@ -21,9 +22,9 @@ export function ProductChips({ products, onSelect }: Props) {
           style={styles.cell}
         >
           <View style={styles.chip}>
-            <AppText variant="caption" align="center" numberOfLines={2}>
+            <TruncatedText variant="caption" align="center" numberOfLines={2}>
               {product.name}
-            </AppText>
+            </TruncatedText>
             <AppText variant="caption" align="center" color="accentText">
               {formatMoney(product.priceMinor)}
             </AppText>

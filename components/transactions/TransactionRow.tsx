@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { TruncatedText } from '@/components/ui/TruncatedText';
 import { spacing } from '@/constants/theme';
 import type { Transaction } from '@/domain/transactions/types';
 import { useTransactionText } from '@/hooks/transactions/useTransactionText';
@@ -34,9 +35,9 @@ export function TransactionRow({ transaction, isDetailed }: Props) {
     <Touchable onPress={openTransaction} style={styles.row}>
       <TransactionIcon transaction={transaction} />
       <View style={styles.body}>
-        <AppText variant="label" numberOfLines={isDetailed ? 2 : 1}>
+        <TruncatedText variant="label" numberOfLines={isDetailed ? 2 : 1}>
           {title}
-        </AppText>
+        </TruncatedText>
         <View style={styles.amountLine}>
           <AppText variant="note" color="muted">
             {isDetailed ? formatDate(date) : `${shortDate} · ${getClassLabel(transaction)}`}
@@ -46,9 +47,9 @@ export function TransactionRow({ transaction, isDetailed }: Props) {
           </AppText>
         </View>
         {isDetailed && description && description !== title ? (
-          <AppText variant="note" color="secondary" numberOfLines={4}>
+          <TruncatedText variant="note" color="secondary" numberOfLines={4}>
             {description}
-          </AppText>
+          </TruncatedText>
         ) : null}
         {amountNote ? (
           <AppText variant="note" color="secondary">

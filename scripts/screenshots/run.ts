@@ -1,17 +1,21 @@
 // Usage: npm run screenshots -- [FLOW...] [--width 320|390|430]... [--language uk|en]... [--font-scale 1.3]
-//                               [--full-height] [--skip-build]
-// Each file in flows/ exports runFlow(session). The run fails when a flow throws or the page logs an error.
+//                               [--full-height] [--skip-build] [--jobs COUNT]
+// Each file in flows/ exports runFlow(session). The run fails when a flow throws, the page logs an error or a
+// captured screen has a layout fault.
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import type { Browser } from 'playwright-core';
 import { z } from 'zod';
 import { LANGUAGES } from '@/domain/settings';
 import { launchBrowser } from '../launchBrowser';
+import type { Variant } from './captureScreen';
 import { buildPreview, servePreview } from './previewServer';
-import { openSession, type Session, type Variant } from './session';
+import { openSession, type Session } from './session';
 
 const HEIGHT_BY_WIDTH = { 320: 568, 390: 844, 430: 932 };
+const MAX_DEFAULT_JOB_COUNT = 3;
 const FLOW_DIRECTORY = path.join(__dirname, 'flows');
 
 const { values: options, positionals } = parseArgs({
@@ -22,6 +26,7 @@ const { values: options, positionals } = parseArgs({
     'font-scale': { type: 'string', default: '1' },
     'full-height': { type: 'boolean', default: false },
     'skip-build': { type: 'boolean', default: false },
+    jobs: { type: 'string', default: String(Math.min(availableParallelism(), MAX_DEFAULT_JOB_COUNT)) },
   },
 });
 
@@ -49,33 +54,37 @@ async function runFlowVariant(browser: Browser, url: string, flowName: string, v
   try {
     await session.launchApp();
     await runFlow(session);
-    return session.consoleErrors;
+    return session.errors;
   } catch (error) {
     await session.captureScreen(`${flowName}-failure`);
-    return [...session.consoleErrors, String(error)];
+    return [...session.errors, String(error)];
   } finally {
     await session.page.close();
   }
 }
 
+/** Runs tasks from the shared `queue` until it is empty. Each worker has its own browser, and so its own clipboard. */
+async function runWorker(url: string, queue: { flowName: string; variant: Variant }[]): Promise<void> {
+  const browser = await launchBrowser();
+  for (let task = queue.shift(); task; task = queue.shift()) {
+    const { flowName, variant } = task;
+    const errors = await runFlowVariant(browser, url, flowName, variant);
+    console.log(
+      [`${errors.length > 0 ? 'FAIL' : 'ok'} ${flowName} -> ${variant.outputDirectory}`, ...errors].join('\n  '),
+    );
+    if (errors.length > 0) process.exitCode = 1;
+  }
+  await browser.close();
+}
+
 async function runFlows(): Promise<void> {
   const flowNames =
     positionals.length > 0 ? positionals : readdirSync(FLOW_DIRECTORY).map((file) => path.parse(file).name);
-  const variants = listVariants();
+  const queue = listVariants().flatMap((variant) => flowNames.map((flowName) => ({ flowName, variant })));
+  const jobCount = Math.min(z.coerce.number().int().positive().parse(options.jobs), queue.length);
   if (!options['skip-build']) buildPreview();
   const { url, stopServer } = await servePreview();
-  const browser = await launchBrowser();
-
-  for (const variant of variants) {
-    for (const flowName of flowNames) {
-      const errors = await runFlowVariant(browser, url, flowName, variant);
-      console.log(
-        [`${errors.length > 0 ? 'FAIL' : 'ok'} ${flowName} -> ${variant.outputDirectory}`, ...errors].join('\n  '),
-      );
-      if (errors.length > 0) process.exitCode = 1;
-    }
-  }
-  await browser.close();
+  await Promise.all(Array.from({ length: jobCount }, () => runWorker(url, queue)));
   stopServer();
 }
 

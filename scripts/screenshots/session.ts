@@ -1,62 +1,10 @@
-import path from 'node:path';
 import type { Browser, Page } from 'playwright-core';
 import type { RootRoutes } from '@/app/navigation/routes';
 import type { DemoName } from '@/dev/demo/loadDemo';
-import type { Language } from '@/domain/settings';
 import { i18n } from '@/locales/i18n';
-
-export interface Variant {
-  language: Language;
-  viewport: { width: number; height: number };
-  fontScale: number;
-  /** Also saves each scrolling screen at its full height. */
-  isFullHeight: boolean;
-  outputDirectory: string;
-}
+import { captureScreen, type Variant } from './captureScreen';
 
 type Role = Parameters<Page['getByRole']>[0];
-
-const ANIMATION_DURATION_MS = 450;
-const MAX_FULL_HEIGHT = 3000;
-
-/** The browser ignores the phone's font setting, so this scales the rendered text as the phone would. */
-function scaleFonts(fontScale: number): void {
-  const selector = '[dir=auto]:not([aria-hidden], [data-testid=unscaled-text], [data-scaled])';
-  for (const element of document.querySelectorAll<HTMLElement>(selector)) {
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    element.style.fontSize = `${parseFloat(fontSize) * fontScale}px`;
-    element.style.lineHeight = `${parseFloat(lineHeight) * fontScale}px`;
-    element.dataset.scaled = 'true';
-  }
-}
-
-function measureOverflow(): number {
-  const scrollViews = [...document.querySelectorAll('div')].filter(
-    (element) => element.clientHeight > 0 && ['auto', 'scroll'].includes(getComputedStyle(element).overflowY),
-  );
-  const topView = scrollViews.at(-1);
-  return topView ? topView.scrollHeight - topView.clientHeight : 0;
-}
-
-async function captureScreen(
-  page: Page,
-  { viewport, fontScale, isFullHeight, outputDirectory }: Variant,
-  name: string,
-) {
-  await page.waitForTimeout(ANIMATION_DURATION_MS);
-  if (fontScale !== 1) await page.evaluate(scaleFonts, fontScale);
-  const filePath = path.join(outputDirectory, `${name}.png`);
-  await page.screenshot({ path: filePath });
-
-  const overflow = isFullHeight ? await page.evaluate(measureOverflow) : 0;
-  if (overflow > 0) {
-    await page.setViewportSize({ ...viewport, height: Math.min(viewport.height + overflow, MAX_FULL_HEIGHT) });
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
-    await page.screenshot({ path: path.join(outputDirectory, `${name}.full.png`) });
-    await page.setViewportSize(viewport);
-  }
-  return filePath;
-}
 
 /** Opens a fresh install of the preview, and returns the steps that a flow is written in. */
 export async function openSession(browser: Browser, url: string, variant: Variant) {
@@ -66,9 +14,9 @@ export async function openSession(browser: Browser, url: string, variant: Varian
     timezoneId: 'Europe/Kyiv',
     permissions: ['clipboard-read', 'clipboard-write'],
   });
-  const consoleErrors: string[] = [];
-  page.on('console', (message) => message.type() === 'error' && consoleErrors.push(message.text()));
-  page.on('pageerror', (error) => consoleErrors.push(error.stack ?? error.message));
+  const errors: string[] = [];
+  page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+  page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
   page.setDefaultTimeout(60_000);
 
   // A development build connects to Metro for reloads, and a static export has no Metro.
@@ -78,7 +26,7 @@ export async function openSession(browser: Browser, url: string, variant: Varian
 
   return {
     page,
-    consoleErrors,
+    errors,
     t: i18n.getFixedT(variant.language),
     async launchApp() {
       await page.goto(url);
@@ -106,8 +54,12 @@ export async function openSession(browser: Browser, url: string, variant: Varian
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openPicker()]);
       await chooser.setFiles(file);
     },
-    /** Resolves to the path of the image. */
-    captureScreen: (name: string) => captureScreen(page, variant, name),
+    /** Resolves to the path of the image. Layout faults are added to `errors`, and the flow continues. */
+    async captureScreen(name: string) {
+      const { filePath, layoutFaults } = await captureScreen(page, variant, name);
+      errors.push(...new Set(layoutFaults.map((fault) => `${name}: ${fault}`)));
+      return filePath;
+    },
   };
 }
 
