@@ -1,4 +1,4 @@
-const MAX_ENTRY_COUNT = 2000;
+const MAX_ENTRY_COUNT = 10_000;
 
 /** Caches the results of the pure `compute`. A statement repeats the same few names and dates thousands of times. */
 export function memoize<Key, Result>(compute: (key: Key) => Result): (key: Key) => Result {

@@ -118,7 +118,8 @@ const classifyLoan: CreditRule = ({ text: { purpose }, subject }) => {
   // A lender that pays for goods which a customer bought on credit cites the customer's credit contract. In any other
   // loan, the goods that it will be spent on are no sale.
   const isGoalIgnored = !purpose.includes('кред');
-  if (TRADE_PATTERN.test(isGoalIgnored ? purpose.split(GOAL_PATTERN)[0] : purpose)) return undefined;
+  if (TRADE_PATTERN.test(isGoalIgnored ? purpose.slice(0, GOAL_PATTERN.find(purpose)?.index) : purpose))
+    return undefined;
   const needsReview = PURCHASE_OBJECT_PATTERN.test(purpose) || TRADE_PATTERN.test(purpose);
   return { klass: 'loan', reason: 'loanWording', needsReview };
 };
@@ -142,7 +143,7 @@ const classifyReversal: CreditRule = ({ row, text, context, subject }) => {
 
 /** A client can type the same word, but only a bank's caption repeats the counterparty's name. */
 const classifyCancellationCaption: CreditRule = ({ row, text, subject }) => {
-  if (subject?.kind !== 'refund' || text.purpose.search(CANCELLATION_CAPTION_PATTERN) !== 0) return undefined;
+  if (subject?.kind !== 'refund' || CANCELLATION_CAPTION_PATTERN.find(text.purpose)?.index !== 0) return undefined;
   const namesSale = SALE_PATTERN.test(text.purpose);
   if (text.description.includes(text.party.foldedText)) {
     return { klass: 'refund', reason: 'refundWording', needsReview: namesSale || !text.description.includes(' ') };

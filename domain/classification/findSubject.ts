@@ -1,6 +1,6 @@
 import { memoize } from '../memoize';
 import { HOME_CURRENCY } from '../money';
-import { createPhraseFinder, createPhrasePattern, splitWords } from './phrasePatterns';
+import { createPhraseFinder, createPhrasePattern } from './phrasePatterns';
 import type { RowText } from './readRowText';
 import type { ClassifiableRow } from './types';
 import {
@@ -14,6 +14,7 @@ import {
   SALE_PHRASES,
   TOPIC_WORDS,
 } from './vocabulary';
+import { splitWords } from './words';
 
 type SubjectKind = 'exchange' | 'nonTaxable' | 'loan' | 'ownAccount' | 'refund' | 'fee' | 'sale';
 
@@ -43,17 +44,15 @@ export function listPrecedingContentWords({ purpose, party }: RowText, index: nu
 
 function createSubjectFinder(exchangePhrases: string[]) {
   // Longer readings come first: `повернення позики` is a loan, although it starts like a refund.
-  return memoize(
-    createPhraseFinder<SubjectKind>({
-      exchange: exchangePhrases,
-      nonTaxable: NON_TAXABLE_PHRASES,
-      loan: LOAN_PHRASES,
-      ownAccount: OWN_ACCOUNT_PHRASES,
-      refund: REFUND_PHRASES,
-      fee: FEE_PHRASES,
-      sale: SALE_PHRASES,
-    }),
-  );
+  return createPhraseFinder<SubjectKind>({
+    exchange: exchangePhrases,
+    nonTaxable: NON_TAXABLE_PHRASES,
+    loan: LOAN_PHRASES,
+    ownAccount: OWN_ACCOUNT_PHRASES,
+    refund: REFUND_PHRASES,
+    fee: FEE_PHRASES,
+    sale: SALE_PHRASES,
+  });
 }
 
 const SUBJECT_FINDERS = {
@@ -70,10 +69,9 @@ const SUBJECT_FINDERS = {
 /** What the purpose names first. In `оплата за повернення боргу` that is a sale, not a refund. */
 export function findSubject(row: ClassifiableRow, text: RowText): Subject | undefined {
   const finders = row.currency === HOME_CURRENCY ? SUBJECT_FINDERS.home : SUBJECT_FINDERS.foreign;
-  // Purposes that differ only in numbers share a cache entry. An expenditure code, which precedes `;`, is kept.
-  const template = text.purpose.replace(/\d(?!\d*;)/g, '0');
-  const match = row.amountMinor > 0 ? finders.credit(template) : finders.debit(template);
+  const match = row.amountMinor > 0 ? finders.credit(text.purpose) : finders.debit(text.purpose);
   if (!match) return undefined;
+  if (match.index === 0) return { kind: match.kind, isLeading: true };
   const contentWords = listPrecedingContentWords(text, match.index);
   const isTopic = match.kind !== 'sale' && match.kind !== 'fee' && namesWork(contentWords);
   return { kind: isTopic ? 'topic' : match.kind, isLeading: contentWords.length === 0 };

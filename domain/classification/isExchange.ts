@@ -44,9 +44,9 @@ export function isExchange(
   if (!subject && !isForeignCredit && !party.isCompany && ACCOUNT_PATTERN.test(party.foldedText)) return true;
 
   // A bank may name the deal from its own side, where the client's sale is a purchase.
-  if (isBankOrOwner && !isForeignCredit && EITHER_DEAL_PATTERN.exec(purpose)?.index === 0) return true;
+  if (isBankOrOwner && !isForeignCredit && EITHER_DEAL_PATTERN.find(purpose)?.index === 0) return true;
 
-  const action = (isForeign === isCredit ? PURCHASE_ACTION_PATTERN : SALE_ACTION_PATTERN).exec(purpose);
+  const action = (isForeign === isCredit ? PURCHASE_ACTION_PATTERN : SALE_ACTION_PATTERN).find(purpose);
   if (!action || PURCHASE_OBJECT_PATTERN.test(purpose)) return false;
   const isLeading = listPrecedingContentWords(text, action.index).every((word) => CURRENCY_PATTERN.test(word));
   const hasCurrency = (isForeign && !isCredit) || CURRENCY_PATTERN.test(purpose);

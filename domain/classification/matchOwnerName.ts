@@ -107,14 +107,27 @@ function compareNames(party: PartyName, ownerName: string): NameMatch {
 }
 
 /** The name without the note, bank or address that can follow it: `Тестенко Сергій (monobank)`. */
-const parseLeadingName = memoize((foldedText: string) =>
-  parsePartyName(/[a-zа-яіїєґ][^(,/\d]*/.exec(foldedText)?.[0] ?? ''),
-);
+function parseLeadingName(foldedText: string): PartyName {
+  return parsePartyName(/[a-zа-яіїєґ][^(,/\d]*/.exec(foldedText)?.[0] ?? '');
+}
 
-export function matchOwnerName(party: PartyName, ownerName: string): NameMatch {
+/** Rules out most names before their words are transliterated. A Latin digraph stands for one letter: `kh`, `ye`. */
+function hasSurnameInitial({ words }: PartyName, ownerName: string): boolean {
+  const [surname = ''] = splitOwnerName(ownerName).surnameWords;
+  return words.some((word) => compareKeys(word.slice(0, 2), surname, (key, ownerKey) => key[0] === ownerKey[0]));
+}
+
+function matchName(party: PartyName, ownerName: string): NameMatch {
   // «ПП» stands for a private enterprise, and formerly stood for a sole proprietor.
   if (party.isCompany && !party.foldedText.startsWith('пп ')) return 'none';
+  if (!hasSurnameInitial(party, ownerName)) return 'none';
   const leadingName = parseLeadingName(party.foldedText);
   // A comma can also follow the surname.
   return compareNames(leadingName.words.length > 1 ? leadingName : party, ownerName);
+}
+
+const getOwnerMatcher = memoize((ownerName: string) => memoize((party: PartyName) => matchName(party, ownerName)));
+
+export function matchOwnerName(party: PartyName, ownerName: string): NameMatch {
+  return getOwnerMatcher(ownerName)(party);
 }

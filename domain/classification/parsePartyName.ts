@@ -1,7 +1,8 @@
 import { memoize } from '../memoize';
 import { foldText } from '../text';
-import { createPhrasePattern, splitWords } from './phrasePatterns';
+import { createPhraseFinder, createPhrasePattern } from './phrasePatterns';
 import { BANK_PHRASES, SETTLEMENT_PHRASES } from './vocabulary';
+import { LETTERS, splitWords } from './words';
 
 const PERSON_TITLE_PHRASES = [
   'фіз* особ*( підпр*)?|фізособа|физ* лицо( предпр*)?|(приватний )?підприємець|ф( )?о(( )?п)?|спд( фо)?|флп|чп|ип|іпн|[іи]нн|рнокпп',
@@ -13,8 +14,8 @@ const COMPANY_FORM_PHRASES = [
   'тов|tob|тзов|ооо|пп|прат|пат|ат|кп|дп|llc|ltd|inc|corp|gmbh|sarl|bv',
 ];
 
-const LEGAL_FORM_PATTERN = new RegExp(createPhrasePattern([...COMPANY_FORM_PHRASES, ...PERSON_TITLE_PHRASES]), 'g');
-const COMPANY_PATTERN = createPhrasePattern(COMPANY_FORM_PHRASES);
+const findLegalForm = createPhraseFinder({ company: COMPANY_FORM_PHRASES, person: PERSON_TITLE_PHRASES });
+const BANK_SUFFIX_PATTERN = new RegExp(`(?:банк[уа]?|bank)(?![${LETTERS}])`);
 const BANK_PATTERN = createPhrasePattern(BANK_PHRASES);
 const SETTLEMENT_PATTERN = createPhrasePattern(SETTLEMENT_PHRASES);
 
@@ -29,17 +30,30 @@ export interface PartyName {
   isPaymentProcessor: boolean;
 }
 
+function removeLegalForms(foldedText: string) {
+  let properName = '';
+  let isCompany = false;
+  let startIndex = 0;
+  for (let match = findLegalForm(foldedText); match; match = findLegalForm(foldedText, startIndex)) {
+    properName += foldedText.slice(startIndex, match.index);
+    isCompany ||= match.kind === 'company';
+    startIndex = match.endIndex;
+  }
+  return { properName: properName + foldedText.slice(startIndex), isCompany };
+}
+
 export const parsePartyName = memoize((name: string): PartyName => {
   const foldedText = foldText(name);
-  const words = splitWords(foldedText.replace(LEGAL_FORM_PATTERN, ' '));
+  const { properName, isCompany } = removeLegalForms(foldedText);
+  const words = splitWords(properName);
   // `foldText` keeps a Latin `i` that stands alone, as in `Зразок i партнери`.
   const keyParts = [...words.map((word) => (word === 'i' ? 'і' : word)).sort(), ...(foldedText.match(/\d+/g) ?? [])];
   return {
     foldedText,
     words,
     key: keyParts.join(' '),
-    isCompany: COMPANY_PATTERN.test(foldedText),
-    isBank: BANK_PATTERN.test(foldedText),
+    isCompany,
+    isBank: BANK_SUFFIX_PATTERN.test(foldedText) || BANK_PATTERN.test(foldedText),
     isPaymentProcessor: SETTLEMENT_PATTERN.test(foldedText),
   };
 });

@@ -1,45 +1,97 @@
-/** `а-ґ` spans the Ukrainian and Russian letters. It is short because V8 does not optimize a source above 20 KiB. */
-export const LETTERS = "a-zа-ґ'";
+// Hermes interprets regular expressions, so a long alternation costs one attempt for each phrase and word.
+// Phrases are therefore indexed by their first word, and a phrase's expression runs only where that word stands.
+import { memoize } from '../memoize';
+import { listStems, splitAlternatives, type Stem } from './phraseStems';
+import { LETTERS, locateWords, PREFIX_HASH_COUNT, PREFIX_LENGTH, type WordPosition } from './words';
 
-function expandPhrase(phrase: string): string {
-  return phrase.replaceAll('*', `[${LETTERS}]*`).replaceAll(' ', `[^${LETTERS}]+`);
-}
-
-function compileAsWholeWords(source: string): RegExp {
-  // `\b` treats Cyrillic letters as non-word characters. The lookahead skips digits and punctuation in one step.
-  return new RegExp(`(?<![${LETTERS}])(?=[${LETTERS}])(?:${source})(?![${LETTERS}])`);
-}
-
-function joinPhrases(phrases: readonly string[]): string {
-  return phrases.map((phrase) => expandPhrase(phrase).replace(/\((?!\?)/g, '(?:')).join('|');
-}
-
-/**
- * Builds a pattern that finds any of `phrases` as whole words in folded text. A phrase is regular expression source
- * in which `*` stands for a word's ending and a space for whatever lies between words, numbers included.
- */
-export function createPhrasePattern(phrases: readonly string[]): RegExp {
-  return compileAsWholeWords(joinPhrases(phrases));
-}
+const SINGLE_STEM_PATTERN = new RegExp(`^[${LETTERS}]+\\*?$`);
 
 interface PhraseMatch<Kind> {
   kind: Kind;
   index: number;
+  endIndex: number;
 }
 
-/** Returns a function that finds the leftmost phrase in folded text. At the same index, the earlier kind wins. */
-export function createPhraseFinder<Kind extends string>(phrasesByKind: Record<Kind, readonly string[]>) {
-  const kinds = Object.keys(phrasesByKind) as Kind[];
-  const pattern = compileAsWholeWords(kinds.map((kind) => `(${joinPhrases(phrasesByKind[kind])})`).join('|'));
+interface IndexEntry<Kind> {
+  kind: Kind;
+  stem: Stem;
+  /** Undefined when the stem is the whole phrase. */
+  pattern: RegExp | undefined;
+}
 
-  return (text: string): PhraseMatch<Kind> | undefined => {
-    const match = pattern.exec(text);
-    return match ? { kind: kinds[match.indexOf(match[0], 1) - 1], index: match.index } : undefined;
+/** By `prefixHash`, in the order of the phrases. */
+type PhraseIndex<Kind> = (IndexEntry<Kind>[] | undefined)[];
+
+function compilePhrase(phrase: string): RegExp {
+  const source = phrase
+    .replace(/\((?!\?)/g, '(?:')
+    .replaceAll('*', `[${LETTERS}]*`)
+    .replaceAll(' ', `[^${LETTERS}]+`);
+  return new RegExp(`${source}(?![${LETTERS}])`, 'y');
+}
+
+const parsePhrases = memoize((source: string) =>
+  splitAlternatives(source).flatMap((phrase) => {
+    const pattern = SINGLE_STEM_PATTERN.test(phrase) ? undefined : compilePhrase(phrase);
+    return listStems(phrase).map((stem) => ({ stem, pattern }));
+  }),
+);
+
+function buildIndex<Kind extends string>(phrasesByKind: Record<Kind, readonly string[]>): PhraseIndex<Kind> {
+  const phraseIndex: PhraseIndex<Kind> = new Array(PREFIX_HASH_COUNT).fill(undefined);
+  for (const kind of Object.keys(phrasesByKind) as Kind[]) {
+    for (const { stem, pattern } of phrasesByKind[kind].flatMap(parsePhrases)) {
+      const entry = { kind, stem, pattern };
+      if (stem.isWholeWord || stem.letters.length >= PREFIX_LENGTH) {
+        (phraseIndex[locateWords(stem.letters)[0].prefixHash] ??= []).push(entry);
+      } else {
+        // A shorter stem, as in `*банк`, is tried at every word.
+        for (let hash = 0; hash < PREFIX_HASH_COUNT; hash++) (phraseIndex[hash] ??= []).push(entry);
+      }
+    }
+  }
+  return phraseIndex;
+}
+
+function matchEntries<Kind>(entries: IndexEntry<Kind>[], text: string, { index, endIndex }: WordPosition) {
+  for (let entryIndex = 0; entryIndex < entries.length; entryIndex++) {
+    const { kind, stem, pattern } = entries[entryIndex];
+    if (stem.isWholeWord && stem.letters.length !== endIndex - index) continue;
+    if (!text.startsWith(stem.letters, index)) continue;
+    if (!pattern) return { kind, index, endIndex };
+    pattern.lastIndex = index;
+    if (pattern.test(text)) return { kind, index, endIndex: pattern.lastIndex };
+  }
+  return undefined;
+}
+
+/** Several finders read the same text in turn. */
+let latestText = { text: '', words: locateWords('') };
+
+/**
+ * Returns a function that finds the leftmost phrase, as whole words, in folded text. At the same index, the earlier
+ * phrase wins. A phrase is regular expression source in which `*` stands for a word's ending and a space for whatever
+ * lies between words, numbers included.
+ */
+export function createPhraseFinder<Kind extends string>(phrasesByKind: Record<Kind, readonly string[]>) {
+  let phraseIndex: PhraseIndex<Kind> | undefined;
+
+  return (text: string, startIndex = 0): PhraseMatch<Kind> | undefined => {
+    phraseIndex ??= buildIndex(phrasesByKind);
+    if (text !== latestText.text) latestText = { text, words: locateWords(text) };
+    const { words } = latestText;
+    for (let wordIndex = 0; wordIndex < words.length; wordIndex++) {
+      const word = words[wordIndex];
+      const entries = phraseIndex[word.prefixHash];
+      const match = entries && word.index >= startIndex && matchEntries(entries, text, word);
+      if (match) return match;
+    }
+    return undefined;
   };
 }
 
-const WORD_PATTERN = new RegExp(`[${LETTERS}]+`, 'g');
-
-export function splitWords(foldedText: string): string[] {
-  return foldedText.match(WORD_PATTERN) ?? [];
+/** Like `createPhraseFinder`, for phrases of one kind. */
+export function createPhrasePattern(phrases: readonly string[]) {
+  const find = createPhraseFinder({ phrase: phrases });
+  return { find, test: (text: string) => find(text) !== undefined };
 }

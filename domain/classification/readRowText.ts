@@ -10,10 +10,17 @@ const INTEREST_SIGN_PATTERN = /%(?<!\d ?%)%?/;
 const CYRILLIC_PATTERN = /[а-я]/;
 /** `foldText` keeps a word without any Cyrillic letter, such as `KAPTKY`. With `i`, this would match `iPay`. */
 const HOMOGLYPH_WORD_PATTERN = /\b[abcehkmoptxy]{2,}\b/g;
+const EXPENDITURE_CODE_PATTERN = /(?<!\d)(?:22|31)\d\d;/;
+/** Most purposes have none of the characters that the patterns above need. */
+const SIGN_OR_LATIN_PATTERN = /[%$€£;a-z]/;
 
 function normalizePurpose(description: string): string {
-  // Phrases consist of words, so the signs that banks write for interest and currency are spelled out.
-  const purpose = description.replace(INTEREST_SIGN_PATTERN, ' відсотки ').replace(/[$€£]/, ' валюти ');
+  if (!SIGN_OR_LATIN_PATTERN.test(description)) return description;
+  // Phrases consist of words, so the signs for interest and currency, and an expenditure code, are spelled out.
+  const purpose = description
+    .replace(INTEREST_SIGN_PATTERN, ' відсотки ')
+    .replace(/[$€£]/, ' валюти ')
+    .replace(EXPENDITURE_CODE_PATTERN, ' кекв ');
   return CYRILLIC_PATTERN.test(purpose) ? purpose.replace(HOMOGLYPH_WORD_PATTERN, replaceLatinHomoglyphs) : purpose;
 }
 

@@ -34,7 +34,7 @@ const findSpecificCategory = createPhraseFinder({
   rent: ['(суб)?оренд*|аренд*|коворкінг*|rent|coworking'],
   marketing: ['реклам*|маркетинг*|просуван*|smm|seo|ads|advertising|facebk|facebook'],
   utilities: [
-    'комунальн* (послуг*|плат*)|коммунальн*|електроенерг*|водопостач*|теплопостач*|опален*|газ|*водоканал*|*енергозбут*',
+    'комунальн* (послуг*|плат*)|коммунальн*|електроенерг*|водопостач*|теплопостач*|опален*|газ|водоканал*|енергозбут*',
   ],
   communication: [
     "послуг* зв'язку|зв'язок|інтернет(?! магазин*)|телеком*|мобільн*|київстар|kyivstar|vodafone|lifecell",
@@ -55,13 +55,18 @@ const findGeneralCategory = createPhraseFinder({
   ],
 });
 
-const findCategoryByName = memoize((foldedName: string) => ({ category: findSpecificCategory(foldedName)?.kind }));
+/** A utility joins its city to these words, as in «Київводоканал». */
+const UTILITY_NAME_PATTERN = /водоканал|енергозбут/;
+
+const findCategoryByName = memoize((foldedName: string) =>
+  UTILITY_NAME_PATTERN.test(foldedName) ? 'utilities' : findSpecificCategory(foldedName)?.kind,
+);
 
 export function suggestCategory(mcc: number | null | undefined, { purpose, party }: RowText): ExpenseCategory {
   return (
     CATEGORIES_BY_MCC.get(mcc ?? 0) ??
     findSpecificCategory(purpose)?.kind ??
-    findCategoryByName(party.foldedText).category ??
+    findCategoryByName(party.foldedText) ??
     findGeneralCategory(purpose)?.kind ??
     'other'
   );

@@ -1,4 +1,4 @@
-// The Ukrainian, Russian and English phrases of payment purposes. `createPhrasePattern` defines the syntax.
+// The Ukrainian, Russian and English phrases of payment purposes. `createPhraseFinder` defines the syntax.
 
 const CURRENCY_NOUN =
   '(валю*|вал|ів|[іи]нвал(ют*)?|currency|fcy|fx|usd|eur|euros?|dollars?|gbp|pln|chf|cad|долл?|долар*|доллар*|євро|евро|фунт*|злот*|франк(ів|и|ов))';
@@ -77,8 +77,8 @@ export const SALE_PHRASES = [
   `^${PURCHASE_OBJECT}`,
   'обслуговуван*|обслуживан*|страхуван*|доставк*|оренд[аиу]|аренд[аыу]|налаштуван*',
   NON_REPAYABLE,
-  // A state institution cites an expenditure code, such as `2240;`, when it pays a supplier.
-  'кекв|(?<=(?<!\\d)(22|31)\\d\\d;[\\d;\\s]{0,12})*',
+  // A state institution cites an expenditure code when it pays a supplier.
+  'кекв',
   ...TRADE_PHRASES,
 ];
 
@@ -188,7 +188,7 @@ export const REFUND_PHRASES = [
   `(поверн(ен+я|уто|ено)?|повертаємо|возврат|povernen*|refund(ed)?)${NO_FURTHER_NOUN}`,
   // A word in Latin letters is the merchant's name.
   '(повернення|возврат)(?=\\s[a-z])',
-  'refund(ed)? (payment|order|invoice)|(*payment|order|subscription|fee) refund$',
+  'refund(ed)? (payment|order|invoice)|((pre|over)?payment|order|subscription|fee) refund$',
   'reimbursement of overpa*|(return(ed)?|rtn) (of )?((your|unused) )?(funds|*payment|advance|transfer|wire)|(payment|funds|transfer) return(ed)?',
 ];
 
@@ -241,8 +241,8 @@ export const CASH_DEPOSIT_PHRASES = [
 /** Counterparty names of the internal accounts through which a bank exchanges currency. */
 export const EXCHANGE_ACCOUNT_PHRASES = [`(продаж*|купівл*) (uah|${FOREIGN_CURRENCY})`];
 
-/** Counterparty names under which a bank posts its own operations. */
+/** Counterparty names without the word «банк» under which a bank posts its own operations. */
 export const BANK_PHRASES = [
-  '*банк|*банку|*банка|*bank|пумб|pumb|fuib|райф*|raiffeisen|аваль|приват|privat|ощад|mono|моно|укрсиб|агріколь|agricole',
+  'пумб|pumb|fuib|райф*|raiffeisen|аваль|приват|privat|ощад|mono|моно|укрсиб|агріколь|agricole',
   ...EXCHANGE_ACCOUNT_PHRASES,
 ];

@@ -1,4 +1,5 @@
-import { createPhrasePattern, splitWords } from '../classification/phrasePatterns';
+import { createPhrasePattern } from '../classification/phrasePatterns';
+import { splitWords } from '../classification/words';
 import { memoize } from '../memoize';
 import { TAX_KINDS, type TaxKind } from '../tax/kinds';
 import { foldText } from '../text';
@@ -79,7 +80,7 @@ const mayBeTaxRecipientName = memoize(
 
 const startsWithTaxName = memoize((text: string) => {
   const foldedText = foldText(text);
-  const index = foldedText.search(ANY_TAX_PATTERN);
+  const index = ANY_TAX_PATTERN.find(foldedText)?.index ?? -1;
   return index >= 0 && splitWords(foldedText.slice(0, index)).every((word) => PAYMENT_WORD_PATTERN.test(word));
 });
 

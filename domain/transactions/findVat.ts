@@ -10,8 +10,6 @@ import {
   PUNCTUATION,
   QUALIFIERS,
   toBasisPoints,
-  WORD_ENDING,
-  WORD_START,
 } from './statedAmounts';
 
 export const MAX_VAT_PERCENT = 20;
@@ -19,13 +17,10 @@ export const MAX_VAT_PERCENT = 20;
 /** An invoice rounds VAT on each line, so its total can exceed the rate applied to the sum. */
 const VAT_TOLERANCE_MINOR = 100;
 
-const VAT_WORD = `(?:пдв|ндс|vat|подат${WORD_ENDING} на додану вартість)`;
-const VAT_PATTERN = new RegExp(
-  `${WORD_START}(?<!без )${VAT_WORD}${PUNCTUATION}(?:${PERCENT}${PUNCTUATION})?${QUALIFIERS}(?:${AMOUNT}(?! ?шт))?`,
-  'g',
-);
+const VAT_LABEL_PATTERN = createPhrasePattern(['(?<!без\\s)(пдв|ндс|vat|подат* на додану вартість)']);
+const VAT_VALUE_PATTERN = new RegExp(`^${PUNCTUATION}(?:${PERCENT}${PUNCTUATION})?${QUALIFIERS}(?:${AMOUNT}(?! ?шт))?`);
 /** A legal rate with neither a percent sign nor a currency, as in `в т.ч. ПДВ 20`. */
-const BARE_RATE_PATTERN = /(?:пдв|ндс) ?(?:20|14|7)(?![ .,-]?\d| ?%| ?грн)/;
+const BARE_RATE_PATTERN = /^ ?(?:20|14|7)(?![ .,-]?\d| ?%| ?грн)/;
 const NO_VAT_PATTERN = createPhrasePattern(['(без|no|without) (податку )?(пдв|ндс|vat)|(пдв|ндс) не|не є платник*']);
 
 function calculateIncludedVat(grossMinor: number, vatPercent: string | number): number {
@@ -33,18 +28,20 @@ function calculateIncludedVat(grossMinor: number, vatPercent: string | number): 
   return multiplyAmount(grossMinor, basisPoints, BASIS_POINTS_IN_WHOLE + basisPoints);
 }
 
-function findStatedVat(grossMinor: number, description: string): number | undefined {
+function findStatedVat(grossMinor: number, description: string, startIndex = 0): number | undefined {
+  const label = VAT_LABEL_PATTERN.find(description, startIndex);
+  if (!label) return NO_VAT_PATTERN.test(description) ? 0 : undefined;
+
+  const valueText = description.slice(label.endIndex).replace(BARE_RATE_PATTERN, '$&%');
+  const [, percentText, amountText] = VAT_VALUE_PATTERN.exec(valueText) ?? [];
+  // A part payment can quote the VAT of the whole invoice, which the upper bound rejects.
   const maxVatMinor = calculateIncludedVat(grossMinor, MAX_VAT_PERCENT) + VAT_TOLERANCE_MINOR;
-  for (const [, percentText, amountText] of description.replace(BARE_RATE_PATTERN, '$&%').matchAll(VAT_PATTERN)) {
-    // A part payment can quote the VAT of the whole invoice, which the upper bound rejects.
-    const candidates = [
-      parseStatedAmount(amountText),
-      percentText ? calculateIncludedVat(grossMinor, percentText) : undefined,
-    ];
-    const vatMinor = candidates.find((candidate) => candidate !== undefined && candidate <= maxVatMinor);
-    if (vatMinor !== undefined) return vatMinor;
-  }
-  return NO_VAT_PATTERN.test(description) ? 0 : undefined;
+  const candidates = [
+    parseStatedAmount(amountText),
+    percentText ? calculateIncludedVat(grossMinor, percentText) : undefined,
+  ];
+  const vatMinor = candidates.find((candidate) => candidate !== undefined && candidate <= maxVatMinor);
+  return vatMinor ?? findStatedVat(grossMinor, description, label.endIndex);
 }
 
 /** The VAT within `grossMinor`, in the same currency: the stated one, else at `vatPercent`. Undefined when unknown. */

@@ -1,5 +1,6 @@
 // Regular expression sources and arithmetic for the amounts and percentages that a folded purpose states.
-import { LETTERS } from '../classification/phrasePatterns';
+import { LETTERS } from '../classification/words';
+import { memoize } from '../memoize';
 import { multiplyAmount } from '../money';
 import { parseAmountText } from '../statements/parseAmountText';
 
@@ -21,6 +22,6 @@ export function parseStatedAmount(amountText: string | undefined): number | unde
   return amountText ? parseAmountText(amountText.replace(/-| ?грн\.? ?/, '.')) : undefined;
 }
 
-export function toBasisPoints(percent: string | number): number {
-  return multiplyAmount(100, String(percent).replace(',', '.'));
-}
+export const toBasisPoints = memoize((percent: string | number) =>
+  multiplyAmount(100, String(percent).replace(',', '.')),
+);
