@@ -14,6 +14,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import type { IsoDate } from '@/domain/dates';
+import { listUnpaidTaxes } from '@/domain/payroll/calculatePayroll';
 import { getFullName } from '@/domain/payroll/employment';
 import {
   createPayrollSchema,
@@ -27,7 +28,7 @@ import { useDataQuery } from '@/hooks/useDataQuery';
 import { useDateFormats } from '@/hooks/useDateFormats';
 import { useDependencies } from '@/hooks/useDependencies';
 import { isMonthReported } from '@/services/filings/returns';
-import { applyPayrollValues, getPayroll, savePayroll, type Payroll } from '@/services/payroll/payrolls';
+import { getPayroll, previewPayroll, savePayroll, type Payroll } from '@/services/payroll/payrolls';
 import { capitalizeText, formatAmountInput, formatMoney, formatNumericDate } from '@/utils/format';
 import type { ScreenProps } from '../navigation/screenRegistry';
 
@@ -55,7 +56,9 @@ export function PayrollMonthScreen({ route: { params } }: ScreenProps<{ monthSta
     defaultValues: toPayrollInput(payroll),
   });
   const [wages, paymentDate, areTaxesPaid] = useWatch({ control, name: ['wages', 'paymentDate', 'areTaxesPaid'] });
-  const editedPayroll = applyPayrollValues(payroll, parsePartialPayroll({ wages, paymentDate, areTaxesPaid }));
+  const editedValues = parsePartialPayroll({ wages, paymentDate, areTaxesPaid });
+  const editedPayroll = useDataQuery(previewPayroll, profileId, params.monthStart, editedValues);
+  const needsMark = payroll.areTaxesPaid || areTaxesPaid || listUnpaidTaxes(editedPayroll).length > 0;
   const saveMonth = useAction(
     (values: PayrollValues) => savePayroll(dependencies, profileId, params.monthStart, values),
     {
@@ -92,7 +95,14 @@ export function PayrollMonthScreen({ route: { params } }: ScreenProps<{ monthSta
         />
       </Section>
       <PayrollTaxes payroll={editedPayroll} ruleYear={payroll.ruleYear}>
-        <FormSwitchRow control={control} name="areTaxesPaid" title={t('reports.payroll.areTaxesPaid')} />
+        {needsMark && (
+          <FormSwitchRow
+            control={control}
+            name="areTaxesPaid"
+            title={t('reports.payroll.areTaxesPaid')}
+            subtitle={t('reports.payroll.areTaxesPaidHint')}
+          />
+        )}
       </PayrollTaxes>
       <RowGroup>
         <ListRow

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sortBy, sumBy } from '@/domain/collections';
+import { listUnpaidTaxes } from '@/domain/payroll/calculatePayroll';
 import { useDateFormats } from '@/hooks/useDateFormats';
 import { useToday } from '@/hooks/useToday';
 import type { Payroll } from '@/services/payroll/payrolls';
@@ -20,11 +21,13 @@ export function PayrollMonthList({ payrolls }: Props) {
   const today = useToday();
   const { formatMonth, formatDayMonth } = useDateFormats();
 
-  function getBadgeProps({ isComplete, grossMinor, areTaxesPaid, taxes }: Payroll): ComponentProps<typeof Badge> {
+  function getBadgeProps(payroll: Payroll): ComponentProps<typeof Badge> {
+    const { isComplete, grossMinor } = payroll;
+    const unpaidTaxes = listUnpaidTaxes(payroll);
     if (!isComplete) return { icon: 'edit-3', label: t('reports.payroll.notEntered') };
     if (grossMinor === 0) return { icon: 'minus-circle', label: t('tax.status.nothingToPay') };
-    if (areTaxesPaid) return { icon: 'check', tone: 'success', label: t('tax.status.paid') };
-    const [{ dueDate, safePaymentDate }] = sortBy(taxes, (tax) => tax.dueDate);
+    if (unpaidTaxes.length === 0) return { icon: 'check', tone: 'success', label: t('tax.status.paid') };
+    const [{ dueDate, safePaymentDate }] = sortBy(unpaidTaxes, (tax) => tax.dueDate);
     if (dueDate < today) return { icon: 'alert-circle', tone: 'danger', label: t('reports.payroll.notMarkedPaid') };
     return {
       icon: 'clock',

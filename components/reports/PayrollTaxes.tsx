@@ -21,6 +21,13 @@ export function PayrollTaxes({ payroll, ruleYear, children }: Props) {
   const { getDeadlineText } = useObligationText();
   const [explainedTax, setExplainedTax] = useState<PayrollTax>();
 
+  function getStatusText(tax: PayrollTax): string {
+    const deadline = getDeadlineText(tax);
+    if (tax.paidMinor === 0 || payroll.areTaxesPaid) return t('reports.payroll.deadline', { deadline });
+    if (tax.remainingMinor === 0) return t('reports.payroll.paidByStatement');
+    return t('reports.payroll.partlyPaid', { amount: formatMoney(tax.remainingMinor), deadline });
+  }
+
   return (
     <Section title={t('reports.payroll.taxesTitle')}>
       <RowGroup>
@@ -29,7 +36,7 @@ export function PayrollTaxes({ payroll, ruleYear, children }: Props) {
             key={tax.kind}
             title={t(`reports.payroll.taxes.${tax.kind}`)}
             value={formatMoney(tax.amountMinor)}
-            subtitle={t('reports.payroll.deadline', { deadline: getDeadlineText(tax) })}
+            subtitle={getStatusText(tax)}
             onPress={() => setExplainedTax(tax)}
           />
         ))}

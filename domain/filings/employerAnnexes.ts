@@ -1,7 +1,7 @@
 import { sumBy } from '../collections';
 import { getMonth, getYear, shiftMonths, type DateRange, type IsoDate } from '../dates';
 import { toDecimalString } from '../money';
-import { sumPayrollTax } from '../payroll/calculatePayroll';
+import { listUnpaidTaxes, sumPayrollTax } from '../payroll/calculatePayroll';
 import { countEmployedDays } from '../payroll/employment';
 import type { CalculatedPayroll, CalculatedWage, PayrollMonth } from '../payroll/types';
 import type { XmlElement } from '../xml';
@@ -74,6 +74,8 @@ export function buildWageEsvTable(payroll: CalculatedPayroll): XmlElement {
 
 /** The table and totals of annex 4ДФ: income tax and military levy, accrued and remitted, for each employee. */
 export function buildWithholdingTable(payroll: CalculatedPayroll, fillDate: IsoDate): XmlElement {
+  const unpaidKinds = listUnpaidTaxes(payroll).map(({ kind }) => kind);
+
   function buildAmountCells(wages: CalculatedWage[]): TableRow {
     const grossMinor = sumBy(wages, (wage) => wage.grossMinor);
     const incomeTaxMinor = sumPayrollTax(wages, 'incomeTax');
@@ -82,9 +84,9 @@ export function buildWithholdingTable(payroll: CalculatedPayroll, fillDate: IsoD
       G03A: toDecimalString(grossMinor),
       G03: toDecimalString(isReportedAsPaid(payroll, fillDate) ? grossMinor : 0),
       G04A: toDecimalString(incomeTaxMinor),
-      G04: toDecimalString(payroll.areTaxesPaid ? incomeTaxMinor : 0),
+      G04: toDecimalString(unpaidKinds.includes('incomeTax') ? 0 : incomeTaxMinor),
       G5A: toDecimalString(militaryMinor),
-      G5: toDecimalString(payroll.areTaxesPaid ? militaryMinor : 0),
+      G5: toDecimalString(unpaidKinds.includes('military') ? 0 : militaryMinor),
     };
   }
 

@@ -3,12 +3,16 @@ import { findUncoveredRanges, intersectRanges } from '../dateRanges';
 import { countDaysBetween, getYear, shiftMonths, type DateRange, type IsoDate } from '../dates';
 import { getObligationPeriod } from '../tax/obligation';
 import { getRuleYear } from '../tax/ruleYears';
-import { getRemainingAmount, isCoveredByStatements, isSameAmount, TOLERANCE_MINOR, type Balance } from './balance';
+import {
+  BOOKING_DELAY_DAY_COUNT,
+  getRemainingAmount,
+  isCoveredByStatements,
+  isSameAmount,
+  TOLERANCE_MINOR,
+  type Balance,
+} from './balance';
 import { isDoubtfulPrepayment } from './prepayments';
 import type { TaxTransfer } from './types';
-
-/** A bank books a transfer made on Friday evening on Monday. */
-const BOOKING_DELAY_DAY_COUNT = 3;
 
 /** Money that is still to be allocated. Every allocation is subtracted from it, so nothing counts twice. */
 interface Funds {

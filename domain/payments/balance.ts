@@ -8,7 +8,10 @@ import type { Allocation, Obligation, ObligationMark } from './types';
 export const TOLERANCE_MINOR = 1_00;
 
 /** A payment this many days after a deadline is still taken to be for that deadline. */
-const GRACE_DAY_COUNT = 7;
+export const GRACE_DAY_COUNT = 7;
+
+/** A bank books a transfer made on Friday evening on Monday. */
+export const BOOKING_DELAY_DAY_COUNT = 3;
 
 /** One obligation while payments are being allocated to it. */
 export interface Balance extends Pick<Obligation, 'unconfirmedSurplus'> {

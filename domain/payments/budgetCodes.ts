@@ -1,3 +1,4 @@
+import type { PayrollTaxKind } from '../payroll/types';
 import { TAX_KINDS, type TaxKind } from '../tax/kinds';
 
 /**
@@ -8,14 +9,18 @@ export type TaxPaymentKind = TaxKind | 'payroll' | 'other' | 'unknown';
 
 export const BUDGET_CODES: Record<TaxKind, string> = { singleTax: '18050400', military: '11011700', esv: '71040000' };
 
-const PAYROLL_BUDGET_CODES = ['11010100', '11011000', '71010000'];
+export const PAYROLL_BUDGET_CODES: Record<PayrollTaxKind, string> = {
+  incomeTax: '11010100',
+  military: '11011000',
+  esv: '71010000',
+};
 
 const KNOWN_CODE_PATTERN = new RegExp(
-  `\\b(?:${[...Object.values(BUDGET_CODES), ...PAYROLL_BUDGET_CODES].join('|')})\\b`,
+  `\\b(?:${[...Object.values(BUDGET_CODES), ...Object.values(PAYROLL_BUDGET_CODES)].join('|')})\\b`,
 );
 
 export function getKindByBudgetCode(budgetCode: string): TaxPaymentKind {
-  if (PAYROLL_BUDGET_CODES.includes(budgetCode)) return 'payroll';
+  if (Object.values(PAYROLL_BUDGET_CODES).includes(budgetCode)) return 'payroll';
   return TAX_KINDS.find((kind) => BUDGET_CODES[kind] === budgetCode) ?? 'other';
 }
 

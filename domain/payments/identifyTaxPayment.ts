@@ -1,10 +1,17 @@
 import { createPhrasePattern } from '../classification/phrasePatterns';
 import { splitWords } from '../classification/words';
 import { memoize } from '../memoize';
+import { PAYROLL_TAX_KINDS, type PayrollTaxKind } from '../payroll/types';
 import { TAX_KINDS, type TaxKind } from '../tax/kinds';
 import { foldText } from '../text';
 import type { StatementRow } from '../transactions/types';
-import { findBudgetCodeInName, findKnownBudgetCode, getKindByBudgetCode, type TaxPaymentKind } from './budgetCodes';
+import {
+  findBudgetCodeInName,
+  findKnownBudgetCode,
+  getKindByBudgetCode,
+  PAYROLL_BUDGET_CODES,
+  type TaxPaymentKind,
+} from './budgetCodes';
 import { getBudgetCode, isTreasuryIban } from './getBudgetCode';
 
 type Row = Pick<StatementRow, 'counterparty' | 'description' | 'counterpartyIban' | 'budgetCode'>;
@@ -49,6 +56,7 @@ const POSSIBLE_TAX_RECIPIENT_PATTERN = createPhrasePattern([
 const PAYROLL_PATTERN = createPhrasePattern([
   'пдфо|ндфл|з/?п|(зарплат|заробітн|заработн|найман|працівник|співробітник)*|на доходи фіз*|оплат* праці',
 ]);
+const INCOME_TAX_PATTERN = createPhrasePattern(['пдфо|ндфл|(на доходи|з доходів) фіз*|income tax']);
 const OTHER_PAYMENT_PATTERN = createPhrasePattern(['(судов|нерухом|земел|акциз|туристичн)*|додану вартість']);
 const FINE_PATTERN = /(?<![а-яіїєґ])(?:штраф|пен[яіюи](?![а-яіїєґ]))|^[*;| ]*121(?!\d)/;
 
@@ -97,6 +105,15 @@ function hasTaxRecipient({ counterparty, description, counterpartyIban, budgetCo
   return startsWithTaxName(counterparty) || (mayBeTaxRecipientName(counterparty) && startsWithTaxName(description));
 }
 
+function findBudgetCode({ counterparty, description, counterpartyIban = '', budgetCode }: Row): string | undefined {
+  return (
+    getBudgetCode(counterpartyIban) ||
+    budgetCode ||
+    findBudgetCodeInName(counterparty) ||
+    findKnownBudgetCode(description)
+  );
+}
+
 /** Which tax a row pays, given that it is a tax payment. Evidence is taken strongest first. */
 export function getTaxPaymentKind(row: Row, { savedAccounts, hasEmployees }: PayerContext): TaxPaymentKind {
   const { counterparty, description, counterpartyIban = '' } = row;
@@ -107,17 +124,25 @@ export function getTaxPaymentKind(row: Row, { savedAccounts, hasEmployees }: Pay
   const matchingAccounts = savedAccounts.filter(({ iban }) => iban === counterpartyIban);
   if (matchingAccounts.length === 1) return matchingAccounts[0].kind;
 
-  const budgetCode =
-    getBudgetCode(counterpartyIban) ||
-    row.budgetCode ||
-    findBudgetCodeInName(counterparty) ||
-    findKnownBudgetCode(description);
+  const budgetCode = findBudgetCode(row);
   if (budgetCode) return getKindByBudgetCode(budgetCode);
 
   const name = foldText(counterparty);
   // The tax office itself receives only ЄСВ, which for an employer may be the employees'.
   const kindByRecipient = TAX_OFFICE_PATTERN.test(name) && !hasEmployees ? 'esv' : 'unknown';
   return getKindByWording(`${name} ${purpose}`) ?? kindByRecipient;
+}
+
+/** Which tax on wages a row of kind `payroll` pays. Undefined when it has no budget code and names none, or several. */
+export function getPayrollTaxKind(row: Row): PayrollTaxKind | undefined {
+  const budgetCode = findBudgetCode(row);
+  if (budgetCode) return PAYROLL_TAX_KINDS.find((kind) => PAYROLL_BUDGET_CODES[kind] === budgetCode);
+
+  const text = foldText(`${row.counterparty} ${row.description}`);
+  const namedKinds = PAYROLL_TAX_KINDS.filter((kind) =>
+    kind === 'incomeTax' ? INCOME_TAX_PATTERN.test(text) : listNamedTaxes(text).includes(kind),
+  );
+  return namedKinds.length === 1 ? namedKinds[0] : undefined;
 }
 
 /** The tax that a debit pays or a credit returns; undefined when the counterparty is not a tax recipient. */

@@ -60,6 +60,7 @@ export interface TaxTransfer {
   description: string;
   counterpartyIban?: string;
   counterpartyTaxId?: string;
+  budgetCode?: string;
   /** The period that the purpose names. */
   period?: DateRange;
   /** The purpose says that it repays a debt, so it prepays nothing. */

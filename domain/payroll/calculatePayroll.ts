@@ -46,13 +46,24 @@ export function sumPayrollTax(wages: readonly CalculatedWage[], kind: PayrollTax
   return sumBy(wages, (wage) => wage[kind].resultMinor) + shortfallMinor;
 }
 
-function buildPayrollTax(kind: PayrollTaxKind, { period, paymentDate }: PayrollMonth, amountMinor: number): PayrollTax {
+function buildPayrollTax(kind: PayrollTaxKind, month: PayrollMonth, amountMinor: number): PayrollTax {
+  const { period, paymentDate, areTaxesPaid } = month;
   const nominalDate = shiftDays(period.endDate, DEADLINE_DAY_COUNTS[kind]);
   // Only the ЄСВ deadline is known to move forward from a weekend.
   const latestDate = kind === 'esv' ? getWorkingDayOnOrAfter(nominalDate) : nominalDate;
   const dueDate = getEarlierDate(paymentDate ?? latestDate, latestDate);
   const safePaymentDate = getEarlierDate(dueDate, getWorkingDayOnOrBefore(nominalDate));
-  return { id: `payroll:${kind}:${period.startDate}`, kind, period, amountMinor, latestDate, dueDate, safePaymentDate };
+  return {
+    id: `payroll:${kind}:${period.startDate}`,
+    kind,
+    period,
+    amountMinor,
+    paidMinor: 0,
+    remainingMinor: areTaxesPaid ? 0 : amountMinor,
+    latestDate,
+    dueDate,
+    safePaymentDate,
+  };
 }
 
 export function calculatePayroll(month: PayrollMonth, ruleYear: RuleYear): CalculatedPayroll {
@@ -63,4 +74,8 @@ export function calculatePayroll(month: PayrollMonth, ruleYear: RuleYear): Calcu
     grossMinor: sumBy(wages, (wage) => wage.grossMinor),
     taxes: PAYROLL_TAX_KINDS.map((kind) => buildPayrollTax(kind, month, sumPayrollTax(wages, kind))),
   };
+}
+
+export function listUnpaidTaxes({ taxes }: CalculatedPayroll): PayrollTax[] {
+  return taxes.filter(({ remainingMinor }) => remainingMinor > 0);
 }

@@ -1,10 +1,18 @@
 import { intersectRanges } from '../dateRanges';
 import { countDaysBetween, getYear, isDateInRange, type DateRange } from '../dates';
 import { listMonthRanges } from '../periods';
-import type { EmployeeDetails } from './types';
+import type { EmployeeDetails, EmploymentTerms } from './types';
 
 export function getFullName({ lastName, firstName, patronymic }: EmployeeDetails): string {
   return `${lastName} ${firstName} ${patronymic}`.trim();
+}
+
+export function areSameTerms(left: EmploymentTerms, right: EmploymentTerms): boolean {
+  return (
+    left.isPrimaryJob === right.isPrimaryJob &&
+    left.isPartTime === right.isPartTime &&
+    left.hasDisability === right.hasDisability
+  );
 }
 
 export function countEmployedDays({ hireDate, dismissalDate }: EmployeeDetails, period: DateRange): number {

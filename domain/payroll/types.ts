@@ -40,6 +40,7 @@ export interface PayrollMonth {
   period: DateRange;
   /** The day on which wages were or will be paid out; null while they are only accrued. */
   paymentDate: IsoDate | null;
+  /** The user's mark, for taxes whose payment no statement shows. */
   areTaxesPaid: boolean;
   wages: Wage[];
 }
@@ -62,6 +63,10 @@ export interface PayrollTax {
   kind: PayrollTaxKind;
   period: DateRange;
   amountMinor: number;
+  /** The part that statement rows pay. */
+  paidMinor: number;
+  /** Zero once statement rows pay the tax, or the user marks the month as paid. */
+  remainingMinor: number;
   /** The deadline that applies even when wages are not paid out. */
   latestDate: IsoDate;
   /** The day of the wage payment, or `latestDate` when that is earlier. */

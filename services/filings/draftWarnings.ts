@@ -2,6 +2,7 @@ import { selectProfile } from '@/db/profiles';
 import { getYear, type IsoDate } from '@/domain/dates';
 import { isReportedAsPaid } from '@/domain/filings/employerAnnexes';
 import type { Filing } from '@/domain/filings/types';
+import { listUnpaidTaxes } from '@/domain/payroll/calculatePayroll';
 import { foldText } from '@/domain/text';
 import { isEncodableText } from '@/domain/xml';
 import { getPayerCard } from '../cabinet/snapshot';
@@ -62,7 +63,7 @@ function listEmployerWarnings(dependencies: CoreDependencies, { profileId, perio
 
   return [
     buildWarning('unpaidWages', (payroll) => payroll.grossMinor > 0 && !isReportedAsPaid(payroll, today)),
-    buildWarning('unpaidTaxes', (payroll) => payroll.grossMinor > 0 && !payroll.areTaxesPaid),
+    buildWarning('unpaidTaxes', (payroll) => listUnpaidTaxes(payroll).length > 0),
     buildWarning('zeroWage', (payroll) => payroll.wages.some((wage) => wage.grossMinor === 0)),
   ].filter(({ monthStarts }) => monthStarts.length > 0);
 }

@@ -22,7 +22,7 @@ export function listPayrollPayments(dependencies: CoreDependencies, profileId: s
       monthStart: period.startDate,
       dueDate,
       safePaymentDate,
-      amountMinor: sumBy(taxes, (tax) => tax.amountMinor),
+      amountMinor: sumBy(taxes, (tax) => tax.remainingMinor),
     };
   });
 }

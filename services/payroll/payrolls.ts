@@ -1,16 +1,19 @@
+import type { Database } from '@/db/database';
 import { selectEmployees } from '@/db/employees';
 import { selectPayrollMonths, upsertPayrollMonth } from '@/db/payrollMonths';
 import { selectWages, upsertWage } from '@/db/wages';
 import { sortBy } from '@/domain/collections';
 import { isDateInRange, type DateRange, type IsoDate } from '@/domain/dates';
-import { calculatePayroll } from '@/domain/payroll/calculatePayroll';
-import { isEmployedIn } from '@/domain/payroll/employment';
+import { calculatePayroll, listUnpaidTaxes } from '@/domain/payroll/calculatePayroll';
+import { areSameTerms, isEmployedIn } from '@/domain/payroll/employment';
 import type { PayrollValues } from '@/domain/payroll/forms';
-import type { CalculatedPayroll, Employee, PayrollTax } from '@/domain/payroll/types';
+import { settlePayrolls } from '@/domain/payroll/settlePayrolls';
+import type { CalculatedPayroll, Employee, PayrollTax, Wage } from '@/domain/payroll/types';
 import { listMonthRanges } from '@/domain/periods';
 import { RULE_YEARS, type RuleYear } from '@/domain/tax/ruleYears';
 import { cacheUntilDataChanges } from '../cacheUntilDataChanges';
 import type { AppDependencies, CoreDependencies } from '../dependencies';
+import { getTaxTransfers } from '../payments/getTaxTransfers';
 import { writeProfileData } from '../profiles/writeProfileData';
 
 export interface Payroll extends CalculatedPayroll {
@@ -20,8 +23,7 @@ export interface Payroll extends CalculatedPayroll {
   isComplete: boolean;
 }
 
-/** Every month of the rule years in which somebody was employed, in date order. */
-export const listPayrolls = cacheUntilDataChanges(({ database }, profileId): Payroll[] => {
+const listUnsettledPayrolls = cacheUntilDataChanges(({ database }, profileId): Payroll[] => {
   const allEmployees = selectEmployees(database, profileId);
   if (allEmployees.length === 0) return [];
   const months = new Map(selectPayrollMonths(database, profileId).map((month) => [month.monthStart, month]));
@@ -43,32 +45,73 @@ export const listPayrolls = cacheUntilDataChanges(({ database }, profileId): Pay
   ).filter((payroll) => payroll.employees.length > 0);
 });
 
+/** Every month of the rule years in which somebody was employed, in date order, with statement payments applied. */
+export const listPayrolls = cacheUntilDataChanges((dependencies, profileId) =>
+  settlePayrolls(listUnsettledPayrolls(dependencies, profileId), getTaxTransfers(dependencies, profileId).payments),
+);
+
 export function listPeriodPayrolls(dependencies: CoreDependencies, profileId: string, period: DateRange): Payroll[] {
   return listPayrolls(dependencies, profileId).filter((payroll) => isDateInRange(payroll.period.startDate, period));
 }
 
-/** The taxes on entered wages that the user has not marked as paid, by due date. */
+/** The taxes on entered wages that neither a statement nor the user's mark settles, by due date. */
 export function listDuePayrollTaxes(dependencies: CoreDependencies, profileId: string): PayrollTax[] {
-  const unpaidPayrolls = listPayrolls(dependencies, profileId).filter((payroll) => !payroll.areTaxesPaid);
-  const taxes = unpaidPayrolls.flatMap((payroll) => payroll.taxes).filter((tax) => tax.amountMinor > 0);
-  return sortBy(taxes, (tax) => tax.dueDate);
+  return sortBy(listPayrolls(dependencies, profileId).flatMap(listUnpaidTaxes), (tax) => tax.dueDate);
 }
 
-/** `payroll` as it would be with `values` saved. */
-export function applyPayrollValues(payroll: Payroll, values: PayrollValues): CalculatedPayroll {
+function applyPayrollValues(payroll: Payroll, values: PayrollValues): Payroll {
   const wages = payroll.employees.flatMap((employee) => {
     const entry = values.wages.find(({ employeeId }) => employeeId === employee.id);
     const savedWage = payroll.wages.find((wage) => wage.employee.id === employee.id);
     const terms = values.areTaxesPaid && savedWage ? savedWage.terms : employee.terms;
     return entry ? { employee, grossMinor: entry.grossMinor, terms } : [];
   });
-  return calculatePayroll({ ...values, period: payroll.period, wages }, payroll.ruleYear);
+  return {
+    ...payroll,
+    ...calculatePayroll({ ...values, period: payroll.period, wages }, payroll.ruleYear),
+    isComplete: wages.length === payroll.employees.length,
+  };
+}
+
+function getMonthPayroll(payrolls: Payroll[], monthStart: IsoDate): Payroll {
+  const payroll = payrolls.find(({ period }) => period.startDate === monthStart);
+  if (!payroll) throw new Error(`getMonthPayroll: nobody is employed in the month with monthStart=${monthStart}`);
+  return payroll;
 }
 
 export function getPayroll(dependencies: CoreDependencies, profileId: string, monthStart: IsoDate): Payroll {
-  const payroll = listPayrolls(dependencies, profileId).find(({ period }) => period.startDate === monthStart);
-  if (!payroll) throw new Error(`getPayroll: nobody is employed in the month with monthStart=${monthStart}`);
-  return payroll;
+  return getMonthPayroll(listPayrolls(dependencies, profileId), monthStart);
+}
+
+/** The month as it would be with `values` saved. */
+export function previewPayroll(
+  dependencies: CoreDependencies,
+  profileId: string,
+  monthStart: IsoDate,
+  values: PayrollValues,
+): Payroll {
+  const payrolls = listUnsettledPayrolls(dependencies, profileId).map((payroll) =>
+    payroll.period.startDate === monthStart ? applyPayrollValues(payroll, values) : payroll,
+  );
+  return getMonthPayroll(settlePayrolls(payrolls, getTaxTransfers(dependencies, profileId).payments), monthStart);
+}
+
+function storePayroll(database: Database, profileId: string, payroll: Payroll): void {
+  const { period, paymentDate, areTaxesPaid, wages } = payroll;
+  const monthKey = { profileId, monthStart: period.startDate };
+  upsertPayrollMonth(database, { ...monthKey, paymentDate, areTaxesPaid });
+  for (const { employee, grossMinor, terms } of wages) {
+    upsertWage(database, { ...monthKey, employeeId: employee.id, grossMinor, terms: areTaxesPaid ? terms : null });
+  }
+}
+
+/** Marks the paid months that the new terms of `employee` would recalculate. A marked month keeps its terms. */
+export function preservePaidTerms(dependencies: CoreDependencies, profileId: string, employee: Employee): void {
+  const hasOtherTerms = (wage: Wage) => wage.employee.id === employee.id && !areSameTerms(wage.terms, employee.terms);
+  for (const payroll of listPayrolls(dependencies, profileId)) {
+    if (!payroll.isComplete || listUnpaidTaxes(payroll).length > 0 || !payroll.wages.some(hasOtherTerms)) continue;
+    storePayroll(dependencies.database, profileId, { ...payroll, areTaxesPaid: true });
+  }
 }
 
 export function savePayroll(
@@ -77,20 +120,6 @@ export function savePayroll(
   monthStart: IsoDate,
   values: PayrollValues,
 ): void {
-  const { paymentDate, areTaxesPaid, wages } = applyPayrollValues(
-    getPayroll(dependencies, profileId, monthStart),
-    values,
-  );
-  writeProfileData(dependencies, profileId, (database) => {
-    upsertPayrollMonth(database, { profileId, monthStart, paymentDate, areTaxesPaid });
-    for (const { employee, grossMinor, terms } of wages) {
-      upsertWage(database, {
-        profileId,
-        monthStart,
-        employeeId: employee.id,
-        grossMinor,
-        terms: areTaxesPaid ? terms : null,
-      });
-    }
-  });
+  const payroll = applyPayrollValues(getPayroll(dependencies, profileId, monthStart), values);
+  writeProfileData(dependencies, profileId, (database) => storePayroll(database, profileId, payroll));
 }

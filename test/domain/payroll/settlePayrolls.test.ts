@@ -1,0 +1,73 @@
+import { DEMO_EMPLOYEES } from '@/dev/reports/demoData';
+import { calculatePayroll } from '@/domain/payroll/calculatePayroll';
+import { settlePayrolls } from '@/domain/payroll/settlePayrolls';
+import { getMonthRange } from '@/domain/periods';
+import { getRuleYear } from '@/domain/tax/ruleYears';
+import { buildTransfer } from '../payments/support';
+
+const [EMPLOYEE] = DEMO_EMPLOYEES;
+
+/** A complete month owes income tax of 3,600, a levy of 1,000 and ЄСВ of 4,400. */
+function buildPayroll(month, { paymentDate = null, isComplete = true } = {}) {
+  const wages = isComplete ? [{ employee: EMPLOYEE, grossMinor: 20_000_00, terms: EMPLOYEE.terms }] : [];
+  const payrollMonth = { period: getMonthRange(2026, month), paymentDate, areTaxesPaid: false, wages };
+  return { ...calculatePayroll(payrollMonth, getRuleYear(2026)), isComplete };
+}
+
+const buildPayment = (...fields) => buildTransfer('payroll', ...fields);
+
+/** The unpaid income tax of September and October. */
+function listRemainders(payments, { september, october } = {}) {
+  const payrolls = settlePayrolls([buildPayroll(9, september), buildPayroll(10, october)], payments);
+  return payrolls.map(({ taxes }) => taxes[0].remainingMinor);
+}
+
+it.each([
+  [['incomeTax'], '', { budgetCode: '11010100' }],
+  [['military'], '', { counterparty: 'ГУК у Тестовій обл./11011000' }],
+  [['esv'], '', { counterpartyIban: 'UA008999980000355609201099001' }],
+  [['incomeTax'], 'Податок на доходи фізичних осіб', {}],
+  [['military'], 'ВЗ із зарплати', {}],
+  [['esv'], 'ЄСВ за найманих працівників', {}],
+  [[], 'ПДФО та військовий збір із зарплати', {}],
+  [[], 'Податки із зарплати', {}],
+  [[], 'ЄСВ', { kind: 'esv' }],
+  [[], 'ЄСВ із зарплати', { linkedObligationId: 'esv:2026-07-01:2026-09-30' }],
+])('settles %j with purpose "%s" and %j', (expectedKinds, description, overrides) => {
+  const [{ taxes }] = settlePayrolls([buildPayroll(9)], [buildPayment('2026-09-30', 9_000_00, description, overrides)]);
+
+  expect(taxes.filter((tax) => tax.remainingMinor === 0).map((tax) => tax.kind)).toEqual(expectedKinds);
+});
+
+it.each([
+  ['the named month', '2026-10-15', 3_600_00, 'ПДФО за жовтень 2026', [3_600_00, 0]],
+  ['each month of a named range', '2026-11-05', 7_200_00, 'ПДФО за вересень-жовтень', [0, 0]],
+  ['no other month with a named surplus', '2026-10-05', 7_200_00, 'ПДФО за вересень', [0, 3_600_00]],
+  ['the oldest month when none is named', '2026-10-05', 3_600_00, 'ПДФО', [0, 3_600_00]],
+  ['no month that has not begun', '2026-09-30', 7_200_00, 'ПДФО', [0, 3_600_00]],
+  ['the current month once the previous deadline is long past', '2026-11-10', 3_600_00, 'ПДФО', [3_600_00, 0]],
+  ['no current month with a debt payment', '2026-11-10', 3_600_00, '140 ПДФО', [3_600_00, 3_600_00]],
+  ['a tax with a payment that is 1 UAH short', '2026-10-05', 3_599_00, 'ПДФО', [0, 3_600_00]],
+  ['nothing more with a payment that is rounded up', '2026-10-05', 3_600_50, 'ПДФО', [0, 3_600_00]],
+  ['a part of the tax', '2026-09-15', 1_500_00, 'ПДФО з авансу', [2_100_00, 3_600_00]],
+])('settles %s', (_name, date, amountMinor, description, expectedRemainders) => {
+  expect(listRemainders([buildPayment(date, amountMinor, description)])).toEqual(expectedRemainders);
+});
+
+it('adds up the payments made with an advance and with the final wage', () => {
+  const payments = [buildPayment('2026-09-15', 1_500_00, 'ПДФО'), buildPayment('2026-10-05', 2_100_00, 'ПДФО')];
+
+  expect(listRemainders(payments)).toEqual([0, 3_600_00]);
+});
+
+it('prefers the month whose wages were paid out on the day of the payment', () => {
+  const payments = [buildPayment('2026-10-28', 3_600_00, 'ПДФО')];
+
+  expect(listRemainders(payments, { october: { paymentDate: '2026-10-28' } })).toEqual([3_600_00, 0]);
+});
+
+it('does not settle October with a payment that can be for a September with no entered wages', () => {
+  const payments = [buildPayment('2026-10-05', 3_600_00, 'ПДФО')];
+
+  expect(listRemainders(payments, { september: { isComplete: false } })).toEqual([0, 3_600_00]);
+});
