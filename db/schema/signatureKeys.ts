@@ -4,7 +4,8 @@ import { createProfileIdColumn } from './profiles';
 /** The public half of a profile's key. Certificates are base64 DER; the private half is in the secure store. */
 export const signatureKeys = sqliteTable('signature_keys', {
   profileId: createProfileIdColumn().primaryKey(),
-  secretKey: text('secret_key').notNull(),
+  /** The secure store item that holds the opened key file and its password. */
+  fileRef: text('secret_key').notNull(),
   ownerName: text('owner_name').notNull(),
   ownerTaxId: text('owner_tax_id').notNull(),
   issuerName: text('issuer_name').notNull(),

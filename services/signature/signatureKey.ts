@@ -21,7 +21,7 @@ export function getKeyStatus({ database, clock }: CoreDependencies, profileId: s
 async function readStoredKey({ database, secureStore }: CoreDependencies, profileId: string) {
   const row = selectSignatureKey(database, profileId);
   if (!row) throw new AppError('cabinet.errors.keyMissing', `readStoredKey: profileId=${profileId} has no key`);
-  const secretJson = await secureStore.getItem(row.secretKey);
+  const secretJson = await secureStore.getItem(row.fileRef);
   if (!secretJson) {
     throw new AppError(
       'cabinet.errors.keyUnreadable',
@@ -66,28 +66,28 @@ export async function saveSignatureKey(
   password: string,
 ): Promise<void> {
   const { signing, agreement } = credentials;
-  const secretKey = `kep_${dependencies.random.createId()}`;
+  const fileRef = `kep_${dependencies.random.createId()}`;
   const secret: KeySecret = { password, signingKey: signing.privateKey, agreementKey: agreement?.privateKey };
-  await saveProfileSecret(dependencies, profileId, secretKey, JSON.stringify(secret));
+  await saveProfileSecret(dependencies, profileId, fileRef, JSON.stringify(secret));
 
   const previousRow = selectSignatureKey(dependencies.database, profileId);
   writeData(dependencies, (database) =>
     upsertSignatureKey(database, {
       ...getKeyDetails(credentials),
       profileId,
-      secretKey,
+      fileRef,
       signingCertificate: encodeBase64(signing.certificate.der),
       agreementCertificate: agreement ? encodeBase64(agreement.certificate.der) : null,
     }),
   );
-  if (previousRow) await removeProfileSecret(dependencies, previousRow.secretKey);
+  if (previousRow) await removeProfileSecret(dependencies, previousRow.fileRef);
 }
 
 /** Allowed in a read-only profile too. The cabinet's balance goes with the key, since it could never be refreshed. */
 export async function removeSignatureKey(dependencies: CoreDependencies, profileId: string): Promise<void> {
   const row = selectSignatureKey(dependencies.database, profileId);
   if (!row) return;
-  await removeProfileSecret(dependencies, row.secretKey);
+  await removeProfileSecret(dependencies, row.fileRef);
   writeData(dependencies, (database) => {
     deleteSignatureKey(database, profileId);
     deleteCabinetSnapshot(database, profileId);

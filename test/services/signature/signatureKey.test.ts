@@ -29,7 +29,7 @@ it('keeps the scalars and the password in the secure store and out of the databa
   const row = selectSignatureKey(dependencies.database, profile.id);
 
   for (const secret of [TEST_KEY_PASSWORD, signing.privateKey.scalarHex, agreement.privateKey.scalarHex]) {
-    expect(await dependencies.secureStore.getItem(row.secretKey)).toContain(secret);
+    expect(await dependencies.secureStore.getItem(row.fileRef)).toContain(secret);
     expect(JSON.stringify(row)).not.toContain(secret);
   }
 });
