@@ -13,13 +13,15 @@ import type { ScheduledNotification } from './notifier';
 
 const REMINDER_TIME = '09:00';
 
-/** The future reminders of all profiles, nearest first: one a day for each profile. */
-export function listReminderNotifications(dependencies: CoreDependencies): ScheduledNotification[] {
+/** The reminders of all profiles after `startTime`, nearest first: one a day for each profile. */
+export function listReminderNotifications(
+  dependencies: CoreDependencies,
+  startTime = dependencies.clock.getNow(),
+): ScheduledNotification[] {
   const { remindersOn, reminderTypes, language } = getSettings(dependencies);
   if (!remindersOn) return [];
 
   const t = i18n.getFixedT(language);
-  const now = dependencies.clock.getNow();
   const profiles = listProfiles(dependencies);
 
   function buildNotification(
@@ -49,5 +51,5 @@ export function listReminderNotifications(dependencies: CoreDependencies): Sched
       buildNotification(profile, day),
     ),
   );
-  return sortBy(notifications, ({ fireAt }) => fireAt.getTime()).filter(({ fireAt }) => fireAt > now);
+  return sortBy(notifications, ({ fireAt }) => fireAt.getTime()).filter(({ fireAt }) => fireAt > startTime);
 }

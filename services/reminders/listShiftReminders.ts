@@ -8,14 +8,13 @@ import type { CoreDependencies } from '../dependencies';
 import type { ScheduledNotification } from './notifier';
 
 /** One reminder to close each open shift. The switches for tax reminders do not apply to it. */
-export function listShiftReminders({ database, clock }: CoreDependencies): ScheduledNotification[] {
+export function listShiftReminders({ database }: CoreDependencies): ScheduledNotification[] {
   return selectProfiles(database).flatMap(({ id: profileId }) => {
     const shift = findOpenShift(database, profileId);
     if (!shift) return [];
     const { clockOffsetMs } = selectCashRegister(database, profileId);
     // The offset varies by milliseconds with each request, which must not count as a new reminder.
     const fireAt = startOfMinute(getShiftEndTime(shift) - SHIFT_WARNING_MS - clockOffsetMs);
-    if (fireAt <= clock.getNow()) return [];
     return {
       id: `shift:${profileId}`,
       fireAt,

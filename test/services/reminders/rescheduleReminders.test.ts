@@ -153,6 +153,25 @@ it('makes no native call for an unchanged reminder', async () => {
   expect(scheduleNotification).not.toHaveBeenCalled();
 });
 
+describe('when the phone has not yet delivered the 09:00 reminder', () => {
+  async function listDatesAt(localTime) {
+    const environment = await createPermittedEnvironment();
+    const { clock, dependencies, notifier } = environment;
+    await rescheduleReminders(dependencies);
+    jest.spyOn(notifier, 'getPendingIds').mockResolvedValue(notifier.listNotifications().map(({ id }) => id));
+    clock.advanceTime(new Date(localTime) - clock.getNow());
+    return (await listReminders(environment)).map(({ date }) => date);
+  }
+
+  it('keeps it on the same day', async () => {
+    expect(await listDatesAt('2026-10-19T09:30')).toContain('2026-10-19');
+  });
+
+  it('cancels it on the next day', async () => {
+    expect(await listDatesAt('2026-10-20T08:00')).not.toContain('2026-10-19');
+  });
+});
+
 describe('with two group 2 profiles and two years ahead', () => {
   let notifications;
 
