@@ -1,7 +1,9 @@
 import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
+import { Platform } from 'react-native';
 import { App } from '@/app/App';
-import { SystemDatePicker } from '@/components/ui/SystemDatePicker';
+import { AndroidDatePicker } from '@/components/ui/AndroidDatePicker';
+import { IosDatePicker } from '@/components/ui/IosDatePicker';
 import '@/entry/backgroundRefresh';
 import { loadProductionDependencies } from '@/entry/productionDependencies';
 import { eraseEncryptedDatabase } from '@/platform/database';
@@ -13,7 +15,7 @@ function ProductionApp() {
     <App
       loadDependencies={loadProductionDependencies}
       eraseDatabase={eraseEncryptedDatabase}
-      DatePicker={SystemDatePicker}
+      DatePicker={Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker}
     />
   );
 }

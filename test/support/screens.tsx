@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { App } from '@/app/App';
 import { navigationRef } from '@/app/navigation/navigationRef';
-import { SystemDatePicker } from '@/components/ui/SystemDatePicker';
+import { IosDatePicker } from '@/components/ui/IosDatePicker';
 
 // Taken before a test file can install fake timers.
 const setRealTimeout = setTimeout;
@@ -19,7 +19,7 @@ export async function renderApp(environment, appProps = {}) {
     <App
       loadDependencies={async () => environment.dependencies}
       eraseDatabase={async () => {}}
-      DatePicker={SystemDatePicker}
+      DatePicker={IosDatePicker}
       {...appProps}
     />,
   );
