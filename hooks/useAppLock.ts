@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
-import { AppState, Keyboard } from 'react-native';
+import { AppState, BackHandler, Keyboard } from 'react-native';
 import { requestUnlock } from '@/services/appLock';
 import { useLockStore } from '@/store/lockStore';
 import { useAction } from './useAction';
+import { useAndroidBackButton } from './useAndroidBackButton';
 import { useDependencies } from './useDependencies';
 import { useSettings } from './useSettings';
 
@@ -23,6 +24,9 @@ export function useAppLock() {
     if (await requestUnlock(dependencies)) setIsLocked(false);
   }).run;
   const promptForUnlock = useEffectEvent(unlockApp);
+
+  // The button would otherwise close the screens under the lock.
+  useAndroidBackButton(isLocked ? BackHandler.exitApp : undefined);
 
   useLayoutEffect(() => useLockStore.setState({ isContentHidden }), [isContentHidden]);
 

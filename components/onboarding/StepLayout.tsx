@@ -1,7 +1,8 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { AppLogo } from '../ui/AppLogo';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
@@ -22,15 +23,7 @@ interface Props {
 
 export function StepLayout({ stepIndex, stepCount, title, subtitle, children, footer, headerAction, onBack }: Props) {
   const { t } = useTranslation();
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack?.();
-      return onBack !== undefined;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
+  useAndroidBackButton(onBack);
 
   const header = (
     <Inline gap="lg">

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, BackHandler, Platform } from 'react-native';
 import { getSettings, updateSettings } from '@/services/settings';
 import { createTestEnvironment } from '../support/environment';
 import { pressControl, renderApp, setAppState } from '../support/screens';
@@ -62,6 +62,22 @@ it('hides an open sheet while the app is inactive', async () => {
   await setAppState('inactive');
 
   expect(screen.queryByTestId('sheet', { includeHiddenElements: true })).toBeNull();
+});
+
+it("leaves the app on Android's back button while locked", async () => {
+  const { clock } = await renderWithLock('confirmed');
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const exitApp = jest.spyOn(BackHandler, 'exitApp');
+  await setAppState('background');
+  clock.advanceTime(60_000);
+  await setAppState('active');
+  platform.restore();
+
+  const [, handleBackPress] = addEventListener.mock.lastCall;
+  handleBackPress();
+
+  expect(exitApp).toHaveBeenCalled();
 });
 
 it('asks the system to hide the app switcher preview', async () => {
