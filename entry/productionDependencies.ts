@@ -1,6 +1,6 @@
-import { fetch } from 'expo/fetch';
 import { openEncryptedDatabase } from '@/platform/database';
 import { device } from '@/platform/device';
+import { createUncachedFetch } from '@/platform/fetch';
 import { deleteTemporaryFiles } from '@/platform/files';
 import { notifier } from '@/platform/notifier';
 import { createDataChanges } from '@/services/dataChanges';
@@ -14,6 +14,7 @@ import { createRegisterDependencies } from './register';
 
 async function createDependencies(): Promise<AppDependencies> {
   deleteTemporaryFiles();
+  const fetch = createUncachedFetch();
   const core: CoreDependencies = {
     ...device,
     notifier,

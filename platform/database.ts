@@ -4,13 +4,15 @@ import { openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
 import type { Database } from '@/db/database';
 import { encodeHex } from '@/domain/bytes';
 import { AppError } from '@/domain/errors';
-import { excludeFromBackup } from '@/modules/backup-exclusion';
+import { storageProtectionModule } from '@/modules/storage-protection';
 import { random } from './random';
-import { secureStore } from './secureStore';
+import { listSecureStoreKeys, secureStore } from './secureStore';
 
 const DATABASE_NAME = 'lichba.db';
 const KEY_NAME = 'database_key';
 const KEY_BYTE_COUNT = 32;
+/** The messages of SQLITE_NOTADB, which a wrong key causes too, and SQLITE_CORRUPT. */
+const UNREADABLE_FILE_PATTERN = /file is not a database|malformed/;
 
 /** expo-sqlite's default directory on both platforms. */
 function getDatabaseDirectory(): Directory {
@@ -28,19 +30,35 @@ async function loadOrCreateKey(): Promise<string> {
   return key;
 }
 
-function unlockConnection(connection: SQLiteDatabase, hexKey: string): void {
-  connection.execSync(`PRAGMA key = "x'${hexKey}'"`);
+function setKey(connection: SQLiteDatabase, hexKey: string): void {
+  try {
+    connection.execSync(`PRAGMA key = "x'${hexKey}'"`);
+  } catch {
+    // The cause is dropped, because an SQL error can quote its statement.
+    throw new Error('setKey: PRAGMA key failed');
+  }
   // Plain SQLite ignores the key and would store everything unencrypted.
   if (!connection.getFirstSync('PRAGMA cipher_version')) {
-    throw new Error('unlockConnection: expo-sqlite was built without useSQLCipher');
+    throw new Error('setKey: expo-sqlite was built without useSQLCipher');
   }
+}
+
+/** The first read, which is when a wrong key or a damaged file shows. */
+function hasTables(connection: SQLiteDatabase): boolean {
   try {
-    // A wrong key or a damaged file shows only on the first read.
-    connection.getFirstSync('SELECT count(*) FROM sqlite_master');
+    return connection.getFirstSync('SELECT name FROM sqlite_master') !== null;
   } catch (cause) {
-    throw new AppError('common.errors.databaseUnreadable', `unlockConnection: cannot read ${DATABASE_NAME}`, { cause });
+    // The user may erase an unreadable file, so a full disk or a lock must not be reported as one.
+    if (!UNREADABLE_FILE_PATTERN.test(String(cause))) throw cause;
+    throw new AppError('common.errors.databaseUnreadable', `hasTables: cannot read ${DATABASE_NAME}`, { cause });
   }
-  connection.execSync('PRAGMA journal_mode = WAL');
+}
+
+/** Removes the tokens and signature keys of a database that is gone. The iOS keychain outlives the app's removal. */
+async function removePreviousSecrets(): Promise<void> {
+  for (const key of await listSecureStoreKeys()) {
+    if (key !== KEY_NAME) await secureStore.removeItem(key);
+  }
 }
 
 /**
@@ -63,12 +81,14 @@ function withStatementCleanup(connection: SQLiteDatabase): SQLiteDatabase {
 export async function openEncryptedDatabase(): Promise<Database> {
   const directory = getDatabaseDirectory();
   directory.create({ idempotent: true });
-  excludeFromBackup(directory.uri);
+  storageProtectionModule?.excludeFromBackup(directory.uri);
 
   const hexKey = await loadOrCreateKey();
   const connection = openDatabaseSync(DATABASE_NAME);
   try {
-    unlockConnection(connection, hexKey);
+    setKey(connection, hexKey);
+    if (!hasTables(connection)) await removePreviousSecrets();
+    connection.execSync('PRAGMA journal_mode = WAL');
   } catch (error) {
     connection.closeSync();
     throw error;

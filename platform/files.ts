@@ -5,9 +5,9 @@ import { Platform } from 'react-native';
 import type { Files } from '@/services/device';
 import { random } from './random';
 
-/** Where expo-document-picker copies the chosen file. */
-const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 const SHARE_DIRECTORY_NAME = 'shared';
+/** The others belong to expo-document-picker, expo-print and Android's HTTP client. */
+const TEMPORARY_DIRECTORY_NAMES = [SHARE_DIRECTORY_NAME, 'DocumentPicker', 'Print', 'http-cache'];
 
 /** Android's share sheet returns before the receiving app has read the file. */
 const SHARED_FILE_LIFETIME_MS = Platform.OS === 'android' ? 60_000 : 0;
@@ -16,15 +16,16 @@ function deleteIfPresent(entry: Directory | File): void {
   if (entry.exists) entry.delete();
 }
 
-/** Deletes the copies that an interrupted import or share left in the cache. */
+/** Deletes the unencrypted copies that an earlier run left in the cache. */
 export function deleteTemporaryFiles(): void {
-  for (const name of [PICKER_DIRECTORY_NAME, SHARE_DIRECTORY_NAME]) deleteIfPresent(new Directory(Paths.cache, name));
+  for (const name of TEMPORARY_DIRECTORY_NAMES) deleteIfPresent(new Directory(Paths.cache, name));
 }
 
 export const files: Files = {
   async pickFile() {
     // No type filter: banks label statements inconsistently, and key containers have no registered type.
-    const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+    // The iOS picker already returns a copy, and a second one would leave the first undeleted.
+    const { assets } = await getDocumentAsync({ copyToCacheDirectory: Platform.OS === 'android' });
     if (!assets) return undefined;
     const [{ uri, name }] = assets;
     const copy = new File(uri);

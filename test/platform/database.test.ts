@@ -1,12 +1,13 @@
 import { sql } from 'drizzle-orm';
 import { openEncryptedDatabase } from '@/platform/database';
+import { secureStore } from '@/platform/secureStore';
 import { nativeState, resetNativeState } from './nativeModules';
 
 jest.mock('expo-sqlite', () => require('./nativeModules').sqlite);
 jest.mock('expo-secure-store', () => require('./nativeModules').secureStore);
 jest.mock('expo-file-system', () => require('./nativeModules').fileSystem);
 jest.mock('expo-crypto', () => require('node:crypto'));
-jest.mock('@/modules/backup-exclusion', () => require('./nativeModules').backupExclusion);
+jest.mock('@/modules/storage-protection', () => require('./nativeModules').storageProtection);
 
 let database;
 
@@ -41,6 +42,32 @@ it('reports a file that the key does not open', async () => {
   nativeState.fileKey = 'another key';
 
   await expect(openEncryptedDatabase()).rejects.toMatchObject({ code: 'common.errors.databaseUnreadable' });
+});
+
+it.each(['database or disk is full', 'disk I/O error', 'database is locked'])(
+  'does not report "%s" as an unreadable file',
+  async (message) => {
+    nativeState.readError = new Error(message);
+
+    await expect(openEncryptedDatabase()).rejects.toBe(nativeState.readError);
+  },
+);
+
+it('removes the secrets that an earlier installation left', async () => {
+  await Promise.all([secureStore.setItem('tok_1', 'token'), secureStore.setItem('kep_1', 'key')]);
+
+  await openEncryptedDatabase();
+
+  expect([...nativeState.secrets.keys()]).toEqual(['stored_keys', 'database_key']);
+});
+
+it('keeps the secrets of a database that has tables', async () => {
+  database.run(sql`CREATE TABLE profiles (id)`);
+  await secureStore.setItem('tok_1', 'token');
+
+  await openEncryptedDatabase();
+
+  expect(await secureStore.getItem('tok_1')).toBe('token');
 });
 
 it('finalizes the statement of each query', async () => {

@@ -4,6 +4,7 @@ import initSqlJs from 'sql.js';
 export const nativeState = {
   engine: undefined,
   fileKey: undefined,
+  readError: undefined,
   openStatementCount: 0,
   secrets: new Map(),
   backupExclusions: [],
@@ -15,6 +16,7 @@ export async function resetNativeState() {
   Object.assign(nativeState, {
     engine: new sqlJs.Database(),
     fileKey: undefined,
+    readError: undefined,
     secrets: new Map(),
     backupExclusions: [],
   });
@@ -58,9 +60,10 @@ export const sqlite = {
         nativeState.fileKey ??= connectionKey;
       },
       getFirstSync(source) {
-        if (source.startsWith('SELECT') && connectionKey !== nativeState.fileKey)
-          throw new Error('file is not a database');
-        return {};
+        if (source.startsWith('PRAGMA')) return {};
+        if (nativeState.readError) throw nativeState.readError;
+        if (connectionKey !== nativeState.fileKey) throw new Error('file is not a database');
+        return nativeState.engine.exec(source)[0] ?? null;
       },
     };
   },
@@ -93,4 +96,9 @@ export const fileSystem = {
   Paths: { document: 'documents', cache: 'cache' },
 };
 
-export const backupExclusion = { excludeFromBackup: (uri) => nativeState.backupExclusions.push(uri) };
+export const storageProtection = {
+  storageProtectionModule: {
+    excludeFromBackup: (uri) => nativeState.backupExclusions.push(uri),
+    disableHttpCache: jest.fn(),
+  },
+};

@@ -12,7 +12,7 @@ const mockEvaluatedLibraries = [];
 jest.mock('expo-sqlite', () => require('./nativeModules').sqlite);
 jest.mock('expo-secure-store', () => require('./nativeModules').secureStore);
 jest.mock('expo-file-system', () => require('./nativeModules').fileSystem);
-jest.mock('@/modules/backup-exclusion', () => require('./nativeModules').backupExclusion);
+jest.mock('@/modules/storage-protection', () => require('./nativeModules').storageProtection);
 jest.mock('@/modules/store-billing', () => ({ storeBillingModule: { addListener: () => ({ remove() {} }) } }));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo/fetch', () => ({ fetch: () => Promise.reject(new TypeError('Network request failed')) }));
