@@ -29,6 +29,8 @@ export function migrateDatabase(database: Database, migrations: string[][] = bun
 /** Rewrites the file, so that deleted rows do not remain in its free pages. */
 export function compactDatabase(database: Database): void {
   database.run(sql`VACUUM`);
+  // In WAL mode, the old pages stay in the file until a checkpoint.
+  database.all(sql`PRAGMA wal_checkpoint(TRUNCATE)`);
 }
 
 /** Runs `write` in a transaction, and throws its own error when it fails. */

@@ -3,16 +3,12 @@ import type { Quarter } from '@/domain/periods';
 import type { Database } from './database';
 import { externalTotals } from './schema/externalTotals';
 
-function matchesYear(profileId: string, year: number) {
-  return and(eq(externalTotals.profileId, profileId), eq(externalTotals.year, year));
-}
-
-export function selectExternalTotals(database: Database, profileId: string, year: number) {
-  const { quarter, origin, singleTaxMinor, militaryMinor } = externalTotals;
+export function selectExternalTotals(database: Database, profileId: string) {
+  const { year, quarter, origin, singleTaxMinor, militaryMinor } = externalTotals;
   return database
-    .select({ quarter, origin, singleTaxMinor, militaryMinor })
+    .select({ year, quarter, origin, singleTaxMinor, militaryMinor })
     .from(externalTotals)
-    .where(matchesYear(profileId, year))
+    .where(eq(externalTotals.profileId, profileId))
     .all();
 }
 
@@ -28,6 +24,8 @@ export function upsertExternalTotals(database: Database, totals: typeof external
 export function deleteExternalTotals(database: Database, profileId: string, { year, quarter }: Quarter): void {
   database
     .delete(externalTotals)
-    .where(and(matchesYear(profileId, year), eq(externalTotals.quarter, quarter)))
+    .where(
+      and(eq(externalTotals.profileId, profileId), eq(externalTotals.year, year), eq(externalTotals.quarter, quarter)),
+    )
     .run();
 }

@@ -1,5 +1,6 @@
-import { and, between, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
 import type { DateRange } from '@/domain/dates';
+import { addDailyIncomes } from './dailyIncomes';
 import type { Database } from './database';
 import { toJsonTable } from './jsonTable';
 import { transactions } from './schema/transactions';
@@ -11,8 +12,8 @@ const { id: _idColumn, ...INSERTED_COLUMNS } = getTableColumns(transactions);
 const INSERTED_FIELDS = Object.keys(INSERTED_COLUMNS) as (keyof NewTransaction)[];
 
 /**
- * Inserts `rows` with one statement. Passing values to the driver costs more than storing them, so a value that all
- * rows share is bound once and the others go as one JSON document.
+ * Inserts `rows` of one profile. Call it in a transaction. Passing values to the driver costs more than storing them,
+ * so a value that all rows share is bound once and the others go as one JSON document.
  */
 export function insertRows(database: Database, rows: readonly Required<NewTransaction>[]): void {
   if (rows.length === 0) return;
@@ -34,6 +35,7 @@ export function insertRows(database: Database, rows: readonly Required<NewTransa
     select ${sql.join(columnValues, sql`, `)}
     from (select jsonb(value) as tuple from ${toJsonTable(tuples)} limit -1 offset 0)
   `);
+  addDailyIncomes(database, firstRow.profileId, rows);
 }
 
 /** The fields that duplicate detection compares, in order of insertion. `importId` is null for a bank's row. */
@@ -63,6 +65,7 @@ export function selectComparableRows(
     .all();
 }
 
+/** Among the rows that the source's bank owns. */
 export function selectRowsByExternalId(
   database: Database,
   sourceId: string,
@@ -74,6 +77,7 @@ export function selectRowsByExternalId(
     .where(
       and(
         eq(transactions.sourceId, sourceId),
+        isNull(transactions.importId),
         sql`${transactions.externalId} in (select value from ${toJsonTable(externalIds)})`,
       ),
     )

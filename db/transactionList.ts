@@ -1,26 +1,10 @@
 import { and, between, count, desc, eq, isNull, ne, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { DateRange, IsoDate } from '@/domain/dates';
-import { parseAmountInput } from '@/domain/money';
-import { splitSearchTerms } from '@/domain/transactions/searchText';
 import type { Transaction, TransactionFilter } from '@/domain/transactions/types';
 import type { Database } from './database';
 import { transactions } from './schema/transactions';
+import { matchesSearch } from './transactionSearch';
 import { isVisibleTransaction } from './visibleTransactions';
-
-/** Matches rows that contain every word of `query`, or whose amount or tax ID it is. */
-function matchesSearch(query: string): SQL | undefined {
-  const terms = splitSearchTerms(query);
-  if (terms.length === 0) return undefined;
-  const amountMinor = parseAmountInput(query);
-  // `instr` has no wildcards, so `%` and `_` are searched for literally.
-  const containsTerms = and(...terms.map((term) => sql`instr(${transactions.searchText}, ${term}) > 0`));
-  if (amountMinor === undefined) return containsTerms;
-  return or(
-    containsTerms,
-    sql`abs(${transactions.amountMinor}) = ${amountMinor}`,
-    eq(transactions.counterpartyTaxId, query.trim()),
-  );
-}
 
 export function matchesFilter(profileId: string, filter: TransactionFilter): SQL | undefined {
   const { date, klass, category, isCash, taxableMinor, amountUahMinor, needsReview } = transactions;

@@ -5,6 +5,7 @@ import type { IncomeRow } from '@/domain/transactions/matchClientRefunds';
 import type { Transaction } from '@/domain/transactions/types';
 import type { Database } from './database';
 import { transactions } from './schema/transactions';
+import { isFromCashSources } from './transactions';
 import { isVisibleTransaction } from './visibleTransactions';
 
 export interface MatchingScope {
@@ -104,7 +105,7 @@ export function selectDailyCashIncomes(database: Database, cashSourceIds: string
   return database
     .select({ date: transactions.date, amountMinor: sql<number>`sum(${transactions.amountMinor})` })
     .from(transactions)
-    .where(and(inArray(transactions.sourceId, cashSourceIds), inArray(transactions.klass, ['income', 'refund'])))
+    .where(and(isFromCashSources(cashSourceIds), inArray(transactions.klass, ['income', 'refund'])))
     .groupBy(transactions.date)
     .all();
 }

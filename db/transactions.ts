@@ -1,7 +1,8 @@
-import { and, eq, gt, inArray, isNull, lte, ne, notInArray, or } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lte, ne, notInArray, or, type SQL } from 'drizzle-orm';
 import { getRuleDirections, RULE_EXEMPT_REASONS } from '@/domain/transactions/counterpartyRules';
 import { getDirection } from '@/domain/transactions/directions';
 import type { Transaction } from '@/domain/transactions/types';
+import { addDailyIncomes } from './dailyIncomes';
 import type { Database } from './database';
 import { transactions } from './schema/transactions';
 import { isVisibleTransaction } from './visibleTransactions';
@@ -62,25 +63,25 @@ export function countRuleTargets(database: Database, transaction: Transaction, m
   return rows.length;
 }
 
-export function hasIncomeInSources(database: Database, sourceIds: string[]): boolean {
+/** No cash row comes from a file. Saying so lets SQLite use the index of external ids. */
+export function isFromCashSources(cashSourceIds: string[]): SQL | undefined {
+  return and(inArray(transactions.sourceId, cashSourceIds), isNull(transactions.importId));
+}
+
+export function hasCashIncome(database: Database, cashSourceIds: string[]): boolean {
   const rows = database
     .select({ id: transactions.id })
     .from(transactions)
-    .where(and(inArray(transactions.sourceId, sourceIds), eq(transactions.klass, 'income')))
+    .where(and(isFromCashSources(cashSourceIds), eq(transactions.klass, 'income')))
     .limit(1)
     .all();
   return rows.length > 0;
 }
 
-/** When the source already has a row with this `externalId`, updates only its description. */
-export function upsertTransaction(database: Database, transaction: NewTransaction): Transaction {
-  const target = [transactions.sourceId, transactions.externalId];
-  return database
-    .insert(transactions)
-    .values(transaction)
-    .onConflictDoUpdate({ target, set: { description: transaction.description } })
-    .returning()
-    .all()[0];
+/** Returns the row's id. Call it in a transaction. */
+export function insertTransaction(database: Database, transaction: NewTransaction): number {
+  addDailyIncomes(database, transaction.profileId, [transaction]);
+  return database.insert(transactions).values(transaction).returning({ id: transactions.id }).all()[0].id;
 }
 
 export function updateTransaction(database: Database, transactionId: number, changes: Partial<NewTransaction>): void {

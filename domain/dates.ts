@@ -3,7 +3,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { millisecondsInHour } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
-import { isValid } from 'date-fns/isValid';
+import { isExists } from 'date-fns/isExists';
 import { isWeekend } from 'date-fns/isWeekend';
 import { parseISO } from 'date-fns/parseISO';
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
@@ -23,8 +23,11 @@ export interface DateRange {
 const KYIV_TIME_ZONE = 'Europe/Kiev';
 
 export function isIsoDate(text: string): boolean {
-  return /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
+  return /^\d{4}-\d{2}-\d{2}$/.test(text) && isExists(getYear(text), getMonth(text) - 1, Number(text.slice(8)));
 }
+
+/** Callers share each result, and date-fns never mutates an argument. */
+const toLocalDate = memoize((date: IsoDate) => parseISO(date));
 
 /** The calendar date of `localDate` in the phone's time zone. */
 export function toIsoDate(localDate: Date): IsoDate {
@@ -62,20 +65,20 @@ export function getMonth(date: IsoDate): number {
 }
 
 export function shiftDays(date: IsoDate, dayCount: number): IsoDate {
-  return toIsoDate(addDays(parseISO(date), dayCount));
+  return toIsoDate(addDays(toLocalDate(date), dayCount));
 }
 
 export function shiftMonths(date: IsoDate, monthCount: number): IsoDate {
-  return toIsoDate(addMonths(parseISO(date), monthCount));
+  return toIsoDate(addMonths(toLocalDate(date), monthCount));
 }
 
 /** Negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+  return differenceInCalendarDays(toLocalDate(endDate), toLocalDate(startDate));
 }
 
 export function isWeekendDate(date: IsoDate): boolean {
-  return isWeekend(parseISO(date));
+  return isWeekend(toLocalDate(date));
 }
 
 export function getEarlierDate(left: IsoDate, right: IsoDate): IsoDate {

@@ -15,6 +15,10 @@ const CYRILLIC_BY_LATIN_HOMOGLYPH: Record<string, string> = {
   y: 'у',
 };
 
+const APOSTROPHES = ["'", '’', 'ʼ', '‘', '`', '´'];
+const HOMOGLYPH_GROUPS = [APOSTROPHES, ...Object.entries(CYRILLIC_BY_LATIN_HOMOGLYPH)];
+
+const APOSTROPHE_PATTERN = new RegExp(`[${APOSTROPHES.join('')}]`, 'g');
 const MIXED_SCRIPT_PATTERN = /[а-яіїєґ]'?[a-zï]|[a-zï]'?[а-яіїєґ]/;
 
 /** `word` is in lower case. */
@@ -33,8 +37,14 @@ function foldWord(word: string): string {
 export function foldText(text: string): string {
   const folded = text
     .toLowerCase()
-    .replace(/[’ʼ‘`´]/g, "'")
+    .replace(APOSTROPHE_PATTERN, "'")
     .replace(/\s{2,}|[^\S ]/g, ' ')
     .trim();
   return MIXED_SCRIPT_PATTERN.test(folded) ? folded.replace(/[a-zïа-яіїєґ']+/g, foldWord) : folded;
+}
+
+/** The lower-case `character`, then the others that can stand for it: its upper case and its homoglyphs. */
+export function listSpellings(character: string): string[] {
+  const homoglyphs = HOMOGLYPH_GROUPS.find((group) => group.includes(character)) ?? [];
+  return [...new Set([character, ...homoglyphs].flatMap((spelling) => [spelling, spelling.toUpperCase()]))];
 }

@@ -53,10 +53,12 @@ export const transactions = sqliteTable(
     amountIssue: text('amount_issue').$type<AmountIssue>(),
     matchedTransactionId: integer('matched_transaction_id'),
     counterpartyKey: text('counterparty_key'),
-    searchText: text('search_text').notNull(),
   },
   (table) => [
-    uniqueIndex('transactions_external_id').on(table.sourceId, table.externalId),
+    // Only banks and cash sources look rows up by id. A file's duplicates are found by date and amount.
+    uniqueIndex('transactions_external_id')
+      .on(table.sourceId, table.externalId)
+      .where(sql`import_id IS NULL`),
     index('transactions_import').on(table.importId),
     // Orders the list, and covers the totals by day, month, class and category.
     index('transactions_totals').on(
@@ -70,7 +72,7 @@ export const transactions = sqliteTable(
       table.feeMinor,
     ),
     index('transactions_counterparty').on(table.profileId, table.counterpartyKey, table.amountMinor),
-    // The partial indexes hold few rows, so they add little to an import.
+    // The remaining indexes hold few rows, so they add little to an import.
     index('transactions_tax_and_refund')
       .on(table.profileId, table.klass, table.date)
       .where(sql`klass = 'taxPayment' OR klass = 'refund'`),

@@ -20,14 +20,9 @@ export function isBlankCell(cell: Cell): boolean {
   return cell === '' || cell === '-' || cell === '—' || cell === '–';
 }
 
-/** Joining makes a new string. A substring can keep all the file text around it in memory. */
 export function parseTextCell(cell: Cell): string {
-  return isBlankCell(cell)
-    ? ''
-    : String(cell)
-        .split(/[\x00-\x1f]+| /)
-        .join(' ')
-        .trim();
+  // Appending makes a new string. A substring can keep all the file text around it in memory.
+  return isBlankCell(cell) ? '' : `${cell} `.replace(/[\x00-\x1f]+/g, ' ').trim();
 }
 
 /** Returns minor units. A numeric cell is rounded, since `19.99 * 100` is below 1999. */

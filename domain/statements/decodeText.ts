@@ -3,7 +3,7 @@ import { analyse } from 'chardet';
 import { decode, getDecoder } from 'iconv-lite';
 
 /** chardet scans its input once per encoding that it knows, so it gets a sample. */
-const SAMPLE_BYTE_COUNT = 1024;
+const SAMPLE_BYTE_COUNT = 128;
 
 function toBuffer(bytes: Uint8Array): Buffer {
   return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);

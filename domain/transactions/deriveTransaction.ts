@@ -16,7 +16,6 @@ import {
 } from './counterpartyRules';
 import { getDirection } from './directions';
 import type { RefundMatch } from './matchClientRefunds';
-import { buildSearchText } from './searchText';
 import type { DerivableRow, DerivedFields, Transaction, TransactionClass } from './types';
 
 /** Everything about a profile that its rows' derived fields depend on. */
@@ -97,7 +96,6 @@ export function deriveTransaction(row: DerivableRow, context: DerivationContext,
 
   return {
     counterpartyKey,
-    searchText: buildSearchText(text),
     klass,
     reason,
     needsReview: !row.klassManual && (needsReview || amount.amountIssue !== null),

@@ -53,7 +53,6 @@ interface ManualChoices {
 /** The stored results of `deriveTransaction`. Amounts are in hryvnia minor units. */
 export interface DerivedFields {
   counterpartyKey: string | null;
-  searchText: string;
   klass: TransactionClass;
   reason: ClassificationReason;
   needsReview: boolean;

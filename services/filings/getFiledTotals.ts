@@ -1,10 +1,5 @@
-import { selectCoverage } from '@/db/coverage';
-import type { Database } from '@/db/database';
 import { selectExternalTotals } from '@/db/externalTotals';
 import { selectFilingSummaries } from '@/db/filings';
-import { selectDailyIncomes } from '@/db/incomeTotals';
-import { selectObligationMarks } from '@/db/obligationMarks';
-import { selectProfile } from '@/db/profiles';
 import { getYear } from '@/domain/dates';
 import { includesMissingIncome } from '@/domain/filings/includesMissingIncome';
 import type { TotalsOrigin } from '@/domain/filings/types';
@@ -13,8 +8,10 @@ import { RULE_YEARS, type RuleYear } from '@/domain/tax/ruleYears';
 import type { FiledTotals } from '@/domain/tax/types';
 import { cacheUntilDataChanges } from '../cacheUntilDataChanges';
 import type { CoreDependencies } from '../dependencies';
+import { getCoverage, getDailyIncomes, getObligationMarks, getProfile } from '../profiles/profileFacts';
 
 interface SourcedTotals extends FiledTotals {
+  year: number;
   origin: TotalsOrigin;
   /** False when this app generated the declaration from its own statements. */
   isExternal: boolean;
@@ -26,28 +23,30 @@ type KnownTotals = SourcedTotals & { isIncomeMissing: boolean };
  * In order of precedence. Typed figures and the cabinet's copy come first, since a declaration can be replaced outside
  * the app; then the quarter's own accepted declaration; then the previous-period rows of the next one.
  */
-function listCandidates(database: Database, profileId: string, year: number): SourcedTotals[] {
+function listCandidates(dependencies: CoreDependencies, profileId: string): SourcedTotals[] {
+  const { database } = dependencies;
   // The user can withdraw the mark of an exported declaration, and its figures go with it.
-  const filedIds = new Set(selectObligationMarks(database, profileId).map((mark) => mark.obligationId));
-  const filings = selectFilingSummaries(database, profileId).filter(
-    ({ obligationId, period }) => filedIds.has(obligationId) && getYear(period.endDate) === year,
-  );
+  const filedIds = new Set(getObligationMarks(dependencies, profileId).map((mark) => mark.obligationId));
+  const filings = selectFilingSummaries(database, profileId).filter(({ obligationId }) => filedIds.has(obligationId));
   const listDeclaredTotals = (part: 'current' | 'previous', origin: TotalsOrigin) =>
-    filings.flatMap(({ totals, isExternal }) => (totals?.[part] ? [{ ...totals[part], origin, isExternal }] : []));
+    filings.flatMap(({ totals, period, isExternal }) =>
+      totals?.[part] ? [{ ...totals[part], year: getYear(period.endDate), origin, isExternal }] : [],
+    );
 
   return [
-    ...selectExternalTotals(database, profileId, year).map((totals) => ({ ...totals, isExternal: true })),
+    ...selectExternalTotals(database, profileId).map((totals) => ({ ...totals, isExternal: true })),
     ...listDeclaredTotals('current', 'filing'),
     ...listDeclaredTotals('previous', 'nextFiling'),
   ];
 }
 
-function listKnownTotals(database: Database, profileId: string, ruleYear: RuleYear): KnownTotals[] {
-  const candidates = listCandidates(database, profileId, ruleYear.year);
-  const { regDate, hasEmployees, taxRegimes } = selectProfile(database, profileId);
-  const coverage = selectCoverage(database, profileId);
-  // This query reads every income row, and only external figures are compared with it.
-  const dailyIncomes = candidates.some(({ isExternal }) => isExternal) ? selectDailyIncomes(database, profileId) : [];
+const getCandidates = cacheUntilDataChanges(listCandidates);
+
+function listKnownTotals(dependencies: CoreDependencies, profileId: string, ruleYear: RuleYear): KnownTotals[] {
+  const candidates = getCandidates(dependencies, profileId).filter(({ year }) => year === ruleYear.year);
+  const { regDate, hasEmployees, taxRegimes } = getProfile(dependencies, profileId);
+  const coverage = getCoverage(dependencies, profileId);
+  const dailyIncomes = getDailyIncomes(dependencies, profileId);
   const input = { regDate, hasEmployees, taxRegimes, ruleYear, dailyIncomes };
 
   return QUARTER_NUMBERS.flatMap((quarter) => {
@@ -62,8 +61,8 @@ function listKnownTotals(database: Database, profileId: string, ruleYear: RuleYe
 }
 
 const getKnownTotalsByYear = cacheUntilDataChanges(
-  ({ database }, profileId) =>
-    new Map(RULE_YEARS.map((ruleYear) => [ruleYear.year, listKnownTotals(database, profileId, ruleYear)])),
+  (dependencies, profileId) =>
+    new Map(RULE_YEARS.map((ruleYear) => [ruleYear.year, listKnownTotals(dependencies, profileId, ruleYear)])),
 );
 
 /**

@@ -16,14 +16,14 @@ import {
   selectRowsByExternalId,
   type StoredRow,
 } from '@/db/statementRows';
-import { deleteTransaction, updateTransaction } from '@/db/transactions';
+import { deleteTransaction } from '@/db/transactions';
 import type { DateRange } from '@/domain/dates';
 import { getRowRange } from '@/domain/statements/accounts';
 import { matchDuplicates } from '@/domain/statements/matchDuplicates';
 import type { StatementRow } from '@/domain/transactions/types';
 import type { AppDependencies } from '../dependencies';
 import { writeData } from '../profiles/writeProfileData';
-import { createRowPreparer, type PreparedRow } from '../transactions/createRowPreparer';
+import { createRowPreparer, type PreparedRow, type RowPreparer } from '../transactions/createRowPreparer';
 import { loadDerivationContext } from '../transactions/loadDerivationContext';
 import { reconcileTransactions, refreshMatches } from '../transactions/reconcileTransactions';
 import { reviseTransaction } from '../transactions/reviseTransaction';
@@ -31,7 +31,6 @@ import { findSameAccounts, isUnnamedSource } from './findSameAccounts';
 import { runExclusively } from './runExclusively';
 
 type BankRow = StatementRow & { externalId: string };
-type RowPreparer = (row: StatementRow) => PreparedRow;
 
 interface BankPage {
   profileId: string;
@@ -64,10 +63,9 @@ function hasManualEdits({ klassManual, categoryManual, manualTaxableMinor }: Sto
 }
 
 /** Replaces the facts of `stored` with the bank's and makes the bank its owner. The user's choices stay. */
-function reviseRow(database: Database, stored: StoredRow, row: BankRow, prepareRow: RowPreparer): void {
+function reviseRow(database: Database, stored: StoredRow, bankRow: PreparedRow): void {
   if (stored.importId !== null) insertDuplicateLinks(database, stored.importId, [stored.id]);
-  updateTransaction(database, stored.id, { externalId: row.externalId, importId: null });
-  reviseTransaction(database, stored.id, prepareRow(row));
+  reviseTransaction(database, stored.id, bankRow);
 }
 
 function upsertRows(database: Database, { profileId, sourceId }: BankPage, rows: BankRow[], prepareRow: RowPreparer) {
@@ -87,6 +85,7 @@ function upsertRows(database: Database, { profileId, sourceId }: BankPage, rows:
     range: getRowRange(changedRows),
   }).filter(({ id, importId }) => importId !== null && !storedIds.has(id));
   const fileMatches = matchDuplicates(changedRows, fileRows, () => true);
+  const prepareBankRow = (row: BankRow) => prepareRow(row, { sourceId, externalId: row.externalId, importId: null });
   const newRows: BankRow[] = [];
 
   changedRows.forEach((row, rowIndex) => {
@@ -102,12 +101,9 @@ function upsertRows(database: Database, { profileId, sourceId }: BankPage, rows:
       moveDuplicateLinks(database, copy.id, keptCopy.id);
       deleteTransaction(database, copy.id);
     }
-    reviseRow(database, keptCopy, row, prepareRow);
+    reviseRow(database, keptCopy, prepareBankRow(row));
   });
-  insertRows(
-    database,
-    newRows.map((row) => ({ ...prepareRow(row), sourceId, externalId: row.externalId, importId: null })),
-  );
+  insertRows(database, newRows.map(prepareBankRow));
   return { newCount: newRows.length, changedCount: changedRows.length };
 }
 

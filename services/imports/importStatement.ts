@@ -61,16 +61,10 @@ async function writeBatches(
   for (const { source, newRows, duplicateIds } of plans) {
     insertDuplicateLinks(database, importId, duplicateIds);
     for (const batch of splitIntoBatches(newRows, BATCH_ROW_COUNT)) {
-      insertRows(
-        database,
-        batch.map((row, index) =>
-          Object.assign(prepareRow(row), {
-            sourceId: source.id,
-            importId,
-            externalId: `file:${importId}:${storedCount + index}`,
-          }),
-        ),
+      const preparedRows = batch.map((row, index) =>
+        prepareRow(row, { sourceId: source.id, importId, externalId: `file:${importId}:${storedCount + index}` }),
       );
+      runTransaction(database, (transaction) => insertRows(transaction, preparedRows));
       storedCount += batch.length;
       await reportProgress(dependencies, request, storedCount / allNewRows.length);
     }

@@ -6,7 +6,7 @@ import { getLaterDate, type DateRange } from '@/domain/dates';
 import { buildLedger, getTotalsRange, type Ledger } from '@/domain/insights/ledger';
 import type { CoreDependencies } from '../dependencies';
 import { getToday } from '../getToday';
-import { getDailyIncomes } from '../tax/taxInputs';
+import { getDailyIncomes } from '../profiles/profileFacts';
 
 /** Undefined when all of `requestedRange` precedes registration or lies in the future. */
 export function getLedger(

@@ -1,7 +1,7 @@
 import { calculateLimitForecast, type LimitForecast } from '@/domain/insights/limitForecast';
 import type { CoreDependencies } from '../dependencies';
 import { getLimitUsage } from '../tax/getLimitUsage';
-import { getDailyIncomes } from '../tax/taxInputs';
+import { getDailyIncomes } from '../profiles/profileFacts';
 
 /** Undefined for a year that has no rules, has not begun, or ended before registration. */
 export function getLimitForecast(

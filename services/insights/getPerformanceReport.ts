@@ -7,8 +7,9 @@ import { RULE_YEARS, RULE_YEARS_RANGE } from '@/domain/tax/ruleYears';
 import { cacheUntilDataChanges } from '../cacheUntilDataChanges';
 import type { CoreDependencies } from '../dependencies';
 import { getToday } from '../getToday';
+import { getDailyIncomes } from '../profiles/profileFacts';
 import { hasUnrecordedDays } from '../tax/getIncomeCompleteness';
-import { getCalculatedObligations, getDailyIncomes, getTaxInput } from '../tax/taxInputs';
+import { getCalculatedObligations, getTaxInput } from '../tax/taxInputs';
 import { getExpenseEntries } from './expenses';
 
 export interface ChartMonth {

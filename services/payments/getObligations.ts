@@ -1,7 +1,3 @@
-import { selectCoverage } from '@/db/coverage';
-import { selectObligationMarks } from '@/db/obligationMarks';
-import { selectProfile } from '@/db/profiles';
-import { selectSources } from '@/db/sources';
 import { getKyivDate, type IsoDate } from '@/domain/dates';
 import { HOME_CURRENCY } from '@/domain/money';
 import { settleObligations } from '@/domain/payments/settleObligations';
@@ -9,15 +5,15 @@ import type { Obligation } from '@/domain/payments/types';
 import { cacheUntilDataChanges } from '../cacheUntilDataChanges';
 import type { CoreDependencies } from '../dependencies';
 import { getToday } from '../getToday';
+import { getCoverage, getObligationMarks, getProfile, getSources } from '../profiles/profileFacts';
 import { isAmountFinal } from '../tax/getIncomeCompleteness';
 import { getCalculatedObligations } from '../tax/taxInputs';
 import { getTaxTransfers } from './getTaxTransfers';
 
 function loadObligations(dependencies: CoreDependencies, profileId: string, today: IsoDate): Obligation[] {
-  const { database } = dependencies;
-  const { regDate, createdAt } = selectProfile(database, profileId);
-  const coverage = selectCoverage(database, profileId);
-  const homeCurrencySources = selectSources(database, profileId).filter(({ currency }) => currency === HOME_CURRENCY);
+  const { regDate, createdAt } = getProfile(dependencies, profileId);
+  const coverage = getCoverage(dependencies, profileId);
+  const homeCurrencySources = getSources(dependencies, profileId).filter(({ currency }) => currency === HOME_CURRENCY);
 
   return settleObligations({
     ...getTaxTransfers(dependencies, profileId),
@@ -26,7 +22,7 @@ function loadObligations(dependencies: CoreDependencies, profileId: string, toda
     today,
     creationDate: getKyivDate(createdAt),
     obligations: getCalculatedObligations(dependencies, profileId),
-    marks: selectObligationMarks(database, profileId),
+    marks: getObligationMarks(dependencies, profileId),
     coverage: coverage.filter(({ sourceId }) => homeCurrencySources.some(({ id }) => id === sourceId)),
     isAmountFinal: (obligation) => isAmountFinal(dependencies, profileId, obligation),
   });

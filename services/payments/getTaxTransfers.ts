@@ -1,5 +1,4 @@
 import { selectPaymentLinks } from '@/db/paymentLinks';
-import { selectProfile } from '@/db/profiles';
 import { selectRecipientAccounts } from '@/db/recipientAccounts';
 import { selectIncomingRefundRows, selectTaxPaymentRows, type TaxTransferRow } from '@/db/taxTransfers';
 import { sortBy } from '@/domain/collections';
@@ -8,6 +7,7 @@ import { getTaxPaymentKind, isTaxRefund } from '@/domain/payments/identifyTaxPay
 import { parsePurpose } from '@/domain/payments/parsePurpose';
 import type { TaxTransfer } from '@/domain/payments/types';
 import { cacheUntilDataChanges } from '../cacheUntilDataChanges';
+import { getProfile } from '../profiles/profileFacts';
 
 function getEvidence({ counterparty, description, counterpartyIban, counterpartyTaxId, budgetCode }: TaxTransferRow) {
   return {
@@ -20,8 +20,9 @@ function getEvidence({ counterparty, description, counterpartyIban, counterparty
 }
 
 /** The profile's tax payments that were not returned, and the refunds of overpayments, in date order. */
-export const getTaxTransfers = cacheUntilDataChanges(({ database }, profileId) => {
-  const { hasEmployees } = selectProfile(database, profileId);
+export const getTaxTransfers = cacheUntilDataChanges((dependencies, profileId) => {
+  const { database } = dependencies;
+  const { hasEmployees } = getProfile(dependencies, profileId);
   const payer = { hasEmployees, savedAccounts: selectRecipientAccounts(database, profileId) };
   const links = new Map(selectPaymentLinks(database, profileId).map((link) => [link.transactionId, link.obligationId]));
 

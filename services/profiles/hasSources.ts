@@ -1,6 +1,6 @@
-import { selectSources } from '@/db/sources';
 import type { CoreDependencies } from '../dependencies';
+import { getSources } from './profileFacts';
 
-export function hasSources({ database }: CoreDependencies, profileId: string): boolean {
-  return selectSources(database, profileId).length > 0;
+export function hasSources(dependencies: CoreDependencies, profileId: string): boolean {
+  return getSources(dependencies, profileId).length > 0;
 }

@@ -1,6 +1,4 @@
-import { selectCoverage } from '@/db/coverage';
-import { selectMissingRateCounts, selectUnreviewedCounts, type DailyRowCount } from '@/db/incomeTotals';
-import { selectProfile } from '@/db/profiles';
+import { selectMissingRateCounts, selectUnreviewedCounts, type DailyRowCount } from '@/db/rowCounts';
 import { sumBy } from '@/domain/collections';
 import { intersectRanges } from '@/domain/dateRanges';
 import { isDateInRange, shiftDays, type DateRange } from '@/domain/dates';
@@ -11,6 +9,7 @@ import type { CalculatedObligation } from '@/domain/tax/types';
 import { cacheUntilDataChanges } from '../cacheUntilDataChanges';
 import type { CoreDependencies } from '../dependencies';
 import { getToday } from '../getToday';
+import { getCoverage, getProfile } from '../profiles/profileFacts';
 import { findCashOnlyStartDate } from './isCashOnly';
 
 /** The reasons why the income of a period may be wrong. */
@@ -20,9 +19,7 @@ export interface IncomeCompleteness {
   unreviewedCount: number;
 }
 
-const getCompletenessFacts = cacheUntilDataChanges(({ database }, profileId) => ({
-  regDate: selectProfile(database, profileId).regDate,
-  coverage: selectCoverage(database, profileId),
+const getDailyCounts = cacheUntilDataChanges(({ database }, profileId) => ({
   missingRateCounts: selectMissingRateCounts(database, profileId),
   unreviewedCounts: selectUnreviewedCounts(database, profileId),
 }));
@@ -36,10 +33,11 @@ export function getIncomeCompleteness(
   profileId: string,
   range: DateRange,
 ): IncomeCompleteness {
-  const { regDate, coverage, missingRateCounts, unreviewedCounts } = getCompletenessFacts(dependencies, profileId);
+  const { regDate } = getProfile(dependencies, profileId);
+  const { missingRateCounts, unreviewedCounts } = getDailyCounts(dependencies, profileId);
   const elapsedRange = intersectRanges(range, { startDate: regDate, endDate: shiftDays(getToday(dependencies), -1) });
   return {
-    gaps: elapsedRange ? findStatementGaps(elapsedRange, coverage) : [],
+    gaps: elapsedRange ? findStatementGaps(elapsedRange, getCoverage(dependencies, profileId)) : [],
     missingRateCount: countRowsInRange(missingRateCounts, range),
     unreviewedCount: countRowsInRange(unreviewedCounts, range),
   };

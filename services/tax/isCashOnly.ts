@@ -1,11 +1,10 @@
-import { selectSources } from '@/db/sources';
 import type { IsoDate } from '@/domain/dates';
 import type { CoreDependencies } from '../dependencies';
-import { getDailyIncomes } from './taxInputs';
+import { getDailyIncomes, getSources } from '../profiles/profileFacts';
 
 /** The date of the earliest income. Undefined unless the profile has income and all its rows are manual entries. */
 export function findCashOnlyStartDate(dependencies: CoreDependencies, profileId: string): IsoDate | undefined {
-  const hasOtherSources = selectSources(dependencies.database, profileId).some(({ provider }) => provider !== 'manual');
+  const hasOtherSources = getSources(dependencies, profileId).some(({ provider }) => provider !== 'manual');
   return hasOtherSources ? undefined : getDailyIncomes(dependencies, profileId).at(0)?.date;
 }
 

@@ -1,4 +1,3 @@
-import { selectProfile } from '@/db/profiles';
 import { intersectRanges } from '@/domain/dateRanges';
 import { getLaterDate, getMonth, getYear, isDateInRange, shiftDays, type DateRange } from '@/domain/dates';
 import { isOpen } from '@/domain/payments/checklist';
@@ -10,7 +9,7 @@ import { sumIncome } from '@/domain/tax/yearToDateTotals';
 import type { CoreDependencies } from '../dependencies';
 import { getToday } from '../getToday';
 import { getObligations } from '../payments/getObligations';
-import { getDailyIncomes } from './taxInputs';
+import { getDailyIncomes, getProfile } from '../profiles/profileFacts';
 
 export interface QuarterChoices {
   /** Newest first. */
@@ -27,7 +26,7 @@ function filterByQuarter(obligations: Obligation[], quarter: Quarter): Obligatio
 
 export function getQuarterChoices(dependencies: CoreDependencies, profileId: string): QuarterChoices {
   const today = getToday(dependencies);
-  const { regDate, taxRegimes } = selectProfile(dependencies.database, profileId);
+  const { regDate, taxRegimes } = getProfile(dependencies, profileId);
   const earliestDate = getLaterDate(regDate, RULE_YEARS_RANGE.startDate);
 
   const quarters = [getQuarter(today)];
@@ -57,7 +56,7 @@ export interface QuarterSummary {
 }
 
 export function getQuarterSummary(dependencies: CoreDependencies, profileId: string, quarter: Quarter): QuarterSummary {
-  const { regDate, taxRegimes } = selectProfile(dependencies.database, profileId);
+  const { regDate, taxRegimes } = getProfile(dependencies, profileId);
   const range = getQuarterRange(quarter);
 
   function sumQuarterIncome(bounds: Partial<DateRange>): number {

@@ -1,19 +1,13 @@
-import { selectDailyIncomes } from '@/db/incomeTotals';
-import { selectProfile } from '@/db/profiles';
 import { calculateObligations } from '@/domain/tax/calculateObligations';
 import { RULE_YEARS, type RuleYear } from '@/domain/tax/ruleYears';
 import type { TaxInput } from '@/domain/tax/types';
 import { cacheUntilDataChanges } from '../cacheUntilDataChanges';
 import type { CoreDependencies } from '../dependencies';
 import { getFiledTotals } from '../filings/getFiledTotals';
-
-/** Taxable income by day, for all dates, in date order. */
-export const getDailyIncomes = cacheUntilDataChanges(({ database }, profileId) =>
-  selectDailyIncomes(database, profileId),
-);
+import { getDailyIncomes, getProfile } from '../profiles/profileFacts';
 
 export function getTaxInput(dependencies: CoreDependencies, profileId: string, ruleYear: RuleYear): TaxInput {
-  const { regDate, hasEmployees, taxRegimes } = selectProfile(dependencies.database, profileId);
+  const { regDate, hasEmployees, taxRegimes } = getProfile(dependencies, profileId);
   return {
     regDate,
     hasEmployees,

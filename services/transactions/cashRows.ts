@@ -1,6 +1,7 @@
 import type { Database } from '@/db/database';
 import { insertSource, selectSources } from '@/db/sources';
-import { upsertTransaction } from '@/db/transactions';
+import { selectRowsByExternalId } from '@/db/statementRows';
+import { insertTransaction, updateTransaction } from '@/db/transactions';
 import { HOME_CURRENCY } from '@/domain/money';
 import { deriveTransaction } from '@/domain/transactions/deriveTransaction';
 import type { Transaction } from '@/domain/transactions/types';
@@ -39,7 +40,7 @@ export function insertCashRow(
   }
   const row = { ...fields, profileId, sourceId, currency, counterparty: '', isCash: true };
   const derivedFields = deriveTransaction(row, loadDerivationContext(database, profileId), { rate: null });
-  const { id } = upsertTransaction(database, { ...row, ...derivedFields });
+  const id = insertTransaction(database, { ...row, ...derivedFields });
   rederiveTransactions(database, profileId, [id]);
 }
 
@@ -57,6 +58,9 @@ export function recordRegisterCash(
   profileId: string,
   { saleExternalId, ...facts }: RegisterCashRow,
 ): void {
+  const { database } = dependencies;
+  const [storedRow] = selectRowsByExternalId(database, getCashSourceId(profileId, 'register'), [facts.externalId]);
+  if (storedRow) return updateTransaction(database, storedRow.id, { description: facts.description });
   const counterpartyKey = `receipt:${saleExternalId ?? facts.externalId}`;
   insertCashRow(dependencies, profileId, 'register', { ...facts, counterpartyKey });
 }

@@ -5,7 +5,12 @@ import type { AppDependencies } from '../dependencies';
 import { loadRowRates } from '../rates/loadRowRates';
 import { loadDerivationContext } from './loadDerivationContext';
 
-export type PreparedRow = Required<Omit<NewTransaction, 'sourceId' | 'externalId' | 'importId'>>;
+export type PreparedRow = Required<NewTransaction>;
+
+export type RowPreparer = (
+  row: StatementRow,
+  origin: Pick<PreparedRow, 'sourceId' | 'externalId' | 'importId'>,
+) => PreparedRow;
 
 /**
  * Loads the exchange rates that `rows` need, and returns the synchronous function that makes each of them insertable.
@@ -15,17 +20,20 @@ export async function createRowPreparer(
   dependencies: AppDependencies,
   profileId: string,
   rows: readonly StatementRow[],
-): Promise<(row: StatementRow) => PreparedRow> {
+): Promise<RowPreparer> {
   const { findRate } = await loadRowRates(dependencies, rows);
   const context = loadDerivationContext(dependencies.database, profileId);
 
-  return (row) => {
+  return (row, { sourceId, externalId, importId }) => {
     const fxRate = findRate(row);
     const rateUsed = fxRate?.rate ?? null;
     const derived = deriveTransaction(row, context, { rate: rateUsed });
     // One literal gives every row the same shape; a spread of `derived` is measurably slower in an import.
     return {
       profileId,
+      sourceId,
+      externalId,
+      importId,
       date: row.date,
       amountMinor: row.amountMinor,
       currency: row.currency,
@@ -43,7 +51,6 @@ export async function createRowPreparer(
       categoryManual: false,
       manualTaxableMinor: null,
       counterpartyKey: derived.counterpartyKey,
-      searchText: derived.searchText,
       klass: derived.klass,
       reason: derived.reason,
       needsReview: derived.needsReview,

@@ -1,4 +1,4 @@
-import { countUnreviewedRows } from '@/db/incomeTotals';
+import { countUnreviewedRows } from '@/db/rowCounts';
 import { selectFilterTotals, selectLatestTransactions } from '@/db/transactionList';
 import type { Transaction, TransactionFilter } from '@/domain/transactions/types';
 import type { CoreDependencies } from '../dependencies';

@@ -3,7 +3,7 @@ import { selectCounterpartyRules } from '@/db/counterpartyRules';
 import type { Database } from '@/db/database';
 import { selectProfile } from '@/db/profiles';
 import { selectSources } from '@/db/sources';
-import { hasIncomeInSources } from '@/db/transactions';
+import { hasCashIncome } from '@/db/transactions';
 import { groupBy } from '@/domain/collections';
 import type { DerivationContext } from '@/domain/transactions/deriveTransaction';
 import { listCashSourceIds } from './cashSources';
@@ -15,6 +15,6 @@ export function loadDerivationContext(database: Database, profileId: string): De
     owner: { name, taxId, ibans: [...new Set([...sourceIbans, ...selectOwnerIbans(database, profileId)])] },
     taxRegimes,
     counterpartyRules: groupBy(selectCounterpartyRules(database, profileId), (rule) => rule.counterpartyKey),
-    recordsCashIncome: hasIncomeInSources(database, listCashSourceIds(profileId)),
+    recordsCashIncome: hasCashIncome(database, listCashSourceIds(profileId)),
   };
 }

@@ -6,6 +6,7 @@ import { getObligations } from '@/services/payments/getObligations';
 import { getActiveProfile } from '@/services/profiles/profiles';
 import { getShiftReport, listShifts } from '@/services/register/queries';
 import { getLimitUsage } from '@/services/tax/getLimitUsage';
+import { listLatestTransactions } from '@/services/transactions/listTransactions';
 import { readFixture } from '../support/environment';
 
 const selectSchema = ({ database }) => database.values(sql`SELECT sql FROM sqlite_master ORDER BY name`);
@@ -26,6 +27,10 @@ describe('a database of format 1', () => {
 
   it('keeps every transaction', () => {
     expect(dependencies.database.values(sql`SELECT count(*) FROM transactions`)).toEqual([[998]]);
+  });
+
+  it('finds its rows by text', () => {
+    expect(listLatestTransactions(dependencies, profileId, { searchText: 'example llc' }, 10)).toHaveLength(1);
   });
 
   it('keeps its income', () => {

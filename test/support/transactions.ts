@@ -1,5 +1,5 @@
 import { sumBy } from '@/domain/collections';
-import { getDailyIncomes } from '@/services/tax/taxInputs';
+import { getDailyIncomes } from '@/services/profiles/profileFacts';
 import { listLatestTransactions } from '@/services/transactions/listTransactions';
 
 /** Newest first. */

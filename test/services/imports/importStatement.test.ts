@@ -4,7 +4,7 @@ import { isVisibleTransaction } from '@/db/visibleTransactions';
 import { sumBy } from '@/domain/collections';
 import { countRowsRemovedByUndo, listImports, undoImport } from '@/services/imports/importHistory';
 import { listStatementSources, NEW_ACCOUNT } from '@/services/imports/planImport';
-import { getDailyIncomes } from '@/services/tax/taxInputs';
+import { getDailyIncomes } from '@/services/profiles/profileFacts';
 import { createTestEnvironment, restartEnvironment } from '../../support/environment';
 import { buildRow, importFixture, importRows } from '../../support/statements';
 import { ACCOUNT_IBAN, listAmounts, listCoveredRanges, listVisibleRows } from './support';

@@ -5,7 +5,7 @@ import { FREELANCER, SHOP_OWNER } from '@/dev/demo/profiles';
 import { setUpDemoRegister } from '@/dev/register/setUpDemoRegister';
 import { markObligation } from '@/services/payments/corrections';
 import { createProfile, listProfiles, removeProfile, updateProfileDetails } from '@/services/profiles/profiles';
-import { getDailyIncomes } from '@/services/tax/taxInputs';
+import { getDailyIncomes } from '@/services/profiles/profileFacts';
 import { addManualEntry } from '@/services/transactions/manualEntries';
 import { createTestEnvironment } from '../../support/environment';
 import { buildRow, importRows } from '../../support/statements';

@@ -14,10 +14,10 @@ beforeEach(async () => {
       date: '2026-08-03',
       amountMinor: 987_00,
       counterparty: 'Банк',
-      description: 'Еквайринг, комісія 13 грн',
+      description: 'Еквайринг KAPTKOЮ, комісія 13 грн',
     }),
     buildRow({ date: '2026-08-02', amountMinor: -200_00, description: 'Повернення коштів' }),
-    buildRow({ date: '2026-08-01', amountMinor: -50_00, description: 'Оренда, 50% знижки' }),
+    buildRow({ date: '2026-08-01', amountMinor: -50_00, description: 'Оренда кав’ярні, 50% знижки [*?]^' }),
     buildRow({
       counterparty: 'ЗРАЗОК I ПАРТНЕРИ',
       counterpartyTaxId: '99001016',
@@ -35,9 +35,18 @@ it.each([
   ['1 250,5', [1_250_50]],
   ['99001016', [1_250_50]],
   ['%', [-50_00]],
+  ['[*?]^', [-50_00]],
+  ['о*а', []],
+  ['о?енда', []],
+  ["кав'ярні", [-50_00]],
+  ['карткою', [987_00]],
   ["_' or 1=1", []],
 ])('finds for "%s" the amounts %j', (searchText, expected) => {
   expect(readTransactions(environment, { searchText }).map((row) => row.amountMinor)).toEqual(expected);
+});
+
+it('accepts a pasted page as a search', () => {
+  expect(readTransactions(environment, { searchText: 'слово '.repeat(10_000) })).toEqual([]);
 });
 
 it('totals a whole month when the page ends inside it', () => {

@@ -74,7 +74,7 @@ it.each([
   setTaxableAmount(dependencies, stored, 400_00);
   const prepareRow = await createRowPreparer(dependencies, stored.profileId, []);
 
-  reviseTransaction(dependencies.database, stored.id, prepareRow(buildRow(revision)));
+  reviseTransaction(dependencies.database, stored.id, prepareRow(buildRow(revision), readTransaction(environment)));
 
   expect(readTransaction(environment).taxableMinor).toBe(expectedMinor);
 });

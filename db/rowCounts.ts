@@ -1,21 +1,9 @@
-import { and, count, eq, isNull, ne, sql } from 'drizzle-orm';
+import { and, count, eq, isNull, sql } from 'drizzle-orm';
 import { sumBy } from '@/domain/collections';
 import type { IsoDate } from '@/domain/dates';
-import type { DailyIncome } from '@/domain/tax/types';
 import type { Database } from './database';
 import { transactions } from './schema/transactions';
 import { isVisibleTransaction } from './visibleTransactions';
-
-export function selectDailyIncomes(database: Database, profileId: string): DailyIncome[] {
-  const amountMinor = sql<number>`sum(${transactions.taxableMinor})`;
-  return database
-    .select({ date: transactions.date, amountMinor })
-    .from(transactions)
-    .where(and(ne(transactions.taxableMinor, 0), isVisibleTransaction(profileId)))
-    .groupBy(transactions.date)
-    .having(sql`${amountMinor} <> 0`)
-    .all();
-}
 
 export interface DailyRowCount {
   date: IsoDate;
