@@ -51,7 +51,7 @@ export async function captureScreen(
   if (overflow > 0) {
     await page.setViewportSize({ ...viewport, height: Math.min(viewport.height + overflow, MAX_FULL_HEIGHT) });
     await page.waitForTimeout(ANIMATION_DURATION_MS);
-    await page.screenshot({ path: path.join(outputDirectory, `${name}.full.png`) });
+    await page.screenshot({ path: path.join(outputDirectory, `${name}.full.png`), scale: 'css' });
     await page.setViewportSize(viewport);
   }
   return { filePath, layoutFaults };

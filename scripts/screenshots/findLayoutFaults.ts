@@ -7,7 +7,7 @@ export function findLayoutFaults(translationNamespaces: string[]): string[] {
   const TOLERANCE_PX = 1;
   const CONTROL_ROLES = ['button', 'checkbox', 'link', 'radio', 'slider', 'switch', 'tab'];
   const RAW_VALUE_PATTERN = new RegExp(
-    `\\b(undefined|null|NaN|Invalid Date)\\b|\\[object |\\{\\{|(?<![\\w./@])(${translationNamespaces.join('|')})\\.(?![\\w.]*\\bua\\b)[a-z]`,
+    `\\b(undefined|null|NaN|Invalid Date)\\b|\\[object |\\{\\{|(?<![\\w./@-])(${translationNamespaces.join('|')})\\.(?![\\w.]*\\bua\\b)[a-z]`,
   );
   // A word or an amount. Longer tokens are identifiers, such as an IBAN, which may wrap anywhere.
   const UNBREAKABLE_TOKEN_PATTERN = /(?<![\p{L}\d])(\p{L}{2,20}|\d[\d\u00a0]*,\d\d(\u00a0₴)?)(?![\p{L}\d])/gu;

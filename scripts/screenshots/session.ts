@@ -49,6 +49,11 @@ export async function openSession(browser: Browser, url: string, variant: Varian
     pressControl: (name: string | RegExp, role: Role = 'button') => page.getByRole(role, { name }).last().click(),
     fillField: (label: string, text: string) => page.getByLabel(label, { exact: true }).last().fill(text),
     waitForText: (text: string | RegExp) => page.getByText(text).filter({ visible: true }).last().waitFor(),
+    /** Waits for a toast with `text` to appear and leave, since it covers the header meanwhile. */
+    async waitForToastToHide(text: string) {
+      await page.locator('[data-testid=toast]:not([aria-hidden=true])', { hasText: text }).last().waitFor();
+      await page.locator('[data-testid=toast]:not([aria-hidden=true])').last().waitFor({ state: 'detached' });
+    },
     /** Answers the file picker that `openPicker` opens. */
     async pickFile(file: Parameters<Page['setInputFiles']>[1], openPicker: () => Promise<unknown>) {
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openPicker()]);

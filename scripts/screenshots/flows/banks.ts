@@ -2,24 +2,19 @@ import { listCredentialFields } from '@/domain/banks/credentials';
 import type { BankProvider } from '@/domain/banks/types';
 import type { Session } from '../session';
 
-const TOAST_DURATION_MS = 3000;
-
-/** A toast covers the header until it slides away. */
-async function waitForToast(page: Session['page'], text: string): Promise<void> {
-  await page.getByText(text).waitFor();
-  await page.waitForTimeout(TOAST_DURATION_MS);
-}
-
 async function openConnectForm({ t, pressControl, captureScreen }: Session, provider: BankProvider): Promise<void> {
   await pressControl(t(`banks.providers.${provider}.summary`));
   await captureScreen(`banks-connect-${provider}`);
 }
 
-async function submitCredential({ t, page, fillField, pressControl }: Session, provider: BankProvider) {
+async function submitCredential(
+  { t, page, fillField, pressControl, waitForToastToHide }: Session,
+  provider: BankProvider,
+) {
   const credential = await page.evaluate((name) => window.preview.banks[name].getCredential(), provider);
   for (const name of listCredentialFields(provider)) await fillField(t(`banks.connect.${name}`), credential[name]);
   await pressControl(t('banks.connect.submit'));
-  await waitForToast(page, t('banks.connect.accepted'));
+  await waitForToastToHide(t('banks.connect.accepted'));
 }
 
 async function syncUntilIdle({ t, page, pressControl }: Session, buttonLabel: string): Promise<void> {
@@ -28,7 +23,8 @@ async function syncUntilIdle({ t, page, pressControl }: Session, buttonLabel: st
 }
 
 export async function runFlow(session: Session): Promise<void> {
-  const { t, page, loadDemo, openScreen, captureScreen, pressControl, fillField, waitForText } = session;
+  const { t, page, loadDemo, openScreen, captureScreen, pressControl, fillField, waitForText, waitForToastToHide } =
+    session;
   await loadDemo('empty');
   await openScreen('Banks');
   await captureScreen('banks-empty');
@@ -57,12 +53,16 @@ export async function runFlow(session: Session): Promise<void> {
     await pressControl(t('banks.actions.disconnect'));
     if (provider === 'privatbank') await captureScreen('banks-disconnect');
     await pressControl(t('banks.actions.disconnect'));
-    await waitForToast(page, t('banks.disconnect.done'));
+    await waitForToastToHide(t('banks.disconnect.done'));
   }
 
   await page.evaluate(() => void (window.preview.clock.isSkippingWaits = false));
   await openConnectForm(session, 'monobank');
   await fillField(t('banks.connect.token'), 'wrong-token');
+  await page.evaluate(() => window.preview.network.setOffline(true));
+  await pressControl(t('banks.connect.submit'));
+  await captureScreen('banks-connect-offline');
+  await page.evaluate(() => window.preview.network.setOffline(false));
   await pressControl(t('banks.connect.submit'));
   await captureScreen('banks-connect-refused');
   await submitCredential(session, 'monobank');

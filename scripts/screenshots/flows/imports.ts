@@ -7,8 +7,20 @@ function buildFile(name: string, lines: string[]) {
   return { name, mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) };
 }
 
+/** Holds an import at its next yield to the UI. Resolves to the function that resumes it. */
+async function pauseImport(page: Session['page']) {
+  const resumeHandle = await page.evaluateHandle(() => {
+    const { clock } = window.preview;
+    const { sleep } = clock;
+    const { promise, resolve } = Promise.withResolvers<void>();
+    clock.sleep = (durationMs) => promise.then(() => sleep(durationMs));
+    return resolve;
+  });
+  return () => resumeHandle.evaluate((resume) => resume());
+}
+
 export async function runFlow(session: Session): Promise<void> {
-  const { t, loadDemo, openScreen, captureScreen, pressControl, fillField, waitForText } = session;
+  const { t, page, loadDemo, openScreen, captureScreen, pressControl, fillField, waitForText } = session;
   const pickFile = (file: Parameters<Session['pickFile']>[0], label = t('imports.intro.pickFile')) =>
     session.pickFile(file, () => pressControl(label));
 
@@ -37,6 +49,14 @@ export async function runFlow(session: Session): Promise<void> {
   await captureScreen('import-summary');
 
   await pressControl(t('imports.summary.importMore'));
+  await pickFile(path.join(FIXTURE_DIRECTORY, 'privatbank-cp1251.csv'));
+  await waitForText(t('imports.columns.title'));
+  await captureScreen('import-preview-duplicates');
+  await pressControl(t('imports.preview.submit'));
+  await waitForText(t('imports.summary.nothingNewTitle'));
+  await captureScreen('import-summary-duplicates');
+
+  await pressControl(t('imports.summary.importMore'));
   await pickFile(path.join(FIXTURE_DIRECTORY, 'privatbank-multi-account.xlsx'));
   await waitForText(t('imports.columns.title'));
   await captureScreen('import-preview-accounts');
@@ -44,8 +64,8 @@ export async function runFlow(session: Session): Promise<void> {
 
   await pressControl(t('imports.summary.importMore'));
   const cardRows = Array.from(
-    { length: 60_000 },
-    (_, index) => `03/02/2026;${index % 2 ? '-' : ''}${900 + (index % 700)},50;Переказ ${index + 1};4829`,
+    { length: 3000 },
+    (_, index) => `03/02/2026;${index % 2 ? '-' : ''}${19_000 + index},50;Переказ ${index + 1};4829`,
   );
   await pickFile(
     buildFile('card-statement-with-a-long-name-2026-02.csv', [
@@ -65,8 +85,10 @@ export async function runFlow(session: Session): Promise<void> {
   await pressControl(t('common.close'));
   await pressControl(t('imports.preview.submit'));
   await captureScreen('import-confirm');
+  const resumeImport = await pauseImport(page);
   await pressControl(t('imports.preview.confirm'));
   await captureScreen('import-progress');
+  await resumeImport();
   await pressControl(t('imports.undo.action'));
   await captureScreen('import-undo');
   await pressControl(t('common.delete'));

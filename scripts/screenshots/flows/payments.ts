@@ -2,7 +2,7 @@ import { TEST_RECIPIENTS } from '@/dev/payments/taxPaymentRows';
 import type { Session } from '../session';
 
 const ESV = { obligationId: 'esv:2026-07-01:2026-09-30' };
-const TOAST_DURATION_MS = 3000;
+const MONTHLY_TAX_ID = 'singleTax:2026-08-01:2026-08-31';
 
 async function pasteAccount({ page, t, pressControl }: Session, iban: string): Promise<void> {
   const { recipientName, recipientCode } = TEST_RECIPIENTS.esv;
@@ -12,7 +12,7 @@ async function pasteAccount({ page, t, pressControl }: Session, iban: string): P
 
 /** `.ci/checks/20-payment-qr-screenshot.sh` decodes the two `pay-qr-*` images. */
 async function captureFirstPayment(session: Session): Promise<void> {
-  const { page, t, loadDemo, openScreen, pressControl, captureScreen } = session;
+  const { t, loadDemo, openScreen, pressControl, fillField, waitForToastToHide, captureScreen } = session;
   await loadDemo('empty');
   await openScreen('Pay', ESV);
   await captureScreen('pay-no-account');
@@ -21,15 +21,23 @@ async function captureFirstPayment(session: Session): Promise<void> {
   await captureScreen('recipient-form-error');
   await pasteAccount(session, TEST_RECIPIENTS.esv.iban);
   await pressControl(t('common.save'));
-  await page.waitForTimeout(TOAST_DURATION_MS);
+  await waitForToastToHide(t('common.saved'));
   await captureScreen('pay-qr-003');
   await pressControl(t('payments.qr.formatName', { format: '002' }), 'radio');
   await captureScreen('pay-qr-002');
+  await fillField(t('payments.pay.amount'), '98 765 432,105');
+  await captureScreen('pay-amount-error');
   await pressControl(t('common.close'));
 
   await openScreen('Settlement', { obligationId: 'esv:2026-04-01:2026-06-30' });
   await captureScreen('settlement-uncovered');
+  await openScreen('Settlement', { obligationId: 'declaration:2026-07-01:2026-09-30' });
+  await captureScreen('settlement-return');
   await pressControl(t('common.back'));
+
+  await openScreen('Pay', { obligationId: MONTHLY_TAX_ID });
+  await captureScreen('pay-missing');
+  await pressControl(t('common.close'));
 }
 
 async function captureChecklist({
@@ -44,11 +52,20 @@ async function captureChecklist({
   await page.getByTestId('checklist').evaluate((element) => element.scrollIntoView());
   await captureScreen('checklist-home');
   await pressControl(t('payments.checklist.showAll'));
-  await page.getByText(t('payments.checklist.groups.done'), { exact: true }).click();
+  await pressControl(t('payments.checklist.groups.uncovered'), 'radio');
+  await captureScreen('checklist-empty');
+  await pressControl(t('payments.checklist.groups.done'), 'radio');
   await captureScreen('checklist-done');
-  await page.getByTestId('singleTax:2026-08-01:2026-08-31').last().click();
+  await page.getByTestId(MONTHLY_TAX_ID).last().click();
   await captureScreen('settlement-paid');
+  await pressControl(t('payments.unlink.action'));
+  await captureScreen('settlement-unlink');
+  await pressControl(t('common.close'));
   await pressControl(t('common.back'));
+
+  await openScreen('Pay', { obligationId: MONTHLY_TAX_ID });
+  await captureScreen('pay-paid');
+  await pressControl(t('common.close'));
 
   await openScreen('Settlement', ESV);
   await pressControl(t('payments.link.title'));

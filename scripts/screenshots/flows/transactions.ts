@@ -61,6 +61,14 @@ export async function runFlow(session: Session): Promise<void> {
     await captureScreen(`transaction-${name}`);
     await goBack();
   }
+  await openRow('MUSTER');
+  await pressControl(t('transactions.rate.enter'));
+  await captureScreen('transaction-rate');
+  await pressControl(t('common.close'));
+  await pressControl(t('transactions.amount.edit'));
+  await captureScreen('transaction-amount');
+  await pressControl(t('common.close'));
+  await goBack();
   await openRow('Тест-Оренда');
   await pressControl(t('transactions.details.category'));
   await captureScreen('transaction-category');
@@ -78,7 +86,15 @@ export async function runFlow(session: Session): Promise<void> {
   await pressControl(t('transactions.add.expense'));
   await pressControl(t('common.save'));
   await captureScreen('transactions-entry-error');
-  await goBack();
+  await fillField(t('transactions.entry.amount'), '640');
+  await fillField(t('transactions.entry.description'), 'Канцтовари');
+  await pressControl(t('common.save'));
+  await pressControl(t('transactions.classes.expense'), 'radio');
+  await openRow('Канцтовари');
+  await captureScreen('transaction-manual');
+  await pressControl(t('transactions.entry.delete'));
+  await captureScreen('transaction-delete');
+  await pressControl(t('common.close'));
 
   const range = { startDate: '2026-01-01', endDate: '2026-12-31' };
   await openScreen('TransactionList', {
@@ -86,4 +102,6 @@ export async function runFlow(session: Session): Promise<void> {
     filter: { range, affectsIncome: true },
   });
   await captureScreen('transactions-income');
+  await pressControl(t('transactions.rate.fetch'));
+  await captureScreen('transactions-offline');
 }
