@@ -1,8 +1,11 @@
-import type { TextStyle } from 'react-native';
+import { Dimensions, type TextStyle } from 'react-native';
 import { moderateScale } from 'react-native-size-matters';
 
 const SCALE_FACTOR = 0.3;
 const MAX_SCALE = 1.08;
+
+/** A window narrower than this, in points, gets the compact layout. */
+export const COMPACT_WIDTH = 330;
 
 /** Scales a design size to the screen. The cap keeps tablets at phone proportions. */
 export function scaleSize(size: number): number {
@@ -21,6 +24,7 @@ export const colors = {
   muted: '#6B7280',
   mutedOnTint: '#4B5563',
   screen: '#F9FAFB',
+  screenTransparent: 'rgba(249, 250, 251, 0)',
   card: '#FFFFFF',
   border: '#E5E7EB',
   controlBorder: '#8B93A1',
@@ -35,6 +39,7 @@ export const colors = {
   heroEnd: '#C28522',
   onHero: '#FFFFFF',
   onHeroMuted: '#F5E9DC',
+  onHeroSuccess: '#4ADE80',
   heroPill: 'rgba(31, 22, 18, 0.55)',
   heroPillBorder: 'rgba(255, 255, 255, 0.22)',
   scrim: 'rgba(0, 0, 0, 0.4)',
@@ -65,7 +70,7 @@ export const spacing = {
   lg: scaleSize(16),
   xl: scaleSize(20),
   xxl: scaleSize(28),
-  gutter: scaleSize(20),
+  gutter: scaleSize(Dimensions.get('window').width < COMPACT_WIDTH ? 16 : 20),
 } as const;
 
 export const radii = {
@@ -85,6 +90,7 @@ export const sizes = {
   control: scaleSize(52),
   chip: scaleSize(34),
   checkbox: scaleSize(24),
+  radioRing: scaleSize(7),
   progressBar: scaleSize(8),
   tabBar: scaleSize(60),
   tabBarInset: scaleSize(8),
@@ -100,6 +106,8 @@ export const shadows = {
   raised: '0 1px 3px rgba(17, 24, 39, 0.14)',
 } as const;
 
+export const MAX_FONT_SCALE = 1.6;
+
 function createTextStyle(fontSize: number, lineHeight: number, fontWeight: TextStyle['fontWeight']) {
   return { fontSize: scaleSize(fontSize), lineHeight: scaleSize(lineHeight), fontWeight };
 }
@@ -112,9 +120,11 @@ export const typography = {
   section: createTextStyle(16, 22, '700'),
   strong: createTextStyle(15, 20, '700'),
   label: createTextStyle(15, 20, '500'),
+  link: createTextStyle(14, 20, '700'),
   body: createTextStyle(14, 20, '500'),
   note: createTextStyle(13, 18, '400'),
   caption: createTextStyle(12, 16, '600'),
+  overline: { ...createTextStyle(12, 16, '600'), letterSpacing: 0.5, textTransform: 'uppercase' },
   tab: createTextStyle(10, 13, '600'),
 } as const;
 

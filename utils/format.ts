@@ -68,8 +68,9 @@ export function createDateFormats(language: Language) {
   return {
     formatQuarter,
     formatMonth,
-    /** `III кв. 2026` */
-    formatShortQuarter: (quarter: Quarter) => formatQuarter(quarter).replace('квартал', 'кв.'),
+    /** `III кв.` */
+    formatShortQuarter: ({ quarter }: Quarter) =>
+      language === 'uk' ? `${ROMAN_QUARTERS[quarter]}${NO_BREAK_SPACE}кв.` : `Q${quarter}`,
     /** `жов` */
     formatShortMonth: (date: IsoDate) => formatByPattern(date, 'LLLL').slice(0, 3),
     /** `19 жовтня 2026` */

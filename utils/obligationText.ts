@@ -33,7 +33,7 @@ export function createObligationText(language: Language, today: IsoDate) {
       const date = formatNearDate(dueDate);
       return safePaymentDate === dueDate
         ? t('tax.dueBy', { date })
-        : t('tax.dueBySafeDate', { date, safeDate: formatNearDate(safePaymentDate) });
+        : t('tax.dueBySafeDate', { date, safeDate: formatDayMonth(safePaymentDate) });
     },
     /** Counts down to the safe date. */
     getCountdownText({ dueDate, safePaymentDate }: DueDates): string {

@@ -60,7 +60,9 @@ export function ManualEntryScreen({ route }: ScreenProps<TransactionRoutes['Manu
         control={control}
         name="amountMinor"
         label={t('transactions.entry.amount')}
+        placeholder={formatAmountInput(0)}
         suffix="₴"
+        isProminent
         keyboardType="decimal-pad"
         autoFocus={!editedRow}
       />

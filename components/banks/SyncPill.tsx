@@ -24,11 +24,12 @@ export function SyncPill() {
   const slowestSync = sortBy(runningSyncs, (progress) => progress.remainingMs).at(-1);
   const [{ lastSyncAt }] = sortBy(connections, (connection) => connection.lastSyncAt?.getTime() ?? 0);
   const idleIcon = lastSyncAt && connections.every(({ status }) => status === 'ok') ? 'check' : 'alert-triangle';
+  const icon = slowestSync ? 'refresh-cw' : idleIcon;
 
   return (
     <Touchable accessibilityHint={t('banks.title')} onPress={() => navigation.navigate('Banks')} style={styles.target}>
       <Inline gap="xs" style={styles.pill}>
-        <Icon name={slowestSync ? 'refresh-cw' : idleIcon} size="small" color="onHero" />
+        <Icon name={icon} size="small" color={icon === 'check' ? 'onHeroSuccess' : 'onHero'} />
         <AppText variant="caption" color="onHero">
           {slowestSync
             ? t('banks.sync.runningShort', { timeLeft: getTimeLeftText(slowestSync) })

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
 import { useDataQuery } from '@/hooks/useDataQuery';
 import { hasSources } from '@/services/profiles/hasSources';
-import { AppText } from '../ui/AppText';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
@@ -15,10 +14,7 @@ export function FirstStatementCard() {
 
   if (useDataQuery(hasSources, useActiveProfile().id)) return null;
   return (
-    <Section title={t('home.start.title')}>
-      <AppText variant="note" color="muted">
-        {t('home.start.message')}
-      </AppText>
+    <Section title={t('home.start.title')} description={t('home.start.message')}>
       <RowGroup>
         <ListRow
           leading={<IconTile icon="link" />}

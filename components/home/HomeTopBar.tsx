@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { TruncatedText } from '@/components/ui/TruncatedText';
 import { spacing } from '@/constants/theme';
 import { getQuarter, getQuarterRange, type Quarter } from '@/domain/periods';
 import { useRegimeText } from '@/hooks/profile/useRegimeText';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
 import { useDateFormats } from '@/hooks/useDateFormats';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { ProfileSwitcherSheet } from '../profile/ProfileSwitcherSheet';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
@@ -25,6 +27,7 @@ export function HomeTopBar({ quarters, quarter, onQuarterChange }: Props) {
   const profile = useActiveProfile();
   const { describeProfile } = useRegimeText();
   const { formatQuarter, formatShortQuarter } = useDateFormats();
+  const isCompact = useIsCompactLayout();
   const [openSheet, setOpenSheet] = useState<'profiles' | 'quarters'>();
   const closeSheet = () => setOpenSheet(undefined);
 
@@ -37,16 +40,14 @@ export function HomeTopBar({ quarters, quarter, onQuarterChange }: Props) {
       >
         <Avatar name={profile.name} />
         <View style={styles.names}>
-          <AppText variant="caption" color="muted" numberOfLines={1}>
+          <AppText variant="caption" color="muted">
             {describeProfile(profile)}
           </AppText>
-          <AppText variant="section" numberOfLines={1}>
-            {abbreviateName(profile.name)}
-          </AppText>
+          <TruncatedText variant="section">{abbreviateName(profile.name)}</TruncatedText>
         </View>
       </Touchable>
       <Chip
-        label={formatShortQuarter(quarter)}
+        label={isCompact ? formatShortQuarter(quarter) : `${formatShortQuarter(quarter)} ${quarter.year}`}
         accessibilityLabel={`${t('home.period')}: ${formatQuarter(quarter)}`}
         trailingIcon="chevron-down"
         onPress={() => setOpenSheet('quarters')}

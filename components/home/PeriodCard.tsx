@@ -79,7 +79,7 @@ export function PeriodCard({ quarter, otherOpenQuarter, onQuarterChange }: Props
         />
         {[...obligationsByPeriod].map(([periodName, periodObligations]) => [
           obligationsByPeriod.size > 1 && (
-            <AppText key={periodName} role="heading" variant="caption" color="muted" style={styles.periodName}>
+            <AppText key={periodName} role="heading" variant="overline" color="muted" style={styles.periodName}>
               {periodName}
             </AppText>
           ),
@@ -122,7 +122,6 @@ export function PeriodCard({ quarter, otherOpenQuarter, onQuarterChange }: Props
 
 const styles = StyleSheet.create({
   periodName: {
-    textTransform: 'uppercase',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     backgroundColor: colors.screen,

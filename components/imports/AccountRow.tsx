@@ -20,6 +20,7 @@ export function AccountRow({ preview: { sources, chosenSource }, onChange }: Pro
     return (
       <ListRow
         title={t('imports.account.title')}
+        titleColor="muted"
         value={sources.map(({ name, iban }) => (iban ? name : t('imports.account.new'))).join('\n')}
       />
     );

@@ -19,6 +19,7 @@ export function ChoiceRow<Value extends string | number>({ title, subtitle, valu
     <>
       <ListRow
         title={title}
+        titleColor="muted"
         subtitle={subtitle}
         value={text}
         actionIcon="chevron-down"

@@ -48,7 +48,7 @@ export function ColumnsSection({ statement: { headers, sampleRows }, mapping, on
   }
 
   return (
-    <Section title={t('imports.columns.title')}>
+    <Section title={t('imports.columns.title')} description={t('imports.columns.hint')}>
       <RowGroup>
         {roles.map((role) => (
           <ChoiceRow

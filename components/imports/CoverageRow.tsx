@@ -17,6 +17,7 @@ export function CoverageRow({ isEstimated, ...coverageProps }: Props) {
     <>
       <ListRow
         title={t('imports.coverage.title')}
+        titleColor="muted"
         value={formatDateRange(coverageProps.coverage)}
         subtitle={isEstimated ? t('imports.coverage.proposed') : undefined}
         actionIcon="chevron-down"

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, sizes, spacing } from '@/constants/theme';
 import { AppText } from '../ui/AppText';
@@ -11,7 +12,13 @@ interface Props extends BottomTabBarProps {
 
 export function FloatingTabBar({ state, descriptors, navigation, insets, icons }: Props) {
   return (
-    <View style={[styles.container, { bottom: insets.bottom + sizes.tabBarInset }]}>
+    <View style={[styles.container, { paddingBottom: insets.bottom + sizes.tabBarInset }]}>
+      {/* Hides the strip of scrolling content that would otherwise show below the bar. */}
+      <LinearGradient
+        colors={[colors.screenTransparent, colors.screen]}
+        locations={[0, 0.6]}
+        style={StyleSheet.absoluteFill}
+      />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
@@ -47,7 +54,14 @@ export function FloatingTabBar({ state, descriptors, navigation, insets, icons }
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: sizes.tabBarInset, right: sizes.tabBarInset, alignItems: 'center' },
+  container: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    alignItems: 'center',
+    paddingHorizontal: sizes.tabBarInset,
+  },
   bar: {
     width: '100%',
     maxWidth: sizes.maxContentWidth,

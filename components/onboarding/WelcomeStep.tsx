@@ -1,13 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { LANGUAGE_NAMES } from '@/constants/languages';
 import { useAction } from '@/hooks/useAction';
 import { useDependencies } from '@/hooks/useDependencies';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useSettings } from '@/hooks/useSettings';
 import { changeLanguage } from '@/services/settings';
 import { Button } from '../ui/Button';
 import { CheckboxRow } from '../ui/CheckboxRow';
 import { Chip } from '../ui/Chip';
+import { BenefitsCard } from './BenefitsCard';
 import { IndependenceNotice } from './IndependenceNotice';
 import { StepLayout } from './StepLayout';
 
@@ -21,6 +24,7 @@ export function WelcomeStep({ stepCount, onNext }: Props) {
   const dependencies = useDependencies();
   const otherLanguage = useSettings().language === 'uk' ? 'en' : 'uk';
   const switchLanguage = useAction(() => changeLanguage(dependencies, otherLanguage));
+  const isCompact = useIsCompactLayout();
   const [isAcknowledged, setIsAcknowledged] = useState(false);
 
   return (
@@ -32,15 +36,19 @@ export function WelcomeStep({ stepCount, onNext }: Props) {
       headerAction={<Chip label={LANGUAGE_NAMES[otherLanguage]} trailingIcon="globe" onPress={switchLanguage.run} />}
       footer={
         <>
-          <CheckboxRow
-            title={t('onboarding.welcome.acknowledge')}
-            value={isAcknowledged}
-            onChange={setIsAcknowledged}
-          />
+          <RowGroup>
+            <CheckboxRow
+              title={t('onboarding.welcome.acknowledge')}
+              value={isAcknowledged}
+              onChange={setIsAcknowledged}
+            />
+          </RowGroup>
           <Button label={t('common.next')} isDisabled={!isAcknowledged} onPress={onNext} />
         </>
       }
     >
+      {/* On a small screen the card would push the notice out of view. */}
+      {!isCompact && <BenefitsCard />}
       <IndependenceNotice />
     </StepLayout>
   );

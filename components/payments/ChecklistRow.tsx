@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Tone } from '@/constants/theme';
 import type { Obligation, ObligationStatus } from '@/domain/payments/types';
 import { isTaxKind } from '@/domain/tax/kinds';
 import { useObligationText } from '@/hooks/tax/useObligationText';
 import { capitalizeText, formatMoney, formatNumericDate } from '@/utils/format';
-import { ObligationRow } from '../tax/ObligationRow';
+import { OBLIGATION_ICONS, ObligationRow } from '../tax/ObligationRow';
 import { AppText } from '../ui/AppText';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
@@ -15,12 +15,12 @@ interface Props {
   obligation: Obligation;
 }
 
-const STATUS_TILES: Record<ObligationStatus, ComponentProps<typeof IconTile>> = {
-  due: { icon: 'square', tone: 'accent' },
-  partly: { icon: 'minus-square', tone: 'warning' },
-  overdue: { icon: 'square', tone: 'danger' },
-  paid: { icon: 'check', tone: 'success' },
-  uncovered: { icon: 'help-circle', tone: 'neutral' },
+const STATUS_TONES: Record<ObligationStatus, Tone> = {
+  due: 'accent',
+  partly: 'warning',
+  overdue: 'danger',
+  paid: 'success',
+  uncovered: 'neutral',
 };
 
 function getRouteName({ kind, status, remainingMinor }: Obligation) {
@@ -35,7 +35,7 @@ export function ChecklistRow({ obligation }: Props) {
   const { getTitle, getPeriodName } = useObligationText();
   const { id: obligationId, kind, status, allocations, paidMinor } = obligation;
   const lastAllocation = allocations.at(-1);
-  const tile = <IconTile {...STATUS_TILES[status]} />;
+  const tile = <IconTile icon={status === 'paid' ? 'check' : OBLIGATION_ICONS[kind]} tone={STATUS_TONES[status]} />;
   const openItem = () => navigation.navigate(getRouteName(obligation), { obligationId });
 
   if (status !== 'paid' || !lastAllocation)

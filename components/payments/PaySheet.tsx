@@ -65,6 +65,7 @@ export function PaySheet({ obligation }: Props) {
         placeholder={formatAmountInput(0)}
         keyboardType="decimal-pad"
         suffix="₴"
+        isProminent
       />
       <PayNotices obligation={obligation} onOpenSettlement={openSettlement} />
       {!isReady && <RecipientPrompt kind={kind} recipient={recipient} />}

@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/ui/AppText';
+import { FittedText } from '@/components/ui/FittedText';
 import type { Obligation } from '@/domain/payments/types';
 import { isTaxKind } from '@/domain/tax/kinds';
 import { formatMoney, formatNumericDate } from '@/utils/format';
@@ -15,25 +17,24 @@ interface Props {
 export function SettlementSummary({ obligation }: Props) {
   const { t } = useTranslation();
   const { kind, status, dueDate, amountMinor, paidMinor, remainingMinor } = obligation;
+  const isPaid = status === 'paid';
+  const remainderKey = status === 'uncovered' ? 'unverified' : 'remaining';
 
   return (
     <Card testID="settlement-summary">
-      <Stack>
-        <ObligationStatusBadge obligation={obligation} />
-        <ValueRow label={t('tax.calculation.dueDate')} value={formatNumericDate(dueDate)} />
-        {isTaxKind(kind) && (
-          <>
-            <ValueRow label={t('tax.calculation.result')} value={formatMoney(amountMinor)} />
-            <ValueRow label={t('payments.settlement.allocated')} value={formatMoney(paidMinor)} />
-            <Divider />
-            <ValueRow
-              isTotal
-              label={t(status === 'uncovered' ? 'payments.settlement.unverified' : 'payments.settlement.remaining')}
-              value={formatMoney(remainingMinor)}
-            />
-          </>
-        )}
-      </Stack>
+      <ObligationStatusBadge obligation={obligation} />
+      {isTaxKind(kind) && (
+        <>
+          <Stack accessible gap="xxs">
+            <AppText color="secondary">{t(`payments.settlement.${isPaid ? 'allocated' : remainderKey}`)}</AppText>
+            <FittedText variant="title">{formatMoney(isPaid ? paidMinor : remainingMinor)}</FittedText>
+          </Stack>
+          <Divider />
+          <ValueRow label={t('tax.calculation.result')} value={formatMoney(amountMinor)} />
+          {!isPaid && <ValueRow label={t('payments.settlement.allocated')} value={formatMoney(paidMinor)} />}
+        </>
+      )}
+      <ValueRow label={t('tax.calculation.dueDate')} value={formatNumericDate(dueDate)} />
     </Card>
   );
 }

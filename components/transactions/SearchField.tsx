@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, radii, sizes, spacing, typography } from '@/constants/theme';
+import { colors, MAX_FONT_SCALE, radii, sizes, spacing, typography } from '@/constants/theme';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 
@@ -25,6 +25,7 @@ export function SearchField({ value, onChangeText }: Props) {
         maxLength={MAX_QUERY_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         enterKeyHint="search"
         placeholderTextColor={colors.muted}
         selectionColor={colors.accent}

@@ -1,13 +1,11 @@
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
-import { colors, typography, type ColorName, type TextVariant } from '@/constants/theme';
+import { colors, MAX_FONT_SCALE, typography, type ColorName, type TextVariant } from '@/constants/theme';
 
 interface Props extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle['textAlign'];
 }
-
-const MAX_FONT_SCALE = 1.6;
 
 export function AppText({ variant = 'body', color = 'text', align, style, ...textProps }: Props) {
   return (

@@ -14,16 +14,17 @@ interface Props {
 }
 
 export function Chip({ label, onPress, isSelected, trailingIcon, accessibilityLabel = label }: Props) {
+  const isButton = isSelected === undefined;
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'radio'}
+      role={isButton ? 'button' : 'radio'}
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
-        <AppText color={isSelected ? 'text' : 'secondary'} numberOfLines={1}>
+      <View style={[styles.chip, isButton && styles.button, isSelected && styles.selected]}>
+        <AppText color={isButton || isSelected ? 'text' : 'secondary'} numberOfLines={1}>
           {label}
         </AppText>
         {trailingIcon && <Icon name={trailingIcon} size="small" color="secondary" />}
@@ -46,5 +47,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  button: { borderColor: colors.accentTint, backgroundColor: colors.accentTint },
   selected: { borderColor: colors.accent, backgroundColor: colors.accent },
 });

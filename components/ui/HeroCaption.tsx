@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
 
 interface Props {
@@ -8,12 +7,8 @@ interface Props {
 /** The uppercase label at the top of a `HeroCard`. */
 export function HeroCaption({ children }: Props) {
   return (
-    <AppText variant="caption" color="onHeroMuted" style={styles.caption}>
+    <AppText variant="overline" color="onHeroMuted">
       {children}
     </AppText>
   );
 }
-
-const styles = StyleSheet.create({
-  caption: { textTransform: 'uppercase' },
-});

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { colors, radii, spacing } from '@/constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, shadows, spacing } from '@/constants/theme';
 
 interface Props {
   children: ReactNode;
@@ -10,20 +10,24 @@ interface Props {
 
 export function HeroCard({ children, testID }: Props) {
   return (
-    <LinearGradient
-      colors={[colors.heroStart, colors.heroEnd]}
-      locations={[0.25, 1]}
-      start={{ x: 0, y: 0.5 }}
-      end={{ x: 1, y: 0.5 }}
-      style={styles.card}
-      testID={testID}
-    >
-      {children}
-    </LinearGradient>
+    // The native gradient view clips to its corners, so the shadow needs a wrapper.
+    <View style={styles.shadow}>
+      <LinearGradient
+        colors={[colors.heroStart, colors.heroEnd]}
+        locations={[0.25, 1]}
+        start={{ x: 0, y: 0.5 }}
+        end={{ x: 1, y: 0.5 }}
+        style={styles.card}
+        testID={testID}
+      >
+        {children}
+      </LinearGradient>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  shadow: { borderRadius: radii.card, boxShadow: shadows.floating },
   card: { borderRadius: radii.card, padding: spacing.xl, gap: spacing.md },
 });
 

@@ -7,11 +7,13 @@ interface Props {
   tone?: Tone;
   /** `small` and `medium` are rounded squares; the others are circles. */
   size?: keyof typeof sizes.tile;
+  /** For a tile that is itself the control. */
+  isOutlined?: boolean;
 }
 
 const ICON_SIZES = { small: 'medium', medium: 'medium', row: 'medium', large: 'large', hero: 'hero' } as const;
 
-export function IconTile({ icon, tone = 'accent', size = 'row' }: Props) {
+export function IconTile({ icon, tone = 'accent', size = 'row', isOutlined }: Props) {
   const shape = {
     width: sizes.tile[size],
     height: sizes.tile[size],
@@ -20,7 +22,7 @@ export function IconTile({ icon, tone = 'accent', size = 'row' }: Props) {
   };
 
   return (
-    <View style={[styles.tile, shape]}>
+    <View style={[styles.tile, shape, isOutlined && styles.outlined]}>
       <Icon name={icon} size={ICON_SIZES[size]} color={tones[tone].foreground} />
     </View>
   );
@@ -28,4 +30,5 @@ export function IconTile({ icon, tone = 'accent', size = 'row' }: Props) {
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },
+  outlined: { borderWidth: sizes.border, borderColor: colors.accentPale },
 });

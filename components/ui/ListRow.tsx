@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, type ColorName } from '@/constants/theme';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -18,7 +19,7 @@ interface Props {
   /** Extra lines under the subtitle, such as a `Badge`. */
   children?: ReactNode;
   onPress?: () => void;
-  /** The icon at the end of a pressable row that has no `trailing`. */
+  /** The icon at the end of a pressable row that has no `trailing`. Defaults to a chevron, where there is room. */
   actionIcon?: IconName;
   isDisabled?: boolean;
   accessibilityLabel?: string;
@@ -35,11 +36,13 @@ export function ListRow({
   trailing,
   children,
   onPress,
-  actionIcon = 'chevron-right',
+  actionIcon,
   isDisabled,
   accessibilityLabel,
   testID,
 }: Props) {
+  const isCompact = useIsCompactLayout();
+  const endIcon = actionIcon ?? (isCompact && leading ? undefined : 'chevron-right');
   const content = (
     <>
       {leading}
@@ -61,7 +64,7 @@ export function ListRow({
         ) : null}
         {children}
       </View>
-      {trailing ?? (onPress && <Icon name={actionIcon} color="muted" />)}
+      {trailing ?? (onPress && endIcon && <Icon name={endIcon} color="muted" />)}
     </>
   );
 

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, tones, type Tone } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { Inline } from './Inline';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -28,18 +29,17 @@ export function Notice({ message, title, tone = 'neutral', icon = ICONS[tone], a
     <>
       <Icon name={icon} color={foreground} />
       <View style={styles.body}>
-        {title ? (
-          <AppText variant="strong" color={foreground}>
-            {title}
-          </AppText>
-        ) : null}
+        {title ? <AppText variant="strong">{title}</AppText> : null}
         <AppText variant="note" color="secondary">
           {message}
         </AppText>
         {action && (
-          <AppText variant="body" color={foreground} style={styles.action}>
-            {action.label}
-          </AppText>
+          <Inline gap="xs" style={styles.action}>
+            <AppText variant="link" color={foreground}>
+              {action.label}
+            </AppText>
+            <Icon name="arrow-right" size="small" color={foreground} />
+          </Inline>
         )}
       </View>
     </>
@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   body: { flex: 1, gap: spacing.xs },
-  action: { textDecorationLine: 'underline' },
+  action: { marginTop: spacing.xxs },
 });

@@ -1,4 +1,6 @@
-import { Icon, type IconName } from './Icon';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, sizes } from '@/constants/theme';
+import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
 import { RowGroup } from './RowGroup';
@@ -31,18 +33,13 @@ export function OptionList<Value extends string | number>({ options, value, onCh
             accessibilityHint={option.description}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
+            style={isSelected && styles.selectedRow}
           >
             <ListRow
               title={option.label}
               subtitle={option.description}
               leading={option.icon && <IconTile icon={option.icon} size="medium" />}
-              trailing={
-                <Icon
-                  name={isSelected ? 'check-circle' : 'circle'}
-                  size="large"
-                  color={isSelected ? 'accentText' : 'controlBorder'}
-                />
-              }
+              trailing={<View style={[styles.radio, isSelected && styles.selectedRadio]} />}
             />
           </Touchable>
         );
@@ -50,3 +47,16 @@ export function OptionList<Value extends string | number>({ options, value, onCh
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  selectedRow: { backgroundColor: colors.accentTintLight },
+  radio: {
+    width: sizes.icon.large,
+    height: sizes.icon.large,
+    borderRadius: radii.round,
+    borderWidth: sizes.borderStrong,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.card,
+  },
+  selectedRadio: { borderWidth: sizes.radioRing, borderColor: colors.accentText },
+});

@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Inline } from './Inline';
 import { ScreenLayout, type ScreenLayoutProps } from './ScreenLayout';
+import { TruncatedText } from './TruncatedText';
 
 interface Props extends Omit<ScreenLayoutProps, 'header'> {
   title: string;
@@ -26,13 +27,13 @@ export function Screen({ title, subtitle, actions, ...layoutProps }: Props) {
     <Inline gap="md" style={styles.header}>
       {!isTabScreen && <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />}
       <View style={styles.titles}>
-        <AppText role="heading" variant={isTabScreen ? 'figure' : 'header'} numberOfLines={2}>
+        <AppText role="heading" variant={isTabScreen ? 'figure' : 'header'}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="note" color="muted" numberOfLines={2}>
+          <TruncatedText variant="note" color="muted" numberOfLines={2}>
             {subtitle}
-          </AppText>
+          </TruncatedText>
         ) : null}
       </View>
       {actions ? <Inline>{actions}</Inline> : null}

@@ -16,7 +16,7 @@ export function ShortcutBar({ shortcuts }: Props) {
     <Card style={styles.card}>
       {shortcuts.map(({ icon, label, onPress, isDisabled }) => (
         <Touchable key={label} disabled={isDisabled} onPress={() => onPress()} style={styles.shortcut}>
-          <IconTile icon={icon} size="large" />
+          <IconTile icon={icon} size="large" isOutlined />
           <AppText variant="caption" color="secondary" align="center">
             {label}
           </AppText>
@@ -28,5 +28,6 @@ export function ShortcutBar({ shortcuts }: Props) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.xxs, paddingHorizontal: spacing.xs },
-  shortcut: { flexGrow: 1, alignItems: 'center', gap: spacing.sm },
+  // Columns are equal unless a label needs more than its share.
+  shortcut: { flexGrow: 1, minWidth: '21%', alignItems: 'center', gap: spacing.sm },
 });

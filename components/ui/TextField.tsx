@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { colors, sizes, spacing, typography } from '@/constants/theme';
+import { colors, MAX_FONT_SCALE, sizes, spacing, typography } from '@/constants/theme';
 import { AppText } from './AppText';
 import { FieldFrame, fieldStyles, type FieldLabels } from './FieldFrame';
 import { IconButton } from './IconButton';
@@ -12,6 +12,8 @@ export interface TextFieldProps extends FieldLabels, Omit<TextInputProps, 'style
   trailing?: ReactNode;
   /** Masks the text and adds a button that reveals it. */
   isSecret?: boolean;
+  /** Large type, for the amount that a screen is about. */
+  isProminent?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -22,6 +24,7 @@ export function TextField({
   suffix,
   trailing,
   isSecret,
+  isProminent,
   onBlur,
   ...inputProps
 }: TextFieldProps) {
@@ -35,6 +38,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           autoCorrect={false}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           autoCapitalize={isSecret ? 'none' : undefined}
           secureTextEntry={isSecret && !isRevealed}
           placeholderTextColor={colors.muted}
@@ -45,10 +49,10 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[styles.input, isProminent && styles.prominent, inputProps.multiline && styles.multiline]}
         />
         {suffix ? (
-          <AppText variant="label" color="muted" style={styles.suffix}>
+          <AppText variant={isProminent ? 'header' : 'label'} color="muted" style={styles.suffix}>
             {suffix}
           </AppText>
         ) : null}
@@ -78,6 +82,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  prominent: { fontSize: typography.figure.fontSize, fontWeight: typography.figure.fontWeight },
   multiline: { minHeight: sizes.control * 2, maxHeight: sizes.control * 4, textAlignVertical: 'top' },
   suffix: { flexShrink: 0, paddingRight: spacing.lg },
 });

@@ -31,6 +31,7 @@ export const imports = {
   },
   columns: {
     title: 'Columns',
+    hint: 'Tap a row if the wrong column was chosen.',
     showAll: 'Other columns',
     none: 'Not in the file',
     fromParties: 'Payer or recipient',

@@ -3,6 +3,7 @@ export const onboarding = {
   welcome: {
     title: 'Your taxes, on time',
     subtitle: 'Lichba reads your statement and shows how much to pay, by when and where.',
+    benefits: { amounts: 'Calculates your taxes', reminders: 'Tracks your deadlines', filing: 'Prepares your returns' },
     acknowledge: 'I understand this is not a government service',
   },
   independence: {

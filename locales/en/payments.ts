@@ -2,7 +2,7 @@ export const payments = {
   checklist: {
     title: 'What to do',
     addStatement: 'Add a statement',
-    showAll: 'Full list',
+    showAll: 'See all',
     hiddenOpen_one: '{{count}} more open item',
     hiddenOpen_other: '{{count}} more open items',
     severalPayments_one: '{{count}} payment, last on {{date}}',
@@ -66,7 +66,8 @@ export const payments = {
     pastDueTitle: 'The deadline has passed',
     overdue:
       'A fine and a penalty may apply and are not in this amount. If the cabinet already shows a debt, choose payment type code 140 in your bank.',
-    uncovered: 'There is no statement for this period, so you may have paid already. Check before paying twice.',
+    uncovered:
+      'There is no statement for this period, so you may have paid already. Check, so that you do not pay twice.',
     possiblePaymentTitle: 'This may be paid already',
     possiblePayment: 'On {{date}} you paid {{amount}} to the budget, but the statement does not say for what.',
     surplusTitle: 'You may have overpaid',
@@ -79,7 +80,7 @@ export const payments = {
   },
   qr: {
     label: 'Payment QR code',
-    hint: 'Scan it in your bank’s app. If it is not read, choose format 002.',
+    hint: 'Scan it in your bank’s app. If it does not scan, choose format 002.',
     format: 'NBU QR code format',
     formatName: 'Format {{format}}',
   },
@@ -166,7 +167,7 @@ export const payments = {
     levyHint:
       'The cabinet may not list the levy before its first payment. Then find your region’s account on tax.gov.ua.',
     openCabinet: 'Open the cabinet',
-    paste: 'Paste what I copied',
+    paste: 'Paste from clipboard',
     pasted: 'Pasted. Check the fields below.',
     cabinetOverrides: 'This account came from the tax cabinet. The next check will replace your changes with its data.',
     remove: 'Delete the account',

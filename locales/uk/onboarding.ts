@@ -3,6 +3,7 @@ export const onboarding = {
   welcome: {
     title: 'Податки ФОП вчасно',
     subtitle: 'Лічба читає виписку й показує, скільки, до якого дня і куди сплатити.',
+    benefits: { amounts: 'Рахує податки та ЄСВ', reminders: 'Нагадує про строки', filing: 'Готує платежі й звіти' },
     acknowledge: 'Я розумію, що це не державний сервіс',
   },
   independence: {

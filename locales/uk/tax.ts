@@ -9,7 +9,7 @@ export const tax = {
   excessTax: 'Податок понад ліміт',
   titleWithPeriod: '{{title}} за {{period}}',
   dueBy: 'до\u00a0{{date}}',
-  dueBySafeDate: 'до\u00a0{{safeDate}} (за законом — {{date}})',
+  dueBySafeDate: 'до\u00a0{{safeDate}} (за\u00a0законом\u00a0— {{date}})',
   status: {
     paid: 'Сплачено',
     paidSoFar: 'Сплачено з відомого доходу',
