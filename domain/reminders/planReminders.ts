@@ -29,8 +29,13 @@ function listReminderDates(
   switch (type) {
     case 'start':
       return windowStartDate ? [windowStartDate] : [];
-    case 'minus3':
-      return [shiftDays(dueDate, -ADVANCE_NOTICE_DAY_COUNT)];
+    case 'minus3': {
+      // Three days before a Monday is the safe Friday itself, which would leave no advance notice.
+      const noticeDate = shiftDays(dueDate, -ADVANCE_NOTICE_DAY_COUNT);
+      return noticeDate < safePaymentDate
+        ? [noticeDate]
+        : [shiftDays(safePaymentDate, -ADVANCE_NOTICE_DAY_COUNT), noticeDate];
+    }
     case 'lastDay':
       return [safePaymentDate, dueDate];
   }

@@ -1,9 +1,9 @@
-import { getYear, isDateInRange, type DateRange, type IsoDate } from '../dates';
+import { isDateInRange, type DateRange } from '../dates';
 import { listMonthRanges, listQuarterRanges } from '../periods';
 import { getTaxRegime } from '../profiles/getTaxRegime';
-import { getDeadline, type Deadline } from './deadlines';
+import type { TaxRegime } from '../profiles/types';
 import { buildObligation, buildRateLine } from './obligation';
-import { getMaxLocalRate, getRuleYear, type RuleYear } from './ruleYears';
+import { getMaxLocalRate, type RuleYear } from './ruleYears';
 import type { CalculatedObligation, FixedTrace, RateLine, TaxInput } from './types';
 
 function buildFixedTrace(ruleYear: RuleYear, legalReference: string, line: RateLine, monthCount = 1): FixedTrace {
@@ -44,25 +44,18 @@ function buildMilitaryAdvance(ruleYear: RuleYear, period: DateRange) {
   });
 }
 
-/** The monthly single tax and military levy of groups 1-2. They start in the month after registration. */
-export function calculateAdvances({ regDate, taxRegimes, ruleYear }: TaxInput): CalculatedObligation[] {
-  return listMonthRanges(ruleYear.year).flatMap((period) => {
-    const { group, localRatePercent } = getTaxRegime(taxRegimes, period.startDate);
-    if (group === 3 || period.startDate <= regDate) return [];
-    return [buildSingleTaxAdvance(ruleYear, period, group, localRatePercent), buildMilitaryAdvance(ruleYear, period)];
-  });
+/** The single tax and military levy that `regime` owes for the month `period`. Group 3 owes none. */
+export function buildAdvances(ruleYear: RuleYear, period: DateRange, regime: TaxRegime): CalculatedObligation[] {
+  const { group, localRatePercent } = regime;
+  if (group === 3) return [];
+  return [buildSingleTaxAdvance(ruleYear, period, group, localRatePercent), buildMilitaryAdvance(ruleYear, period)];
 }
 
-/** The deadlines of this and next year's advances that have no rule year. They are owed although the amount is unknown. */
-export function listUncalculatedAdvances(
-  { regDate, taxRegimes }: Pick<TaxInput, 'regDate' | 'taxRegimes'>,
-  today: IsoDate,
-): Deadline[] {
-  return [getYear(today), getYear(today) + 1]
-    .filter((year) => !getRuleYear(year))
-    .flatMap(listMonthRanges)
-    .filter(({ startDate }) => startDate > regDate && getTaxRegime(taxRegimes, startDate).group !== 3)
-    .map((period) => getDeadline('monthlyAdvance', period));
+/** The monthly advances of groups 1-2. They start in the month after registration. */
+export function calculateAdvances({ regDate, taxRegimes, ruleYear }: TaxInput): CalculatedObligation[] {
+  return listMonthRanges(ruleYear.year)
+    .filter(({ startDate }) => startDate > regDate)
+    .flatMap((period) => buildAdvances(ruleYear, period, getTaxRegime(taxRegimes, period.startDate)));
 }
 
 /** The months that owe ЄСВ, each with its base and amount. The registration month counts in full. */

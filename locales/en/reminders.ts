@@ -7,6 +7,8 @@ export const reminders = {
     minimumPayment: '{{title}}: at least {{amount}} {{deadline}}',
     unknownPayment: '{{title}}: {{deadline}}. Update your statement to see the amount',
     uncalculatedPayment: '{{title}}: {{deadline}}, unless you have paid. See the amounts in the tax cabinet',
+    unconfirmedPayment:
+      '{{title}}: the rates may have risen, but your payment has not. Check the amounts in the tax cabinet {{deadline}}',
   },
   advances: 'Single tax and military levy',
   enabled: 'Remind me of deadlines',

@@ -7,6 +7,8 @@ export const reminders = {
     minimumPayment: '{{title}}: щонайменше {{amount}} {{deadline}}',
     unknownPayment: '{{title}}: {{deadline}}. Оновіть виписку, щоб дізнатися суму',
     uncalculatedPayment: '{{title}}: {{deadline}}, якщо ще не сплатили. Суми — в Електронному кабінеті',
+    unconfirmedPayment:
+      '{{title}}: ставки могли зрости, а ваш платіж — ні. Звірте суми в Електронному кабінеті {{deadline}}',
   },
   advances: 'Єдиний податок і військовий збір',
   enabled: 'Нагадувати про строки',

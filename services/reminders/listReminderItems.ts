@@ -1,8 +1,6 @@
-import { selectProfile } from '@/db/profiles';
 import type { Obligation } from '@/domain/payments/types';
 import type { ReminderDates } from '@/domain/reminders/planReminders';
 import type { Language } from '@/domain/settings';
-import { listUncalculatedAdvances } from '@/domain/tax/fixedObligations';
 import { isTaxKind } from '@/domain/tax/kinds';
 import { i18n } from '@/locales/i18n';
 import { createDateFormats } from '@/utils/format';
@@ -10,6 +8,7 @@ import { createObligationText } from '@/utils/obligationText';
 import type { CoreDependencies } from '../dependencies';
 import { getToday } from '../getToday';
 import { getObligations } from '../payments/getObligations';
+import { getUncalculatedAdvances } from '../payments/uncalculatedAdvances';
 import { listPayrollPayments } from '../payroll/listPayrollPayments';
 import { isAmountFinal } from '../tax/getIncomeCompleteness';
 import type { NotificationTarget } from './notifier';
@@ -18,7 +17,7 @@ import type { NotificationTarget } from './notifier';
 export interface ReminderItem extends ReminderDates {
   title: string;
   amountMinor: number;
-  wording: 'return' | 'payment' | 'minimumPayment' | 'unknownPayment' | 'uncalculatedPayment';
+  wording: 'return' | 'payment' | 'minimumPayment' | 'unknownPayment' | 'uncalculatedPayment' | 'unconfirmedPayment';
   target: NotificationTarget;
 }
 
@@ -54,14 +53,14 @@ export function listReminderItems(
       amountMinor: obligation.remainingMinor,
       target: getTarget(obligation),
     }));
-  const advanceItems = listUncalculatedAdvances(selectProfile(dependencies.database, profileId), today)
-    .filter(isAhead)
-    .map((deadline): ReminderItem => ({
-      ...deadline,
-      wording: 'uncalculatedPayment',
+  const advanceItems = getUncalculatedAdvances(dependencies, profileId)
+    .filter((advance) => isAhead(advance) && (advance.status === 'due' || advance.status === 'unconfirmed'))
+    .map((advance): ReminderItem => ({
+      ...advance,
+      wording: advance.status === 'due' ? 'uncalculatedPayment' : 'unconfirmedPayment',
       title: t('tax.titleWithPeriod', {
         title: t('reminders.advances'),
-        period: formatMonth(deadline.windowStartDate),
+        period: formatMonth(advance.windowStartDate),
       }),
       amountMinor: 0,
       target: { profileId, screen: 'home' },

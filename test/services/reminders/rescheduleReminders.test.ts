@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { FREELANCER, SHOP_OWNER } from '@/dev/demo/profiles';
+import { buildTaxPaymentRow } from '@/dev/payments/taxPaymentRows';
 import { addDemoEmployees } from '@/dev/reports/demoData';
 import { toIsoDate } from '@/domain/dates';
 import { getPayroll, savePayroll } from '@/services/payroll/payrolls';
@@ -45,6 +46,12 @@ it('adds the Friday before a weekend deadline', async () => {
   expect(notifications.map(({ date }) => date)).toEqual(['2026-12-01', '2026-12-17', '2026-12-18', '2026-12-20']);
 });
 
+it('gives three days of notice before the safe Friday of a Monday deadline', async () => {
+  const notifications = await listReminders(await createPermittedEnvironment({ date: '2026-07-02' }), /ЄСВ за II /);
+
+  expect(notifications.map(({ date }) => date)).toEqual(['2026-07-14', '2026-07-17', '2026-07-20']);
+});
+
 it('names all that is due on a day in one notification, with amounts', async () => {
   const notifications = await listReminders(await createPermittedEnvironment({ group: 2 }));
 
@@ -85,6 +92,17 @@ it('reminds group 2 of the January 2027 advances, which have no rules', async ()
       body: 'Єдиний податок і військовий збір за січень 2027: до 20 січня, якщо ще не сплатили. Суми — в Електронному кабінеті',
     },
   ]);
+});
+
+it('stops reminding of the January 2027 advances once the statement shows them', async () => {
+  const environment = await createPermittedEnvironment({ group: 2, date: '2027-01-07' });
+  const advance = { periodStart: '2027-01-01', periodEnd: '2027-01-31', amountMinor: 2_000_00 };
+  await importRows(
+    environment,
+    ['singleTax', 'military'].map((kind) => buildTaxPaymentRow({ ...advance, kind }, '2027-01-06')),
+  );
+
+  expect((await listReminders(environment, /збір за \S+ 2027/))[0].date).toBe('2027-02-01');
 });
 
 it('reminds group 3 of no advance in 2027', async () => {
