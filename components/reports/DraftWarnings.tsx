@@ -22,7 +22,7 @@ export function DraftWarnings({ filing }: Props) {
   };
 
   return useDraftWarnings(filing).map(({ name, message }) =>
-    name === 'incompleteIncome' ? (
+    name === 'incompleteIncome' || name === 'cashOnly' ? (
       <CompletenessNotices key={name} range={yearToDateRange} />
     ) : (
       <Notice key={name} tone="warning" message={message} action={name === 'zeroIncome' ? cashAction : undefined} />

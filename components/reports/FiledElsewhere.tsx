@@ -5,6 +5,7 @@ import type { TaxReturn } from '@/services/filings/returns';
 import { Button } from '../ui/Button';
 import { MessageCard } from '../ui/MessageCard';
 import { FilingLayout } from './FilingLayout';
+import { IncomeChangeNotice } from './IncomeChangeNotice';
 import { ReturnPreview } from './ReturnPreview';
 
 interface Props {
@@ -31,6 +32,7 @@ export function FiledElsewhere({ taxReturn, filing }: Props) {
           onPress={() => navigation.navigate('Settlement', { obligationId: taxReturn.obligationId })}
         />
       </MessageCard>
+      <IncomeChangeNotice taxReturn={taxReturn} />
       {filing?.totals && <ReturnPreview filing={filing} files={filing.files} />}
     </FilingLayout>
   );

@@ -18,6 +18,7 @@ import { RowGroup } from '../ui/RowGroup';
 import { FiledElsewhereRow } from './FiledElsewhereRow';
 import { FilingLayout } from './FilingLayout';
 import { FilingReceiptRow } from './FilingReceiptRow';
+import { IncomeChangeNotice } from './IncomeChangeNotice';
 import { ReturnPreview } from './ReturnPreview';
 
 interface Props {
@@ -74,6 +75,7 @@ export function FilingOutcome({ taxReturn, filing, isSending }: Props) {
       >
         {rejectionText && <Notice tone="danger" message={rejectionText} />}
       </MessageCard>
+      <IncomeChangeNotice taxReturn={taxReturn} />
       <RowGroup>
         {registrationNumber && <ListRow title={t('reports.outcome.registrationNumber')} value={registrationNumber} />}
         {submittedAt && <ListRow title={t('reports.outcome.submittedAt')} value={formatDateTime(submittedAt)} />}

@@ -15,6 +15,7 @@ export function readDeclaredTotals(
   const { quarter } = getQuarter(period.endDate);
   const hasOnlyAdvances = totals.group3Ranges.length === 0 && parseFormAmount(fields.R012G3) === 0;
   return {
+    incomeMinor: parseFormAmount(fields.R008G3),
     // Such forms charge nothing for their quarter. Fixing that zero would hide an excess over the limit found later.
     current: isAnnualPeriod(period) || hasOnlyAdvances ? undefined : { quarter, ...readTaxTotals(fields) },
     previous: previousQuarter && {

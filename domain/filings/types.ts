@@ -36,6 +36,8 @@ export type TaxTotals = Omit<FiledTotals, 'quarter'>;
 
 /** What a declaration states for its own quarter, and what it quotes of the declaration before it. */
 export interface DeclaredTotals {
+  /** Row 08. Absent from totals that release 1.0.0 stored. */
+  incomeMinor?: number;
   current?: FiledTotals;
   previous?: FiledTotals;
 }

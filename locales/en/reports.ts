@@ -88,6 +88,7 @@ export const reports = {
   },
   warnings: {
     incompleteIncome: 'Year-to-date income may be wrong: a statement, an exchange rate or a review is missing.',
+    cashOnly: 'Only the cash that you entered by hand is counted.',
     zeroIncome: 'The declaration shows no income. If you were paid in cash, enter it with a date in this period.',
     filerName:
       'Your name may differ from the tax service’s records. Check it in your profile: surname, given name, patronymic.',
@@ -120,6 +121,15 @@ export const reports = {
       filing: 'Taken from the filed declaration',
       nextFiling: 'Taken from the next filed declaration',
     },
+  },
+  correction: {
+    summary: 'Income changed by {{amount}} after the declaration for {{period}} was filed.',
+    message:
+      'The declaration states income of {{declared}}, but the transactions now give {{current}}. If they are right, file a correction in the tax cabinet.',
+    action: 'I have filed the correction',
+    confirmTitle: 'Did the cabinet accept the correction?',
+    confirmMessage:
+      'Lichba will take {{current}} as the filed income. Any difference in tax will count towards this period instead of the next.',
   },
   summary: {
     income: 'Income, year to date',

@@ -9,7 +9,7 @@ import { getPayerCard } from '../cabinet/snapshot';
 import type { CoreDependencies } from '../dependencies';
 import { getToday } from '../getToday';
 import { listPeriodPayrolls, type Payroll } from '../payroll/payrolls';
-import { getIncomeCompleteness } from '../tax/getIncomeCompleteness';
+import { getIncomeCompleteness, hasUnrecordedDays } from '../tax/getIncomeCompleteness';
 import { getDeclarationInputs } from './declarationInputs';
 import { listReturns } from './returns';
 
@@ -17,6 +17,7 @@ interface DraftWarning {
   name:
     | 'filerName'
     | 'incompleteIncome'
+    | 'cashOnly'
     | 'zeroIncome'
     | 'previousUnfiled'
     | 'vatPayer'
@@ -44,7 +45,9 @@ function listDeclarationWarnings(dependencies: CoreDependencies, filing: Filing)
   const { hasEmployees } = selectProfile(dependencies.database, filing.profileId);
 
   const names: DraftWarning['name'][] = [];
-  if (gaps.length + missingRateCount + unreviewedCount > 0) names.push('incompleteIncome');
+  if (missingRateCount + unreviewedCount > 0 || hasUnrecordedDays(dependencies, filing.profileId, range))
+    names.push('incompleteIncome');
+  else if (gaps.length > 0) names.push('cashOnly');
   if (incomeMinor === 0) names.push('zeroIncome');
   if (hasOverdueEarlierDeclaration(dependencies, filing)) names.push('previousUnfiled');
   if (vatPayerTax.baseMinor > 0) names.push('vatPayer');

@@ -1,0 +1,41 @@
+import { reconcileDraft } from '@/services/filings/cabinetCopies';
+import { listIncomeChanges, recordCorrection } from '@/services/filings/incomeChanges';
+import { listImports, undoImport } from '@/services/imports/importHistory';
+import { createFilingEnvironment, fileReturn, generateDraft, Q2_DECLARATION_ID } from '../../support/filings';
+import { buildRow, importRows } from '../../support/statements';
+
+const addLateQ2Income = (environment) =>
+  importRows(environment, [buildRow({ date: '2026-06-01', amountMinor: 10_000_00 })]);
+const listChanges = ({ dependencies, profile }) => listIncomeChanges(dependencies, profile.id);
+
+async function createFiledEnvironment() {
+  const environment = await createFilingEnvironment();
+  await fileReturn(environment, Q2_DECLARATION_ID);
+  return environment;
+}
+
+it('reports income that is added to a filed year of group 2, although no tax changes', async () => {
+  const environment = await createFilingEnvironment({ group: 2, date: '2027-01-07' });
+  await fileReturn(environment, 'declaration:2026-01-01:2026-12-31');
+  await addLateQ2Income(environment);
+
+  expect(listChanges(environment)).toMatchObject([{ declaredMinor: 300_000_00, currentMinor: 310_000_00 }]);
+});
+
+it('reports no fall in income that a removed statement causes', async () => {
+  const environment = await createFiledEnvironment();
+  const { dependencies, profile } = environment;
+  await undoImport(dependencies, profile.id, listImports(dependencies, profile.id)[0].id);
+
+  expect(listChanges(environment)).toEqual([]);
+});
+
+it('takes a recorded correction out of the next declaration', async () => {
+  const environment = await createFiledEnvironment();
+  await addLateQ2Income(environment);
+  recordCorrection(environment.dependencies, listChanges(environment)[0]);
+  await reconcileDraft(environment.dependencies, generateDraft(environment).key);
+
+  expect(listChanges(environment)).toEqual([]);
+  expect(generateDraft(environment).fields).toMatchObject({ R013G3: '5500.00', R014G3: '10000.00', R025G3: '2000.00' });
+});
