@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { SyncNotice } from '@/components/banks/SyncNotice';
 import { CabinetBalanceCard } from '@/components/cabinet/CabinetBalanceCard';
+import { CorrectionNotice } from '@/components/home/CorrectionNotice';
 import { FirstStatementCard } from '@/components/home/FirstStatementCard';
 import { HomeTopBar } from '@/components/home/HomeTopBar';
 import { LimitCard } from '@/components/home/LimitCard';
@@ -10,6 +11,7 @@ import { NextStepCard } from '@/components/home/NextStepCard';
 import { PayrollPayments } from '@/components/home/PayrollPayments';
 import { PeriodCard } from '@/components/home/PeriodCard';
 import { Shortcuts } from '@/components/home/Shortcuts';
+import { UncalculatedAdvances } from '@/components/home/UncalculatedAdvances';
 import { Checklist } from '@/components/payments/Checklist';
 import { ReadOnlyNotice } from '@/components/profile/ReadOnlyNotice';
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
@@ -49,6 +51,8 @@ export function HomeScreen() {
           <ReadOnlyNotice />
           <NextStepCard />
           <MissingRulesNotice />
+          <UncalculatedAdvances />
+          <CorrectionNotice />
           <SyncNotice />
           <CompletenessNotices range={RULE_YEARS_RANGE} causes={['missingRates', 'unreviewed']} />
           <PermissionNotice permission="undetermined" />

@@ -4,7 +4,10 @@ import { StyleSheet } from 'react-native';
 import { getYear } from '@/domain/dates';
 import { LATEST_RULE_YEAR } from '@/domain/tax/ruleYears';
 import { useObligationText } from '@/hooks/tax/useObligationText';
+import { useActiveProfile } from '@/hooks/useActiveProfile';
+import { useDataQuery } from '@/hooks/useDataQuery';
 import { useToday } from '@/hooks/useToday';
+import { listDuePayrollTaxes } from '@/services/payroll/payrolls';
 import type { IdleStep } from '@/services/tax/getNextStep';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -28,10 +31,12 @@ export function NoPaymentDue({ step: { state, upcoming } }: Props) {
   const navigation = useNavigation();
   const { getFullTitle, getDeadlineText } = useObligationText();
   const year = getYear(useToday());
+  const hasPayrollTaxes = useDataQuery(listDuePayrollTaxes, useActiveProfile().id).length > 0;
   const isPastRuleYears = year > LATEST_RULE_YEAR.year;
 
   function getHeading(): string {
     if (state === 'needsStatement') return t('home.hero.statementTitle');
+    if (hasPayrollTaxes) return t('home.hero.payrollOnlyTitle');
     // Past the last rule year the app cannot say that nothing is owed.
     if (isPastRuleYears) {
       return state === 'allPaid'
@@ -44,7 +49,7 @@ export function NoPaymentDue({ step: { state, upcoming } }: Props) {
   return (
     <>
       <Inline>
-        <Icon name={ICONS[state]} size="large" color="accent" />
+        <Icon name={hasPayrollTaxes && state === 'allPaid' ? 'users' : ICONS[state]} size="large" color="accent" />
         <AppText role="heading" variant="figure" color="onHero">
           {getHeading()}
         </AppText>

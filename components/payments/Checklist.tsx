@@ -4,6 +4,7 @@ import { getChecklistPreview } from '@/domain/payments/checklist';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
 import { useDataQuery } from '@/hooks/useDataQuery';
 import { getChecklist } from '@/services/payments/getChecklist';
+import { hasUnlistedTasks } from '@/services/payments/hasUnlistedTasks';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
@@ -15,7 +16,9 @@ import { MarkOverdueNotice } from './MarkOverdueNotice';
 export function Checklist() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const checklist = useDataQuery(getChecklist, useActiveProfile().id);
+  const profileId = useActiveProfile().id;
+  const checklist = useDataQuery(getChecklist, profileId);
+  const hasOtherTasks = useDataQuery(hasUnlistedTasks, profileId);
   if (!checklist) return null;
 
   const { openItems, unverifiedItems, doneItems, hiddenOpenCount } = getChecklistPreview(checklist);
@@ -23,7 +26,7 @@ export function Checklist() {
     <Section title={t('payments.checklist.title')} testID="checklist">
       <MarkOverdueNotice obligations={checklist.open} />
       <RowGroup>
-        {openItems.length === 0 && (
+        {openItems.length === 0 && !hasOtherTasks && (
           <ListRow leading={<IconTile icon="sun" tone="success" />} title={t('payments.checklist.emptyGroups.open')} />
         )}
         {[...openItems, ...unverifiedItems, ...doneItems].map((obligation) => (

@@ -10,6 +10,7 @@ import { AppText } from '../ui/AppText';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { describeAllocation } from './describeAllocation';
+import { OpenReturnBadge } from './OpenReturnBadge';
 
 interface Props {
   obligation: Obligation;
@@ -38,8 +39,10 @@ export function ChecklistRow({ obligation }: Props) {
   const tile = <IconTile icon={status === 'paid' ? 'check' : OBLIGATION_ICONS[kind]} tone={STATUS_TONES[status]} />;
   const openItem = () => navigation.navigate(getRouteName(obligation), { obligationId });
 
-  if (status !== 'paid' || !lastAllocation)
-    return <ObligationRow obligation={obligation} leading={tile} onPress={openItem} />;
+  if (status !== 'paid' || !lastAllocation) {
+    const badge = isTaxKind(kind) ? undefined : <OpenReturnBadge obligation={obligation} />;
+    return <ObligationRow obligation={obligation} leading={tile} status={badge} onPress={openItem} />;
+  }
 
   return (
     <ListRow

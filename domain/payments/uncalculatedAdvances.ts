@@ -75,3 +75,7 @@ export function listUncalculatedAdvances(input: AdvanceInput): UncalculatedAdvan
   }
   return advances;
 }
+
+export function isAdvanceOpen({ status }: UncalculatedAdvance): boolean {
+  return status === 'due' || status === 'unconfirmed';
+}

@@ -12,6 +12,7 @@ export const home = {
     settledTitle: 'All paid',
     settledYearTitle: 'All paid for {{year}}',
     nothingDueTitle: 'Nothing to pay now',
+    payrollOnlyTitle: 'Payroll taxes remain',
     notCalculatedTitle: '{{year}} is not calculated',
     upcoming: 'Next: {{title}}, {{deadline}}',
     statementTitle: 'Add a statement',
@@ -30,6 +31,13 @@ export const home = {
     message:
       'Lichba does not calculate periods of {{year}}, but payments for them are still owed. See the amounts in the tax cabinet.',
     advances: 'Groups 1–2 pay the single tax and military levy by the 20th of each month.',
+  },
+  advances: {
+    due: '{{deadline}}. Tick once you have paid.',
+    unconfirmed:
+      'The rates may have risen, but your payment has not. Check the amounts in the tax cabinet {{deadline}}, then tick.',
+    paid: 'The statement shows both payments. Lichba does not check their amounts.',
+    marked: 'Marked as paid',
   },
   periodCard: {
     income: 'Income this quarter',

@@ -1,17 +1,16 @@
-import { selectObligationMarks, upsertObligationMark } from '@/db/obligationMarks';
-import { selectProfile } from '@/db/profiles';
+import { upsertObligationMark } from '@/db/obligationMarks';
 import { buildIsoDate, getMonth, getYear } from '@/domain/dates';
 import { listUncalculatedAdvances, type UncalculatedAdvance } from '@/domain/payments/uncalculatedAdvances';
 import { getRuleYear } from '@/domain/tax/ruleYears';
 import type { AppDependencies, CoreDependencies } from '../dependencies';
 import { getToday } from '../getToday';
+import { getObligationMarks, getProfile } from '../profiles/profileFacts';
 import { writeProfileData } from '../profiles/writeProfileData';
 import { getObligations } from './getObligations';
 import { getTaxTransfers } from './getTaxTransfers';
 
 export function getUncalculatedAdvances(dependencies: CoreDependencies, profileId: string): UncalculatedAdvance[] {
-  const { database } = dependencies;
-  const { regDate, taxRegimes } = selectProfile(database, profileId);
+  const { regDate, taxRegimes } = getProfile(dependencies, profileId);
   const allocations = getObligations(dependencies, profileId).flatMap((obligation) => obligation.allocations);
   const allocatedIds = new Set(allocations.map(({ transactionId }) => transactionId));
   return listUncalculatedAdvances({
@@ -21,7 +20,7 @@ export function getUncalculatedAdvances(dependencies: CoreDependencies, profileI
     payments: getTaxTransfers(dependencies, profileId).payments.filter(
       ({ transactionId }) => !allocatedIds.has(transactionId),
     ),
-    markedIds: selectObligationMarks(database, profileId).map(({ obligationId }) => obligationId),
+    markedIds: getObligationMarks(dependencies, profileId).map(({ obligationId }) => obligationId),
   });
 }
 

@@ -1,4 +1,5 @@
 import type { Obligation } from '@/domain/payments/types';
+import { isAdvanceOpen } from '@/domain/payments/uncalculatedAdvances';
 import type { ReminderDates } from '@/domain/reminders/planReminders';
 import type { Language } from '@/domain/settings';
 import { isTaxKind } from '@/domain/tax/kinds';
@@ -54,7 +55,7 @@ export function listReminderItems(
       target: getTarget(obligation),
     }));
   const advanceItems = getUncalculatedAdvances(dependencies, profileId)
-    .filter((advance) => isAhead(advance) && (advance.status === 'due' || advance.status === 'unconfirmed'))
+    .filter((advance) => isAhead(advance) && isAdvanceOpen(advance))
     .map((advance): ReminderItem => ({
       ...advance,
       wording: advance.status === 'due' ? 'uncalculatedPayment' : 'unconfirmedPayment',

@@ -3,6 +3,7 @@ import { navigationRef } from '@/app/navigation/navigationRef';
 import { SHOP_FILING_DETAILS } from '@/dev/reports/demoData';
 import { saveFilingDetails } from '@/services/filings/filingDetails';
 import { markObligation } from '@/services/payments/corrections';
+import { listReminderItems } from '@/services/reminders/listReminderItems';
 import { addManualEntry } from '@/services/transactions/manualEntries';
 import { createTestEnvironment } from '../support/environment';
 import { getHero } from '../support/home';
@@ -46,4 +47,13 @@ it('does not cite cash entries for a year without rules', async () => {
   await act(async () => markObligation(dependencies, profile.id, 'esv:2026-10-01:2026-12-31', '2027-01-07'));
 
   expect(getHero()).toHaveTextContent(/2027 рік не розрахованоДалі — Декларація/);
+});
+
+it('stops the reminders of a 2027 advance that is ticked on Home', async () => {
+  const { dependencies, profile } = await openHomeWithEntry();
+
+  await pressControl('Єдиний податок і військовий збір за січень 2027', 'checkbox');
+
+  const items = listReminderItems(dependencies, profile.id, 'uk');
+  expect(items.find(({ wording }) => wording === 'uncalculatedPayment').dueDate).toBe('2027-02-20');
 });
