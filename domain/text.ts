@@ -19,6 +19,8 @@ const APOSTROPHES = ["'", '’', 'ʼ', '‘', '`', '´'];
 const HOMOGLYPH_GROUPS = [APOSTROPHES, ...Object.entries(CYRILLIC_BY_LATIN_HOMOGLYPH)];
 
 const APOSTROPHE_PATTERN = new RegExp(`[${APOSTROPHES.join('')}]`, 'g');
+/** Any character other than Cyrillic letters, digits, common punctuation and single spaces. */
+const IRREGULAR_CHARACTER_PATTERN = /[^ -@а-ґ№«»]| {2}/;
 const MIXED_SCRIPT_PATTERN = /[а-яіїєґ]'?[a-zï]|[a-zï]'?[а-яіїєґ]/;
 
 /** `word` is in lower case. */
@@ -35,11 +37,9 @@ function foldWord(word: string): string {
  * Latin homoglyphs that banks mix into Cyrillic words (`Вiйськовий` with a Latin `i`). Latin words are kept.
  */
 export function foldText(text: string): string {
-  const folded = text
-    .toLowerCase()
-    .replace(APOSTROPHE_PATTERN, "'")
-    .replace(/\s{2,}|[^\S ]/g, ' ')
-    .trim();
+  const lowerCaseText = text.toLowerCase().trim();
+  if (!IRREGULAR_CHARACTER_PATTERN.test(lowerCaseText)) return lowerCaseText;
+  const folded = lowerCaseText.replace(APOSTROPHE_PATTERN, "'").replace(/\s{2,}|[^\S ]/g, ' ');
   return MIXED_SCRIPT_PATTERN.test(folded) ? folded.replace(/[a-zïа-яіїєґ']+/g, foldWord) : folded;
 }
 

@@ -41,7 +41,8 @@ function parseWindow(text: string, delimiter: string, isLastWindow: boolean): { 
       length = meta.cursor;
     },
   });
-  return { records, length };
+  // The parser outlives this call until a full garbage collection, and would keep `records` with it.
+  return { records: records.splice(0), length };
 }
 
 /** Spreadsheets get `="0012"` or `'0012` from exporters that want a cell kept as text. */
@@ -77,7 +78,10 @@ function detectDelimiter(bytes: Uint8Array, encoding: string): string {
       return cells.some(isDateText) ? Number(cells.some(isAmountCell)) * 2 : countHeaderRoles(cells);
     });
   return sortBy(
-    DELIMITERS.map((delimiter) => ({ delimiter, score: getScore(delimiter) })),
+    DELIMITERS.map((delimiter) => ({
+      delimiter,
+      score: sample.includes(delimiter.charCodeAt(0)) ? getScore(delimiter) : 0,
+    })),
     ({ score }) => -score,
   )[0].delimiter;
 }
