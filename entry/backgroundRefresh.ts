@@ -1,6 +1,6 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
-import { device } from '@/platform/device';
+import { logError } from '@/platform/logError';
 import { refreshInBackground } from '@/services/refreshInBackground';
 import { loadProductionDependencies } from './productionDependencies';
 
@@ -14,9 +14,9 @@ TaskManager.defineTask(TASK_NAME, async () => {
     await refreshInBackground(await loadProductionDependencies());
     return BackgroundTask.BackgroundTaskResult.Success;
   } catch (error) {
-    device.logError(error);
+    logError(error);
     return BackgroundTask.BackgroundTaskResult.Failed;
   }
 });
 
-BackgroundTask.registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES }).catch(device.logError);
+BackgroundTask.registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES }).catch(logError);

@@ -8,17 +8,10 @@ import type { DeviceDependencies } from '@/services/device';
 import { appSwitcher } from './appSwitcher';
 import { biometrics } from './biometrics';
 import { files } from './files';
+import { logError } from './logError';
 import { printer } from './printer';
 import { random } from './random';
 import { secureStore } from './secureStore';
-
-/** Logs the error's name and stack frames. The message is left out: a database error quotes the row's values. */
-function logError(error: unknown): void {
-  const { name, stack = '' } = error instanceof Error ? error : new Error();
-  const frames = stack.split('\n').filter((line) => /^\s+at /.test(line));
-  // eslint-disable-next-line no-console -- the one place that writes to the system log.
-  console.error([name, ...frames].join('\n'));
-}
 
 export const device: DeviceDependencies = {
   appVersion: Constants.expoConfig?.version ?? '',

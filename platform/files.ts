@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import type { Files } from '@/services/device';
+import { logError } from './logError';
 import { random } from './random';
 
 const SHARE_DIRECTORY_NAME = 'shared';
@@ -12,8 +13,13 @@ const TEMPORARY_DIRECTORY_NAMES = [SHARE_DIRECTORY_NAME, 'DocumentPicker', 'Prin
 /** Android's share sheet returns before the receiving app has read the file. */
 const SHARED_FILE_LIFETIME_MS = Platform.OS === 'android' ? 60_000 : 0;
 
+/** A failure is only logged: it must not stop a launch or an import, and the next launch tries again. */
 function deleteIfPresent(entry: Directory | File): void {
-  if (entry.exists) entry.delete();
+  try {
+    if (entry.exists) entry.delete();
+  } catch (error) {
+    logError(error);
+  }
 }
 
 /** Deletes the unencrypted copies that an earlier run left in the cache. */
