@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { AppState, BackHandler, Keyboard } from 'react-native';
 import { requestUnlock } from '@/services/appLock';
+import { runInBackground } from '@/services/runInBackground';
 import { useLockStore } from '@/store/lockStore';
 import { useAction } from './useAction';
 import { useAndroidBackButton } from './useAndroidBackButton';
@@ -12,7 +13,7 @@ const LOCK_TIMEOUT_MS = 60_000;
 
 export function useAppLock() {
   const dependencies = useDependencies();
-  const { clock, appSwitcher, logError } = dependencies;
+  const { clock } = dependencies;
   const { appLock } = useSettings();
   const [isLocked, setIsLocked] = useState(appLock);
   const [isActive, setIsActive] = useState(true);
@@ -37,8 +38,8 @@ export function useAppLock() {
   }, [isLocked, hasBeenOpened]);
 
   useEffect(() => {
-    appSwitcher.setPreviewHidden(appLock).catch(logError);
-  }, [appLock, appSwitcher, logError]);
+    runInBackground(dependencies, dependencies.appSwitcher.setPreviewHidden(appLock));
+  }, [appLock, dependencies]);
 
   useEffect(() => {
     let backgroundTime: number | undefined;

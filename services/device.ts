@@ -44,17 +44,17 @@ export interface Printer {
   printHtml(html: string): Promise<void>;
 }
 
-export interface Clipboard {
+interface Clipboard {
   copyText(text: string): Promise<void>;
   readText(): Promise<string>;
 }
 
-export interface Links {
+interface Links {
   /** Resolves to false when nothing on the phone opens `url`. */
   openUrl(url: string): Promise<boolean>;
 }
 
-export interface Haptics {
+interface Haptics {
   signalSuccess(): void;
 }
 
@@ -70,7 +70,7 @@ export interface AppSwitcher {
   setPreviewHidden(isHidden: boolean): Promise<void>;
 }
 
-export interface StoreReview {
+interface StoreReview {
   requestReview(): Promise<void>;
 }
 

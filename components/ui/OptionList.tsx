@@ -6,7 +6,7 @@ import { ListRow } from './ListRow';
 import { RowGroup } from './RowGroup';
 import { Touchable } from './Touchable';
 
-export interface Option<Value> {
+interface Option<Value> {
   value: Value;
   label: string;
   description?: string;

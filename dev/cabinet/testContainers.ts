@@ -50,7 +50,7 @@ export function runToCompletion<Result>(task: Progressive<Result>): Result {
 
 const listCredentials = ({ signing, agreement }: Credentials) => (agreement ? [signing, agreement] : [signing]);
 const encodeUnsigned = (value: number, byteCount: number) => decodeHex(value.toString(16).padStart(byteCount * 2, '0'));
-const prefixLength = (bytes: Uint8Array, byteCount: number) =>
+const prefixWithBigEndianLength = (bytes: Uint8Array, byteCount: number) =>
   concatBytes(encodeUnsigned(bytes.length, byteCount), bytes);
 
 function encodeScalar({ degree, scalarHex }: PrivateKey): Bytes {
@@ -85,11 +85,15 @@ function encodeJksEntry({ privateKey, certificate }: Credential, password: Uint8
   );
   const header = [
     encodeUnsigned(1, 4),
-    prefixLength(encodeUtf8(certificate.subjectKeyId), 2),
+    prefixWithBigEndianLength(encodeUtf8(certificate.subjectKeyId), 2),
     encodeUnsigned(certificate.validFrom.getTime(), 8),
   ];
-  const chain = [encodeUnsigned(1, 4), prefixLength(encodeUtf8('X.509'), 2), prefixLength(certificate.der, 4)];
-  return concatBytes(...header, prefixLength(protectedKey, 4), ...chain);
+  const chain = [
+    encodeUnsigned(1, 4),
+    prefixWithBigEndianLength(encodeUtf8('X.509'), 2),
+    prefixWithBigEndianLength(certificate.der, 4),
+  ];
+  return concatBytes(...header, prefixWithBigEndianLength(protectedKey, 4), ...chain);
 }
 
 function buildJks(credentials: Credentials, { password }: Protection): Bytes {
@@ -171,28 +175,28 @@ function buildPkcs12(credentials: Credentials, cipher: Cipher, protection: Prote
 }
 
 export const CONTAINER_FORMATS = {
-  jks: { label: 'JKS, with certificates', fileName: 'pb_test.jks', build: buildJks },
-  key6: { label: 'Key-6.dat', fileName: 'Key-6.dat', build: buildKey6 },
-  legacyKey6: { label: 'Key-6.dat, older format', fileName: 'Key-6.dat', build: buildLegacyKey6 },
+  jks: { label: 'JKS, with certificates', fileName: 'pb_test.jks', buildBytes: buildJks },
+  key6: { label: 'Key-6.dat', fileName: 'Key-6.dat', buildBytes: buildKey6 },
+  legacyKey6: { label: 'Key-6.dat, older format', fileName: 'Key-6.dat', buildBytes: buildLegacyKey6 },
   gostPfx: {
     label: 'PFX, GOST',
     fileName: 'test-gost.pfx',
-    build: (credentials, protection) => buildPkcs12(credentials, 'gost', protection),
+    buildBytes: (credentials, protection) => buildPkcs12(credentials, 'gost', protection),
   },
   kalynaPfx: {
     label: 'PFX, Kalyna, with certificates',
     fileName: 'test-kalyna.pfx',
-    build: (credentials, protection) => buildPkcs12(credentials, 'kalyna', protection),
+    buildBytes: (credentials, protection) => buildPkcs12(credentials, 'kalyna', protection),
   },
 } satisfies Record<
   string,
-  { label: string; fileName: string; build(credentials: Credentials, protection: Protection): Bytes }
+  { label: string; fileName: string; buildBytes(credentials: Credentials, protection: Protection): Bytes }
 >;
 
 export type ContainerFormat = keyof typeof CONTAINER_FORMATS;
 
 export function buildTestContainer(format: ContainerFormat, credentials: Credentials, options: ContainerOptions = {}) {
   const { password = TEST_KEY_PASSWORD, passwordBytes = encodeUtf8(password), iterationCount = 10_000 } = options;
-  const { fileName, build } = CONTAINER_FORMATS[format];
-  return { name: fileName, bytes: build(credentials, { password, passwordBytes, iterationCount }) };
+  const { fileName, buildBytes } = CONTAINER_FORMATS[format];
+  return { name: fileName, bytes: buildBytes(credentials, { password, passwordBytes, iterationCount }) };
 }

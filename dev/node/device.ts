@@ -5,7 +5,7 @@ import { createKeyValueStore, createSecureStoreStandIn } from '../device/keyValu
 import type { DevStorage } from '../storage';
 
 /** What a test sets before it acts, and what the app did to the phone. */
-export interface PhoneState {
+interface PhoneState {
   /** The result of the next file picker; undefined cancels it. */
   fileToPick?: { name: string; bytes: Uint8Array };
   authenticationResult: AuthenticationResult;

@@ -35,7 +35,7 @@ export interface DocumentRecord {
   xmlBase64: string;
 }
 
-export interface ServerSession {
+interface ServerSession {
   id: number;
   seed: number;
   nextIndex: number;

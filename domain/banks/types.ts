@@ -11,7 +11,7 @@ export interface BankRow extends StatementRow {
 }
 
 /** A row that the bank has authorised but not settled. */
-export type Hold = Pick<BankRow, 'externalId' | 'date'>;
+type Hold = Pick<BankRow, 'externalId' | 'date'>;
 
 /** One reply to a request for a range of dates. */
 export interface StatementPage {

@@ -4,7 +4,7 @@ import type { TaxGroup } from '../profiles/types';
 import type { TaxKind } from '../tax/kinds';
 
 /** A business activity (КВЕД). */
-export interface Activity {
+interface Activity {
   code: string;
   name: string;
 }

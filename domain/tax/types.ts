@@ -62,7 +62,7 @@ export interface CumulativeTrace extends TraceSource {
   previousMinor: number;
 }
 
-export interface ReturnTrace extends TraceSource {
+interface ReturnTrace extends TraceSource {
   formula: 'return';
 }
 

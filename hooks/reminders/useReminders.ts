@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import type { AppDependencies } from '@/services/dependencies';
 import { rescheduleReminders } from '@/services/reminders/rescheduleReminders';
+import { runInBackground } from '@/services/runInBackground';
 import { useNotificationStore } from '@/store/notificationStore';
 import { useDependencies } from '../useDependencies';
 import { useForegroundTask } from '../useForegroundTask';
@@ -23,7 +24,7 @@ export function useReminders(): void {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const unsubscribe = dependencies.dataChanges.subscribe(() => {
       clearTimeout(timer);
-      timer = setTimeout(() => rescheduleReminders(dependencies).catch(dependencies.logError), RESCHEDULE_DELAY_MS);
+      timer = setTimeout(() => runInBackground(dependencies, rescheduleReminders(dependencies)), RESCHEDULE_DELAY_MS);
     });
     return () => {
       clearTimeout(timer);

@@ -47,7 +47,7 @@ export interface StorePurchase {
   isFinished: boolean;
 }
 
-export type PurchaseResult =
+type PurchaseResult =
   { status: 'purchased'; purchase: StorePurchase } | { status: 'pending' | 'cancelled' | 'alreadyOwned' };
 
 export interface StoreBilling {

@@ -12,7 +12,7 @@ import { hasUnrecordedDays } from '../tax/getIncomeCompleteness';
 import { getCalculatedObligations, getTaxInput } from '../tax/taxInputs';
 import { getExpenseEntries } from './expenses';
 
-export interface ChartMonth {
+interface ChartMonth {
   month: Period;
   /** Undefined for a month that has not begun or precedes registration. */
   performance: Performance | undefined;

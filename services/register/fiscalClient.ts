@@ -24,7 +24,7 @@ export interface Ticket {
   offlineCredentials: OfflineCredentials | null;
 }
 
-export interface PackageResult {
+interface PackageResult {
   sentCount: number;
   /** Issued when the package ended the offline session. */
   offlineCredentials: OfflineCredentials | null;
