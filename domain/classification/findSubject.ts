@@ -1,12 +1,11 @@
-import { memoize } from '../memoize';
 import { HOME_CURRENCY } from '../money';
+import { isIntroductoryWord } from './formalWords';
 import { createPhraseFinder, createPhrasePattern } from './phrasePatterns';
 import type { RowText } from './readRowText';
 import type { ClassifiableRow } from './types';
 import {
   EXCHANGE_PHRASES,
   FEE_PHRASES,
-  INTRODUCTORY_WORDS,
   LOAN_PHRASES,
   NON_TAXABLE_PHRASES,
   OWN_ACCOUNT_PHRASES,
@@ -23,11 +22,9 @@ export interface Subject {
   kind: SubjectKind | 'topic';
   /** Only introductory words precede the phrase, so it names the payment itself and not a topic of the work. */
   isLeading: boolean;
+  index: number;
+  endIndex: number;
 }
-
-const INTRODUCTORY_WORD_PATTERN = createPhrasePattern(INTRODUCTORY_WORDS);
-
-const isIntroductoryWord = memoize((word: string) => INTRODUCTORY_WORD_PATTERN.test(word));
 
 const ACTION_NOUN_PATTERN = /^(?!поверн).+(ння|ція|ние|ция)$/;
 const TOPIC_WORD_PATTERN = createPhrasePattern(TOPIC_WORDS);
@@ -38,8 +35,8 @@ function namesWork([firstWord = '', ...otherWords]: string[]): boolean {
 }
 
 /** The words before `index` in the purpose that are neither introductory nor part of the counterparty's name. */
-export function listPrecedingContentWords({ purpose, party }: RowText, index: number): string[] {
-  return splitWords(purpose.slice(0, index)).filter((word) => !isIntroductoryWord(word) && !party.words.includes(word));
+export function listPrecedingContentWords({ purpose, nameWords }: RowText, index: number): string[] {
+  return splitWords(purpose.slice(0, index)).filter((word) => !isIntroductoryWord(word) && !nameWords.includes(word));
 }
 
 function createSubjectFinder(exchangePhrases: string[]) {
@@ -71,8 +68,9 @@ export function findSubject(row: ClassifiableRow, text: RowText): Subject | unde
   const finders = row.currency === HOME_CURRENCY ? SUBJECT_FINDERS.home : SUBJECT_FINDERS.foreign;
   const match = row.amountMinor > 0 ? finders.credit(text.purpose) : finders.debit(text.purpose);
   if (!match) return undefined;
-  if (match.index === 0) return { kind: match.kind, isLeading: true };
-  const contentWords = listPrecedingContentWords(text, match.index);
-  const isTopic = match.kind !== 'sale' && match.kind !== 'fee' && namesWork(contentWords);
-  return { kind: isTopic ? 'topic' : match.kind, isLeading: contentWords.length === 0 };
+  const { kind, index, endIndex } = match;
+  if (index === 0) return { kind, isLeading: true, index, endIndex };
+  const contentWords = listPrecedingContentWords(text, index);
+  const isTopic = kind !== 'sale' && kind !== 'fee' && namesWork(contentWords);
+  return { kind: isTopic ? 'topic' : kind, isLeading: contentWords.length === 0, index, endIndex };
 }

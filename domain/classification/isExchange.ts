@@ -22,6 +22,13 @@ const CURRENCY_PATTERN = createPhrasePattern(EXCHANGE_WORDS.currencies);
 const DETAIL_PATTERN = createPhrasePattern(EXCHANGE_WORDS.details);
 const FOREIGN_RECEIPT_PATTERN = createPhrasePattern(FOREIGN_RECEIPT_PHRASES);
 const PURCHASE_OBJECT_PATTERN = createPhrasePattern(PURCHASE_OBJECT_PHRASES);
+const CONTRACT_PATTERN = createPhrasePattern(['дог|догов*|контракт*']);
+const DEAL_PATTERN = createPhrasePattern(['прод|прода*|куп*|придбан*|конвер*|обмін*|реалізац*|заяв*']);
+
+/** Whether the counterparty is one of the internal accounts through which a bank exchanges currency. */
+export function isExchangeAccount({ party, description }: RowText): boolean {
+  return !party.isCompany && description !== party.foldedText && ACCOUNT_PATTERN.test(party.foldedText);
+}
 
 /** Only a bank exchanges currency, so the same words from any other counterparty describe something else. */
 export function isExchange(
@@ -41,13 +48,15 @@ export function isExchange(
   const isForeign = row.currency !== HOME_CURRENCY;
   const isCredit = row.amountMinor > 0;
   const isForeignCredit = isForeign && isCredit;
-  if (!subject && !isForeignCredit && !party.isCompany && ACCOUNT_PATTERN.test(party.foldedText)) return true;
+  if (!subject && !isForeignCredit && isExchangeAccount(text)) return true;
 
   // A bank may name the deal from its own side, where the client's sale is a purchase.
   if (isBankOrOwner && !isForeignCredit && EITHER_DEAL_PATTERN.find(purpose)?.index === 0) return true;
 
   const action = (isForeign === isCredit ? PURCHASE_ACTION_PATTERN : SALE_ACTION_PATTERN).find(purpose);
   if (!action || PURCHASE_OBJECT_PATTERN.test(purpose)) return false;
+  // A bank that buys a service can quote the contract's price in a currency.
+  if (CONTRACT_PATTERN.test(purpose) && !DEAL_PATTERN.test(purpose)) return false;
   const isLeading = listPrecedingContentWords(text, action.index).every((word) => CURRENCY_PATTERN.test(word));
   const hasCurrency = (isForeign && !isCredit) || CURRENCY_PATTERN.test(purpose);
   if (!hasCurrency) return isLeading && isBankOrOwner && DETAIL_PATTERN.test(purpose);

@@ -49,9 +49,9 @@ function isInitial(word: string): boolean {
   return /^(.|[yi][uae]|[kzsc]h)$/.test(word);
 }
 
-/** A bank's field length can cut a patronymic anywhere. A cut first name could be another name: `Ян`, `Яна`. */
-function isWordOrAbbreviation(word: string, ownerWord: string, isPatronymic: boolean): boolean {
-  if (!isPatronymic && !isInitial(word) && !isInitial(ownerWord)) return isSameWord(word, ownerWord);
+/** A bank's field length can cut a patronymic anywhere. A first name cut without a dot could be another: `Ян`, `Яна`. */
+function isWordOrAbbreviation(word: string, ownerWord: string, mayBeCut: boolean): boolean {
+  if (!mayBeCut && !isInitial(word) && !isInitial(ownerWord)) return isSameWord(word, ownerWord);
   return compareKeys(word, ownerWord, (key, ownerKey) => ownerKey.startsWith(key) || key.startsWith(ownerKey));
 }
 
@@ -65,6 +65,11 @@ function hasSameConsonants(word: string, ownerWord: string): boolean {
 function hasSameStem(word: string, ownerWord: string): boolean {
   const removeEnding = (key: string) => key.replace(/(oho|omu|[aeiou]+)$/, '');
   return compareKeys(word, ownerWord, (key, ownerKey) => removeEnding(key) === removeEnding(ownerKey));
+}
+
+/** Whether `word` is one of `nameWords`, in any grammatical case or transliteration. */
+export function isWordOfName(word: string, nameWords: readonly string[]): boolean {
+  return nameWords.some((nameWord) => hasSameStem(word, nameWord));
 }
 
 /** Requires the patronymic: without it, the genitive of `Іванов Олександр` is also a woman's name. */
@@ -100,8 +105,12 @@ function compareNames(party: PartyName, ownerName: string): NameMatch {
 
   // Either side may omit the patronymic.
   const pairs = givenWords.slice(0, owner.givenWords.length).map((word, index) => [word, owner.givenWords[index]]);
-  if (pairs.length > 0 && pairs.every(([word, ownerWord], index) => isWordOrAbbreviation(word, ownerWord, index > 0))) {
-    return pairs[0].some(isInitial) ? 'initials' : 'full';
+  const isDotted = party.foldedText.includes(`${givenWords[0]}.`);
+  if (
+    pairs.length > 0 &&
+    pairs.every(([word, ownerWord], index) => isWordOrAbbreviation(word, ownerWord, isDotted || index > 0))
+  ) {
+    return pairs[0].some(isInitial) || !isSameWord(givenWords[0], owner.givenWords[0]) ? 'initials' : 'full';
   }
   return pairs.every(([word, ownerWord]) => hasSameConsonants(word, ownerWord)) ? 'similar' : 'none';
 }
@@ -117,9 +126,14 @@ function hasSurnameInitial({ words }: PartyName, ownerName: string): boolean {
   return words.some((word) => compareKeys(word.slice(0, 2), surname, (key, ownerKey) => key[0] === ownerKey[0]));
 }
 
+/** `ФОПТестенко`. */
+const JOINED_TITLE_PATTERN = /^(фоп)+(?=[а-яіїєґ])/;
+
 function matchName(party: PartyName, ownerName: string): NameMatch {
   // «ПП» stands for a private enterprise, and formerly stood for a sole proprietor.
   if (party.isCompany && !party.foldedText.startsWith('пп ')) return 'none';
+  if (JOINED_TITLE_PATTERN.test(party.foldedText))
+    return matchName(parsePartyName(party.foldedText.replace(JOINED_TITLE_PATTERN, '')), ownerName);
   if (!hasSurnameInitial(party, ownerName)) return 'none';
   const leadingName = parseLeadingName(party.foldedText);
   // A comma can also follow the surname.

@@ -3,7 +3,7 @@ import { parsePartyName, type PartyName } from './parsePartyName';
 import type { ClassifiableRow } from './types';
 
 /** A card statement can name the payer in its caption alone. */
-const SENDER_CAPTION_PATTERN = /^(?:(?:Від|От|From): |Від [А-ЯІЇЄҐ]).+/;
+export const SENDER_CAPTION_PATTERN = /^(?:(?:Від|От|From): |Від [А-ЯІЇЄҐ]).+/;
 
 /** After a number, the sign is a percentage. */
 const INTEREST_SIGN_PATTERN = /%(?<!\d ?%)%?/;
@@ -24,10 +24,17 @@ function normalizePurpose(description: string): string {
   return CYRILLIC_PATTERN.test(purpose) ? purpose.replace(HOMOGLYPH_WORD_PATTERN, replaceLatinHomoglyphs) : purpose;
 }
 
+/** Where the whole caption stands for the counterparty, only a merchant's Latin name can be told from the rest. */
+function listCaptionNameWords({ foldedText, words }: PartyName): string[] {
+  return CYRILLIC_PATTERN.test(foldedText) ? words.filter((word) => !CYRILLIC_PATTERN.test(word)) : [];
+}
+
 /** A row's text, folded once for all the rules that read it. */
 export interface RowText {
   party: PartyName;
   description: string;
+  /** The words of `party` that name the counterparty, as opposed to describing the payment. */
+  nameWords: string[];
   /** The text that says what the payment is for. A company's name is never part of it. */
   purpose: string;
   /** The row has a single text, as card statements do, and names no separate counterparty. */
@@ -40,5 +47,6 @@ export function readRowText(row: Pick<ClassifiableRow, 'counterparty' | 'descrip
   const isCaption = !party.isCompany && (!description || description.startsWith(party.foldedText));
   // A bank can put the start of its caption in the counterparty field, so a caption keeps that text.
   const purpose = isCaption ? description || party.foldedText : description.replace(party.foldedText, '.');
-  return { party, description, purpose: normalizePurpose(purpose), isCaption };
+  const nameWords = purpose === party.foldedText ? listCaptionNameWords(party) : party.words;
+  return { party, description, nameWords, purpose: normalizePurpose(purpose), isCaption };
 }

@@ -49,6 +49,7 @@ export const RULE_EXEMPT_REASONS: readonly ClassificationReason[] = [
   'distributionAccount',
   'fromDistributionAccount',
   'revenueUnderOwnName',
+  'foreignCreditUnderOwnName',
   'exchangeWording',
   'carriedBalance',
 ];

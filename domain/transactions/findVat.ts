@@ -28,20 +28,26 @@ function calculateIncludedVat(grossMinor: number, vatPercent: string | number): 
   return multiplyAmount(grossMinor, basisPoints, BASIS_POINTS_IN_WHOLE + basisPoints);
 }
 
-function findStatedVat(grossMinor: number, description: string, startIndex = 0): number | undefined {
-  const label = VAT_LABEL_PATTERN.find(description, startIndex);
-  if (!label) return NO_VAT_PATTERN.test(description) ? 0 : undefined;
-
-  const valueText = description.slice(label.endIndex).replace(BARE_RATE_PATTERN, '$&%');
-  const [, percentText, amountText] = VAT_VALUE_PATTERN.exec(valueText) ?? [];
+/** Reads the amount or the rate at the start of `valueText`, which follows a VAT label. */
+function readVatValue(grossMinor: number, valueText: string): number | undefined {
+  const [, percentText, amountText] = VAT_VALUE_PATTERN.exec(valueText.replace(BARE_RATE_PATTERN, '$&%')) ?? [];
   // A part payment can quote the VAT of the whole invoice, which the upper bound rejects.
   const maxVatMinor = calculateIncludedVat(grossMinor, MAX_VAT_PERCENT) + VAT_TOLERANCE_MINOR;
   const candidates = [
     parseStatedAmount(amountText),
     percentText ? calculateIncludedVat(grossMinor, percentText) : undefined,
   ];
-  const vatMinor = candidates.find((candidate) => candidate !== undefined && candidate <= maxVatMinor);
-  return vatMinor ?? findStatedVat(grossMinor, description, label.endIndex);
+  return candidates.find((candidate) => candidate !== undefined && candidate <= maxVatMinor);
+}
+
+function findStatedVat(grossMinor: number, description: string): number | undefined {
+  let label = VAT_LABEL_PATTERN.find(description);
+  while (label) {
+    const vatMinor = readVatValue(grossMinor, description.slice(label.endIndex));
+    if (vatMinor !== undefined) return vatMinor;
+    label = VAT_LABEL_PATTERN.find(description, label.endIndex);
+  }
+  return NO_VAT_PATTERN.test(description) ? 0 : undefined;
 }
 
 /** The VAT within `grossMinor`, in the same currency: the stated one, else at `vatPercent`. Undefined when unknown. */

@@ -29,6 +29,19 @@ it('does not count a credit to the distribution account', () => {
   expect(classifyRow({ currency: 'USD', accountIban: DISTRIBUTION_IBAN }).klass).toBe('ownTransfer');
 });
 
+it('counts a foreign credit that gives its own account as the payer’s', () => {
+  const [iban] = owner.ibans;
+  const overrides = {
+    currency: 'USD',
+    counterparty: owner.name,
+    counterpartyIban: iban,
+    accountIban: iban,
+    description: '',
+  };
+
+  expect(classifyRow(overrides).klass).toBe('income');
+});
+
 it('does not count a carried-over balance', () => {
   expect(classifyRow({ counterparty: '', description: '#ПЕРЕНЕСЕННЯ ЗАЛИШКУ' }).reason).toBe('carriedBalance');
 });
@@ -38,12 +51,17 @@ it.each([
   ['possibleNamesake', 'income', { counterparty: 'Тестенко', description: '' }],
   ['possibleNamesake', 'income', { counterparty: owner.name, counterpartyTaxId: '14360570' }],
   ['revenueUnderOwnName', 'income', { counterparty: owner.name, currency: 'USD', description: 'Invoice 7' }],
-  ['foreignCreditUnderOwnName', 'ownTransfer', { counterparty: owner.name, currency: 'USD', description: '' }],
+  ['foreignCreditUnderOwnName', 'income', { counterparty: owner.name, currency: 'USD', description: '' }],
   ['revenueUnderOwnName', 'income', { counterparty: owner.name, description: 'Виведення з Payoneer' }],
   ['revenueUnderOwnName', 'income', { counterparty: owner.name, currency: 'USD', description: 'SWIFT ACME INC' }],
-  ['ownTaxId', 'ownTransfer', { counterpartyTaxId: owner.taxId, description: 'Оплата від Іваненко за манікюр' }],
-  ['loanWording', 'loan', { counterparty: 'АТ Тест Банк', description: 'Кредитні кошти Іваненко І.І. за меблі' }],
-  ['nonTaxableWording', 'nonTaxable', { description: 'Нараховані відсотки агенту за травень' }],
+  ['revenueUnderOwnName', 'income', { counterpartyTaxId: owner.taxId, description: 'Оплата від Іваненко за манікюр' }],
+  ['loanWording', 'loan', { counterparty: 'Бондар Ігор', description: 'Позика, віддаси восени' }],
+  [
+    'ambiguousWording',
+    'income',
+    { counterparty: 'АТ Тест Банк', description: 'Кредитні кошти Іваненко І.І. за меблі' },
+  ],
+  ['ambiguousWording', 'income', { description: 'Нараховані відсотки агенту за травень' }],
   ['ambiguousWording', 'income', { description: 'Повернення коштів за надані послуги' }],
   ['ambiguousWording', 'income', { description: 'Погашення товарного кредиту за договором 5' }],
   ['ambiguousWording', 'income', { counterparty: 'Бондар Ігор', description: 'Переказ власних коштів' }],
@@ -55,7 +73,7 @@ it.each([
 });
 
 describe('a credit equal to an earlier debit to the same counterparty', () => {
-  const debit = buildRow({ date: '2026-07-01', amountMinor: -1_000_00, description: 'Оплата за оренду' });
+  const debit = buildRow({ date: '2026-07-01', amountMinor: -1_000_00, description: 'Оплата за оренду, рах. 7' });
   const classifyCredit = (overrides) => classifyRow({ description: '', ...overrides }, { history: [debit] });
 
   it('is a refund that needs review when it has no wording', () => {
@@ -72,6 +90,19 @@ describe('a credit equal to an earlier debit to the same counterparty', () => {
 
   it('stays income, for review, when it names a sale', () => {
     expect(classifyCredit({ description: 'Оплата за дизайн' })).toMatchObject({ klass: 'income', needsReview: true });
+  });
+
+  it('stays income when it names unknown goods', () => {
+    expect(classifyCredit({ description: 'Капкейки' })).toMatchObject({ klass: 'income', needsReview: true });
+  });
+
+  it.each([
+    ['repeats a purpose without a document number', 'Оплата за послуги', 'Оплата за послуги'],
+    ['follows a refund to that client', 'Повернення передоплати', ''],
+  ])('stays income when it %s', (_case, debitDescription, description) => {
+    const history = [{ ...debit, description: debitDescription }];
+
+    expect(classifyRow({ description }, { history })).toMatchObject({ klass: 'income', needsReview: true });
   });
 
   it.each([

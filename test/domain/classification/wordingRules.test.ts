@@ -66,7 +66,8 @@ it.each([
 
 it.each([
   ['Відміна. Bolt', 'Bolt', 'refund', false, {}],
-  ['Відміна.', PERSON, 'refund', true, {}],
+  ['Відміна.', BANK, 'refund', true, {}],
+  ['Відміна.', PERSON, 'income', true, {}],
   ['Відміна.', COMPANY, 'income', true, { counterpartyIban: CLIENT_IBAN }],
   ['Відміна. Оплата за сеанс', PERSON, 'income', true, {}],
   ['Переказ', 'Сергій Т.', 'income', true, {}],

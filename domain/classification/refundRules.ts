@@ -1,0 +1,108 @@
+import { HOME_CURRENCY } from '../money';
+import { findBudgetCodeInName } from '../payments/budgetCodes';
+import { isTreasuryIban } from '../payments/getBudgetCode';
+import { findSubject } from './findSubject';
+import { hasTaxCounterparty } from './hasTaxCounterparty';
+import { hasClientAccount } from './identifyOwner';
+import { createPhrasePattern } from './phrasePatterns';
+import { DOUBTFUL_INCOME, hasUnexplainedWord, type Credit, type CreditRule } from './readCredit';
+import { readRowText, SENDER_CAPTION_PATTERN } from './readRowText';
+import { isReversal } from './reversals';
+import type { Classification } from './types';
+import {
+  AMBIGUOUS_PHRASES,
+  CANCELLATION_CAPTION_PHRASES,
+  EXPLAINED_REFUND_PHRASES,
+  LATE_PAYMENT_PHRASES,
+  OWN_PURCHASE_PHRASES,
+  OWN_SALE_PHRASES,
+  PRICE_REFUND_PHRASES,
+  SALE_PHRASES,
+  TAX_REFUND_PHRASES,
+} from './vocabulary';
+import { splitWords } from './words';
+
+const AMBIGUOUS_PATTERN = createPhrasePattern(AMBIGUOUS_PHRASES);
+const CANCELLATION_CAPTION_PATTERN = createPhrasePattern(CANCELLATION_CAPTION_PHRASES);
+const EXPLAINED_REFUND_PATTERN = createPhrasePattern(EXPLAINED_REFUND_PHRASES);
+const LATE_PAYMENT_PATTERN = createPhrasePattern(LATE_PAYMENT_PHRASES);
+const OWN_PURCHASE_PATTERN = createPhrasePattern(OWN_PURCHASE_PHRASES);
+const OWN_SALE_PATTERN = createPhrasePattern(OWN_SALE_PHRASES);
+const PRICE_REFUND_PATTERN = createPhrasePattern(PRICE_REFUND_PHRASES);
+const SALE_PATTERN = createPhrasePattern(SALE_PHRASES);
+const TAX_REFUND_PATTERN = createPhrasePattern(TAX_REFUND_PHRASES);
+
+/** The tax service and the Treasury also buy goods and services, so the payer alone decides nothing. */
+export const classifyTreasuryRefund: CreditRule = (credit) => {
+  const { row, text, subject } = credit;
+  // The purpose is left out: an accountant's clients name taxes in theirs.
+  if (subject?.kind === 'sale' || subject?.kind === 'nonTaxable' || !hasTaxCounterparty(row, '')) return undefined;
+  const isWordedAsRefund = subject?.kind === 'refund' && subject.isLeading;
+  const isFromTaxAccount =
+    isTreasuryIban(row.counterpartyIban ?? '') || findBudgetCodeInName(row.counterparty) !== undefined;
+  const isRefund = hasUnexplainedWord(credit)
+    ? (isWordedAsRefund && EXPLAINED_REFUND_PATTERN.test(text.purpose)) ||
+      (isFromTaxAccount && text.purpose.startsWith('поверн'))
+    : isFromTaxAccount || TAX_REFUND_PATTERN.test(text.purpose);
+  if (!isRefund) return DOUBTFUL_INCOME;
+  return { klass: 'refund', reason: 'treasuryRefund', needsReview: !isWordedAsRefund };
+};
+
+export const classifyReversal: CreditRule = (credit) => {
+  const { row, text, context, subject } = credit;
+  const debit = context.history?.find((earlierRow) => isReversal(row, earlierRow));
+  if (!debit) return undefined;
+  const debitText = readRowText(debit);
+  const namesSale = subject?.kind === 'sale';
+  // A returned payment repeats the debit's purpose. Without a document number, two unrelated sales can share one.
+  const repeatsPurpose = text.description === debitText.description && (!namesSale || /\d/.test(text.description));
+  const mayBeSale = subject?.kind !== 'refund' && !repeatsPurpose && (namesSale || hasUnexplainedWord(credit));
+  // A client who was refunded and pays again restores the income that the refund took off.
+  if (mayBeSale || findSubject(debit, debitText)?.kind === 'refund') {
+    return { klass: 'income', reason: 'matchingDebitWithSaleWording', needsReview: true };
+  }
+  return { klass: 'refund', reason: 'matchingDebit', needsReview: subject?.kind !== 'refund' };
+};
+
+/** A client can type the same words, but only a bank's caption of a card payment repeats the counterparty's name. */
+function isMerchantCaption({ row, text: { party, description } }: Credit): boolean {
+  if (SENDER_CAPTION_PATTERN.test(row.description) || hasClientAccount(row)) return false;
+  return party.words.length === 0 || splitWords(description).includes(party.words[0]);
+}
+
+export const classifyCancellationCaption: CreditRule = (credit) => {
+  const { text, subject } = credit;
+  if (subject?.kind !== 'refund' || CANCELLATION_CAPTION_PATTERN.find(text.purpose)?.index !== 0) return undefined;
+  const namesSale = SALE_PATTERN.test(text.purpose);
+  if (isMerchantCaption(credit)) {
+    return { klass: 'refund', reason: 'refundWording', needsReview: namesSale || !text.description.includes(' ') };
+  }
+  if (AMBIGUOUS_PATTERN.test(text.purpose)) return undefined;
+  return namesSale || !text.party.isBank
+    ? DOUBTFUL_INCOME
+    : { klass: 'refund', reason: 'refundWording', needsReview: true };
+};
+
+/** A refund can name any goods, so it needs some evidence that the owner was their buyer. */
+function concernsOwnPurchase(credit: Credit): boolean {
+  const { purpose, party } = credit.text;
+  const isFromBusiness = party.isCompany || party.foldedText.includes('фоп') || credit.row.currency !== HOME_CURRENCY;
+  return (
+    party.isBank ||
+    (isFromBusiness && PRICE_REFUND_PATTERN.test(purpose)) ||
+    OWN_PURCHASE_PATTERN.test(purpose) ||
+    isMerchantCaption(credit)
+  );
+}
+
+export const classifyRefundWording: CreditRule = (credit) => {
+  const { subject } = credit;
+  const { purpose, party } = credit.text;
+  if (subject?.kind !== 'refund') return undefined;
+  const isExplained = EXPLAINED_REFUND_PATTERN.test(purpose);
+  const refund: Classification = { klass: 'refund', reason: 'refundWording', needsReview: !isExplained };
+  if (isExplained && party.isBank) return refund;
+  if (!subject.isLeading || LATE_PAYMENT_PATTERN.test(purpose)) return undefined;
+  if (!isExplained && (party.isPaymentProcessor || OWN_SALE_PATTERN.test(purpose))) return undefined;
+  return concernsOwnPurchase(credit) || !hasUnexplainedWord(credit) ? refund : undefined;
+};
