@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChecklistRow } from '@/components/payments/ChecklistRow';
+import { MarkOverdueNotice } from '@/components/payments/MarkOverdueNotice';
 import { ChipBar } from '@/components/ui/ChipBar';
 import { MessageCard } from '@/components/ui/MessageCard';
 import { Notice } from '@/components/ui/Notice';
@@ -34,6 +35,7 @@ export function ChecklistScreen() {
           action={{ label: t('payments.checklist.addStatement'), onPress: () => navigation.navigate('Banks') }}
         />
       )}
+      <MarkOverdueNotice obligations={obligations} status="uncovered" />
       {obligations.length === 0 ? (
         <MessageCard icon="check-square" title={t(`payments.checklist.emptyGroups.${groupName}`)} />
       ) : (

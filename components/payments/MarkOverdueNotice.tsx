@@ -13,28 +13,30 @@ import { Notice } from '../ui/Notice';
 interface Props {
   /** Sorted by due date. */
   obligations: Obligation[];
+  /** The status of the payments to mark. */
+  status?: 'overdue' | 'uncovered';
 }
 
-/** Fewer overdue payments than this are quick to mark one by one. */
-const MIN_OVERDUE_COUNT = 4;
+/** Fewer payments than this are quick to mark one by one. */
+const MIN_PAYMENT_COUNT = 4;
 
-/** For someone who pays taxes from a personal card: their business statement makes every past payment overdue. */
-export function MarkOverdueNotice({ obligations }: Props) {
+/** For someone who pays taxes from a personal card: no business statement shows any of their past payments. */
+export function MarkOverdueNotice({ obligations, status = 'overdue' }: Props) {
   const { t } = useTranslation();
   const dependencies = useDependencies();
   const profile = useActiveProfile();
   const [isConfirming, setIsConfirming] = useState(false);
-  const payments = obligations.filter(({ status, remainingMinor }) => status === 'overdue' && remainingMinor > 0);
+  const payments = obligations.filter((obligation) => obligation.status === status && obligation.remainingMinor > 0);
   const markPayments = useAction(() => markPaidOnTime(dependencies, profile.id, payments), {
     successMessage: t('common.saved'),
   });
 
-  if (payments.length < MIN_OVERDUE_COUNT) return null;
+  if (payments.length < MIN_PAYMENT_COUNT) return null;
   return (
     <>
       <Notice
         title={t('payments.markOverdue.title')}
-        message={t('payments.markOverdue.message')}
+        message={t(`payments.markOverdue.${status}`)}
         action={{ label: t('payments.markOverdue.action'), onPress: () => setIsConfirming(true) }}
       />
       {isConfirming && (

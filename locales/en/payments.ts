@@ -19,7 +19,8 @@ export const payments = {
   },
   markOverdue: {
     title: 'Did you pay from another account?',
-    message: 'A business statement does not show payments from a personal card, so they look overdue.',
+    uncovered: 'If you paid all of these at a bank counter or from a personal card, mark them together.',
+    overdue: 'A business statement does not show payments from a personal card, so they look overdue.',
     action: 'Mark them all as paid',
     confirmTitle: 'Is all of this paid?',
     confirmMessage:

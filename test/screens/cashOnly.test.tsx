@@ -3,6 +3,7 @@ import { navigationRef } from '@/app/navigation/navigationRef';
 import { SHOP_FILING_DETAILS } from '@/dev/reports/demoData';
 import { saveFilingDetails } from '@/services/filings/filingDetails';
 import { markObligation } from '@/services/payments/corrections';
+import { getObligations } from '@/services/payments/getObligations';
 import { listReminderItems } from '@/services/reminders/listReminderItems';
 import { addManualEntry } from '@/services/transactions/manualEntries';
 import { createTestEnvironment } from '../support/environment';
@@ -56,4 +57,16 @@ it('stops the reminders of a 2027 advance that is ticked on Home', async () => {
 
   const items = listReminderItems(dependencies, profile.id, 'uk');
   expect(items.find(({ wording }) => wording === 'uncalculatedPayment').dueDate).toBe('2027-02-20');
+});
+
+it('marks all payments from before the install at once, and no current one', async () => {
+  const { dependencies, profile } = await openHomeWithEntry();
+
+  await openScreen('Checklist');
+  await pressControl('Без даних', 'radio');
+  await pressControl(/Позначити всі сплаченими/);
+  await pressControl('Так, усе сплачено');
+
+  const unpaidTaxes = getObligations(dependencies, profile.id).filter(({ remainingMinor }) => remainingMinor > 0);
+  expect(unpaidTaxes).toMatchObject([{ id: 'esv:2026-10-01:2026-12-31' }]);
 });
