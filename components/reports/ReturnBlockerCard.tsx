@@ -38,7 +38,7 @@ export function ReturnBlockerCard({ blocker, period }: Props) {
 
   return (
     <MessageCard
-      icon="users"
+      icon={blocker === 'yearFiled' ? 'file-text' : 'users'}
       title={t(`reports.blockers.${blocker}.title`)}
       message={t(`reports.blockers.${blocker}.message`)}
     >

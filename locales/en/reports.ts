@@ -64,6 +64,11 @@ export const reports = {
       message:
         'Your previous declaration has more income than Lichba can see, and the new one must include it all. Add the statement or cash for {{dates}}.',
     },
+    yearFiled: {
+      title: 'This year is already declared',
+      message:
+        'A change of income or group calls for another form. To avoid declaring income and the social contribution twice, correct the filed declaration in the tax cabinet.',
+    },
     oldForm: {
       title: 'File this one in the cabinet',
       message: 'Lichba fills in the form in force from Q3 2026. Use the tax cabinet for earlier periods.',

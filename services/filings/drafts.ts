@@ -3,13 +3,15 @@ import { AppError } from '@/domain/errors';
 import { buildDeclaration } from '@/domain/filings/buildDeclaration';
 import { buildEmployerReturn } from '@/domain/filings/buildEmployerReturn';
 import { canResend } from '@/domain/filings/filingStatus';
-import { EMPLOYER_FORM_START_DATE } from '@/domain/filings/formCodes';
+import { EMPLOYER_FORM_START_DATE, isAnnualPeriod } from '@/domain/filings/formCodes';
 import { DEFAULT_DECLARATION_OPTIONS, type FilingKey, type ReturnFile } from '@/domain/filings/types';
 import { isHiredOrDismissedIn } from '@/domain/payroll/employment';
-import { getQuarter } from '@/domain/periods';
+import { getQuarter, getQuarterRange, getYearRange } from '@/domain/periods';
+import { getObligationId } from '@/domain/tax/obligation';
 import type { AppDependencies, CoreDependencies } from '../dependencies';
 import { getToday } from '../getToday';
 import { listPeriodPayrolls } from '../payroll/payrolls';
+import { getObligationMarks } from '../profiles/profileFacts';
 import { writeProfileData } from '../profiles/writeProfileData';
 import { getDeclarationInputs } from './declarationInputs';
 import { getFiler } from './filingDetails';
@@ -17,13 +19,22 @@ import { findEarlierTotals } from './getFiledTotals';
 import { getDraftFiling, getFiling, type TaxReturn } from './returns';
 
 /** Why a return cannot be generated. */
-export type ReturnBlocker = 'missingIncome' | 'oldForm' | 'staffChange' | 'noEmployees' | 'missingWages' | 'noAccruals';
+export type ReturnBlocker =
+  'missingIncome' | 'yearFiled' | 'oldForm' | 'staffChange' | 'noEmployees' | 'missingWages' | 'noAccruals';
 
-export function getReturnBlocker(
-  dependencies: CoreDependencies,
-  { profileId, type, period }: TaxReturn,
-): ReturnBlocker | undefined {
+/** Income over the limit or a change of group swaps the annual and the Q4 declaration, even after one is filed. */
+function isYearFiledOnOtherForm(dependencies: CoreDependencies, { profileId, period }: TaxReturn): boolean {
+  const { year, quarter } = getQuarter(period.endDate);
+  if (quarter !== 4) return false;
+  const otherPeriod = isAnnualPeriod(period) ? getQuarterRange({ year, quarter }) : getYearRange(year);
+  const otherId = getObligationId('declaration', otherPeriod);
+  return getObligationMarks(dependencies, profileId).some(({ obligationId }) => obligationId === otherId);
+}
+
+export function getReturnBlocker(dependencies: CoreDependencies, taxReturn: TaxReturn): ReturnBlocker | undefined {
+  const { profileId, type, period } = taxReturn;
   if (type === 'declaration') {
+    if (isYearFiledOnOtherForm(dependencies, taxReturn)) return 'yearFiled';
     const earlierTotals = findEarlierTotals(dependencies, profileId, getQuarter(period.endDate));
     return earlierTotals?.isIncomeMissing ? 'missingIncome' : undefined;
   }

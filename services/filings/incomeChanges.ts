@@ -22,10 +22,10 @@ export interface IncomeChange extends FilingKey {
 /** The declarations that this app generated and that need a correction, earliest first. */
 export function listIncomeChanges(dependencies: CoreDependencies, profileId: string): IncomeChange[] {
   const filings = sortBy(selectFilingSummaries(dependencies.database, profileId), ({ period }) => period.endDate);
-  return filings.flatMap(({ obligationId, period, totals, isExternal }) => {
+  return filings.flatMap(({ obligationId, period, status, totals, isExternal }) => {
     const declaredMinor = totals?.incomeMinor;
     if (declaredMinor === undefined || isExternal) return [];
-    if (findObligation(dependencies, profileId, obligationId)?.status !== 'paid') return [];
+    if (status !== 'accepted' && findObligation(dependencies, profileId, obligationId)?.status !== 'paid') return [];
 
     const { range, incomeMinor: currentMinor } = getDeclarationFigures(dependencies, profileId, period).totals;
     const isStatementMissing = currentMinor < declaredMinor && hasUnrecordedDays(dependencies, profileId, range);

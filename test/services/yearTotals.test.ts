@@ -81,7 +81,9 @@ async function completeYear(environment) {
 
 /** The sum of the XML elements of `filings` whose names match `pattern`. */
 function sumFields(filings, pattern) {
-  const fields = filings.flatMap(({ files }) => files).flatMap(({ xml }) => Object.entries(parseReturnForm(xml).fields));
+  const fields = filings
+    .flatMap(({ files }) => files)
+    .flatMap(({ xml }) => Object.entries(parseReturnForm(xml).fields));
   return sumBy(fields, ([name, value]) => (pattern.test(name) ? parseFormAmount(value) : 0));
 }
 
@@ -98,7 +100,10 @@ function readYearTotals(environment) {
       taxes: sumBy(obligations, (obligation) => obligation.amountMinor),
     },
     performance: { income, taxes },
-    declaration: { income: sumFields([lastDeclaration], /^R008G3$/), taxes: sumFields([lastDeclaration], TAX_FIELD_PATTERN) },
+    declaration: {
+      income: sumFields([lastDeclaration], /^R008G3$/),
+      taxes: sumFields([lastDeclaration], TAX_FIELD_PATTERN),
+    },
     limitIncome: getLimitUsage(dependencies, profile.id, 2026).usedMinor,
     ledgerIncome: getLedger(dependencies, profile.id, getYearRange(2026)).totals.totalMinor,
   };

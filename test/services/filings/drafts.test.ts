@@ -8,6 +8,8 @@ import { getFiling } from '@/services/filings/returns';
 import { listEmployees, removeEmployee, saveEmployee } from '@/services/payroll/employees';
 import { savePayroll } from '@/services/payroll/payrolls';
 import { updateProfileDetails } from '@/services/profiles/profiles';
+import { addManualEntry } from '@/services/transactions/manualEntries';
+import { createTestEnvironment } from '../../support/environment';
 import {
   createFilingEnvironment,
   fileReturn,
@@ -80,6 +82,19 @@ it.each([Q3_DECLARATION_ID, Q3_EMPLOYER_RETURN_ID])('has no warnings for a compl
 
 it('warns about a gap in statements', () => {
   expect(listWarningNames(Q4_DECLARATION_ID)).toEqual(['incompleteIncome']);
+});
+
+it('reports no missing statement to a proprietor who recorded cash from January', async () => {
+  environment = await createTestEnvironment();
+  dependencies = environment.dependencies;
+  addManualEntry(dependencies, environment.profile.id, {
+    klass: 'income',
+    date: '2026-01-31',
+    amountMinor: 900_00,
+    description: '',
+  });
+
+  expect(listWarningNames(Q3_DECLARATION_ID)).toEqual(['cashOnly']);
 });
 
 it('warns about zero income even when statements are complete', () => {

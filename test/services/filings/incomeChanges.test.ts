@@ -1,8 +1,18 @@
 import { reconcileDraft } from '@/services/filings/cabinetCopies';
+import { getReturnBlocker } from '@/services/filings/drafts';
 import { listIncomeChanges, recordCorrection } from '@/services/filings/incomeChanges';
 import { listImports, undoImport } from '@/services/imports/importHistory';
-import { createFilingEnvironment, fileReturn, generateDraft, Q2_DECLARATION_ID } from '../../support/filings';
+import {
+  createFilingEnvironment,
+  fileReturn,
+  findReturn,
+  generateDraft,
+  Q2_DECLARATION_ID,
+  Q4_DECLARATION_ID,
+} from '../../support/filings';
 import { buildRow, importRows } from '../../support/statements';
+
+const ANNUAL_DECLARATION_ID = 'declaration:2026-01-01:2026-12-31';
 
 const addLateQ2Income = (environment) =>
   importRows(environment, [buildRow({ date: '2026-06-01', amountMinor: 10_000_00 })]);
@@ -16,10 +26,19 @@ async function createFiledEnvironment() {
 
 it('reports income that is added to a filed year of group 2, although no tax changes', async () => {
   const environment = await createFilingEnvironment({ group: 2, date: '2027-01-07' });
-  await fileReturn(environment, 'declaration:2026-01-01:2026-12-31');
+  await fileReturn(environment, ANNUAL_DECLARATION_ID);
   await addLateQ2Income(environment);
 
   expect(listChanges(environment)).toMatchObject([{ declaredMinor: 300_000_00, currentMinor: 310_000_00 }]);
+});
+
+it('generates no second declaration when income added to a filed year exceeds the limit', async () => {
+  const environment = await createFilingEnvironment({ group: 1, date: '2027-01-07' });
+  await fileReturn(environment, ANNUAL_DECLARATION_ID);
+  await importRows(environment, [buildRow({ date: '2026-12-01', amountMinor: 1_200_000_00 })]);
+
+  expect(getReturnBlocker(environment.dependencies, findReturn(environment, Q4_DECLARATION_ID))).toBe('yearFiled');
+  expect(listChanges(environment)).toMatchObject([{ obligationId: ANNUAL_DECLARATION_ID }]);
 });
 
 it('reports no fall in income that a removed statement causes', async () => {

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
+import { DEMO_EMPLOYEES } from '@/dev/reports/demoData';
+import { saveEmployee } from '@/services/payroll/employees';
+import { savePayroll } from '@/services/payroll/payrolls';
+import { createTestEnvironment } from '../support/environment';
 import { createFilingEnvironment, fileReturn, Q3_DECLARATION_ID } from '../support/filings';
+import { getHero } from '../support/home';
 import { pressControl, renderApp } from '../support/screens';
 import { buildRow, importRows } from '../support/statements';
+import { payObligations } from '../support/taxPayments';
 
 it('shows a rejection in the checklist on Home', async () => {
   const environment = await createFilingEnvironment();
@@ -23,4 +29,16 @@ it('leads from Home to a declaration whose income changed, until its correction 
   await pressControl('Кабінет прийняв');
 
   expect(screen.queryByText('Потрібна уточнююча декларація')).toBeNull();
+});
+
+it('does not say on Home that all is done while payroll taxes are unpaid', async () => {
+  const environment = await createTestEnvironment({ group: 2, date: '2026-12-07' });
+  const { dependencies, profile } = environment;
+  await payObligations(environment, ({ windowStartDate }) => windowStartDate <= '2026-12-07');
+  const wages = [{ employeeId: saveEmployee(dependencies, profile.id, DEMO_EMPLOYEES[0]).id, grossMinor: 20_000_00 }];
+  savePayroll(dependencies, profile.id, '2026-11-01', { wages, paymentDate: '2026-12-04', areTaxesPaid: false });
+  await renderApp(environment);
+
+  expect(getHero()).toHaveTextContent(/Залишилися податки із зарплати/);
+  expect(screen.getByTestId('checklist')).not.toHaveTextContent(/Термінових справ немає/);
 });
