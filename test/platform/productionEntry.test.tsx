@@ -1,5 +1,7 @@
 import notifee from '@notifee/react-native';
 import { render, waitFor } from '@testing-library/react-native';
+import { registerTaskAsync } from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
 import { AppRegistry } from 'react-native';
 import { readFixture } from '../support/environment';
 import { chooseQuarter, getPeriodRow } from '../support/home';
@@ -19,8 +21,11 @@ jest.mock('expo/fetch', () => ({ fetch: () => Promise.reject(new TypeError('Netw
 jest.mock('expo-document-picker', () => ({
   getDocumentAsync: async () => ({ assets: [{ uri: 'cache/copy', name: 'statement.csv' }] }),
 }));
-jest.mock('expo-background-task', () => ({ registerTaskAsync: async () => {} }));
-jest.mock('expo-task-manager', () => ({ defineTask() {} }));
+jest.mock('expo-background-task', () => ({
+  registerTaskAsync: jest.fn(async () => {}),
+  BackgroundTaskResult: { Success: 'success', Failed: 'failed' },
+}));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -29,12 +34,24 @@ jest.mock('xlsx', () => mockEvaluatedLibraries.push('xlsx'));
 jest.mock('firebase/app', () => mockEvaluatedLibraries.push('firebase'));
 jest.mock('asn1js', () => mockEvaluatedLibraries.push('asn1js'));
 
-it('takes a new user from onboarding to a tax amount and a reminder, without loading the large libraries', async () => {
+let ProductionApp;
+
+beforeAll(async () => {
   await resetNativeState();
   jest.useFakeTimers({ now: new Date('2026-10-12T10:00:00+03:00'), advanceTimers: true });
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   require('@/index');
-  const ProductionApp = registerComponent.mock.calls.at(-1)[1]();
+  ProductionApp = registerComponent.mock.calls.at(-1)[1]();
+});
+
+it('registers a background task that runs without a screen', async () => {
+  const [taskName, runTask] = defineTask.mock.lastCall;
+
+  expect(registerTaskAsync).toHaveBeenCalledWith(taskName, { minimumInterval: 360 });
+  expect(await runTask()).toBe('success');
+});
+
+it('takes a new user from onboarding to a tax amount and a reminder, without loading the large libraries', async () => {
   render(<ProductionApp />);
 
   await passIntroSteps();
