@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { sumBy } from '@/domain/collections';
+import { sortBy, sumBy } from '@/domain/collections';
 import type { Obligation } from '@/domain/payments/types';
 import { useAction } from '@/hooks/useAction';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
@@ -11,7 +11,6 @@ import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Notice } from '../ui/Notice';
 
 interface Props {
-  /** Sorted by due date. */
   obligations: Obligation[];
   /** The status of the payments to mark. */
   status?: 'overdue' | 'uncovered';
@@ -26,7 +25,9 @@ export function MarkOverdueNotice({ obligations, status = 'overdue' }: Props) {
   const dependencies = useDependencies();
   const profile = useActiveProfile();
   const [isConfirming, setIsConfirming] = useState(false);
-  const payments = obligations.filter((obligation) => obligation.status === status && obligation.remainingMinor > 0);
+  const payments = sortBy(obligations, ({ dueDate }) => dueDate).filter(
+    (obligation) => obligation.status === status && obligation.remainingMinor > 0,
+  );
   const markPayments = useAction(() => markPaidOnTime(dependencies, profile.id, payments), {
     successMessage: t('common.saved'),
   });

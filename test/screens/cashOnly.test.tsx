@@ -65,6 +65,7 @@ it('marks all payments from before the install at once, and no current one', asy
   await openScreen('Checklist');
   await pressControl('Без даних', 'radio');
   await pressControl(/Позначити всі сплаченими/);
+  expect(screen.getByText(/строки 20.01.2025 – 20.12.2026/)).toBeOnTheScreen();
   await pressControl('Так, усе сплачено');
 
   const unpaidTaxes = getObligations(dependencies, profile.id).filter(({ remainingMinor }) => remainingMinor > 0);
