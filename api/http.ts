@@ -35,13 +35,16 @@ export async function sendRequest(
   const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
     const response = await fetch(url, { ...request, signal: controller.signal });
-    return { status: response.status, headers: response.headers, bytes: new Uint8Array(await response.arrayBuffer()) };
-  } catch (cause) {
-    // Only the host is named: a path or query can hold an account number.
+    const bytes = new Uint8Array(await response.arrayBuffer());
+    // On Android, an abort in the middle of the body resolves with the bytes received so far.
+    if (controller.signal.aborted) throw new Error('sendRequest: the body is truncated');
+    return { status: response.status, headers: response.headers, bytes };
+  } catch {
+    // Only the host is named: a path can hold an account number, and the native error can quote a header's token.
     const { host } = new URL(url);
     throw controller.signal.aborted
-      ? new AppError('common.errors.timeout', `sendRequest: no reply from ${host} (timeoutMs=${timeoutMs})`, { cause })
-      : new AppError('common.errors.offline', `sendRequest: connection to ${host} failed`, { cause });
+      ? new AppError('common.errors.timeout', `sendRequest: no reply from ${host} (timeoutMs=${timeoutMs})`)
+      : new AppError('common.errors.offline', `sendRequest: connection to ${host} failed`);
   } finally {
     clearTimeout(timer);
   }

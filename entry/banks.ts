@@ -15,5 +15,6 @@ export function createBankDependencies({ clock, random }: CoreDependencies, fetc
     },
     bankSyncMutex: createKeyedMutex(),
     bankWriteMutex: createKeyedMutex(),
+    unsavedCredentials: new Map(),
   };
 }

@@ -12,8 +12,12 @@ function isStorageFullError(error: unknown): boolean {
   return error instanceof Error && (/disk is full/i.test(error.message) || isStorageFullError(error.cause));
 }
 
+export function getErrorCode(error: unknown): ErrorCode {
+  if (error instanceof AppError) return error.code;
+  return isStorageFullError(error) ? 'common.errors.storageFull' : 'common.errors.unexpected';
+}
+
 /** The text that the user sees for any thrown value. Exception text never reaches the screen. */
 export function getErrorMessage(t: TFunction, error: unknown): string {
-  if (error instanceof AppError) return translateErrorCode(t, error.code, error.params);
-  return t(isStorageFullError(error) ? 'common.errors.storageFull' : 'common.errors.unexpected');
+  return translateErrorCode(t, getErrorCode(error), error instanceof AppError ? error.params : {});
 }

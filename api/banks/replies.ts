@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { BankProvider } from '@/domain/banks/types';
 import { parseDateInput } from '@/domain/dates';
 import { AppError } from '@/domain/errors';
+import { parseJson } from '@/domain/json';
 import { parseCurrencyCell } from '@/domain/statements/currencies';
 import { decodeText } from '@/domain/statements/decodeText';
 import { parseAmountText } from '@/domain/statements/parseAmountText';
@@ -20,7 +21,7 @@ export const decimalAmountSchema = z
 
 /** An ISO 4217 code as letters. An unknown number is kept, so that its rows are flagged as having no exchange rate. */
 export const currencySchema = z
-  .union([z.string(), z.number()])
+  .union([z.string().trim().min(1), z.number()])
   .transform((code) => parseCurrencyCell(code) ?? String(code));
 
 /** Banks send an absent value as an empty string, null or nothing. */
@@ -31,11 +32,7 @@ export const optionalTextSchema = z
 
 /** Undefined when the body is not JSON, such as a gateway's error page. */
 export function decodeJson(bytes: Uint8Array): unknown {
-  try {
-    return JSON.parse(decodeText(bytes));
-  } catch {
-    return undefined;
-  }
+  return parseJson(decodeText(bytes));
 }
 
 export function createUnexpectedReplyError(provider: BankProvider, detail: string): AppError {

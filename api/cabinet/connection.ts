@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { TAX_CABINET_URL } from '@/constants/links';
 import { decodeUtf8, encodeBase64, encodeUtf8 } from '@/domain/bytes';
 import { AppError } from '@/domain/errors';
+import { parseJson } from '@/domain/json';
 import { foldText } from '@/domain/text';
 import type { Signer } from '@/services/signature/signer';
 import { sendRequest, type Fetch, type HttpResponse } from '../http';
@@ -12,22 +13,18 @@ const NUMERIC_ID_PATTERN = /("(?:id|codRegdoc)"\s*:\s*)(\d+)/g;
 const errorBodySchema = z.object({ error_description: z.string() });
 
 /** Undefined for a body that is not JSON, such as a proxy's HTML page. */
-function parseJson(bytes: Uint8Array): unknown {
-  try {
-    return JSON.parse(decodeUtf8(bytes).replace(NUMERIC_ID_PATTERN, '$1"$2"'));
-  } catch {
-    return undefined;
-  }
+function decodeBody(bytes: Uint8Array): unknown {
+  return parseJson(decodeUtf8(bytes).replace(NUMERIC_ID_PATTERN, '$1"$2"'));
 }
 
 export function readJsonBody<Output>(bytes: Uint8Array, schema: z.ZodType<Output>): Output {
-  const result = schema.safeParse(parseJson(bytes));
+  const result = schema.safeParse(decodeBody(bytes));
   if (result.success) return result.data;
   throw new AppError('cabinet.errors.unexpectedReply', `readJsonBody: ${z.prettifyError(result.error)}`);
 }
 
 function createStatusError({ status, bytes }: HttpResponse): AppError {
-  const description = errorBodySchema.safeParse(parseJson(bytes)).data?.error_description ?? '';
+  const description = errorBodySchema.safeParse(decodeBody(bytes)).data?.error_description ?? '';
   const message = `requestBytes: the cabinet replied with status=${status}`;
   if (status === 401 || status === 403 || foldText(description).includes('підпис')) {
     return new AppError('cabinet.errors.accessDenied', message);

@@ -33,6 +33,7 @@ export const common = {
     offline: 'No connection. Check your internet and try again.',
     timeout: 'The server did not answer in time. Try again a little later.',
     storageFull: 'The phone is out of storage. Free some space and try again.',
+    secureStoreFailed: 'Could not write to the phone’s secure storage. Check that there is free space and try again.',
     linkNotOpened: 'Could not open {{url}}',
     databaseUnreadable:
       'The file with your data cannot be read. Nothing has been deleted. Restart the phone and try again.',

@@ -1,6 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { selectBankConnection, updateBankConnection } from '@/db/bankConnections';
-import { AppError, hasErrorCode } from '@/domain/errors';
+import { hasErrorCode } from '@/domain/errors';
+import { getErrorCode } from '@/utils/errorMessages';
 import type { AppDependencies } from '../dependencies';
 import { writeData } from '../profiles/writeProfileData';
 
@@ -11,7 +12,7 @@ export const HEALTHY_STATUS = { status: 'ok', errorCode: null, failureCount: 0, 
 
 /** Only the bank's own refusal of the credential ends syncing. Any other failure is retried with exponential backoff. */
 export function recordSyncFailure(dependencies: AppDependencies, connectionId: string, error: unknown): void {
-  const errorCode = error instanceof AppError ? error.code : 'common.errors.unexpected';
+  const errorCode = getErrorCode(error);
   const isRevoked = hasErrorCode(error, 'banks.errors.credentialRefused', 'banks.errors.accessRestricted');
   const now = dependencies.clock.getNow().getTime();
 

@@ -8,4 +8,6 @@ export interface BankDependencies {
   bankSyncMutex: KeyedMutex;
   /** Held by connection id while a page is stored, so that a disconnect cannot be followed by new rows. */
   bankWriteMutex: KeyedMutex;
+  /** Replacements that the secure store failed to save, by the credential that the bank has voided. */
+  unsavedCredentials: Map<string | null, string>;
 }

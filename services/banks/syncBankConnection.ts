@@ -106,7 +106,10 @@ async function runSync(dependencies: AppDependencies, connectionId: string, opti
   }
 }
 
-/** Reads all pending dates of a connection, newest first. A failure is stored as the connection's status, not thrown. */
+/**
+ * Reads all pending dates of a connection, newest first. A failure is stored as the connection's status, and is thrown
+ * only when the database cannot be written.
+ */
 export async function syncBankConnection(
   dependencies: AppDependencies,
   connectionId: string,

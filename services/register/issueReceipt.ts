@@ -6,6 +6,7 @@ import { getOfflineWindow, getSaleRestriction, getServerTime } from '@/domain/re
 import type { CashRegister, Receipt, ReceiptContent, Shift } from '@/domain/register/types';
 import { formatMoney } from '@/utils/format';
 import type { AppDependencies, CoreDependencies } from '../dependencies';
+import { logUnexpectedError } from '../logUnexpectedError';
 import { assertProfileWritable, writeData } from '../profiles/writeProfileData';
 import { getKeyStatus } from '../signature/signatureKey';
 import { openConnection } from './connection';
@@ -109,8 +110,9 @@ async function issueOnlineOrOffline(dependencies: AppDependencies, request: Rece
 }
 
 /**
- * Issues a receipt online, or offline when the server does not answer. An `AppError` means that no receipt exists.
- * The result is `pending` only when the reply was lost and offline work is impossible; `syncRegister` completes it.
+ * Issues a receipt online, or offline when the server does not answer. An error means that no receipt exists.
+ * The result is `pending` when the reply could not be stored, or was lost while offline work is impossible;
+ * `syncRegister` completes it.
  */
 export function issueReceipt(dependencies: AppDependencies, request: ReceiptRequest): Promise<Receipt> {
   const { database } = dependencies;
@@ -121,7 +123,9 @@ export function issueReceipt(dependencies: AppDependencies, request: ReceiptRequ
     try {
       if (!findReceipt(database, receiptId)) await issueOnlineOrOffline(dependencies, request);
     } catch (error) {
-      if (!(error instanceof AppError && findReceipt(database, receiptId))) throw error;
+      // An error would make the cashier enter the sale again, although the server may have registered it.
+      if (!findReceipt(database, receiptId)) throw error;
+      logUnexpectedError(dependencies, error);
     }
     return selectReceipt(database, receiptId);
   });

@@ -3,6 +3,7 @@ import { selectProfile } from '@/db/profiles';
 import { deleteSignatureKey, selectSignatureKey, upsertSignatureKey } from '@/db/signatureKeys';
 import { encodeBase64 } from '@/domain/bytes';
 import { AppError } from '@/domain/errors';
+import { parseJson } from '@/domain/json';
 import { evaluateKey, getKeyDetails } from '@/domain/signature/keyStatus';
 import type { Credentials, KeyStatus } from '@/domain/signature/types';
 import type { AppDependencies, CoreDependencies } from '../dependencies';
@@ -21,14 +22,14 @@ export function getKeyStatus({ database, clock }: CoreDependencies, profileId: s
 async function readStoredKey({ database, secureStore }: CoreDependencies, profileId: string) {
   const row = selectSignatureKey(database, profileId);
   if (!row) throw new AppError('cabinet.errors.keyMissing', `readStoredKey: profileId=${profileId} has no key`);
-  const secretJson = await secureStore.getItem(row.fileRef);
-  if (!secretJson) {
+  const secret = parseJson((await secureStore.getItem(row.fileRef)) ?? '') as KeySecret | undefined;
+  if (!secret) {
     throw new AppError(
       'cabinet.errors.keyUnreadable',
-      `readStoredKey: no secure store item for profileId=${profileId}`,
+      `readStoredKey: no readable secure store item for profileId=${profileId}`,
     );
   }
-  return { row, secret: JSON.parse(secretJson) as KeySecret };
+  return { row, secret };
 }
 
 /** Needs no network and no prompt. Load one for each run of work, since the key can be removed or expire. */

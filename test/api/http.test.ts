@@ -17,6 +17,17 @@ it('reports a failed connection as offline without naming the path', async () =>
   });
 });
 
+it('reports a body that the timeout cut short', async () => {
+  const fetchUntilAborted = async (_url, { signal }) => ({
+    status: 200,
+    arrayBuffer: () => new Promise((resolve) => signal.addEventListener('abort', () => resolve(new ArrayBuffer(1)))),
+  });
+
+  await expect(sendRequest(fetchUntilAborted, REQUEST_URL, { timeoutMs: 1 })).rejects.toMatchObject({
+    code: 'common.errors.timeout',
+  });
+});
+
 it('aborts a request after timeoutMs', async () => {
   const fetchUntilAborted = (_url, { signal }) =>
     new Promise((_resolve, reject) => signal.addEventListener('abort', reject));

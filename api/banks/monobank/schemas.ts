@@ -5,13 +5,13 @@ import { currencySchema, optionalTextSchema } from '../replies';
 export const clientInfoSchema = z.object({
   name: z.string(),
   accounts: z.array(
-    z.object({ id: z.string(), type: z.string(), currencyCode: currencySchema, iban: optionalTextSchema }),
+    z.object({ id: z.string().min(1), type: z.string(), currencyCode: currencySchema, iban: optionalTextSchema }),
   ),
 });
 
 /** `currencyCode` is not read: it names the operation's currency, while `amount` is in the account's. */
 const statementItemSchema = z.object({
-  id: z.string(),
+  id: z.string().min(1),
   time: z.int(),
   amount: z.int(),
   hold: z.boolean().nullish(),

@@ -3,6 +3,7 @@ import { sendRequest, type Fetch } from '@/api/http';
 import { novaPayCredentialSchema } from '@/domain/banks/credentials';
 import { decodeBase64, decodeUtf8 } from '@/domain/bytes';
 import { AppError } from '@/domain/errors';
+import { parseJson } from '@/domain/json';
 import { parseXml, writeXml } from '@/domain/xml';
 import type { CredentialStore } from '@/services/banks/statementProvider';
 import type { Clock, RandomSource } from '@/services/device';
@@ -100,15 +101,16 @@ export function createNovaPayClient(
 
   /** The service voids the stored token and certificate, so their replacements are saved before anything else. */
   async function signIn(): Promise<string> {
-    const { login, token, certificate } = novaPayCredentialSchema.parse(
-      JSON.parse(await credentialStore.readCredential()),
-    );
+    const credential = novaPayCredentialSchema.safeParse(parseJson(await credentialStore.readCredential())).data;
+    if (!credential) throw new AppError('banks.errors.credentialRefused', 'novapay: malformed stored credential');
+    const { login, token, certificate } = credential;
     const fields = { refresh_token: token, login, public_certificate: certificate };
     const reply = await sendCall('UserAuthenticationJWT', fields, SIGN_IN_TIMEOUT_MS);
     const result = readResult('UserAuthenticationJWT', signInSchema, reply);
     await credentialStore.saveCredential(
       JSON.stringify({ login, token: result.refresh_token, certificate: result.public_certificate }),
     );
+    if (!result.jwt) throw createUnexpectedReplyError('novapay', 'the sign-in has no jwt');
     return result.jwt;
   }
 

@@ -21,8 +21,9 @@ export const outcomeSchema = z.object({
   error: z.union([z.literal(''), z.object({ title: optionalTextSchema })]).optional(),
 });
 
+/** An unreadable `jwt` must not discard the new credential. */
 export const signInSchema = z.object({
-  jwt: z.string(),
+  jwt: z.string().catch(''),
   refresh_token: z.string().min(1),
   public_certificate: z.string().min(1),
 });
@@ -37,7 +38,7 @@ export const accountListSchema = z.object({
   accounts: createListSchema(
     'Accounts',
     z.object({
-      id: z.string(),
+      id: z.string().min(1),
       IBAN: optionalTextSchema,
       currency: currencySchema,
       statuscode: optionalTextSchema,
@@ -51,7 +52,10 @@ export const paymentListSchema = z.object({ payments: z.string() });
 
 /** Only a posted document is certain to have the fields of `postedDocumentSchema`. */
 export const paymentsSchema = z.object({
-  Payments: createListSchema('Docs', z.looseObject({ ID: z.string().min(1), StatusDocumentId: z.string() })),
+  Payments: createListSchema(
+    'Docs',
+    z.looseObject({ ID: z.string().min(1), StatusDocumentId: z.string().regex(/^\d+$/) }),
+  ),
 });
 
 export const postedDocumentSchema = z.object({

@@ -8,8 +8,8 @@ export const settingsSchema = successSchema.extend({
 });
 
 const balanceSchema = z.object({
-  acc: z.string(),
-  currency: z.string(),
+  acc: z.string().min(1),
+  currency: z.string().min(1),
   nameACC: optionalTextSchema,
   balanceIn: decimalAmountSchema,
   balanceOut: decimalAmountSchema,
