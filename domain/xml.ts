@@ -85,11 +85,11 @@ export function parseXml(xml: string, arrayElementNames: readonly string[] = [])
   }).parse(xml, true);
 }
 
-/** The text of an XML file, in the encoding that its declaration names. XML's default is UTF-8. */
+/** The text of an XML file, in the encoding that its declaration names, or in UTF-8 when it names no known one. */
 export function decodeXmlText(bytes: Uint8Array): string {
   const declaration = iconv.decode(bytes.subarray(0, 100), 'latin1');
   const encoding = /<\?xml[^>]+encoding=["']([\w-]+)/.exec(declaration)?.[1] ?? 'utf-8';
-  return iconv.decode(bytes, encoding);
+  return iconv.decode(bytes, iconv.encodingExists(encoding) ? encoding : 'utf-8');
 }
 
 export function decodeXml(bytes: Uint8Array, arrayElementNames?: readonly string[]): unknown {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { concatBytes, decodeBase64, encodeBase64, encodeUtf8 } from '@/domain/bytes';
-import { parseReceipt } from '@/domain/cabinet/receipts';
+import { parseReceipt, reconcileOutcome, type ParsedReceipt } from '@/domain/cabinet/receipts';
 import { encodeTransportHeader, openTransportContainer, sealSignedData } from '@/domain/cabinet/transport';
 import type { FilingReceipt } from '@/domain/cabinet/types';
 import { AppError, hasErrorCode } from '@/domain/errors';
@@ -32,6 +32,7 @@ const REFUSAL_CODES: Record<string, ErrorCode | undefined> = {
   ERROR_DB: 'cabinet.errors.reportNotStored',
   ERROR: 'cabinet.errors.reportNotStored',
 };
+const RECEIVED_STATUSES = ['OK', 'NOT_KVT'];
 const FINAL_OUTCOMES: Record<number, FilingReceipt['outcome'] | undefined> = { 1: 'accepted', [-1]: 'rejected' };
 
 const receiptEntrySchema = z.object({
@@ -41,7 +42,7 @@ const receiptEntrySchema = z.object({
 });
 const resultSchema = z.object({
   id: z.string().nullish(),
-  status: z.string(),
+  status: z.string().regex(/^[A-Z_]+$/),
   message: z.string().nullish(),
   kvt1Base64: z.string().nullish(),
   kvtList: z.array(receiptEntrySchema).nullish(),
@@ -53,6 +54,16 @@ const replySchema = z.union([resultSchema, z.tuple([resultSchema], resultSchema)
 interface Channel {
   cipher: EnvelopeCipher;
   cabinetCertificate: Certificate;
+}
+
+/** Only the key agreement finds that the certificate's point is not on its curve. */
+function sealForCabinet(signedData: Uint8Array, { cipher, cabinetCertificate }: Channel): Uint8Array {
+  try {
+    return sealSignedData(signedData, cipher, cabinetCertificate);
+  } catch (cause) {
+    const message = `sealForCabinet: cannot encrypt to the key of ${CERTIFICATE_PATH}`;
+    throw new AppError('cabinet.errors.cabinetCertificateInvalid', message, { cause });
+  }
 }
 
 export function createExchangeApi(
@@ -81,9 +92,9 @@ export function createExchangeApi(
   }
 
   /** A receipt that does not open must not hide the status that came with it. */
-  function decryptReceipt(base64: string, { cipher, cabinetCertificate }: Channel): FilingReceipt | undefined {
+  function decryptReceipt(base64: string, { cipher, cabinetCertificate }: Channel): ParsedReceipt | undefined {
     try {
-      return parseReceipt(openTransportContainer(decodeBase64(base64), cipher, cabinetCertificate)).receipt;
+      return parseReceipt(openTransportContainer(decodeBase64(base64), cipher, cabinetCertificate));
     } catch (error) {
       logError(error);
       return undefined;
@@ -93,18 +104,14 @@ export function createExchangeApi(
   function readReceipts({ kvtList, kvt1Base64 }: z.infer<typeof resultSchema>, channel: Channel): FilingReceipt[] {
     const entries = kvt1Base64 && !kvtList?.length ? [{ kvtBase64: kvt1Base64 }] : (kvtList ?? []);
     return entries.map(({ finalKvt, status, kvtBase64 }: z.infer<typeof receiptEntrySchema>) => {
-      const receipt = kvtBase64 ? decryptReceipt(kvtBase64, channel) : undefined;
+      const parsedReceipt = kvtBase64 ? decryptReceipt(kvtBase64, channel) : undefined;
       const isFinal = finalKvt === 1;
-      const finalOutcome = isFinal ? FINAL_OUTCOMES[status ?? 0] : undefined;
-      return { number: isFinal ? 2 : 1, text: '', ...receipt, outcome: finalOutcome ?? receipt?.outcome ?? 'pending' };
+      const outcome = reconcileOutcome(isFinal ? FINAL_OUTCOMES[status ?? 0] : undefined, parsedReceipt);
+      return { number: isFinal ? 2 : 1, text: '', ...parsedReceipt?.receipt, outcome };
     });
   }
 
-  async function encodeReport(
-    signer: Signer,
-    files: ReportFile[],
-    { cipher, cabinetCertificate }: Channel,
-  ): Promise<string> {
+  async function encodeReport(signer: Signer, files: ReportFile[], channel: Channel): Promise<string> {
     const entries = [];
     for (const { fileName, bytes } of files) {
       await clock.sleep(0);
@@ -115,7 +122,7 @@ export function createExchangeApi(
         PRG_VER: appVersion,
         STTYPE: '1',
       };
-      const blocks = sealSignedData(await signer.signWithTimestamp(bytes), cipher, cabinetCertificate);
+      const blocks = sealForCabinet(await signer.signWithTimestamp(bytes), channel);
       entries.push({
         fname: fileName,
         contentBase64: encodeBase64(concatBytes(encodeTransportHeader(header), blocks)),
@@ -138,7 +145,7 @@ export function createExchangeApi(
       const result = readJsonBody(reply, replySchema);
       const errorCode = REFUSAL_CODES[result.status];
       if (errorCode) return { outcome: 'refused', errorCode, message: result.message ?? '' };
-      if (!result.id) return { outcome: 'unknown' };
+      if (!result.id || !RECEIVED_STATUSES.includes(result.status)) return { outcome: 'unknown' };
       return { outcome: 'received', submissionId: result.id, receipts: readReceipts(result, channel) };
     } catch (error) {
       const isRefusal =
@@ -153,7 +160,7 @@ export function createExchangeApi(
     const channel = await openChannel(signer);
     const signedId = signer.signContent(encodeUtf8(submissionId));
     // Bytes, because `fetch` would give a string a Content-Type, which the known clients do not send.
-    const body = encodeUtf8(encodeBase64(sealSignedData(signedId, channel.cipher, channel.cabinetCertificate)));
+    const body = encodeUtf8(encodeBase64(sealForCabinet(signedId, channel)));
     const result = readJsonBody(await requestBytes(`${BASE_PATH}/kvt_by_id`, { method: 'POST', body }), replySchema);
     if (result.status in REFUSAL_CODES) {
       throw new AppError(

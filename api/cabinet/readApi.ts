@@ -57,6 +57,10 @@ export function createReadApi({ requestBytes, getAuthorizedHeaders }: CabinetCon
     const receipts: FilingReceipt[] = [];
     for (const { id, periodYear } of messages.filter(({ cdoc }) => RECEIPT_FORM_PATTERN.test(cdoc))) {
       const parsed = parseReceipt(await fetchFile(signer, `/post/incoming/${periodYear}/${id}/xml`));
+      if (!parsed.isForm && parsed.receipt.outcome === 'pending') {
+        // Skipping it could pass for proof that the return never arrived.
+        throw new AppError('cabinet.errors.unexpectedReply', `findReceipts: the message with id=${id} is unreadable`);
+      }
       if (!isSameFileName(parsed.fileName, fileName)) continue;
       // The inbox is newest first, so a final receipt behind a newer one belongs to an earlier attempt.
       if (receipts.length > 0 && parsed.receipt.outcome !== 'pending') break;

@@ -1,12 +1,13 @@
 import { z } from 'zod';
+import { parseCabinetTime, parseRegistrationNumber } from '@/domain/cabinet/receipts';
 import type { PayerCard, TaxAccount } from '@/domain/cabinet/types';
 import { sortBy } from '@/domain/collections';
-import { getKyivInstant, parseDateInput } from '@/domain/dates';
-import { parseDecimalString } from '@/domain/money';
+import { parseDateInput } from '@/domain/dates';
 import { BUDGET_CODES } from '@/domain/payments/budgetCodes';
 import { TAX_KINDS } from '@/domain/tax/kinds';
 import { foldText } from '@/domain/text';
 import { capitalizeText } from '@/utils/format';
+import { hryvniaAmountSchema } from '../hryvniaAmountSchema';
 
 const CARD_BLOCK_IDS = { identity: 1, registration: 2, singleTax: 6, activities: 16 };
 
@@ -16,15 +17,12 @@ const textField = z
   .nullish()
   .transform((value) => String(value ?? '').trim());
 
-/** Hryvnias as a JSON number. A missing amount fails, because reading it as zero would report "no debt". */
-const amountField = z
-  .number()
-  .nullable()
-  .transform((amount) => parseDecimalString((amount ?? 0).toFixed(4)));
+/** A missing amount fails, because reading it as zero would report "no debt". */
+const amountField = hryvniaAmountSchema.nullable().transform((amountMinor) => amountMinor ?? 0);
 
 const timestampField = textField.transform((text) => {
-  const match = /^(\d{4}-\d{2}-\d{2})[ T](\d{2}:\d{2}:\d{2})/.exec(text);
-  return match ? getKyivInstant(match[1], match[2]) : undefined;
+  const [dateText, timeText] = text.split(/[ T]/);
+  return parseCabinetTime(dateText, timeText);
 });
 
 const cardRecordSchema = z.object({
@@ -118,7 +116,7 @@ export const filedDocumentSchema = z
     formCode: document.doc,
     sequenceNumber: Number(document.cdocCnt) || undefined,
     receivedAt: document.dget,
-    registrationNumber: document.nreg || undefined,
+    registrationNumber: parseRegistrationNumber(document.nreg),
     statusText: document.flagName,
   }));
 

@@ -1,26 +1,30 @@
-import { millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInMinute, minutesInYear } from 'date-fns/constants';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
-import { parseDecimalString } from '@/domain/money';
 import type { OfflineCredentials, RegisterDetails, TurnoverTotals } from '@/domain/register/types';
 import type { RegisterState, ServerShift } from '@/services/register/fiscalClient';
+import { hryvniaAmountSchema } from '../hryvniaAmountSchema';
 
 // The server writes numbers both quoted and bare.
-const identifier = z.union([z.string().min(1), z.int()]).transform(String);
+const scalarText = z.union([z.string().trim().min(1), z.int()]).transform(String);
+const digits = scalarText.pipe(z.string().regex(/^\d+$/));
+/** The XSD allows any text, and an offline number has dots. */
+const fiscalNumber = scalarText.refine((text) => !(Number(text) <= 0));
 const decimal = z
-  .union([z.string().min(1), z.number()])
+  .union([z.string().trim().min(1), z.number()])
   .transform(Number)
   .pipe(z.number());
-const amount = decimal.nullish().transform((hryvnias) => parseDecimalString((hryvnias ?? 0).toFixed(4)));
-const instant = z
-  .string()
-  .transform((text) => parseISO(text))
-  .pipe(z.date());
-const optionalIdentifier = z
-  .union([z.string(), z.int()])
-  .nullish()
-  .transform((value) => (value ? String(value) : null));
+const count = decimal.pipe(z.int().nonnegative());
+const amount = decimal.pipe(hryvniaAmountSchema);
+const optionalAmount = amount.nullish().transform((amountMinor) => amountMinor ?? 0);
+const instant = z.iso.datetime({ offset: true, local: true }).transform((text) => parseISO(text));
 const flag = z.boolean().nullish().transform(Boolean);
+
+/** An empty string and zero stand for an absent value too. */
+function createOptionalSchema(schema: z.ZodType<string>) {
+  const absentValue = z.literal(['', '0', 0]).transform(() => null);
+  return z.union([absentValue, schema]).nullable().default(null);
+}
 
 function createListSchema<Item extends z.ZodType>(item: Item) {
   return z
@@ -34,12 +38,12 @@ function toCredentials(sessionId: string | null, seed: string | null): OfflineCr
 }
 
 export const offlineCredentialsSchema = z
-  .object({ OfflineSessionId: identifier.nullable(), OfflineSeed: identifier.nullable() })
+  .object({ OfflineSessionId: digits.nullable(), OfflineSeed: digits.nullable() })
   .transform((reply) => toCredentials(reply.OfflineSessionId, reply.OfflineSeed));
 
 export const commandErrorSchema = z.object({
   ErrorCode: decimal.pipe(z.number().positive()),
-  ErrorMessage: z.string(),
+  ErrorMessage: z.string().catch(''),
 });
 
 export const serverTimeSchema = z.object({ Timestamp: instant }).transform((reply) => reply.Timestamp);
@@ -47,11 +51,11 @@ export const serverTimeSchema = z.object({ Timestamp: instant }).transform((repl
 const taxObjectSchema = z.object({
   Name: z.string(),
   Address: z.string().nullish(),
-  Tin: identifier,
-  Ipn: optionalIdentifier,
+  Tin: scalarText,
+  Ipn: createOptionalSchema(scalarText),
   OrgName: z.string(),
   TransactionsRegistrars: createListSchema(
-    z.object({ NumFiscal: identifier, NumLocal: identifier, Name: z.string().nullish(), Closed: flag }),
+    z.object({ NumFiscal: digits, NumLocal: digits, Name: z.string().nullish(), Closed: flag }),
   ),
 });
 
@@ -62,7 +66,7 @@ export const registersSchema = z.object({ TaxObjects: createListSchema(taxObject
       deskNumber: register.NumLocal,
       name: register.Name ?? register.NumLocal,
       taxId: point.Tin,
-      vatNumber: point.Ipn && point.Ipn !== '0' ? point.Ipn : undefined,
+      vatNumber: point.Ipn ?? undefined,
       sellerName: point.OrgName,
       pointName: point.Name,
       pointAddress: point.Address ?? '',
@@ -72,14 +76,14 @@ export const registersSchema = z.object({ TaxObjects: createListSchema(taxObject
 
 export const registerStateSchema = z
   .object({
-    OfflineSessionId: optionalIdentifier,
-    OfflineSeed: optionalIdentifier,
-    ShiftState: decimal,
-    OpenShiftFiscalNum: optionalIdentifier,
+    OfflineSessionId: createOptionalSchema(digits),
+    OfflineSeed: createOptionalSchema(digits),
+    ShiftState: count,
+    OpenShiftFiscalNum: createOptionalSchema(fiscalNumber),
     ZRepPresent: flag,
     Testing: flag,
-    NextLocalNum: decimal,
-    OfflineSessionsMonthlyDuration: decimal.nullish(),
+    NextLocalNum: decimal.pipe(z.int().positive()),
+    OfflineSessionsMonthlyDuration: decimal.pipe(z.number().min(0).max(minutesInYear)).nullish(),
   })
   .refine((reply) => reply.ShiftState === 0 || reply.OpenShiftFiscalNum !== null)
   .transform((reply): RegisterState => ({
@@ -94,17 +98,17 @@ export const registerStateSchema = z
 
 const turnoverSchema = z.object({
   Sum: amount,
-  RndSum: amount,
-  OrdersCount: decimal,
-  PayForm: createListSchema(z.object({ PayFormCode: decimal, PayFormName: z.string(), Sum: amount })),
+  RndSum: optionalAmount,
+  OrdersCount: count,
+  PayForm: createListSchema(z.object({ PayFormCode: count, PayFormName: z.string(), Sum: amount })),
   Tax: createListSchema(
     z.object({
-      Type: decimal,
+      Type: count,
       Name: z.string(),
       Letter: z.string().nullish(),
       Prc: decimal,
       Turnover: amount,
-      Sum: amount,
+      Sum: optionalAmount,
     }),
   ),
 });
@@ -134,12 +138,12 @@ function toTurnover(turnover: z.output<typeof turnoverSchema> | null | undefined
 const totalsSchema = z.object({
   Real: turnoverSchema.nullish(),
   Ret: turnoverSchema.nullish(),
-  ServiceInput: amount,
-  ServiceOutput: amount,
+  ServiceInput: optionalAmount,
+  ServiceOutput: optionalAmount,
 });
 
 export const openShiftSchema = z
-  .object({ Opened: instant, ZRepFiscalNum: optionalIdentifier, Totals: totalsSchema })
+  .object({ Opened: instant, ZRepFiscalNum: createOptionalSchema(fiscalNumber), Totals: totalsSchema })
   .transform(({ Opened, ZRepFiscalNum, Totals }): ServerShift => ({
     openedAt: Opened,
     zNumber: ZRepFiscalNum,
@@ -151,11 +155,11 @@ export const openShiftSchema = z
     },
   }));
 
-export const documentInfoSchema = z.object({ NumFiscal: identifier, DocClass: z.enum(['Check', 'ZRep']) });
+export const documentInfoSchema = z.object({ NumFiscal: fiscalNumber, DocClass: z.enum(['Check', 'ZRep']) });
 
 export const documentDataSchema = z.object({ Data: z.base64() });
 
-const documentHeaderSchema = z.object({ UID: z.string() }).transform((header) => header.UID);
+const documentHeaderSchema = z.object({ UID: z.string().min(1) }).transform((header) => header.UID);
 
 export const documentUidSchema = z.union([
   z.object({ CHECK: z.object({ CHECKHEAD: documentHeaderSchema }) }).transform((xml) => xml.CHECK.CHECKHEAD),
@@ -165,10 +169,10 @@ export const documentUidSchema = z.union([
 export const ticketSchema = z
   .object({
     TICKET: z.object({
-      ORDERTAXNUM: optionalIdentifier,
-      OFFLINESESSIONID: optionalIdentifier,
-      OFFLINESEED: optionalIdentifier,
-      ERRORCODE: decimal,
+      ORDERTAXNUM: createOptionalSchema(fiscalNumber),
+      OFFLINESESSIONID: createOptionalSchema(digits),
+      OFFLINESEED: createOptionalSchema(digits),
+      ERRORCODE: decimal.pipe(z.int()),
       ERRORTEXT: z.string().default(''),
     }),
   })

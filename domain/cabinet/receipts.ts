@@ -26,10 +26,14 @@ const receiptSchema = z.object({
   }),
 });
 
-interface ParsedReceipt {
+type Outcome = FilingReceipt['outcome'];
+
+export interface ParsedReceipt {
   receipt: FilingReceipt;
   /** The file that the receipt answers; empty when it does not say. */
   fileName: string;
+  /** False for content that is not a receipt form, which is read as plain text. */
+  isForm: boolean;
 }
 
 const isRefusal = (text: string) => foldText(text).includes('не прийнято');
@@ -42,35 +46,61 @@ function decodeReceiptXml(bytes: Uint8Array) {
   }
 }
 
-function readIssueTime(dateText: string, timeText: string): Date | undefined {
+/** Undefined unless both are valid. `timeText` starts with `HH:mm:ss` in Kyiv. */
+export function parseCabinetTime(dateText: string, timeText = ''): Date | undefined {
   const date = parseDateInput(dateText);
-  const time = /^\d{2}:\d{2}:\d{2}/.exec(timeText)?.[0];
+  const time = /^([01]\d|2[0-3])(:[0-5]\d){2}/.exec(timeText)?.[0];
   return date && time ? getKyivInstant(date, time) : undefined;
 }
 
-/** Reads a decrypted receipt. Its `outcome` comes from the wording, so a status from the API takes precedence. */
+/** The number is the proof of filing, so a placeholder such as `0` or `-` must not pass for one. */
+export function parseRegistrationNumber(text: string): string | undefined {
+  return /^0*[1-9]/.test(text) ? text : undefined;
+}
+
+/** Reads a decrypted receipt. Its `outcome` comes from the wording. */
 export function parseReceipt(bytes: Uint8Array): ParsedReceipt {
   const document = decodeReceiptXml(bytes);
   if (!document) {
     const text = decodeWindows1251(bytes).trim();
-    return { fileName: '', receipt: { number: 1, outcome: isRefusal(text) ? 'rejected' : 'pending', text } };
+    return {
+      fileName: '',
+      isForm: false,
+      receipt: { number: 1, outcome: isRefusal(text) ? 'rejected' : 'pending', text },
+    };
   }
 
   const { HFILENAME, HRESULT, HDATE, HTIME, HNUMREG, T1RXXXXG1S, TEXT } = document.DECLARBODY;
   const number = document.DECLARHEAD.C_DOC_SUB === SECOND_RECEIPT_SUBTYPE ? 2 : 1;
   const text = [HRESULT, ...T1RXXXXG1S, ...TEXT].filter(Boolean).join('\n');
-  const successOutcome = number === 2 && HNUMREG ? 'accepted' : 'pending';
+  const registrationNumber = parseRegistrationNumber(HNUMREG);
+  const isRegistered = number === 2 && registrationNumber && foldText(text).includes('прийнято');
+  const successOutcome = isRegistered ? 'accepted' : 'pending';
   return {
     fileName: HFILENAME,
+    isForm: true,
     receipt: {
       number,
       // The notes under a positive result can mention a refusal as a possibility.
       outcome: isRefusal(HRESULT || text) ? 'rejected' : successOutcome,
       text,
-      registrationNumber: HNUMREG || undefined,
-      issuedAt: readIssueTime(HDATE, HTIME),
+      registrationNumber,
+      issuedAt: parseCabinetTime(HDATE, HTIME),
     },
   };
+}
+
+/**
+ * The outcome of a receipt that the API gave `apiOutcome`. That decides, unless the signed receipt contradicts it: then
+ * the return stays pending until a later reply or the register of filed documents settles it.
+ */
+export function reconcileOutcome(apiOutcome: Outcome | undefined, parsedReceipt: ParsedReceipt | undefined): Outcome {
+  if (!parsedReceipt) return apiOutcome ?? 'pending';
+  const { number, outcome } = parsedReceipt.receipt;
+  if (!apiOutcome || apiOutcome === outcome) return outcome;
+
+  const confirmsOnlyDelivery = apiOutcome === 'accepted' && parsedReceipt.isForm && number === 1;
+  return outcome !== 'pending' || confirmsOnlyDelivery ? 'pending' : apiOutcome;
 }
 
 /** Receipts change the case and the extension of the file name. */

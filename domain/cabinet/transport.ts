@@ -65,12 +65,20 @@ export function openTransportContainer(
 ): Uint8Array {
   const senders = [knownSender];
   let content = container;
+  let isSigned = false;
   for (let layerIndex = 0; layerIndex < MAX_LAYER_COUNT; layerIndex++) {
     const blocks = decodeLayer(content);
     if (blocks.CERTCRYPT) senders.push(parseCertificate(blocks.CERTCRYPT));
-    if (blocks.UA1_CRYPT) content = cipher.decryptEnvelope(blocks.UA1_CRYPT, senders);
-    else if (blocks.UA1_SIGN) content = verifySignedData(blocks.UA1_SIGN).content;
-    else return content;
+    if (blocks.UA1_CRYPT) {
+      content = cipher.decryptEnvelope(blocks.UA1_CRYPT, senders);
+    } else if (blocks.UA1_SIGN) {
+      content = verifySignedData(blocks.UA1_SIGN).content;
+      isSigned = true;
+    } else {
+      // A layer with a damaged tag would otherwise pass for the content.
+      if (!isSigned) throw new Error('openTransportContainer: no layer is signed');
+      return content;
+    }
   }
   throw new RangeError(`openTransportContainer: more than ${MAX_LAYER_COUNT} layers`);
 }

@@ -19,7 +19,8 @@ const TABLE_PREFIX = 'T1RXXXX';
 const cellSchema = z.union([
   z.string().transform((text) => ({ text, rowNumber: undefined })),
   z
-    .object({ '#text': z.string().optional(), '@ROWNUM': z.string().optional() })
+    // Only text and attributes: an amount with a child element must not be read as empty, which means zero.
+    .record(z.string().regex(/^[#@]/), z.string().optional())
     .transform((cell) => ({ text: cell['#text'], rowNumber: cell['@ROWNUM'] })),
 ]);
 
@@ -56,6 +57,6 @@ export function parseReturnForm(xml: string): ParsedForm {
 
 /** Minor units of an amount element. An absent element is zero. */
 export function parseFormAmount(text = '0'): number {
-  if (/^-?\d+(\.\d+)?$/.test(text)) return parseDecimalString(text);
+  if (/^-?\d{1,13}(\.\d+)?$/.test(text)) return parseDecimalString(text);
   throw new AppError('reports.errors.unreadableReturn', 'parseFormAmount: text is not a decimal number');
 }

@@ -14,8 +14,12 @@ export const HASH_PROFILES: Record<HashName, HashProfile> = {
   kupyna: { digestOid: OID.kupynaDigest, signatureOid: OID.kupynaSignature, computeHash: computeKupynaHash },
 };
 
+export function findHashProfile(digestOid: string): HashProfile | undefined {
+  return Object.values(HASH_PROFILES).find((candidate) => candidate.digestOid === digestOid);
+}
+
 export function getHashProfile(digestOid: string): HashProfile {
-  const profile = Object.values(HASH_PROFILES).find((candidate) => candidate.digestOid === digestOid);
+  const profile = findHashProfile(digestOid);
   if (!profile) throw new RangeError(`getHashProfile: unsupported digestOid=${digestOid}`);
   return profile;
 }

@@ -11,6 +11,7 @@ import {
   readAlgorithm,
   readContentInfo,
   readOctets,
+  type DerNode,
 } from './derReader';
 import {
   encodeAlgorithm,
@@ -25,7 +26,7 @@ import {
   encodeUtcTime,
   sortSetElements,
 } from './derWriter';
-import { getHashProfile, HASH_PROFILES } from './hashes';
+import { findHashProfile, getHashProfile, HASH_PROFILES } from './hashes';
 import { OID } from './oids';
 import type { Certificate, Credential, GetRandomBytes } from './types';
 
@@ -110,9 +111,26 @@ function parseSignedData(der: Uint8Array) {
   };
 }
 
-/** The attached content, without any check. */
+function assertMessageDigest(signedAttributes: DerNode[], contentDigest: Uint8Array): void {
+  const messageDigest = readOctets(getFirstChild(findValueByOid(signedAttributes, OID.messageDigest)));
+  if (!areBytesEqual(messageDigest, contentDigest)) {
+    throw new Error('assertMessageDigest: messageDigest does not match the content');
+  }
+}
+
+/**
+ * The attached content. It is compared with the signer's digest, if that has a known hash, which detects damage without
+ * the slow curve operation of `verifySignedData`.
+ */
 export function readSignedContent(der: Uint8Array): Uint8Array {
-  return parseSignedData(der).readContent();
+  const { readContent, signerInfos } = parseSignedData(der);
+  const [, , digestAlgorithm, ...otherFields] = getChildren(signerInfos[0]);
+  const signedAttributes = getTaggedChildren(otherFields, 0);
+  const hashProfile = findHashProfile(readAlgorithm(digestAlgorithm).oid);
+  const content = readContent();
+  if (hashProfile && signedAttributes.length > 0)
+    assertMessageDigest(signedAttributes, hashProfile.computeHash(content));
+  return content;
 }
 
 export function readSignedDataCertificates(der: Uint8Array): Certificate[] {
@@ -133,10 +151,8 @@ export function verifySignedData(der: Uint8Array): VerifiedData {
 
   const content = readContent();
   const { computeHash } = getHashProfile(readAlgorithm(digestAlgorithm).oid);
-  const messageDigest = readOctets(getFirstChild(findValueByOid(getChildren(signedAttributes), OID.messageDigest)));
-  if (!areBytesEqual(messageDigest, computeHash(content))) {
-    throw new Error('verifySignedData: messageDigest does not match the content');
-  }
+  assertMessageDigest(getChildren(signedAttributes), computeHash(content));
+
   // Hashed in the order received, under a SET tag: the tax service does not sort its attributes.
   const digest = computeHash(concatBytes(SET_IDENTIFIER, getEncoding(signedAttributes).subarray(1)));
   if (!verifyDigest(certificate.publicKey, digest, readOctets(value))) {

@@ -2,6 +2,7 @@ import { upsertExternalTotals } from '@/db/externalTotals';
 import type { FiledDocument } from '@/domain/cabinet/types';
 import { sortBy } from '@/domain/collections';
 import { getMonth, getYear } from '@/domain/dates';
+import { AppError } from '@/domain/errors';
 import { readTaxTotals } from '@/domain/filings/declaredTotals';
 import { getMainFormCode } from '@/domain/filings/formCodes';
 import { parseReturnForm, type ParsedForm } from '@/domain/filings/parseReturnForm';
@@ -43,6 +44,10 @@ async function fetchCabinetCopy(
   for (const document of sortBy(candidates, ({ receivedAt }) => -(receivedAt?.getTime() ?? 0))) {
     const xml = await cabinetClient.fetchFiledXml(signer, document);
     const form = parseReturnForm(xml);
+    if (form.code !== document.formCode) {
+      const message = `fetchCabinetCopy: expected formCode=${document.formCode}, got ${form.code}`;
+      throw new AppError('reports.errors.unreadableReturn', message);
+    }
     // A corrective (HZU) or informational (HD) document shares the form, but is not the period's return.
     if (!form.fields.HZU && !form.fields.HD) return { ...document, xml, form };
   }

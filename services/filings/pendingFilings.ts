@@ -3,6 +3,7 @@ import { AppError } from '@/domain/errors';
 import { isPending, isUndelivered } from '@/domain/filings/filingStatus';
 import type { FilingKey } from '@/domain/filings/types';
 import type { AppDependencies } from '../dependencies';
+import { logUnexpectedError } from '../logUnexpectedError';
 import { loadSigner } from '../signature/signatureKey';
 import type { Signer } from '../signature/signer';
 import { adoptCabinetCopy } from './cabinetCopies';
@@ -12,19 +13,28 @@ import { getFiling } from './returns';
 /** Receipt 2 usually takes a minute or two, and may take until the next working day. */
 const POLL_DELAYS_MS = [0, 10_000, 30_000, 60_000, 120_000];
 
-/** Fetches the receipts of a pending filing. Without a submission id it searches the inbox, then the register. */
+/** Asks for a pending filing's receipts by its submission id, then in the inbox, and last searches the register. */
 async function refreshStatus(dependencies: AppDependencies, signer: Signer, key: FilingKey): Promise<void> {
   const { cabinetClient, clock } = dependencies;
   const filing = getFiling(dependencies, key);
   if (!filing?.submittedAt || !isPending(filing)) return;
 
   const searchedAt = clock.getNow();
-  const receipts = filing.submissionId
-    ? await cabinetClient.fetchReceipts(signer, filing.submissionId)
-    : await cabinetClient.findReceipts(signer, filing.files[0].fileName, filing.submittedAt);
-  if (receipts.length > 0) return recordOutcome(dependencies, filing, interpretReceipts(receipts));
-
+  let receipts = filing.submissionId ? await cabinetClient.fetchReceipts(signer, filing.submissionId) : [];
+  if (receipts.length === 0)
+    receipts = await cabinetClient.findReceipts(signer, filing.files[0].fileName, filing.submittedAt);
+  if (receipts.length > 0) {
+    const changes = interpretReceipts(receipts);
+    if (changes.status !== 'accepted') {
+      // Receipt 2 may be unreadable, or refuse a second copy that the phone's HTTP client sent by itself.
+      await adoptCabinetCopy(dependencies, signer, filing).catch((error: unknown) =>
+        logUnexpectedError(dependencies, error),
+      );
+    }
+    return recordOutcome(dependencies, filing, changes);
+  }
   if (await adoptCabinetCopy(dependencies, signer, filing)) return;
+
   // Read again, because the submission's request can end during this search, which resets the value.
   const firstSearchedAt = getFiling(dependencies, key)?.firstSearchedAt ?? clock.getNow();
   recordOutcome(dependencies, filing, { firstSearchedAt, lastSearchedAt: searchedAt });

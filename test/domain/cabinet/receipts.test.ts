@@ -5,6 +5,7 @@ import { readFixture } from '../../support/environment';
 it('reads receipt 1 in UTF-8 as pending', () => {
   expect(parseReceipt(readFixture('receipts/receipt-1.xml'))).toEqual({
     fileName: '26509999900013F0103309100000000120320262650.XML',
+    isForm: true,
     receipt: {
       number: 1,
       outcome: 'pending',
