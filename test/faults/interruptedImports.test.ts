@@ -3,6 +3,7 @@ import { i18n } from '@/locales/i18n';
 import { getErrorMessage } from '@/utils/errorMessages';
 import { ACCOUNT_IBAN, listAmounts } from '../services/imports/support';
 import { createTestEnvironment, restartEnvironment } from '../support/environment';
+import { interceptStatements } from '../support/interruptions';
 import { buildRow, importRows } from '../support/statements';
 
 const TABLE_NAMES = ['transactions', 'sources', 'imports', 'import_sources', 'import_duplicates'];
@@ -28,17 +29,14 @@ const tryImport = () =>
 
 /** Runs an import in which the SQL statement at `failingIndex` throws, and with `isKilled` every later one too. */
 async function tryFailingImport(failingIndex, isKilled) {
-  const { client } = database.session;
-  const prepareStatement = client.prepare.bind(client);
   let statementIndex = -1;
-  const spy = jest.spyOn(client, 'prepare').mockImplementation((source) => {
+  const stopIntercepting = interceptStatements(database, (source) => {
     // SQLite rolls back the open transaction of a killed process.
-    if (source === 'rollback') return prepareStatement(source);
+    if (source === 'rollback') return;
     statementIndex += 1;
     if (statementIndex === failingIndex || (isKilled && statementIndex > failingIndex)) throw new Error('Stopped');
-    return prepareStatement(source);
   });
-  return tryImport().finally(() => spy.mockRestore());
+  return tryImport().finally(stopIntercepting);
 }
 
 beforeEach(async () => {

@@ -1,10 +1,14 @@
 import { createNbuClient } from '@/api/nbu/createNbuClient';
 import { FREELANCER } from '@/dev/demo/profiles';
+import { TEST_RECIPIENTS } from '@/dev/payments/taxPaymentRows';
+import { decodeUtf8, encodeUtf8 } from '@/domain/bytes';
 import { isIsoDate } from '@/domain/dates';
+import { parseRecipientDetails } from '@/domain/payments/parseRecipientDetails';
+import { createRecipientSchema } from '@/domain/payments/recipientAccounts';
 import { parseStatementFile } from '@/domain/statements/parseStatementFile';
-import { buildOperations, createBankEnvironment, interceptRequests, openSession, SEPTEMBER } from '../support/banks';
+import { buildOperations, createBankEnvironment, openSession, SEPTEMBER } from '../support/banks';
 import { createTestEnvironment, readFixture } from '../support/environment';
-import { createMutations, listOutcomes } from '../support/mutations';
+import { createMutations, listOutcomes, listReplyOutcomes, recordReplies } from '../support/mutations';
 
 jest.setTimeout(60_000);
 afterEach(() => jest.restoreAllMocks());
@@ -50,7 +54,7 @@ it.each([
   const environment = await createBankEnvironment(provider);
   environment.bank.addOperations(buildOperations(3, '2026-09-15'));
   let statementBytes;
-  interceptRequests(environment, async (send, url, { headers }) => {
+  environment.network.setInterceptor(async (send, url, { headers }) => {
     if (!statementRequestPattern.test(headers.SOAPAction ?? url)) return send();
     statementBytes ??= await readBytes(await send());
     return buildResponse(statementBytes);
@@ -63,19 +67,49 @@ it.each([
   }
   expect(await fetchRows(undefined)).toHaveLength(3);
 
-  expect(await listOutcomes(createMutations(statementBytes, count), fetchRows, isValidRow)).toEqual([
+  expect(await listReplyOutcomes({ bytes: statementBytes, replay: fetchRows }, count, isValidRow)).toEqual([
     'refused',
     'valid',
   ]);
 });
 
 it('reads or refuses each of 1,100 mutated replies of the NBU', async () => {
-  const { network } = await createTestEnvironment();
+  const environment = await createTestEnvironment();
   const range = { startDate: '2026-03-05', endDate: '2026-03-09' };
-  await createNbuClient(network.fetch).fetchRates(range, 'USD');
-  const replies = createMutations(await readBytes(await network.fetch(network.requests[0].url, {})), 1100);
-  const fetchRates = (bytes) => createNbuClient(async () => buildResponse(bytes)).fetchRates(range, 'USD');
+  const recording = await recordReplies(environment, () =>
+    createNbuClient(environment.network.fetch).fetchRates(range, 'USD'),
+  );
   const isValidRate = ({ date, rate }) => isIsoDate(date) && /^\d+(\.\d+)?$/.test(rate) && Number(rate) > 0;
 
-  expect(await listOutcomes(replies, fetchRates, isValidRate)).toEqual(['refused', 'valid']);
+  expect(await listReplyOutcomes(recording, 1100, isValidRate)).toEqual(['refused', 'valid']);
+});
+
+it.each([
+  ['monobank', 0],
+  ['privatbank', 0],
+  ['privatbank', 1],
+  ['novapay', 0],
+  ['novapay', 1],
+  ['novapay', 2],
+])('reads or refuses the account list of %s with reply %d mutated', async (provider, replyIndex) => {
+  const environment = await createBankEnvironment(provider);
+  environment.clock.sleep = async () => {};
+  const fetchAccounts = async () => (await openSession(environment).fetchAccounts(FREELANCER.taxId)).accounts;
+  const recording = await recordReplies(environment, fetchAccounts, replyIndex);
+  const isValidAccount = ({ accountId, iban, currency }) => accountId && iban && currency;
+
+  expect(await listReplyOutcomes(recording, 100, isValidAccount)).toEqual(['refused', 'valid']);
+});
+
+it('lets no other IBAN pass from 1,000 mutations of pasted recipient details', async () => {
+  const { iban, recipientName, recipientCode } = TEST_RECIPIENTS.singleTax;
+  const text = `Отримувач: ${recipientName}\nКод отримувача (ЄДРПОУ): ${recipientCode}\nНомер рахунку (IBAN): ${iban}`;
+  const formSchema = createRecipientSchema('singleTax', '2026-10-12');
+  const parseText = (bytes) => parseRecipientDetails(decodeUtf8(bytes));
+  const isOwnOrInvalid = (details) => details.iban === iban || !formSchema.safeParse(details).success;
+
+  expect(await listOutcomes(createMutations(encodeUtf8(text), 1000), parseText, isOwnOrInvalid)).toEqual([
+    'refused',
+    'valid',
+  ]);
 });

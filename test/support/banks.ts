@@ -2,7 +2,6 @@ import { asc } from 'drizzle-orm';
 import { transactions } from '@/db/schema/transactions';
 import { connectFakeBank } from '@/dev/banks/connectDemoBank';
 import { getCredentialFormSchema } from '@/domain/banks/credentials';
-import { createBankDependencies } from '@/entry/banks';
 import { createMemoryCredentialStore } from '@/services/banks/credentials';
 import { listBankConnections } from '@/services/banks/listSources';
 import { syncBankConnection } from '@/services/banks/syncBankConnection';
@@ -27,12 +26,6 @@ export async function createConnectedEnvironment(provider, profileOptions = {}) 
 
 export function enterCredential({ provider, bank }, formValues = bank.getCredential()) {
   return createMemoryCredentialStore(getCredentialFormSchema(provider).parse(formValues).credential);
-}
-
-/** Routes the bank clients through `intercept(send, url, request)`, where `send()` reaches the fake server. */
-export function interceptRequests({ dependencies, network }, intercept) {
-  const fetch = (url, request) => intercept(() => network.fetch(url, request), url, request);
-  dependencies.statementProviders = createBankDependencies(dependencies, fetch).statementProviders;
 }
 
 export function openSession(environment, credentialStore = enterCredential(environment)) {

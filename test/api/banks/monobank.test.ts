@@ -1,13 +1,6 @@
 import { ACCOUNTS } from '@/dev/banks/data/accounts';
 import { createJsonReply } from '@/dev/replies';
-import {
-  buildOperations,
-  createBankEnvironment,
-  getBurstTime,
-  interceptRequests,
-  openSession,
-  SEPTEMBER,
-} from '../../support/banks';
+import { buildOperations, createBankEnvironment, getBurstTime, openSession, SEPTEMBER } from '../../support/banks';
 
 const UAH_ACCOUNT = { accountId: 'fopUahAccount01', iban: 'UA903220010000026009999000002', currency: 'UAH' };
 const USD_ACCOUNT = { accountId: 'fopUsdAccount01', iban: 'UA793220010000026009999000006', currency: 'USD' };
@@ -48,7 +41,7 @@ describe('rows', () => {
       counterEdrpou: '99000011',
       counterIban: 'UA533052990000026009999000101',
     };
-    interceptRequests(environment, () => createJsonReply(200, [item]));
+    environment.network.setInterceptor(() => createJsonReply(200, [item]));
 
     expect((await fetchPage()).rows).toEqual([
       {

@@ -1,13 +1,6 @@
 import { FREELANCER, SHOP_OWNER } from '@/dev/demo/profiles';
 import { createReply } from '@/dev/replies';
-import {
-  buildOperations,
-  createBankEnvironment,
-  enterCredential,
-  interceptRequests,
-  openSession,
-  SEPTEMBER,
-} from '../../support/banks';
+import { buildOperations, createBankEnvironment, enterCredential, openSession, SEPTEMBER } from '../../support/banks';
 
 const IBAN = 'UA539358710000067329999000012';
 const ACCOUNT = { accountId: '7', iban: IBAN, currency: 'UAH' };
@@ -179,7 +172,7 @@ describe('errors', () => {
   });
 
   it('fails on a truncated reply', async () => {
-    interceptRequests(environment, () => createReply(200, '<s:Envelope><s:Body>'));
+    environment.network.setInterceptor(() => createReply(200, '<s:Envelope><s:Body>'));
 
     await expect(fetchPage()).rejects.toMatchObject({ code: 'banks.errors.unexpectedReply' });
   });

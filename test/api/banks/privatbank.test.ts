@@ -1,5 +1,5 @@
 import { createReply } from '@/dev/replies';
-import { buildOperations, createBankEnvironment, interceptRequests, openSession, SEPTEMBER } from '../../support/banks';
+import { buildOperations, createBankEnvironment, openSession, SEPTEMBER } from '../../support/banks';
 
 const IBAN = 'UA373052990000026009999000001';
 const UAH_ACCOUNT = { accountId: IBAN, iban: IBAN, currency: 'UAH' };
@@ -54,8 +54,8 @@ describe('rows', () => {
 
   it('reads windows-1251 when the charset does not reach the bank', async () => {
     bank.addOperation({ date: '2026-09-10', amountMinor: 100, purpose: 'Оплата згідно рахунку № 1' });
-    interceptRequests(environment, (_send, url, { headers }) =>
-      environment.network.fetch(url, { headers: { ...headers, 'Content-Type': 'application/json' } }),
+    environment.network.setInterceptor((send, _url, { headers }) =>
+      send({ headers: { ...headers, 'Content-Type': 'application/json' } }),
     );
 
     expect((await fetchPage()).rows).toMatchObject([{ description: 'Оплата згiдно рахунку № 1' }]);
@@ -159,7 +159,7 @@ describe('errors', () => {
 
   it('does not take HTTP 200 with status ERROR as an empty statement', async () => {
     const errorReply = createReply(200, '{"status":"ERROR","exist_next_page":false}');
-    interceptRequests(environment, (send, url) => (url.includes('transactions') ? errorReply : send()));
+    environment.network.setInterceptor((send, url) => (url.includes('transactions') ? errorReply : send()));
 
     await expect(fetchPage()).rejects.toMatchObject({ code: 'banks.errors.unexpectedReply' });
   });

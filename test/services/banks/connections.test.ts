@@ -16,7 +16,6 @@ import {
   createConnectedEnvironment,
   enterCredential,
   getConnection,
-  interceptRequests,
   listStoredAmounts,
   listStoredRows,
   syncNow,
@@ -95,13 +94,13 @@ describe('connecting', () => {
   it('succeeds on a second try after NovaPay used up the entered pair and then failed', async () => {
     const environment = await createBankEnvironment('novapay');
     const credentialStore = enterCredential(environment);
-    interceptRequests(environment, (send, _url, { body }) =>
+    environment.network.setInterceptor((send, _url, { body }) =>
       body.includes('GetClientsList') ? createHtmlReply(504, 'Timeout') : send(),
     );
     await expect(submitCredential(environment, { credentialStore })).rejects.toMatchObject({
       code: 'banks.errors.unavailable',
     });
-    interceptRequests(environment, (send) => send());
+    environment.network.setInterceptor((send) => send());
 
     await submitCredential(environment, { credentialStore });
 

@@ -8,7 +8,6 @@ import {
   createConnectedEnvironment,
   enterCredential,
   getConnection,
-  interceptRequests,
   listStoredAmounts,
   syncNow,
 } from '../../support/banks';
@@ -33,7 +32,7 @@ function replaceCredential(environment) {
 /** Runs `action` after the bank has answered the next request and before the app receives the reply. */
 function runDuringNextRequest(environment, action) {
   const pendingActions = [action];
-  interceptRequests(environment, async (send) => {
+  environment.network.setInterceptor(async (send) => {
     const reply = await send();
     await pendingActions.pop()?.();
     return reply;
