@@ -18,7 +18,7 @@ import { splitWords } from './words';
 type SubjectKind = 'exchange' | 'nonTaxable' | 'loan' | 'ownAccount' | 'refund' | 'fee' | 'sale';
 
 export interface Subject {
-  /** `topic`: the phrase follows the name of some work, as in `виготовлення вивіски «Обмін валют»`. */
+  /** `topic`: the phrase is a detail of some other payment, as in `виготовлення вивіски «Обмін валют»`. */
   kind: SubjectKind | 'topic';
   /** Only introductory words precede the phrase, so it names the payment itself and not a topic of the work. */
   isLeading: boolean;

@@ -6,6 +6,7 @@ import { createPhrasePattern } from './phrasePatterns';
 import type { RowText } from './readRowText';
 import type { ClassifiableRow } from './types';
 import {
+  CONTRACT_PHRASES,
   CURRENCY_PURCHASE_PHRASES,
   CURRENCY_SALE_PHRASES,
   EXCHANGE_ACCOUNT_PHRASES,
@@ -22,8 +23,8 @@ const CURRENCY_PATTERN = createPhrasePattern(EXCHANGE_WORDS.currencies);
 const DETAIL_PATTERN = createPhrasePattern(EXCHANGE_WORDS.details);
 const FOREIGN_RECEIPT_PATTERN = createPhrasePattern(FOREIGN_RECEIPT_PHRASES);
 const PURCHASE_OBJECT_PATTERN = createPhrasePattern(PURCHASE_OBJECT_PHRASES);
-const CONTRACT_PATTERN = createPhrasePattern(['дог|догов*|контракт*']);
-const DEAL_PATTERN = createPhrasePattern(['прод|прода*|куп*|придбан*|конвер*|обмін*|реалізац*|заяв*']);
+const CONTRACT_PATTERN = createPhrasePattern(CONTRACT_PHRASES);
+const DEAL_PATTERN = createPhrasePattern(['прод|прода*|куп*|придбан*|конвер*|обмін*|реалізац*|заяв*|fx']);
 
 /** Whether the counterparty is one of the internal accounts through which a bank exchanges currency. */
 export function isExchangeAccount({ party, description }: RowText): boolean {

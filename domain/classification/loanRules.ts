@@ -2,6 +2,7 @@ import { createPhrasePattern } from './phrasePatterns';
 import { getDetails, hasUnexplainedWord, namesThirdPerson, removeGoal, type CreditRule } from './readCredit';
 import type { RowText } from './readRowText';
 import {
+  CONTRACT_PHRASES,
   CREDIT_PURCHASE_PHRASES,
   POSTING_PHRASES,
   PURCHASE_OBJECT_PHRASES,
@@ -10,7 +11,7 @@ import {
 } from './vocabulary';
 
 const CREDIT_PURCHASE_PATTERN = createPhrasePattern(CREDIT_PURCHASE_PHRASES);
-const LOAN_DOCUMENT_PATTERN = createPhrasePattern(['кред*|дог|догов*|loan']);
+const LOAN_DOCUMENT_PATTERN = createPhrasePattern(['кред*|loan', ...CONTRACT_PHRASES]);
 const PURCHASE_OBJECT_PATTERN = createPhrasePattern(PURCHASE_OBJECT_PHRASES);
 const TRADE_PATTERN = createPhrasePattern(TRADE_PHRASES);
 const UNAMBIGUOUS_LOAN_PATTERN = createPhrasePattern([...POSTING_PHRASES, ...REPAYABLE_AID_PHRASES]);

@@ -2,6 +2,8 @@ import { createPhrasePattern } from './phrasePatterns';
 import { getDetails, hasUnexplainedWord, removeGoal, type Credit, type CreditRule } from './readCredit';
 import { INTEREST_PHRASES, POSTING_PHRASES, PRINCIPAL_PHRASES, TRADE_PHRASES } from './vocabulary';
 
+/** After a number, the word is a share of a price. */
+const BARE_INTEREST_PATTERN = createPhrasePattern([`(?<!\\d\\s)(${INTEREST_PHRASES.join('|')})`]);
 const INTEREST_PATTERN = createPhrasePattern(INTEREST_PHRASES);
 const POSTING_PATTERN = createPhrasePattern(POSTING_PHRASES);
 const PRINCIPAL_PATTERN = createPhrasePattern(PRINCIPAL_PHRASES);
@@ -9,7 +11,7 @@ const TRADE_PATTERN = createPhrasePattern(TRADE_PHRASES);
 
 function hasNonTaxableSubject({ text: { purpose, party }, subject }: Credit): boolean {
   // The bare word for interest is a fee in a debit.
-  if (subject?.kind === 'fee') return subject.isLeading && INTEREST_PATTERN.find(purpose)?.index === subject.index;
+  if (subject?.kind === 'fee') return subject.isLeading && BARE_INTEREST_PATTERN.find(purpose)?.index === subject.index;
   return subject?.kind === 'nonTaxable' && (subject.isLeading || party.isBank);
 }
 

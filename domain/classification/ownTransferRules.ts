@@ -3,7 +3,6 @@ import { getAccountKind } from './accountKinds';
 import { hasClientAccount, isOwnAccount } from './identifyOwner';
 import { createPhrasePattern } from './phrasePatterns';
 import { getDetails, hasUnexplainedWord, removeGoal, type Credit, type CreditRule } from './readCredit';
-import type { RowText } from './readRowText';
 import {
   EXPORT_PHRASES,
   GOAL_PHRASES,
@@ -18,41 +17,44 @@ import {
 } from './vocabulary';
 
 const EXPORT_PATTERN = createPhrasePattern(EXPORT_PHRASES);
+const GOAL_PATTERN = createPhrasePattern(GOAL_PHRASES);
 const OWN_MONEY_PATTERN = createPhrasePattern([...OWN_ACCOUNT_PHRASES, ...OWN_FUNDS_PHRASES]);
 const PAYOUT_PATTERN = createPhrasePattern(PAYOUT_PHRASES);
 const PURCHASE_OBJECT_PATTERN = createPhrasePattern(PURCHASE_OBJECT_PHRASES);
 const REVENUE_PATTERN = createPhrasePattern([...SALE_PHRASES, ...RECEIPT_PHRASES]);
-const TOP_UP_PATTERN = createPhrasePattern([...TOP_UP_PHRASES, ...GOAL_PHRASES]);
-const TRANSFER_PATTERN = createPhrasePattern(TRANSFER_PHRASES);
+const TOP_UP_PATTERN = createPhrasePattern(TOP_UP_PHRASES);
+const TRANSFER_PATTERN = createPhrasePattern([...TRANSFER_PHRASES, ...GOAL_PHRASES]);
 
-const PAYER_OR_BRAND_PATTERN = / (від|от) |[a-z]{4}/;
-const BLANK_PURPOSE_PATTERN = /^(від:?)?[ .]*(без пдв)?[ .]*$/;
+/** The word after a preposition of origin, or a word in Latin letters. */
+const SOURCE_PATTERN = /(?<!зв'язку) (?:з|із|від|от|через) \S+|[a-z\d]+/g;
+const BLANK_PURPOSE_PATTERN = /^[ .]*(без пдв)?[ .]*$/;
 
-function hasBlankPurpose({ purpose, party }: RowText): boolean {
-  return purpose === party.foldedText || BLANK_PURPOSE_PATTERN.test(purpose);
+function isPlainTransfer(credit: Credit): boolean {
+  const { purpose, party } = credit.text;
+  if (purpose === party.foldedText || BLANK_PURPOSE_PATTERN.test(purpose)) return true;
+  return TRANSFER_PATTERN.test(purpose) && !hasUnexplainedWord(credit);
 }
 
 function mayNameRevenue(credit: Credit): boolean {
-  const { row, text, ownerEvidence } = credit;
+  const { row, text, subject, ownerEvidence } = credit;
   // A balance with a payment platform is revenue that no statement has counted, whatever the owner calls it.
   const isPayout = PAYOUT_PATTERN.test(text.purpose) || PAYOUT_PATTERN.test(text.party.foldedText);
   if (isPayout && ownerEvidence !== 'ownIban') return true;
   const details = removeGoal(getDetails(credit));
-  // A namesake's bank words a card transfer as own funds too.
-  if (OWN_MONEY_PATTERN.test(text.purpose))
-    return ownerEvidence === 'ownInitials' && hasUnexplainedWord(credit, details);
-  if (isOwnAccount(row, ownerEvidence)) return row.currency !== HOME_CURRENCY && EXPORT_PATTERN.test(details);
-  if (REVENUE_PATTERN.test(details)) return true;
+  const saleIndex = subject?.kind === 'sale' ? subject.index : undefined;
+  const namesOwnMoney = OWN_MONEY_PATTERN.test(text.purpose.slice(0, saleIndex));
+  if (isOwnAccount(row, ownerEvidence))
+    return !namesOwnMoney && row.currency !== HOME_CURRENCY && EXPORT_PATTERN.test(details);
+  if (!namesOwnMoney && REVENUE_PATTERN.test(details)) return true;
 
-  const isTopUp = TOP_UP_PATTERN.test(text.purpose);
+  const isOwnComment = namesOwnMoney || TOP_UP_PATTERN.test(text.purpose);
+  // A relative can share the initials, and an internal account carries anybody's money.
   if (ownerEvidence === 'ownInitials' || getAccountKind(row.counterpartyIban) === 'bankInternal') {
-    // A relative can share the initials, and an internal account carries anybody's money.
-    const namesTransfer = isTopUp || TRANSFER_PATTERN.test(text.purpose) || hasBlankPurpose(text);
-    return !namesTransfer || hasUnexplainedWord(credit, details);
+    return isOwnComment ? hasUnexplainedWord(credit, details) : !isPlainTransfer(credit);
   }
-  const allowsUnexplainedWords =
-    isTopUp && !PAYER_OR_BRAND_PATTERN.test(text.purpose) && !PURCHASE_OBJECT_PATTERN.test(details);
-  return !allowsUnexplainedWords && hasUnexplainedWord(credit, details);
+  if (!isOwnComment || PURCHASE_OBJECT_PATTERN.test(details)) return hasUnexplainedWord(credit, details);
+  // The owner's comment can go on in any words, unless they name an unknown source of the money.
+  return hasUnexplainedWord(credit, details.match(SOURCE_PATTERN)?.join() ?? '');
 }
 
 /** Banks post loans, interest, acquiring and SWIFT receipts from internal accounts in the recipient's own name. */
@@ -60,13 +62,15 @@ export const classifyOwnTransfer: CreditRule = (credit) => {
   const { row, text, subject, ownerEvidence } = credit;
   if (!ownerEvidence || ownerEvidence === 'possibleNamesake') return undefined;
   const namesOtherClass = subject?.isLeading && (subject.kind === 'loan' || subject.kind === 'nonTaxable');
-  if (namesOtherClass && !isOwnAccount(row, ownerEvidence)) return undefined;
+  const isGoal = GOAL_PATTERN.find(text.purpose)?.index === 0;
+  if (namesOtherClass && !isGoal && !isOwnAccount(row, ownerEvidence)) return undefined;
   if (mayNameRevenue(credit)) return { klass: 'income', reason: 'revenueUnderOwnName', needsReview: true };
   const mayBeFromAbroad = row.currency !== HOME_CURRENCY && ownerEvidence !== 'ownIban' && !hasClientAccount(row);
   if (mayBeFromAbroad && !OWN_MONEY_PATTERN.test(text.purpose)) {
     return { klass: 'income', reason: 'foreignCreditUnderOwnName', needsReview: true };
   }
-  return { klass: 'ownTransfer', reason: ownerEvidence, needsReview: ownerEvidence === 'ownInitials' };
+  const isUnexplained = !isOwnAccount(row, ownerEvidence) && hasUnexplainedWord(credit, removeGoal(getDetails(credit)));
+  return { klass: 'ownTransfer', reason: ownerEvidence, needsReview: ownerEvidence === 'ownInitials' || isUnexplained };
 };
 
 export const classifyOwnAccountCaption: CreditRule = (credit) => {

@@ -7,11 +7,13 @@ import { parsePartyName } from './parsePartyName';
 import { createPhrasePattern } from './phrasePatterns';
 import type { RowText } from './readRowText';
 import type { ClassifiableRow, Classification, ClassificationContext } from './types';
-import { GOAL_PHRASES, WORK_PHRASES } from './vocabulary';
+import { DEDUCTION_PHRASES, GOAL_PHRASES, WORK_PHRASES } from './vocabulary';
 import { LETTERS, splitWords } from './words';
 
+const DEDUCTION_PATTERN = createPhrasePattern(DEDUCTION_PHRASES);
 const GOAL_PATTERN = createPhrasePattern(GOAL_PHRASES);
 const WORK_PATTERN = createPhrasePattern(WORK_PHRASES);
+const AMOUNT_PATTERN = /(?<![\d.])\d+[.,]\d\d(?![\d.]\d)|\d ?грн/;
 const CLAUSE_PATTERN = /^.*?(?=[,;:]| від | от |$)/;
 /** The name of a bank's product or a state programme. */
 const PRODUCT_NAME_PATTERN = /(?:догов|програм|продукт)\S* ["«][^"»]*|(?:програмою|програмі) \S+/g;
@@ -48,12 +50,20 @@ function isFollowedByWork(purpose: string, { endIndex }: Subject): boolean {
   return clauses.some((clause) => WORK_PATTERN.find(clause)?.index === 0);
 }
 
+/** A settlement lists what was taken off the sales: `продажі 5100.00, повернення 200.00`, `за мінусом кешбеку`. */
+function isDeduction(purpose: string, { kind, index, endIndex }: Subject): boolean {
+  const precedingText = purpose.slice(0, index);
+  const isListed = AMOUNT_PATTERN.test(precedingText) && /^[ :=-]*\d/.test(purpose.slice(endIndex));
+  return kind !== 'exchange' && (isListed || DEDUCTION_PATTERN.test(precedingText));
+}
+
 export function readCredit(row: ClassifiableRow, text: RowText, context: ClassificationContext): Credit {
   const ownerEvidence = identifyOwner(row, text.party, context.owner);
   const subject = findSubject(row, text);
   const credit = { row, text, context, ownerEvidence, subject };
   if (!namesOtherClass(subject)) return credit;
-  if (isFollowedByWork(text.purpose, subject)) return { ...credit, subject: { ...subject, kind: 'topic' } };
+  if (isFollowedByWork(text.purpose, subject) || isDeduction(text.purpose, subject))
+    return { ...credit, subject: { ...subject, kind: 'topic' } };
   // Formal words and the owner's name can also precede the subject of a credit.
   const isLeading = subject.isLeading || !hasUnexplainedWord(credit, text.purpose.slice(0, subject.index));
   return { ...credit, subject: { ...subject, isLeading } };
@@ -75,7 +85,7 @@ export function removeGoal(details: string): string {
  * The words that may name goods, work or a customer. No list can hold all of those, while a transfer, a deal or a loan
  * is worded in few words. So any word counts that is neither formal nor a name of the payer or the owner.
  */
-function listUnexplainedWords(credit: Credit, details: string): string[] {
+export function listUnexplainedWords(credit: Credit, details = getDetails(credit)): string[] {
   const nameWords = [...credit.text.nameWords, ...parsePartyName(credit.context.owner.name).words];
   return splitWords(details.replace(PRODUCT_NAME_PATTERN, ' ').replace(NUMBER_LETTERS_PATTERN, ' ')).filter(
     (word) => !isFormalWord(word) && !isWordOfName(word, nameWords),

@@ -3,7 +3,9 @@ import { parsePartyName, type PartyName } from './parsePartyName';
 import type { ClassifiableRow } from './types';
 
 /** A card statement can name the payer in its caption alone. */
-export const SENDER_CAPTION_PATTERN = /^(?:(?:Від|От|From): |Від [А-ЯІЇЄҐ]).+/;
+export const SENDER_CAPTION_PATTERN = /^(?:(?:В[іi]д|В[ІI]Д|От|From): |Від [А-ЯІЇЄҐ]).+/;
+/** What remains of such a caption, before the payer's comment, once the name is removed. */
+const SENDER_PREFIX_PATTERN = /^від: \.[. ]*/;
 
 /** After a number, the sign is a percentage. */
 const INTEREST_SIGN_PATTERN = /%(?<!\d ?%)%?/;
@@ -46,7 +48,9 @@ export function readRowText(row: Pick<ClassifiableRow, 'counterparty' | 'descrip
   const description = foldText(row.description);
   const isCaption = !party.isCompany && (!description || description.startsWith(party.foldedText));
   // A bank can put the start of its caption in the counterparty field, so a caption keeps that text.
-  const purpose = isCaption ? description || party.foldedText : description.replace(party.foldedText, '.');
+  const purpose = isCaption
+    ? description || party.foldedText
+    : description.replace(party.foldedText, '.').replace(SENDER_PREFIX_PATTERN, '');
   const nameWords = purpose === party.foldedText ? listCaptionNameWords(party) : party.words;
   return { party, description, nameWords, purpose: normalizePurpose(purpose), isCaption };
 }

@@ -2,16 +2,18 @@ import { HOME_CURRENCY } from '../money';
 import { findBudgetCodeInName } from '../payments/budgetCodes';
 import { isTreasuryIban } from '../payments/getBudgetCode';
 import { findSubject } from './findSubject';
+import { isIntroductoryWord } from './formalWords';
 import { hasTaxCounterparty } from './hasTaxCounterparty';
 import { hasClientAccount } from './identifyOwner';
 import { createPhrasePattern } from './phrasePatterns';
-import { DOUBTFUL_INCOME, hasUnexplainedWord, type Credit, type CreditRule } from './readCredit';
+import { DOUBTFUL_INCOME, hasUnexplainedWord, listUnexplainedWords, type Credit, type CreditRule } from './readCredit';
 import { readRowText, SENDER_CAPTION_PATTERN } from './readRowText';
 import { isReversal } from './reversals';
 import type { Classification } from './types';
 import {
   AMBIGUOUS_PHRASES,
   CANCELLATION_CAPTION_PHRASES,
+  CONTRACT_PHRASES,
   EXPLAINED_REFUND_PHRASES,
   LATE_PAYMENT_PHRASES,
   OWN_PURCHASE_PHRASES,
@@ -19,11 +21,13 @@ import {
   PRICE_REFUND_PHRASES,
   SALE_PHRASES,
   TAX_REFUND_PHRASES,
+  WITHHOLDING_PHRASES,
 } from './vocabulary';
 import { splitWords } from './words';
 
 const AMBIGUOUS_PATTERN = createPhrasePattern(AMBIGUOUS_PHRASES);
 const CANCELLATION_CAPTION_PATTERN = createPhrasePattern(CANCELLATION_CAPTION_PHRASES);
+const CONTRACT_PATTERN = createPhrasePattern(CONTRACT_PHRASES);
 const EXPLAINED_REFUND_PATTERN = createPhrasePattern(EXPLAINED_REFUND_PHRASES);
 const LATE_PAYMENT_PATTERN = createPhrasePattern(LATE_PAYMENT_PHRASES);
 const OWN_PURCHASE_PATTERN = createPhrasePattern(OWN_PURCHASE_PHRASES);
@@ -31,6 +35,9 @@ const OWN_SALE_PATTERN = createPhrasePattern(OWN_SALE_PHRASES);
 const PRICE_REFUND_PATTERN = createPhrasePattern(PRICE_REFUND_PHRASES);
 const SALE_PATTERN = createPhrasePattern(SALE_PHRASES);
 const TAX_REFUND_PATTERN = createPhrasePattern(TAX_REFUND_PHRASES);
+const WITHHOLDING_PATTERN = createPhrasePattern(WITHHOLDING_PHRASES);
+/** A bank passes on its customers' payments under its own name, and only they name goods. */
+const REFUND_OBJECT_PATTERN = /(?: за|^refund) \S+/g;
 
 /** The tax service and the Treasury also buy goods and services, so the payer alone decides nothing. */
 export const classifyTreasuryRefund: CreditRule = (credit) => {
@@ -44,7 +51,7 @@ export const classifyTreasuryRefund: CreditRule = (credit) => {
     ? (isWordedAsRefund && EXPLAINED_REFUND_PATTERN.test(text.purpose)) ||
       (isFromTaxAccount && text.purpose.startsWith('поверн'))
     : isFromTaxAccount || TAX_REFUND_PATTERN.test(text.purpose);
-  if (!isRefund) return DOUBTFUL_INCOME;
+  if (!isRefund || CONTRACT_PATTERN.test(text.purpose)) return DOUBTFUL_INCOME;
   return { klass: 'refund', reason: 'treasuryRefund', needsReview: !isWordedAsRefund };
 };
 
@@ -64,10 +71,14 @@ export const classifyReversal: CreditRule = (credit) => {
   return { klass: 'refund', reason: 'matchingDebit', needsReview: subject?.kind !== 'refund' };
 };
 
-/** A client can type the same words, but only a bank's caption of a card payment repeats the counterparty's name. */
-function isMerchantCaption({ row, text: { party, description } }: Credit): boolean {
+/** A client can type the same words, but only a bank's caption of a card payment goes on with the merchant's name. */
+function isMerchantCaption(credit: Credit): boolean {
+  const { row, text } = credit;
   if (SENDER_CAPTION_PATTERN.test(row.description) || hasClientAccount(row)) return false;
-  return party.words.length === 0 || splitWords(description).includes(party.words[0]);
+  if (text.nameWords.length > 0) return splitWords(text.description).includes(text.nameWords[0]);
+  const [word] = listUnexplainedWords(credit);
+  const isCommonNoun = word !== undefined && !/[a-z]/.test(word) && row.description.includes(word);
+  return !isCommonNoun;
 }
 
 export const classifyCancellationCaption: CreditRule = (credit) => {
@@ -87,9 +98,12 @@ export const classifyCancellationCaption: CreditRule = (credit) => {
 function concernsOwnPurchase(credit: Credit): boolean {
   const { purpose, party } = credit.text;
   const isFromBusiness = party.isCompany || party.foldedText.includes('фоп') || credit.row.currency !== HOME_CURRENCY;
+  const nouns = listUnexplainedWords(credit).filter((word) => !isIntroductoryWord(word));
+  // Any word beyond the name of the goods could say that the owner bought them for this client.
+  const namesGoodsOnly = PRICE_REFUND_PATTERN.test(purpose) && nouns.length <= 1;
   return (
-    party.isBank ||
-    (isFromBusiness && PRICE_REFUND_PATTERN.test(purpose)) ||
+    (party.isBank && !hasUnexplainedWord(credit, purpose.match(REFUND_OBJECT_PATTERN)?.join() ?? '')) ||
+    (isFromBusiness && namesGoodsOnly) ||
     OWN_PURCHASE_PATTERN.test(purpose) ||
     isMerchantCaption(credit)
   );
@@ -98,11 +112,14 @@ function concernsOwnPurchase(credit: Credit): boolean {
 export const classifyRefundWording: CreditRule = (credit) => {
   const { subject } = credit;
   const { purpose, party } = credit.text;
-  if (subject?.kind !== 'refund') return undefined;
+  // From a bank these words move the owner's savings, but a landlord returns a security deposit.
+  const isSecurityDeposit =
+    subject?.kind === 'ownAccount' && !party.isBank && purpose.startsWith('повернення депозиту');
+  if (!(subject?.kind === 'refund' || isSecurityDeposit) || LATE_PAYMENT_PATTERN.test(purpose)) return undefined;
   const isExplained = EXPLAINED_REFUND_PATTERN.test(purpose);
   const refund: Classification = { klass: 'refund', reason: 'refundWording', needsReview: !isExplained };
   if (isExplained && party.isBank) return refund;
-  if (!subject.isLeading || LATE_PAYMENT_PATTERN.test(purpose)) return undefined;
+  if (!subject.isLeading || WITHHOLDING_PATTERN.test(purpose)) return undefined;
   if (!isExplained && (party.isPaymentProcessor || OWN_SALE_PATTERN.test(purpose))) return undefined;
   return concernsOwnPurchase(credit) || !hasUnexplainedWord(credit) ? refund : undefined;
 };

@@ -1,7 +1,7 @@
 // The Ukrainian, Russian and English phrases of payment purposes. `createPhraseFinder` defines the syntax.
 
 const CURRENCY_NOUN =
-  '(валют(а|и|у|і|ою|ы|е)?|валю|валютн* (виручк*|выручк*|кошт*|средств*|надходж*|цінност*|операц*|рах*|ринк*)|вал|ів|[іи]нвал(ют*)?|currency|fcy|fx|usd|eur|euros?|dollars?|gbp|pln|chf|cad|долл?|долар*|доллар*|євро|евро|фунт*|злот*|франк(ів|и|ов))';
+  '(валют(а|и|у|і|ою|ы|е)?|валю|валютн* (виручк*|выручк*|кошт*|средств*|надходж*|цінност*|операц*|рах*|ринк*)|вал|ів|вкв|скв|[іи]нвал(ют*)?|currency|fcy|fx|usd|eur|euros?|dollars?|gbp|pln|chf|cad|долл?|долар*|доллар*|євро|евро|фунт*|злот*|франк(ів|и|ов))';
 const FOREIGN_CURRENCY = `(([іи]н|іноз*|иностр*|безгот*|безнал*|кошт*|[ву]( сумі)?|foreign) ){0,3}${CURRENCY_NOUN}`;
 const FOREIGN_ACCOUNT = '(доларов*|євров*|валютн*|долларов*|usd|eur) (рах*|сч[её]т*|карт*|account)';
 const HOME_ACCOUNT = '(гривнев*|гривен*|uah|hryvnia) (рах*|сч[её]т*|карт*|account)';
@@ -13,7 +13,7 @@ const LOAN =
 const LOAN_CONTRACT = `(кред(итн*|ит)? (${CONTRACT}|кошт*|транш*|лін*|лім*|заборг*|средств*|лини*|лимит*)|(?<=(по|за|зг*) )кд|credit (line|facility|repayment)|${CONTRACT} ((про|надання|безвідс*|безпроц*|поворотн*|беспроц*|${ADJECTIVE}) ){0,3}${LOAN})`;
 const DEBT_BY_RECEIPT = '(борг*|долг*|кошт*) (за|по|зг*) р[оа][зс]писк*';
 const LOAN_ACTION =
-  '((авто)?погаш*|погас*|закритт*|відда[юв]|отда[юл]|оказан*|[ос]плат*|опл|надан*|видач*|выдач*|предоставлен*|отриман*)';
+  '((авто)?погаш*|погас*|закритт*|відда[юв]|отда[юл]|оказан*|[ос]плат*|опл|надан*|видач*|вибірк*|выдач*|предоставлен*|отриман*)';
 const AID = '((фін)?доп(ом*| г[аиу])?|(фин)?пом(ощ*)?|dopomo*)';
 const REPAYABLE = '(повор*|пов|зворотн*|возвратн*|возвр|povorotn*)';
 const REFUND = '(пов(ерн*|ерта*|рен*|ен+ення|ерен+я|ер| ня)?|возвр*|вернул*|povern*|vozvrat)';
@@ -23,7 +23,7 @@ const CANCELLATION = '(скасуван*|відмін[аи]|анулюван*|о
 const OPERATION = '(операц*|покупк*|плат*|переказ*|перевод*|тран[сз]акц*|оплат*|списан*|авторизац*)';
 
 /** Follows a noun that stands alone, so that `кредит згідно договору` matches and `кредит плюс` does not. */
-const NO_FURTHER_NOUN = `(?=$|\\s?[.,:;/()№#"«\\d]|\\s[-–—]| ($|(за|по|від|от|на|для|до|зг|згід*|согл*|відп|відповідно|дог|догов*|у|в|з|із|без|через|банком|продавцем|постачальником|отримувачем|*ed|строком|терміном|сроком|фоп|засновник*|працівник*|due|of|for|from|to|under|per|as|acc*|ref|no|id)( |$)))`;
+const NO_FURTHER_NOUN = `(?=$|\\s?[.,:;/()№#"«\\d]|\\s[-–—]| ($|(за|по|від|от|на|для|до|зг|згід*|согл*|відп|відповідно|дог|догов*|у|в|з|із|без|через|банком|продавцем|постачальником|отримувачем|*ed|строком|терміном|сроком|фоп|засновник*|працівник*|члену|due|of|for|from|to|under|per|as|acc*|ref|no|id)( |$)))`;
 
 /** What follows one of these is the topic of some work, as in `стаття про кредити`. */
 export const TOPIC_WORDS = ['про|щодо|стосовно|питан*|тему|вопрос*|about|regarding'];
@@ -33,9 +33,8 @@ export const INTRODUCTORY_WORDS = [
   'перерах*|зарах*|нарах*|переказ*|(авто)?спис*|переміщ*|перемещ*|надходж*|надан*|видач*|виплат*|отриман*|виведен*|внес*|поповнен*|утриман*',
   'розрахун*|бізнес|здійснен*|проведен*|виконан*|погаш*|відшкодуван*|фінансуван*|доручен*|скасован*|розірван*|коригуван*|корректировк*|booking|order|ticket',
   'пополнен*|выдач*|перечисл*|зачисл*|перевод*|предоставл*|выплат*|поступл*|получен*|плат[іе]ж*|переплат*|використан*|резерв*|операц*',
-  'кошт(и|ів|ами)?|грош*|средств*|сумм?[аиы]|грив(н*|ен*)?|грн?|uah|[еэ]кв|[еэ]кв[іи]в*|транш*|частин[аи]|решт[аи]|залиш*|клієнт*|фоп|фін|фин',
-  // Adjectives, by their endings.
-  '*([^аеиіоуя\\s]н|ов|ськ)(ий|ій|а|е|і|у|ого|ої|их|ый|ая|ое|ые|ой|ых)|*(ed|al|ary|ly)|частк*|безвідс*|безпроц*|беспроц*|(перш|друг|трет)(ий|ій|а|я)',
+  'кошт(и|ів|ами)?|грош*|средств*|сумм?[аиы]|грив(н*|ен*)?|грн?|uah|[еэ]кв|[еэ]кв[іи]в*|транш*|частин[аи]|решт[аи]|залиш*|кл[іи][єе]нт*|фоп|фін|фин',
+  'частк*|безвідс*|безпроц*|беспроц*|(перш|друг|трет)(ий|ій|а|я)',
   'згідно|зг|согласно|за|по|від|от|для|на|з|до|[ву]|рахун(ок|ку)|кредитуван*|дог|догов*|заяв*|лист(а|у|ом)?',
   'customer|client|shareholder|narr|rfb|roc|full|transfer|payment|card|purchase|merchant|proceeds|funds|from|of|for|under|the',
 ];
@@ -53,7 +52,14 @@ export const TRANSFER_PHRASES = [
 
 /** Starts the owner's own comment on a transfer. */
 export const TOP_UP_PHRASES = [
-  '^(поповн|пополн|внес|взнос|поверн|возвр|перекид|перекин)*|^(перерах*|переказ|перевод) (кошт*|залишк*|средств)',
+  '^(поповн|пополн|внес|взнос|поверн|возвр|перекид|перекин|перенес|підкріпл|докин|закин)*|^(перерах*|переказ|перевод) (кошт*|залишк*|средств)',
+];
+
+export const CONTRACT_PHRASES = ['дог|догов*|контракт*'];
+
+/** Precedes what a settlement takes off the sales. */
+export const DEDUCTION_PHRASES = [
+  '[ув]рахуван*|вирах*|м[іи]нус(ом)?|вычетом|уч[её]том|продаж(і|ів)|оборот(у|и)?|less|net of',
 ];
 
 export const SETTLEMENT_PHRASES = [
@@ -105,7 +111,7 @@ export const SALE_PHRASES = [
   ...TRADE_PHRASES,
 ];
 
-const PLATFORM_NAMES = 'payoneer|пайон[іе]+р*|(transfer)?wise|paypal|upwork|deel|fiverr|stripe|etsy';
+const PLATFORM_NAMES = 'payoneer|п[ае]йон[іиеє]+р*|(transfer)?wise|paypal|upwork|deel|fiverr|stripe|etsy';
 
 /** Names an intermediary that holds customers' money and pays it out. */
 export const PAYOUT_PHRASES = [PLATFORM_NAMES, ...SETTLEMENT_PHRASES];
@@ -119,7 +125,8 @@ export const FOREIGN_RECEIPT_PHRASES = ['swift|свіфт|розподільч*'
 /** Formal words that a receipt from somebody else has, and a transfer to oneself does not. */
 export const RECEIPT_PHRASES = [
   ...FOREIGN_RECEIPT_PHRASES,
-  'дог|догов*|реєстр*|(за|по) (операц*|тран[сз]акц*)|платеж(і|ів|ами?|ах)|відшкодуван*|покритт*|покупк*|прода*|реалізац*|(від|от) (кл[іи][єе]нт|фіз|юр|ос[оі]б|трет|платник|абонент|учасник|тов)*|client|customer|merchant',
+  ...CONTRACT_PHRASES,
+  'реєстр*|(за|по) (операц*|тран[сз]акц*)|платеж(і|ів|ами?|ах)|відшкодуван*|покритт*|покупк*|прода*|реалізац*|(від|от) (кл[іи][єе]нт|фіз|юр|ос[оі]б|трет|платник|абонент|учасник|тов)*|client|customer|merchant|booking|order|ticket|purchase|proceeds|sales?',
   'курси?|плат[ау]|орендн*|(членськ|вступн|паушальн|організаційн|ліцензійн)*|виплат*(?! (дох|прибут|вклад|депозит|підприєм))',
 ];
 
@@ -181,10 +188,11 @@ export const LOAN_PHRASES = [
   `(${REFUND}|погаш*) (частин* |${ADJECTIVE} ){0,2}(ф[іи]н* ${AID}|фіндоп*|финпом*|б?пфд|${DEBT_BY_RECEIPT})`,
   `(${REFUND}|${LOAN_ACTION}) ((за|по|зг*|согл*|[зву]|част*|транш*|тіла|тела|осн*|борг*|долг*|заборг*|задолж*|сум*|кошт*|внеск*|платеж*|средств*|безвідс*|${ADJECTIVE}) ){0,5}(${LOAN_CONTRACT}|${LOAN})`,
   LOAN_CONTRACT,
+  '^позика',
   `(безвідс*|безпроц*|беспроц*) ${LOAN}`,
   `(видач*|надан*|погаш*) транш*|т[іе]л[оа] ${LOAN}|погаш* (тіла|тела)|транш* кредит*`,
   `(${LOAN}|(interest free |(short|long) term |business )?loan)${NO_FURTHER_NOUN}`,
-  '((short|long) term )?loan (disburs*|repay*|return|agr*|contract|principal|tranche|drawdown|proceeds|instal*)',
+  '(interest free |(short|long) term )?loan (disburs*|repay*|return|agr*|contract|principal|tranche|drawdown|proceeds|instal*)',
   '(repayment|disbursement|return|refund|provision|granting) of (the |a )?loan',
 ];
 
@@ -209,16 +217,16 @@ export const EXPLAINED_REFUND_PHRASES = [
   `${OPERATION} (відхилено|скасовано|повернуто|повернено|не виконано|отклон[её]н|возвращ[её]н)`,
   '(помилков*|надмір*|зайво|ошибочн*|излишне) (отриман*|зарах*|перерах*|сплач*|полученн*|перечисл*|уплач*)',
   'не (зараховано|зачислено)|^відхилено',
-  'реверс операц*|рефанд|money back|purchase return|(відшкодуван*|перерах*) переплати|retn|rejt',
+  'реверс операц*|рефанд|money back|purchase return|(відшкодуван*|перерах*) (переплати|(помилково|зайво|надмір*) (списан*|сплачен*))|retn|rejt',
   `(reversal|chargeback|credit note)${NO_FURTHER_NOUN}`,
   'сторно|сторнуван*|чарджбек|credit voucher|(payment|transaction) (reversed|rejected)',
 ];
 
 /** Shows that a credit worded as a refund settles the owner's own sale. */
 export const OWN_SALE_PHRASES = [
-  'борг*|заборг*|долг*|задолж*|прострочен*',
+  'борг*|заборг*|долг*|задолж*|прострочен* (плат*|оплат*|сум*)',
   // The owner's role in a sale, and its document.
-  '(торговц|продавц|виконавц|орендодавц)[юя]|(підрядник|відправник|постачальник|перевізник|мерчант)у|акт(у|а|ом)?(?! (звірк|сверк|взаємо|поверн|рекламац))',
+  '(торговц|продавц|виконавц|орендодавц)[юя]|(підрядник|відправник|постачальник|перевізник|мерчант)у|акт(у|а|ом)?(?! (звірк|сверк|взаємо|поверн|рекламац|про))',
   '(?<!не )(надан|виконан|поставлен|доставлен|відвантажен|реалізован|продан|проведен|виготовлен|отриман)(ий|і|у|е) (* )?(товар*|послуг*|робот*|продукц*|вантаж*|замовлен*|занятт*|урок*)|(оказанн|выполненн)* (услуг*|работ*)|(services|work) (rendered|provided|performed)',
   ...SETTLEMENT_PHRASES,
 ];
@@ -226,8 +234,12 @@ export const OWN_SALE_PHRASES = [
 /** A client pays what they held back, underpaid or failed to send, or the owner's costs. Any cause leaves it income. */
 export const LATE_PAYMENT_PHRASES = [
   'винагород*|неустойк*|доплат*|недоплат*|недоплач*|(?<!отриман* )повторн(а|ий|е)|повторно(?! (сплач|перерах|отриман|зарах|списан))|надсила*',
-  '(утриман*|удержан*)(?! (коміс|комисс))|резерв(у|ів)?|витрат*|витрач*|расход*|відряджен*|командиров*|expenses?|costs|travel|(bank|wire|transfer) (fees?|charges)|resent|resend*|withheld|retention|reserve|dispute|chargeback (reversal|reversed|won)',
+  '(сплачен|оплачен|придбан|куплен|закуплен)* (виконавцем|підрядником|орендодавцем|перевізником|агентом)',
+  'резерв(у|ів)?|витрат*|витрач*|расход*|відряджен*|командиров*|expenses?|costs|travel|(?<!less )(bank|wire|transfer) (fees?|charges)|resent|resend*|withheld|retention|reserve|dispute|chargeback (reversal|reversed|won)',
 ];
+
+/** A bank withholds its fee, while a client withholds a part of the price. */
+export const WITHHOLDING_PHRASES = ['(утриман*|удержан*)(?! (коміс|комисс))'];
 
 /** Shows that a refund concerns the owner's own purchase: it names what went wrong, or money that a buyer pays ahead. */
 export const OWN_PURCHASE_PHRASES = [
@@ -235,8 +247,9 @@ export const OWN_PURCHASE_PHRASES = [
   'не( )?(до)?(надан*|постав*|викон*|якіс*|відповід*|отрим*|достав*|відбу*|відвантаж*|належн*|збіга*|співпад*|підійш*|оказан*|качеств*)',
   "брак*|дефект*|пошкодж*|скасов*|скасуван*|відмін*|отмен*|відмов*|отказ*|розірв*|расторж*|припинен*|відсутн*|немає|повернут(ий|і)|повернен(ий|і)|возвращ*|двічі|двойн*|закрит*|заблок*|нез'ясован*|зв'язку|связи",
   '(перед|пред)о?плат*|попередн* оплат*|аванс*|завдат*|застав*|залог*|забезпечен*|депозит*|внеск*|гарантійн* плат*|коміс*|комисс*|премії|підписк*|абонплат*',
-  'сплачен*|оплачен*|покупк*|(за|по) (товар*|замовлен*|заказ*)|на повернення|квит(ок|к[аиі]в?)|билет*|брон*|чек*|звірк*|сверк*|претензі*|рекламаці*|реквізит*|лист(а|у|ом)?',
-  'unused|cancel*|duplicate*|overpa*|prepay*|deposit|invalid|incorrect|unknown|closed|unable|damaged|defective|returned|order|subscription|purchase|ticket|booking|refund (of payment|for invoice)',
+  'покупк*|(за|по) (товар*|замовлен*|заказ*)|на повернення|квит(ок|к[аиі]в?)|билет*|брон*|чек*|звірк*|сверк*|претензі*|рекламаці*|реквізит*|лист(а|у|ом)?',
+  'заяв(а|и|і|ою)|заявлени*|гаранті(ї|єю)|пересорт*|нестач*|не (?!передб|нарах)*(но|то|ли|ло|ся|сь)|покупц[юя]|абоненту|орендарю|замовнику|пасажиру',
+  'unused|cancel*|duplicate*|twice|mistake|error|overpa*|prepay*|deposit|invalid|incorrect|unknown|closed|unable|short*|damaged|defective|returned|order|subscription|purchase|ticket|booking|refund (of payment|for invoice)',
 ];
 
 /** A business words the return of a price so. A private customer also «returns money» for goods that they owe for. */
@@ -247,7 +260,7 @@ export const PRICE_REFUND_PHRASES = [
 export const REFUND_PHRASES = [
   ...EXPLAINED_REFUND_PHRASES,
   ...CANCELLATION_CAPTION_PHRASES,
-  `${REFUND} ((част*|залишк*|остатк*|ден|гарант*|раніше|ранее|двічі|повторно|${ADJECTIVE}) ){0,3}(д( )?[кс]|замовлен*|заказ*|абонплат*|брон*|кош*|kosht*|замовник*|депозит*|задатк*|залог*|перевод*|грош*|средств*|денег|сум*|плат*|оплат*|(перед|пред)о?плат*|аванс*|товар*(?! (* ){0,4}(доставк|перевез|відправник))|покупк*|переказ*|завдатк*|вартост*|стоимост*|різниц*|застав*|забезпечен*|внеск*|коміс*|комисс*|квитк*|билет*|покупц*|покупател*|кл[іи][єе]нт(у|ам|ці|ке|ові))`,
+  `${REFUND} ((част*|залишк*|остатк*|ден|гарант*|раніше|ранее|двічі|повторно|${ADJECTIVE}) ){0,3}(д( )?[кс]|замовлен*|заказ*|абонплат*|залишку|брон*|кош*|kosht*|замовник*|депозит*|задатк*|залог*|перевод*|грош*|средств*|денег|сум*|плат*|оплат*|(перед|пред)о?плат*|аванс*|товар*(?! (* ){0,4}(доставк|перевез|відправник))|покупк*|переказ*|завдатк*|вартост*|стоимост*|різниц*|застав*|забезпечен*|внеск*|коміс*|комисс*|квитк*|билет*|покупц*|покупател*|кл[іи][єе]нт(у|ам|ці|ке|ові))`,
   '((відшкодуван*|компенсац*) ((кошт*|вартост*|клієнт*|покупц*) ){0,2}|кошт* |^)за (повернут*|повернени*|бракован*|неякісн*|ненадан*)',
   `(поверн(ен+я|уто|ено)?|повертаємо|повертаю|возврат|povernen*|refund(ed)?)${NO_FURTHER_NOUN}`,
   // An acquirer starts every row with its mark and the merchant's number.
@@ -299,7 +312,7 @@ export const OWN_ACCOUNT_PHRASES = [
 
 /** A client's transfer can carry the same words, so a credit needs the owner's name as well. */
 export const OWN_FUNDS_PHRASES = [
-  '(власн*|особист*) кошт*|(собственн*|личн*) средств*|(own|personal) (funds|money)|^на рахунок фоп$',
+  '(власн*|особист*) кошт*|(собственн*|личн*) средств*|(own|personal) (funds|money)|^на рахунок фоп( без пдв)?(?=\\.?$)',
   'з рахунку [ву] іншому банку',
   '^(поповнення|(часткове )?зняття( з)?|виплата) банки|^поповнення(?=\\s«)|^округлення балансу',
 ];
@@ -321,6 +334,6 @@ export const EXCHANGE_ACCOUNT_PHRASES = [`(продаж*|купівл*) (uah|${F
 
 /** Counterparty names without the word «банк» under which a bank posts its own operations. */
 export const BANK_PHRASES = [
-  'пумб|pumb|fuib|райф*|raiffeisen|аваль|приват|privat|ощад|mono|monobank|моно|укрсиб|агріколь|agricole',
+  'акб|аб південний|пумб|pumb|fuib|райф*|raiffeisen|аваль|приват|privat|ощад|mono|monobank|моно|укрсиб|агріколь|agricole',
   ...EXCHANGE_ACCOUNT_PHRASES,
 ];
