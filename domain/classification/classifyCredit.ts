@@ -14,7 +14,7 @@ import {
   classifyTreasuryRefund,
 } from './refundRules';
 import type { ClassifiableRow, Classification, ClassificationContext } from './types';
-import { AMBIGUOUS_PHRASES, CASH_DEPOSIT_PHRASES, TRADE_PHRASES } from './vocabulary';
+import { AMBIGUOUS_PHRASES, CASH_DEPOSIT_PHRASES, TRADE_PHRASES } from './vocabulary/income';
 
 const AMBIGUOUS_PATTERN = createPhrasePattern(AMBIGUOUS_PHRASES);
 const CASH_DEPOSIT_PATTERN = createPhrasePattern(CASH_DEPOSIT_PHRASES);

@@ -7,7 +7,7 @@ import { isExchange } from './isExchange';
 import { createPhrasePattern } from './phrasePatterns';
 import type { RowText } from './readRowText';
 import type { ClassifiableRow, Classification, ClassificationContext } from './types';
-import { OWN_FUNDS_PHRASES } from './vocabulary';
+import { OWN_FUNDS_PHRASES } from './vocabulary/ownTransfer';
 
 const OWN_FUNDS_PATTERN = createPhrasePattern(OWN_FUNDS_PHRASES);
 

@@ -3,7 +3,9 @@ import { hasClientAccount } from './identifyOwner';
 import { isExchange, isExchangeAccount } from './isExchange';
 import { createPhrasePattern } from './phrasePatterns';
 import { hasUnexplainedWord, type Credit, type CreditRule } from './readCredit';
-import { EXCHANGE_WORDS, PAYOUT_PHRASES, POSTING_PHRASES } from './vocabulary';
+import { EXCHANGE_WORDS } from './vocabulary/exchange';
+import { POSTING_PHRASES } from './vocabulary/grammar';
+import { PAYOUT_PHRASES } from './vocabulary/income';
 
 const DETAIL_PATTERN = createPhrasePattern(EXCHANGE_WORDS.details);
 const PAYOUT_PATTERN = createPhrasePattern(PAYOUT_PHRASES);

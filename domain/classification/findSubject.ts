@@ -1,18 +1,16 @@
 import { HOME_CURRENCY } from '../money';
-import { isIntroductoryWord } from './formalWords';
+import { isIntroductoryWord } from './vocabulary/formalWords';
 import { createPhraseFinder, createPhrasePattern } from './phrasePatterns';
 import type { RowText } from './readRowText';
 import type { ClassifiableRow } from './types';
-import {
-  EXCHANGE_PHRASES,
-  FEE_PHRASES,
-  LOAN_PHRASES,
-  NON_TAXABLE_PHRASES,
-  OWN_ACCOUNT_PHRASES,
-  REFUND_PHRASES,
-  SALE_PHRASES,
-  TOPIC_WORDS,
-} from './vocabulary';
+import { FEE_PHRASES } from './vocabulary/banks';
+import { EXCHANGE_PHRASES } from './vocabulary/exchange';
+import { TOPIC_WORDS } from './vocabulary/grammar';
+import { SALE_PHRASES } from './vocabulary/income';
+import { LOAN_PHRASES } from './vocabulary/loan';
+import { NON_TAXABLE_PHRASES } from './vocabulary/nonTaxable';
+import { OWN_ACCOUNT_PHRASES } from './vocabulary/ownTransfer';
+import { REFUND_PHRASES } from './vocabulary/refund';
 import { splitWords } from './words';
 
 type SubjectKind = 'exchange' | 'nonTaxable' | 'loan' | 'ownAccount' | 'refund' | 'fee' | 'sale';

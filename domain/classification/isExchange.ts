@@ -6,14 +6,13 @@ import { createPhrasePattern } from './phrasePatterns';
 import type { RowText } from './readRowText';
 import type { ClassifiableRow } from './types';
 import {
-  CONTRACT_PHRASES,
   CURRENCY_PURCHASE_PHRASES,
   CURRENCY_SALE_PHRASES,
   EXCHANGE_ACCOUNT_PHRASES,
   EXCHANGE_WORDS,
-  FOREIGN_RECEIPT_PHRASES,
-  PURCHASE_OBJECT_PHRASES,
-} from './vocabulary';
+} from './vocabulary/exchange';
+import { CONTRACT_PHRASES } from './vocabulary/grammar';
+import { FOREIGN_RECEIPT_PHRASES, PURCHASE_OBJECT_PHRASES } from './vocabulary/income';
 
 const ACCOUNT_PATTERN = createPhrasePattern(EXCHANGE_ACCOUNT_PHRASES);
 const EITHER_DEAL_PATTERN = createPhrasePattern([...CURRENCY_SALE_PHRASES, ...CURRENCY_PURCHASE_PHRASES]);

@@ -1,14 +1,9 @@
 import { createPhrasePattern } from './phrasePatterns';
 import { getDetails, hasUnexplainedWord, namesThirdPerson, removeGoal, type CreditRule } from './readCredit';
 import type { RowText } from './readRowText';
-import {
-  CONTRACT_PHRASES,
-  CREDIT_PURCHASE_PHRASES,
-  POSTING_PHRASES,
-  PURCHASE_OBJECT_PHRASES,
-  REPAYABLE_AID_PHRASES,
-  TRADE_PHRASES,
-} from './vocabulary';
+import { CONTRACT_PHRASES, POSTING_PHRASES } from './vocabulary/grammar';
+import { PURCHASE_OBJECT_PHRASES, TRADE_PHRASES } from './vocabulary/income';
+import { CREDIT_PURCHASE_PHRASES, REPAYABLE_AID_PHRASES } from './vocabulary/loan';
 
 const CREDIT_PURCHASE_PATTERN = createPhrasePattern(CREDIT_PURCHASE_PHRASES);
 const LOAN_DOCUMENT_PATTERN = createPhrasePattern(['кред*|loan', ...CONTRACT_PHRASES]);

@@ -1,6 +1,9 @@
 import { createPhrasePattern } from './phrasePatterns';
 import { getDetails, hasUnexplainedWord, removeGoal, type Credit, type CreditRule } from './readCredit';
-import { INTEREST_PHRASES, POSTING_PHRASES, PRINCIPAL_PHRASES, TRADE_PHRASES } from './vocabulary';
+import { INTEREST_PHRASES } from './vocabulary/banks';
+import { POSTING_PHRASES } from './vocabulary/grammar';
+import { TRADE_PHRASES } from './vocabulary/income';
+import { PRINCIPAL_PHRASES } from './vocabulary/nonTaxable';
 
 /** After a number, the word is a share of a price. */
 const BARE_INTEREST_PATTERN = createPhrasePattern([`(?<!\\d\\s)(${INTEREST_PHRASES.join('|')})`]);

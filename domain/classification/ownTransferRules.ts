@@ -3,18 +3,15 @@ import { getAccountKind } from './accountKinds';
 import { hasClientAccount, isOwnAccount } from './identifyOwner';
 import { createPhrasePattern } from './phrasePatterns';
 import { getDetails, hasUnexplainedWord, removeGoal, type Credit, type CreditRule } from './readCredit';
+import { GOAL_PHRASES } from './vocabulary/grammar';
 import {
   EXPORT_PHRASES,
-  GOAL_PHRASES,
-  OWN_ACCOUNT_PHRASES,
-  OWN_FUNDS_PHRASES,
   PAYOUT_PHRASES,
   PURCHASE_OBJECT_PHRASES,
   RECEIPT_PHRASES,
   SALE_PHRASES,
-  TOP_UP_PHRASES,
-  TRANSFER_PHRASES,
-} from './vocabulary';
+} from './vocabulary/income';
+import { OWN_ACCOUNT_PHRASES, OWN_FUNDS_PHRASES, TOP_UP_PHRASES, TRANSFER_PHRASES } from './vocabulary/ownTransfer';
 
 const EXPORT_PATTERN = createPhrasePattern(EXPORT_PHRASES);
 const GOAL_PATTERN = createPhrasePattern(GOAL_PHRASES);

@@ -1,7 +1,8 @@
 import { memoize } from '../memoize';
 import { foldText } from '../text';
 import { createPhraseFinder, createPhrasePattern } from './phrasePatterns';
-import { BANK_PHRASES, SETTLEMENT_PHRASES } from './vocabulary';
+import { BANK_PHRASES } from './vocabulary/banks';
+import { SETTLEMENT_PHRASES } from './vocabulary/income';
 import { LETTERS, splitWords } from './words';
 
 const PERSON_TITLE_PHRASES = [

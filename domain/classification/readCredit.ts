@@ -1,13 +1,14 @@
 import { foldText } from '../text';
 import { findSubject, type Subject } from './findSubject';
-import { isFormalWord } from './formalWords';
+import { isFormalWord } from './vocabulary/formalWords';
 import { identifyOwner, type OwnerEvidence } from './identifyOwner';
 import { isWordOfName } from './matchOwnerName';
 import { parsePartyName } from './parsePartyName';
 import { createPhrasePattern } from './phrasePatterns';
 import type { RowText } from './readRowText';
 import type { ClassifiableRow, Classification, ClassificationContext } from './types';
-import { DEDUCTION_PHRASES, GOAL_PHRASES, WORK_PHRASES } from './vocabulary';
+import { GOAL_PHRASES } from './vocabulary/grammar';
+import { DEDUCTION_PHRASES, WORK_PHRASES } from './vocabulary/income';
 import { LETTERS, splitWords } from './words';
 
 const DEDUCTION_PATTERN = createPhrasePattern(DEDUCTION_PHRASES);

@@ -2,7 +2,7 @@ import { HOME_CURRENCY } from '../money';
 import { findBudgetCodeInName } from '../payments/budgetCodes';
 import { isTreasuryIban } from '../payments/getBudgetCode';
 import { findSubject } from './findSubject';
-import { isIntroductoryWord } from './formalWords';
+import { isIntroductoryWord } from './vocabulary/formalWords';
 import { hasTaxCounterparty } from './hasTaxCounterparty';
 import { hasClientAccount } from './identifyOwner';
 import { createPhrasePattern } from './phrasePatterns';
@@ -10,19 +10,18 @@ import { DOUBTFUL_INCOME, hasUnexplainedWord, listUnexplainedWords, type Credit,
 import { readRowText, SENDER_CAPTION_PATTERN } from './readRowText';
 import { isReversal } from './reversals';
 import type { Classification } from './types';
+import { CONTRACT_PHRASES } from './vocabulary/grammar';
+import { AMBIGUOUS_PHRASES, SALE_PHRASES } from './vocabulary/income';
 import {
-  AMBIGUOUS_PHRASES,
   CANCELLATION_CAPTION_PHRASES,
-  CONTRACT_PHRASES,
   EXPLAINED_REFUND_PHRASES,
   LATE_PAYMENT_PHRASES,
   OWN_PURCHASE_PHRASES,
   OWN_SALE_PHRASES,
   PRICE_REFUND_PHRASES,
-  SALE_PHRASES,
   TAX_REFUND_PHRASES,
   WITHHOLDING_PHRASES,
-} from './vocabulary';
+} from './vocabulary/refund';
 import { splitWords } from './words';
 
 const AMBIGUOUS_PATTERN = createPhrasePattern(AMBIGUOUS_PHRASES);

@@ -1,6 +1,6 @@
 import { createPhrasePattern } from '../classification/phrasePatterns';
 import type { RowText } from '../classification/readRowText';
-import { SETTLEMENT_PHRASES } from '../classification/vocabulary';
+import { SETTLEMENT_PHRASES } from '../classification/vocabulary/income';
 import { sumBy } from '../collections';
 import { multiplyAmount } from '../money';
 import {

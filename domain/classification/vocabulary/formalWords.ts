@@ -1,8 +1,10 @@
 // The closed vocabulary of payment paperwork. No word here names goods or work, so a stem must not cover one that does:
 // `карт*` would cover «картина», and `банк*` «банкет».
-import { memoize } from '../memoize';
-import { createPhrasePattern } from './phrasePatterns';
-import { EXCHANGE_WORDS, INTRODUCTORY_WORDS, BANK_PHRASES } from './vocabulary';
+import { memoize } from '../../memoize';
+import { createPhrasePattern } from '../phrasePatterns';
+import { BANK_PHRASES } from './banks';
+import { EXCHANGE_WORDS } from './exchange';
+import { INTRODUCTORY_WORDS } from './grammar';
 
 const FUNCTION_WORDS = [
   "без|через|після|при|про|між|під|або|які|яка|який|щодо|тому|числі|раніше|ранее|после|между|том|числе|зв'?язку|язку|связи|метою|інш*|друг(ой|ом|ого)",

@@ -1,0 +1,54 @@
+import { NO_FURTHER_NOUN } from './grammar';
+
+const CURRENCY_NOUN =
+  '(валют(а|и|у|і|ою|ы|е)?|валю|валютн* (виручк*|выручк*|кошт*|средств*|надходж*|цінност*|операц*|рах*|ринк*)|вал|ів|вкв|скв|[іи]нвал(ют*)?|currency|fcy|fx|usd|eur|euros?|dollars?|gbp|pln|chf|cad|долл?|долар*|доллар*|євро|евро|фунт*|злот*|франк(ів|и|ов))';
+const FOREIGN_CURRENCY = `(([іи]н|іноз*|иностр*|безгот*|безнал*|кошт*|[ву]( сумі)?|foreign) ){0,3}${CURRENCY_NOUN}`;
+const FOREIGN_ACCOUNT = '(доларов*|євров*|валютн*|долларов*|usd|eur) (рах*|сч[её]т*|карт*|account)';
+const HOME_ACCOUNT = '(гривнев*|гривен*|uah|hryvnia) (рах*|сч[её]т*|карт*|account)';
+
+/** `оплата за продану валюту` starts like a sale of goods. */
+const PAYMENT_FOR = '([ос]плат* (за )?)?';
+
+const CONVERSION_PHRASES = [
+  `(конверт(ац|ов|ув)*|конверс*|обмін*|обмен*) ((на|в|у) )?(${FOREIGN_CURRENCY}|гривн*)`,
+  `конвертац[іи][яї]( кошт*| средств|${NO_FURTHER_NOUN})|конверсійн* операц*|валютно обмінн*|валютн* (угод*|сделк*)|валютообм*|у?мвру?|м[іе]жбанк[уе]?|міжбанківськ* (валютн* )?ринк*`,
+  '(currency|fx|foreign) (exchange|conversion|deal|trade)|(spot|спот) (usd|eur|gbp|pln|chf|cad)',
+  `купівл* продаж* ${FOREIGN_CURRENCY}`,
+];
+export const CURRENCY_SALE_PHRASES = [
+  ...CONVERSION_PHRASES,
+  `${PAYMENT_FOR}((виручк*|выручк*) (* ){0,2}(від|от) (вільн* )?)?(обмін*|конвертац*|продаж*|продан*|прод|реалізац*|sale of) ${FOREIGN_CURRENCY}`,
+  '(currency|fx) sale|^продаж uah',
+];
+export const CURRENCY_PURCHASE_PHRASES = [
+  ...CONVERSION_PHRASES,
+  `${PAYMENT_FOR}(купівл*|куплен*|куп|придбан*|покупк*|приобретен*|purchase of) ${FOREIGN_CURRENCY}`,
+  'валют* (куплен*|придбан*)|(currency|fx) purchase',
+];
+
+/** A sale can only credit hryvnias or debit foreign currency, and a purchase the reverse. */
+export const EXCHANGE_PHRASES = {
+  homeCredit: [...CURRENCY_SALE_PHRASES, `(з|із|с|from) ${FOREIGN_ACCOUNT}`],
+  foreignDebit: [...CURRENCY_SALE_PHRASES, '(валют* )?(на|для) продаж*', `(на|to) ${HOME_ACCOUNT}`],
+  homeDebit: [...CURRENCY_PURCHASE_PHRASES, `(на|to) ${FOREIGN_ACCOUNT}`],
+  foreignCredit: [...CURRENCY_PURCHASE_PHRASES, `(з|із|с|from) ${HOME_ACCOUNT}`],
+};
+
+const CONVERSION_ACTIONS = 'конверт(ац|ов|ув)*|конверс*|[еэ]кв[іи]вал*|обмін*|обмен*|conver*|exchanged?|fx|forex';
+
+/** In a bank's own text, an action and a currency in any order name an exchange. */
+export const EXCHANGE_WORDS = {
+  saleActions: [
+    CONVERSION_ACTIONS,
+    'прод|прода*|реалізац*|(за|по) курс(ом|у)|(грн?|грив*) ([еэ]кв|за|покритт*)|sale|sold|sell',
+    // The same deal from the bank's side.
+    'викуп*|(купівл*|куплен*|придбан*|покупк*) (банком|грив*|(* )?у клієнт*)',
+  ],
+  purchaseActions: [CONVERSION_ACTIONS, 'куп|купівл*|куплен*|придбан*|buy|bought|(usd|eur) purchase$'],
+  currencies: [CURRENCY_NOUN],
+  /** What a bank states about a deal. */
+  details: ['курс*|rate|заяв*|у?мвру?|usd|eur|gbp|pln|chf|cad|валют[иы]|гривнев*|конверс*|конвертац*'],
+};
+
+/** Counterparty names of the internal accounts through which a bank exchanges currency. */
+export const EXCHANGE_ACCOUNT_PHRASES = [`(продаж*|купівл*) (uah|${FOREIGN_CURRENCY})`];
