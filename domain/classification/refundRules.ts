@@ -41,8 +41,9 @@ const REFUND_OBJECT_PATTERN = /(?: за|^refund) \S+/g;
 /** The tax service and the Treasury also buy goods and services, so the payer alone decides nothing. */
 export const classifyTreasuryRefund: CreditRule = (credit) => {
   const { row, text, subject } = credit;
+  if (subject?.isLeading && (subject.kind === 'sale' || subject.kind === 'nonTaxable')) return undefined;
   // The purpose is left out: an accountant's clients name taxes in theirs.
-  if (subject?.kind === 'sale' || subject?.kind === 'nonTaxable' || !hasTaxCounterparty(row, '')) return undefined;
+  if (!hasTaxCounterparty(row, '')) return undefined;
   const isWordedAsRefund = subject?.kind === 'refund' && subject.isLeading;
   const isFromTaxAccount =
     isTreasuryIban(row.counterpartyIban ?? '') || findBudgetCodeInName(row.counterparty) !== undefined;
