@@ -53,7 +53,7 @@ function readPbes2Part(parameters: DerNode, ciphertext: Uint8Array): EncryptedPa
   const decryptBytes = readCipher(cipherAlgorithm);
 
   return {
-    *decrypt(password) {
+    *decryptContent(password) {
       return decryptBytes(ciphertext, yield* derivePbkdf2Key(createMac(password), readOctets(salt), iterationCount));
     },
   };
@@ -63,7 +63,7 @@ function readPbes2Part(parameters: DerNode, ciphertext: Uint8Array): EncryptedPa
 function readLegacyPart(parameters: DerNode, body: Uint8Array): EncryptedPart {
   const [, ...padding] = getChildren(parameters).map(readOctets);
   return {
-    *decrypt(password) {
+    *decryptContent(password) {
       return decryptGostEcb(concatBytes(body, ...padding), yield* deriveLegacyKey(password));
     },
   };

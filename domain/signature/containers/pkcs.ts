@@ -75,7 +75,9 @@ function* decryptEntries(entries: Entry[], password: Uint8Array): Progressive<En
 
   const openedEntries: Entry[] = entries.filter((entry) => entry.type !== 'encrypted');
   for (const [index, { part, readEntries }] of encryptedEntries.entries()) {
-    const plaintext = parsePlaintext(yield* scaleProgress(part.decrypt(password), index, encryptedEntries.length));
+    const plaintext = parsePlaintext(
+      yield* scaleProgress(part.decryptContent(password), index, encryptedEntries.length),
+    );
     if (!plaintext) return undefined;
     openedEntries.push(...readEntries(plaintext));
   }

@@ -11,5 +11,5 @@ export interface ContainerContents {
 /** An encrypted part of a container. Building one validates its algorithms and needs no password. */
 export interface EncryptedPart {
   /** With a wrong password the result is random bytes. */
-  decrypt(password: Uint8Array): Progressive<Uint8Array>;
+  decryptContent(password: Uint8Array): Progressive<Uint8Array>;
 }
