@@ -8,6 +8,7 @@ export interface Variant {
   language: Language;
   viewport: { width: number; height: number };
   fontScale: number;
+  pixelRatio: number;
   /** Also saves each scrolling screen at its full height. */
   isFullHeight: boolean;
   outputDirectory: string;
@@ -51,7 +52,7 @@ export async function captureScreen(
   if (overflow > 0) {
     await page.setViewportSize({ ...viewport, height: Math.min(viewport.height + overflow, MAX_FULL_HEIGHT) });
     await page.waitForTimeout(ANIMATION_DURATION_MS);
-    await page.screenshot({ path: path.join(outputDirectory, `${name}.full.png`), scale: 'css' });
+    await page.screenshot({ path: path.join(outputDirectory, `${name}.full.png`) });
     await page.setViewportSize(viewport);
   }
   return { filePath, layoutFaults };

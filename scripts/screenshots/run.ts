@@ -1,5 +1,5 @@
 // Usage: npm run screenshots -- [FLOW...] [--width 320|390|430]... [--language uk|en]... [--font-scale 1.3]
-//                               [--full-height] [--skip-build] [--jobs COUNT]
+//                               [--pixel-ratio 1] [--full-height] [--skip-build] [--jobs COUNT]
 // Each file in flows/ exports runFlow(session). The run fails when a flow throws, the page logs an error or a
 // captured screen has a layout fault.
 import { readdirSync } from 'node:fs';
@@ -24,6 +24,7 @@ const { values: options, positionals } = parseArgs({
     width: { type: 'string', multiple: true, default: ['390'] },
     language: { type: 'string', multiple: true, default: ['uk'] },
     'font-scale': { type: 'string', default: '1' },
+    'pixel-ratio': { type: 'string', default: '2' },
     'full-height': { type: 'boolean', default: false },
     'skip-build': { type: 'boolean', default: false },
     jobs: { type: 'string', default: String(Math.min(availableParallelism(), MAX_DEFAULT_JOB_COUNT)) },
@@ -39,6 +40,7 @@ function listVariants(): Variant[] {
       language,
       fontScale,
       viewport: { width: Number(width), height: HEIGHT_BY_WIDTH[width] },
+      pixelRatio: Number(options['pixel-ratio']),
       isFullHeight: options['full-height'],
       outputDirectory: `screenshots/${language}-${width}${fontScale === 1 ? '' : `-x${fontScale}`}`,
     })),

@@ -10,7 +10,7 @@ type Role = Parameters<Page['getByRole']>[0];
 export async function openSession(browser: Browser, url: string, variant: Variant) {
   const page = await browser.newPage({
     viewport: variant.viewport,
-    deviceScaleFactor: 2,
+    deviceScaleFactor: variant.pixelRatio,
     timezoneId: 'Europe/Kyiv',
     permissions: ['clipboard-read', 'clipboard-write'],
   });

@@ -32,6 +32,12 @@ export async function runFlow({
   await captureScreen('home-group2');
   await setDate('2026-10-22');
   await captureScreen('home-overdue');
+  await setDate('2027-01-07');
+  await openScreen('PayrollMonth', { monthStart: '2026-12-01' });
+  await fillField(t('reports.payroll.paymentDate'), '05.01.2027');
+  await pressControl(t('common.save'));
+  await waitForToastToHide(t('common.saved'));
+  await captureScreen('home-advances-payroll');
 
   await setDate('2026-11-02');
   await loadDemo('empty');
