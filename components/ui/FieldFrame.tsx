@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { use, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes } from '@/constants/theme';
 import { AppText } from './AppText';
+import { FocusedErrorRefContext } from './FormScrollView';
 import { Stack } from './Stack';
 
 export interface FieldLabels {
@@ -11,19 +12,23 @@ export interface FieldLabels {
 }
 
 interface Props extends FieldLabels {
+  isFocused?: boolean;
   children: ReactNode;
 }
 
 /** The label above a form control, and its error and hint below. */
-export function FieldFrame({ label, hint, errorMessage, children }: Props) {
+export function FieldFrame({ label, hint, errorMessage, isFocused, children }: Props) {
+  const focusedErrorRef = use(FocusedErrorRefContext);
   return (
     <Stack gap="xs">
       <AppText color="secondary">{label}</AppText>
       {children}
       {errorMessage ? (
-        <AppText role="alert" variant="note" color="danger">
-          {errorMessage}
-        </AppText>
+        <View ref={isFocused ? focusedErrorRef : undefined} collapsable={false}>
+          <AppText role="alert" variant="note" color="danger">
+            {errorMessage}
+          </AppText>
+        </View>
       ) : null}
       {hint ? (
         <AppText variant="note" color="muted">

@@ -1,8 +1,9 @@
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { FormScrollView } from './FormScrollView';
 
 export interface ScreenLayoutProps {
   header: ReactNode;
@@ -41,9 +42,8 @@ export function ScreenLayout({
     <KeyboardAvoidingView behavior="padding" testID={testID} style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={[styles.column, styles.header]}>{header}</View>
       {isScrollable ? (
-        <ScrollView
+        <FormScrollView
           ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
           refreshControl={refreshControl}
           contentContainerStyle={[
@@ -53,7 +53,7 @@ export function ScreenLayout({
           ]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[styles.column, styles.fixedContent]}>{children}</View>
       )}

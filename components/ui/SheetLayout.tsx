@@ -1,10 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 
 export interface SheetProps {
@@ -13,6 +14,8 @@ export interface SheetProps {
   children: ReactNode;
   /** Pinned under the scrolling content. */
   footer?: ReactNode;
+  /** Keeps the top edge still while the content changes height. */
+  isFullHeight?: boolean;
   onClose: () => void;
 }
 
@@ -20,7 +23,7 @@ const SLIDE_DISTANCE = sizes.control;
 const SLIDE_DURATION_MS = 180;
 
 /** The scrim and panel shared by `BottomSheet` and `SheetScreen`. */
-export function SheetLayout({ title, subtitle, children, footer, onClose }: SheetProps) {
+export function SheetLayout({ title, subtitle, children, footer, isFullHeight, onClose }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(SLIDE_DISTANCE);
@@ -40,7 +43,7 @@ export function SheetLayout({ title, subtitle, children, footer, onClose }: Shee
       <Animated.View
         onAccessibilityEscape={onClose}
         testID="sheet"
-        style={[styles.panel, { paddingBottom: insets.bottom }, slideStyle]}
+        style={[styles.panel, isFullHeight && styles.fullHeight, { paddingBottom: insets.bottom }, slideStyle]}
       >
         <View style={styles.header}>
           <View style={styles.titles}>
@@ -55,9 +58,7 @@ export function SheetLayout({ title, subtitle, children, footer, onClose }: Shee
           </View>
           <IconButton icon="x" label={t('common.close')} onPress={onClose} />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
     </KeyboardAvoidingView>
@@ -80,6 +81,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.screen,
   },
+  fullHeight: { flexGrow: 1 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

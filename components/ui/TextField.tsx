@@ -33,7 +33,7 @@ export function TextField({
   const [isRevealed, setIsRevealed] = useState(false);
 
   return (
-    <FieldFrame label={label} hint={hint} errorMessage={errorMessage}>
+    <FieldFrame label={label} hint={hint} errorMessage={errorMessage} isFocused={isFocused}>
       <View style={[fieldStyles.box, isFocused && fieldStyles.focused, Boolean(errorMessage) && fieldStyles.invalid]}>
         <TextInput
           aria-label={label}
