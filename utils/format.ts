@@ -60,7 +60,9 @@ export function createDateFormats(language: Language) {
 
   /** `III квартал 2026` */
   const formatQuarter = ({ year, quarter }: Quarter) =>
-    language === 'uk' ? `${ROMAN_QUARTERS[quarter]}${NO_BREAK_SPACE}квартал ${year}` : `Q${quarter} ${year}`;
+    language === 'uk'
+      ? `${ROMAN_QUARTERS[quarter]}${NO_BREAK_SPACE}квартал${NO_BREAK_SPACE}${year}`
+      : `Q${quarter} ${year}`;
 
   /** `жовтень 2026` */
   const formatMonth = (date: IsoDate) => formatByPattern(date, 'LLLL yyyy');

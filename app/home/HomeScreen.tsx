@@ -57,8 +57,8 @@ export function HomeScreen() {
           <CompletenessNotices range={RULE_YEARS_RANGE} causes={['missingRates', 'unreviewed']} />
           <PermissionNotice permission="undetermined" />
         </Stack>
-        <Checklist />
         <PayrollPayments />
+        <Checklist />
         <FirstStatementCard />
       </Stack>
       <PeriodCard

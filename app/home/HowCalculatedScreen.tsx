@@ -14,6 +14,7 @@ import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SheetScreen } from '@/components/ui/SheetScreen';
 import { ValueRow } from '@/components/ui/ValueRow';
+import { isTaxKind } from '@/domain/tax/kinds';
 import { useObligationText } from '@/hooks/tax/useObligationText';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
 import { useDataQuery } from '@/hooks/useDataQuery';
@@ -31,6 +32,14 @@ export function HowCalculatedScreen({ route: { params } }: ScreenProps<{ obligat
     return (
       <SheetScreen title={t('tax.calculation.title')}>
         <Notice message={t('tax.status.nothingToPay')} />
+      </SheetScreen>
+    );
+  }
+
+  if (!isTaxKind(obligation.kind)) {
+    return (
+      <SheetScreen title={t('tax.calculation.title')} subtitle={getFullTitle(obligation)}>
+        <DeadlineDetails obligation={obligation} />
       </SheetScreen>
     );
   }

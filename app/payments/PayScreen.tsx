@@ -12,12 +12,13 @@ import { useDataQuery } from '@/hooks/useDataQuery';
 import { useDependencies } from '@/hooks/useDependencies';
 import { trackEvent } from '@/services/analytics/trackEvent';
 import { findObligation } from '@/services/payments/getObligations';
+import { capitalizeText } from '@/utils/format';
 import type { ScreenProps } from '../navigation/screenRegistry';
 
 export function PayScreen({ route }: ScreenProps<{ obligationId: string }>) {
   const { t } = useTranslation();
   const dependencies = useDependencies();
-  const { getFullTitle } = useObligationText();
+  const { getTitle, getPeriodName } = useObligationText();
   const obligation = useDataQuery(findObligation, useActiveProfile().id, route.params.obligationId);
 
   useEffect(() => trackEvent(dependencies, 'payOpened'), [dependencies]);
@@ -32,7 +33,7 @@ export function PayScreen({ route }: ScreenProps<{ obligationId: string }>) {
 
   if (obligation.status === 'paid') {
     return (
-      <SheetScreen title={getFullTitle(obligation)}>
+      <SheetScreen title={getTitle(obligation)} subtitle={capitalizeText(getPeriodName(obligation))}>
         <MessageCard
           icon="check"
           tone="success"

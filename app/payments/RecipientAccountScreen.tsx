@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RecipientGuide } from '@/components/payments/RecipientGuide';
+import { ReadOnlyNotice } from '@/components/profile/ReadOnlyNotice';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
@@ -56,6 +57,7 @@ export function RecipientAccountScreen({ route }: ScreenProps<{ kind: TaxKind }>
       subtitle={t(`tax.kinds.${kind}`)}
       footer={<Button label={t('common.save')} onPress={handleSubmit((details) => saveAccount.run(details))} />}
     >
+      <ReadOnlyNotice />
       {recipient?.origin === 'cabinet' && <Notice message={t('payments.form.cabinetOverrides')} />}
       <RecipientGuide kind={kind} onPaste={fillFields} />
       <FormField

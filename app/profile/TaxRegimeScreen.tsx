@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Controller, FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { ReadOnlyNotice } from '@/components/profile/ReadOnlyNotice';
 import { TaxSettingsFields } from '@/components/profile/TaxSettingsFields';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -55,6 +56,7 @@ export function TaxRegimeScreen({ route }: ScreenProps<{ startDate?: string }>) 
       title={t(editedDate ? 'profile.regimes.editTitle' : 'profile.regimes.addTitle')}
       footer={<Button label={t('common.save')} isLoading={saveRegime.isRunning} onPress={submitForm} />}
     >
+      <ReadOnlyNotice />
       {editedDate ? (
         <Notice tone="warning" message={t('profile.regimes.editWarning')} />
       ) : (

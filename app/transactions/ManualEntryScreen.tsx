@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ReadOnlyNotice } from '@/components/profile/ReadOnlyNotice';
 import { CategoryField } from '@/components/transactions/CategoryField';
 import { Button } from '@/components/ui/Button';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
@@ -56,6 +57,7 @@ export function ManualEntryScreen({ route }: ScreenProps<TransactionRoutes['Manu
 
   return (
     <Screen title={t(`transactions.add.${klass}`)} footer={footer}>
+      <ReadOnlyNotice />
       <FormField
         control={control}
         name="amountMinor"

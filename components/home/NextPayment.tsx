@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '@/constants/theme';
+import { countDaysBetween } from '@/domain/dates';
 import { useObligationText } from '@/hooks/tax/useObligationText';
+import { useToday } from '@/hooks/useToday';
 import type { PaymentStep } from '@/services/tax/getNextStep';
 import { capitalizeText, formatMoney } from '@/utils/format';
 import { AppText } from '../ui/AppText';
@@ -22,6 +24,7 @@ interface Props {
 export function NextPayment({ step: { obligation, caveat, sameDayPayments } }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const today = useToday();
   const { getTitle, getFullTitle, getDeadlineText, getCountdownText } = useObligationText();
   const routeParams = { obligationId: obligation.id };
   const isOverdue = obligation.status === 'overdue';
@@ -37,7 +40,11 @@ export function NextPayment({ step: { obligation, caveat, sameDayPayments } }: P
           <Badge
             icon={isOverdue ? 'alert-circle' : 'clock'}
             tone={isOverdue ? 'danger' : 'warning'}
-            label={getCountdownText(obligation)}
+            label={
+              isOverdue
+                ? t('home.hero.daysOverdue', { count: countDaysBetween(obligation.dueDate, today) })
+                : getCountdownText(obligation)
+            }
           />
         </Inline>
         <Touchable

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { spacing } from '@/constants/theme';
 import { getYear } from '@/domain/dates';
 import { LATEST_RULE_YEAR } from '@/domain/tax/ruleYears';
 import { useObligationText } from '@/hooks/tax/useObligationText';
@@ -77,5 +78,5 @@ export function NoPaymentDue({ step: { state, upcoming } }: Props) {
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-start' },
+  button: { alignSelf: 'flex-start', paddingHorizontal: spacing.xl },
 });

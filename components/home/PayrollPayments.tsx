@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { Badge } from '@/components/ui/Badge';
 import { useObligationText } from '@/hooks/tax/useObligationText';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
 import { useDataQuery } from '@/hooks/useDataQuery';
 import { useDateFormats } from '@/hooks/useDateFormats';
+import { useToday } from '@/hooks/useToday';
 import { listPayrollPayments } from '@/services/payroll/listPayrollPayments';
 import { capitalizeText, formatMoney } from '@/utils/format';
 import { IconTile } from '../ui/IconTile';
@@ -14,6 +16,7 @@ import { Section } from '../ui/Section';
 export function PayrollPayments() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const today = useToday();
   const { formatMonth } = useDateFormats();
   const { getDeadlineText, getCountdownText } = useObligationText();
   const payments = useDataQuery(listPayrollPayments, useActiveProfile().id);
@@ -22,16 +25,25 @@ export function PayrollPayments() {
   return (
     <Section title={t('reports.payroll.taxesTitle')}>
       <RowGroup>
-        {payments.map((payment) => (
-          <ListRow
-            key={payment.monthStart + payment.dueDate}
-            leading={<IconTile icon="users" />}
-            title={capitalizeText(formatMonth(payment.monthStart))}
-            subtitle={`${capitalizeText(getDeadlineText(payment))} · ${getCountdownText(payment)}`}
-            value={formatMoney(payment.amountMinor)}
-            onPress={() => navigation.navigate('PayrollMonth', { monthStart: payment.monthStart })}
-          />
-        ))}
+        {payments.map((payment) => {
+          const isOverdue = payment.dueDate < today;
+          return (
+            <ListRow
+              key={payment.monthStart + payment.dueDate}
+              leading={<IconTile icon="users" tone={isOverdue ? 'danger' : 'accent'} />}
+              title={capitalizeText(formatMonth(payment.monthStart))}
+              subtitle={capitalizeText(getDeadlineText(payment))}
+              value={formatMoney(payment.amountMinor)}
+              onPress={() => navigation.navigate('PayrollMonth', { monthStart: payment.monthStart })}
+            >
+              <Badge
+                icon={isOverdue ? 'alert-circle' : 'clock'}
+                tone={isOverdue ? 'danger' : 'warning'}
+                label={getCountdownText(payment)}
+              />
+            </ListRow>
+          );
+        })}
       </RowGroup>
     </Section>
   );

@@ -18,7 +18,6 @@ import { ObligationRow } from '../tax/ObligationRow';
 import { AppText } from '../ui/AppText';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
-import { MessageCard } from '../ui/MessageCard';
 import { Notice } from '../ui/Notice';
 import { RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
@@ -58,12 +57,12 @@ export function PeriodCard({ quarter, otherOpenQuarter, onQuarterChange }: Props
   if (!getRuleYear(quarter.year)) {
     return (
       <Section title={formatQuarter(quarter)} testID="period-card">
-        <MessageCard
-          icon="calendar"
-          tone="neutral"
-          title={t('home.noRules.title', { year: quarter.year })}
-          message={t('home.noRules.message', { year: quarter.year })}
-        />
+        <RowGroup>
+          <ListRow
+            leading={<IconTile icon="calendar" tone="neutral" />}
+            title={t('home.noRules.title', { year: quarter.year })}
+          />
+        </RowGroup>
       </Section>
     );
   }

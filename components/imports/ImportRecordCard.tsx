@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { Badge } from '@/components/ui/Badge';
+import { Inline } from '@/components/ui/Inline';
 import { TruncatedText } from '@/components/ui/TruncatedText';
 import { useDateFormats } from '@/hooks/useDateFormats';
 import type { ImportRecord } from '@/services/imports/importHistory';
@@ -26,8 +28,13 @@ export function ImportRecordCard({ record }: Props) {
         title={capitalizeText(formatPeriod({ startDate: coverageStartDate, endDate: coverageEndDate }))}
       >
         <AppText variant="note" color="secondary">
-          {[countText, ...sourceNames].join(' · ')}
+          {countText}
         </AppText>
+        <Inline isWrapping gap="xs">
+          {[...sourceNames].sort().map((name, index) => (
+            <Badge key={index} label={name} />
+          ))}
+        </Inline>
         <TruncatedText variant="note" color="muted" ellipsizeMode="middle">
           {fileName}
         </TruncatedText>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { ReadOnlyNotice } from '@/components/profile/ReadOnlyNotice';
 import { FILE_LIMITS } from '@/domain/statements/fileLimits';
 import { useAction } from '@/hooks/useAction';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
@@ -56,6 +57,7 @@ export function PickFileStep({ onOpened }: Props) {
         />
       }
     >
+      <ReadOnlyNotice />
       {errorMessage ? (
         <MessageCard
           icon="alert-triangle"

@@ -23,8 +23,8 @@ export function ProgressStep({ fileName, title, fraction, onCancel }: Props) {
         <AppText variant="strong" align="center">
           {formatPercent(Math.floor(fraction * 100))}
         </AppText>
-        <Button label={t('common.cancel')} variant="secondary" onPress={onCancel} />
       </MessageCard>
+      <Button label={t('common.cancel')} variant="secondary" onPress={onCancel} />
     </Screen>
   );
 }

@@ -63,6 +63,6 @@ export function StepLayout({ stepIndex, stepCount, title, subtitle, children, fo
 
 const styles = StyleSheet.create({
   progress: { flex: 1, flexDirection: 'row', gap: spacing.xs },
-  segment: { flex: 1, height: spacing.xs, borderRadius: radii.round, backgroundColor: colors.accentTintStrong },
+  segment: { flex: 1, height: spacing.xs, borderRadius: radii.round, backgroundColor: colors.accentPale },
   reached: { backgroundColor: colors.accent },
 });

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/ui/Notice';
 import { paymentSchema } from '@/domain/payments/paymentForms';
 import { buildPurpose } from '@/domain/payments/purpose';
 import type { TaxObligation } from '@/domain/payments/types';
@@ -56,6 +57,7 @@ export function PaySheet({ obligation }: Props) {
       title={getTitle(obligation)}
       subtitle={capitalizeText(`${getPeriodName(obligation)} · ${getDeadlineText(obligation)}`)}
       footer={order && <BankButtons order={order} />}
+      isFullHeight={isReady}
     >
       <FormField
         control={control}
@@ -69,6 +71,7 @@ export function PaySheet({ obligation }: Props) {
       />
       <PayNotices obligation={obligation} onOpenSettlement={openSettlement} />
       {!isReady && <RecipientPrompt kind={kind} recipient={recipient} />}
+      {isReady && !order && <Notice message={t('payments.pay.amountNeeded')} />}
       {isReady && order && (
         <>
           <PaymentQrCard order={order} />

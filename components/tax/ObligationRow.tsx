@@ -36,7 +36,7 @@ export function ObligationRow({ obligation, onPress, leading, status, showsPerio
   return (
     <ListRow
       testID={obligation.id}
-      leading={leading ?? <IconTile icon={OBLIGATION_ICONS[obligation.kind]} />}
+      leading={leading ?? <IconTile icon={OBLIGATION_ICONS[obligation.kind]} tone="neutral" />}
       title={getTitle(obligation)}
       subtitle={capitalizeText(showsPeriod ? `${getPeriodName(obligation)} · ${deadlineText}` : deadlineText)}
       value={isTaxKind(obligation.kind) ? formatMoney(obligation.amountMinor) : undefined}

@@ -41,9 +41,11 @@ export function ClassSection({ details }: Props) {
     <Section title={t('transactions.details.klass')}>
       <Card>
         <ClassChips transaction={transaction} onSelect={saveClass.run} />
-        <AppText variant="note" color="secondary">
-          {t(`transactions.reasons.${transaction.reason}`)}
-        </AppText>
+        {source.provider !== 'manual' && (
+          <AppText variant="note" color="secondary">
+            {t(`transactions.reasons.${transaction.reason}`)}
+          </AppText>
+        )}
         {transaction.klass === 'expense' && transaction.category && (
           <CategoryField value={transaction.category} onChange={saveCategory.run} />
         )}

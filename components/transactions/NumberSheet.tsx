@@ -61,7 +61,15 @@ export function NumberSheet<Value>({
 
   return (
     <BottomSheet title={title} footer={footer} onClose={onClose}>
-      <FormField {...labels} control={control} name="value" keyboardType="decimal-pad" autoFocus selectTextOnFocus />
+      <FormField
+        {...labels}
+        control={control}
+        name="value"
+        keyboardType="decimal-pad"
+        isProminent
+        autoFocus
+        selectTextOnFocus
+      />
     </BottomSheet>
   );
 }

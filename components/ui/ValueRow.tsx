@@ -10,10 +10,13 @@ interface Props {
   isTotal?: boolean;
 }
 
+/** A label up to this length needs less than the share of the row that a wrapping label reserves. */
+const SHORT_LABEL_LENGTH = 11;
+
 /** A label and its value on one line, for breakdowns inside a padded `Card`. */
 export function ValueRow({ label, value, note, valueColor, isTotal }: Props) {
   // A single word or a total's larger type would break mid-word, so there the value wraps instead of the label.
-  const canLabelWrap = !isTotal && label.includes(' ');
+  const canLabelWrap = !isTotal && label.includes(' ') && label.length > SHORT_LABEL_LENGTH;
 
   return (
     <View accessible>

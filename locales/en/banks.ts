@@ -63,7 +63,7 @@ export const banks = {
   sync: {
     running: 'Updating',
     runningShort: 'Updating: {{timeLeft}}',
-    minutesLeft: 'about {{minuteCount}} min left',
+    minutesLeft: 'about {{minuteCount}}\u00a0min left',
     secondsLeft: 'under a minute left',
     today: 'Updated at {{time}}',
     yesterday: 'Updated yesterday at {{time}}',

@@ -3,6 +3,8 @@ export const home = {
   hero: {
     next: 'Next payment',
     overdue: 'Overdue payment',
+    daysOverdue_one: '{{count}} day late',
+    daysOverdue_other: '{{count}} days late',
     pay: 'Pay',
     sameDay: 'Same day: {{title}}, {{amount}}',
     mayRise: 'The statement is incomplete, so this may rise',

@@ -1,5 +1,5 @@
 export const imports = {
-  title: 'Import a statement',
+  title: 'File import',
   unnamedAccount: 'Account from files, {{currency}}',
   operationCount_one: '{{formattedCount}} transaction',
   operationCount_other: '{{formattedCount}} transactions',

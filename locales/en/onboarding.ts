@@ -1,7 +1,7 @@
 export const onboarding = {
   step: 'Step {{step}} of {{stepCount}}',
   welcome: {
-    title: 'Your taxes, on time',
+    title: 'Your taxes, on\u00a0time',
     subtitle: 'Lichba reads your statement and shows how much to pay, by when and where.',
     benefits: { amounts: 'Calculates your taxes', reminders: 'Tracks your deadlines', filing: 'Prepares your returns' },
     acknowledge: 'I understand this is not a government service',

@@ -49,6 +49,7 @@ export const payments = {
   pay: {
     title: 'Pay',
     amount: 'Amount to pay',
+    amountNeeded: 'The QR code and payment details appear once you enter an amount.',
     alreadyPaid: '{{paid}} of {{total}} is already paid',
     details: 'Payment details',
     copyField: 'Copy: {{label}}, {{value}}',
@@ -81,7 +82,7 @@ export const payments = {
   },
   qr: {
     label: 'Payment QR code',
-    hint: 'Scan it in your bank’s app. If it does not scan, choose format 002.',
+    hint: 'Scan it in your bank’s app. If it does not scan, choose format\u00a0002.',
     format: 'NBU QR code format',
     formatName: 'Format {{format}}',
   },
@@ -98,7 +99,7 @@ export const payments = {
   },
   link: {
     title: 'Link a payment',
-    subtitle: 'If it is in a statement but was not counted',
+    subtitle: 'In a statement, but not counted',
     hint: 'Cannot see the payment? Find it in Transactions and class it as a tax payment.',
     empty: 'No other tax payments',
     unmatched: 'Not counted towards anything yet',
@@ -113,14 +114,14 @@ export const payments = {
     done: 'Payment unlinked',
   },
   markPaid: {
-    title: 'Paid from another account',
+    title: 'Paid from another account?',
     subtitle: 'With a personal card or at a bank counter',
     message: '{{amount}} will be marked as paid. If a statement shows this payment later, it will not count twice.',
     date: 'Payment date',
     action: 'Mark as paid',
   },
   markFiled: {
-    title: 'Filed elsewhere',
+    title: 'Filed elsewhere?',
     subtitle: 'In the tax cabinet or through an accountant',
     message: 'Mark it only if the tax service accepted the return, as receipt no. 2 confirms.',
     date: 'Filing date',
@@ -150,7 +151,7 @@ export const payments = {
     add: 'Add the details',
     edit: 'Edit',
     update: 'Update the details',
-    confirm: 'The cabinet shows the same',
+    confirm: 'It is still the same',
     missingTitle: 'Where to pay?',
     missing:
       'The account depends on your tax address. Paste it from the tax cabinet once, and the QR code and bank buttons will appear here.',
@@ -168,7 +169,7 @@ export const payments = {
     levyHint:
       'The cabinet may not list the levy before its first payment. Then find your region’s account on tax.gov.ua.',
     openCabinet: 'Open the cabinet',
-    paste: 'Paste from clipboard',
+    paste: 'Paste the details',
     pasted: 'Pasted. Check the fields below.',
     cabinetOverrides: 'This account came from the tax cabinet. The next check will replace your changes with its data.',
     remove: 'Delete the account',

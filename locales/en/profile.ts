@@ -3,7 +3,7 @@ export const profile = {
   caption: 'FOP · {{regime}}',
   group: 'Group {{group}}',
   withVat: 'with VAT',
-  withLocalRate: 'rate {{rate}}',
+  withLocalRate: 'rate\u00a0{{rate}}',
   create: 'Show my taxes',
   steps: {
     identity: {

@@ -9,7 +9,7 @@ export const tax = {
   excessTax: 'Tax above the limit',
   titleWithPeriod: '{{title}} for {{period}}',
   dueBy: 'by\u00a0{{date}}',
-  dueBySafeDate: 'by\u00a0{{safeDate}} (legal deadline {{date}})',
+  dueBySafeDate: 'by\u00a0{{safeDate}} (legal\u00a0deadline {{date}})',
   status: {
     paid: 'Paid',
     paidSoFar: 'Paid on known income',
@@ -65,7 +65,7 @@ export const tax = {
     yearToDate: 'Charged, year to date',
     filedYearToDate: 'In the filed declaration',
     previous: 'Charged for earlier quarters',
-    result: 'Amount for the period',
+    result: 'Period total',
     correctionTitle: 'A corrective declaration is needed',
     correction:
       'Income changed after filing: the tax differs by {{amount}}. File a corrective declaration in the tax cabinet; Lichba does not create them.',

@@ -129,7 +129,7 @@ export const transactions = {
   },
   sources: { account: 'Source: {{name}}', manual: 'Entered by you', register: 'Register receipt' },
   details: {
-    title: 'Transaction',
+    title: 'Details',
     taxId: 'Code {{taxId}}',
     klass: 'Type',
     category: 'Category',

@@ -62,7 +62,7 @@ export const banks = {
   sync: {
     running: 'Оновлюється',
     runningShort: 'Оновлення: {{timeLeft}}',
-    minutesLeft: 'ще близько {{minuteCount}} хв',
+    minutesLeft: 'ще близько\u00a0{{minuteCount}}\u00a0хв',
     secondsLeft: 'менше хвилини',
     today: 'Оновлено о {{time}}',
     yesterday: 'Оновлено вчора о {{time}}',

@@ -3,6 +3,10 @@ export const home = {
   hero: {
     next: 'Наступний платіж',
     overdue: 'Прострочений платіж',
+    daysOverdue_one: 'На {{count}} день',
+    daysOverdue_few: 'На {{count}} дні',
+    daysOverdue_many: 'На {{count}} днів',
+    daysOverdue_other: 'На {{count}} дня',
     pay: 'Сплатити',
     sameDay: 'Того ж дня — {{title}}: {{amount}}',
     mayRise: 'Виписка неповна, сума може зрости',

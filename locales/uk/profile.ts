@@ -3,7 +3,7 @@ export const profile = {
   caption: 'ФОП · {{regime}}',
   group: '{{group}} група',
   withVat: 'з ПДВ',
-  withLocalRate: 'ставка {{rate}}',
+  withLocalRate: 'ставка\u00a0{{rate}}',
   create: 'Показати мої податки',
   steps: {
     identity: { title: 'Хто ви?', subtitle: 'За іменем і кодом Лічба відрізнить перекази собі від доходу.' },

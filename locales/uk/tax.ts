@@ -7,7 +7,7 @@ export const tax = {
     employerReturn: 'Звіт роботодавця',
   },
   excessTax: 'Податок понад ліміт',
-  titleWithPeriod: '{{title}} за {{period}}',
+  titleWithPeriod: '{{title}} за\u00a0{{period}}',
   dueBy: 'до\u00a0{{date}}',
   dueBySafeDate: 'до\u00a0{{safeDate}} (за\u00a0законом\u00a0— {{date}})',
   status: {

@@ -30,7 +30,7 @@ describe('the hero card', () => {
     environment.clock.setDate('2026-10-20', '00:00:01');
     await resumeApp();
 
-    expect(getHero()).toHaveTextContent(/Прострочений платіж/);
+    expect(getHero()).toHaveTextContent(/Прострочений платіж.*На 1 день/);
   });
 
   it('asks for a recent statement when a deadline passes after the last one ends', async () => {

@@ -43,6 +43,7 @@ describe('Pay', () => {
 
     await fillField('Сума до сплати', '0');
 
+    expect(screen.getByText(/з’являться, щойно ви введете суму/)).toBeOnTheScreen();
     expect(await screen.findByText('Сума має бути більшою за нуль')).toBeOnTheScreen();
     expect(screen.queryByLabelText(QR_LABEL)).toBeNull();
   });
@@ -101,7 +102,7 @@ describe('RecipientAccount', () => {
     const environment = await openObligation('Pay', { payments: [] });
     environment.phone.clipboardText = `Отримувач: ГУ ДПС у Тестовій області\nЄДРПОУ 99000519\nРахунок ${iban}`;
     await pressControl('Додати реквізити');
-    await pressControl('Вставити скопійоване');
+    await pressControl('Вставити реквізити');
     await pressControl('Зберегти');
     return environment;
   }
@@ -144,18 +145,27 @@ describe('Settlement', () => {
   it('marks a tax as paid from another account', async () => {
     await openObligation('Settlement');
 
-    await pressControl(/Сплачено з іншого рахунку/);
+    await pressControl(/Сплатили з іншого рахунку/);
     await fillField('Дата сплати', '08102026');
     await pressControl('Позначити сплаченим');
 
     expect(await screen.findByText('З іншого рахунку 08.10.2026')).toBeOnTheScreen();
   });
 
+  it('explains the deadline of a declaration without a zero amount', async () => {
+    await openObligation('Settlement', { obligationId: 'declaration:2026-07-01:2026-09-30' });
+
+    await pressControl(/Як розраховано/);
+
+    expect(screen.getByText(/40 днів після кінця кварталу/)).toBeOnTheScreen();
+    expect(screen.queryByText('Сума за період')).toBeNull();
+  });
+
   it('marks a declaration as filed elsewhere', async () => {
     const obligationId = 'declaration:2026-07-01:2026-09-30';
     const environment = await openObligation('Settlement', { obligationId });
 
-    await pressControl(/Подано поза Лічбою/);
+    await pressControl(/Подали поза Лічбою/);
     await pressControl('Позначити поданим');
 
     expect(readObligation(environment, obligationId).status).toBe('paid');
