@@ -1,4 +1,4 @@
-import { and, desc, gt, sql } from 'drizzle-orm';
+import { and, desc, getTableColumns, gt, sql } from 'drizzle-orm';
 import type { DateRange } from '@/domain/dates';
 import type { ExpenseEntry } from '@/domain/insights/expenses';
 import type { ExpenseCategory } from '@/domain/transactions/expenseCategories';
@@ -10,7 +10,7 @@ import { matchesFilter } from './transactionList';
 const { id, date, category, amountUahMinor, taxableMinor, feeMinor } = transactions;
 
 /** The stated fee, or what the user added to a receipt by typing a larger taxable amount. */
-const WITHHELD_FEE = sql`max(${feeMinor}, ${taxableMinor} - ${amountUahMinor})`;
+const WITHHELD_FEE = sql<number>`max(${feeMinor}, ${taxableMinor} - ${amountUahMinor})`;
 
 function hasWithheldFee(profileId: string, range?: DateRange) {
   return and(matchesFilter(profileId, { range, klass: 'income' }), gt(WITHHELD_FEE, 0));
@@ -44,9 +44,9 @@ export function selectWithheldFeeRows(
   profileId: string,
   range: DateRange,
   rowLimit: number,
-): Transaction[] {
+): (Transaction & { withheldFeeMinor: number })[] {
   return database
-    .select()
+    .select({ ...getTableColumns(transactions), withheldFeeMinor: WITHHELD_FEE })
     .from(transactions)
     .where(hasWithheldFee(profileId, range))
     .orderBy(desc(date), desc(id))

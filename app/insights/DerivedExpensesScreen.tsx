@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { WithheldFeeRow } from '@/components/insights/WithheldFeeRow';
 import { TransactionRow } from '@/components/transactions/TransactionRow';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -33,9 +34,19 @@ export function DerivedExpensesScreen({ route: { params } }: ScreenProps<Insight
       </Card>
       {rows.length > 0 && (
         <RowGroup testID="expense-rows">
-          {rows.slice(0, rowLimit).map((transaction) => (
-            <TransactionRow key={transaction.id} transaction={transaction} />
-          ))}
+          {rows
+            .slice(0, rowLimit)
+            .map((transaction) =>
+              transaction.withheldFeeMinor === undefined ? (
+                <TransactionRow key={transaction.id} transaction={transaction} />
+              ) : (
+                <WithheldFeeRow
+                  key={transaction.id}
+                  transaction={transaction}
+                  feeMinor={transaction.withheldFeeMinor}
+                />
+              ),
+            )}
         </RowGroup>
       )}
       {rows.length > rowLimit && (

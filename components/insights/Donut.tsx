@@ -63,6 +63,6 @@ export function Donut({ slices, label, onSlicePress, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  donut: { alignSelf: 'center', pointerEvents: 'box-only' },
+  donut: { alignSelf: 'center', marginVertical: spacing.xs, pointerEvents: 'box-only' },
   center: { justifyContent: 'center', padding: RING_WIDTH + spacing.sm },
 });

@@ -9,6 +9,7 @@ import { formatMoney, formatPercent } from '@/utils/format';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { FittedText } from '../ui/FittedText';
+import { MessageCard } from '../ui/MessageCard';
 import { Section } from '../ui/Section';
 import { Donut } from './Donut';
 import { ExpenseGroupRow } from './ExpenseGroupRow';
@@ -36,14 +37,18 @@ export function ExpenseBreakdown({ report: { current, rowRange } }: Props) {
     .map(({ group, percent }) => `${getGroupLabel(group)} ${formatPercent(percent)}`)
     .join('; ');
 
+  if (expenseTotals.length === 0) {
+    return (
+      <Section title={t('insights.expenses.title')}>
+        <MessageCard icon="pie-chart" tone="neutral" title={t('insights.expenses.empty')} />
+      </Section>
+    );
+  }
+
   return (
     <Section title={t('insights.expenses.title')}>
       <Card>
-        <Donut
-          slices={slices}
-          label={description || t('insights.expenses.empty')}
-          onSlicePress={(index) => openGroup(slices[index].group)}
-        >
+        <Donut slices={slices} label={description} onSlicePress={(index) => openGroup(slices[index].group)}>
           <AppText variant="caption" color="muted" align="center">
             {t('insights.expenses.total')}
           </AppText>
@@ -59,11 +64,6 @@ export function ExpenseBreakdown({ report: { current, rowRange } }: Props) {
             onPress={() => openGroup(total.group)}
           />
         ))}
-        {expenseTotals.length === 0 && (
-          <AppText color="muted" align="center">
-            {t('insights.expenses.empty')}
-          </AppText>
-        )}
       </Card>
     </Section>
   );

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, scaleSize, spacing } from '@/constants/theme';
 import type { ExpenseGroup, ExpenseTotal } from '@/domain/insights/expenses';
 import { useFigureText } from '@/hooks/insights/useFigureText';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { formatMoney, formatPercent } from '@/utils/format';
 import { CATEGORY_ICONS } from '../transactions/icons';
 import { AppText } from '../ui/AppText';
@@ -28,31 +29,30 @@ const GROUP_ICONS: Record<ExpenseGroup, IconName> = {
 /** A line of the donut's legend. */
 export function ExpenseGroupRow({ total: { group, amountMinor }, slice, onPress }: Props) {
   const { getGroupLabel } = useFigureText();
+  const isCompact = useIsCompactLayout();
 
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
       <IconTile icon={GROUP_ICONS[group]} tone={slice ? 'neutral' : 'success'} size="medium" />
       <View style={styles.body}>
-        <Inline isSpread>
+        <View style={styles.titleLine}>
           <AppText>{getGroupLabel(group)}</AppText>
-          {slice && (
-            <AppText variant="caption" color="muted" style={styles.value}>
-              {formatPercent(slice.percent)}
-            </AppText>
-          )}
-        </Inline>
-        <Inline>
-          {slice && (
+          <AppText variant="strong" color={slice ? 'text' : 'success'}>
+            {formatMoney(amountMinor)}
+          </AppText>
+        </View>
+        {slice && (
+          <Inline>
             <View style={styles.track}>
               <View style={[styles.bar, { width: `${slice.percent}%`, backgroundColor: slice.color }]} />
             </View>
-          )}
-          <AppText variant="strong" color={slice ? 'text' : 'success'} style={styles.value}>
-            {formatMoney(amountMinor)}
-          </AppText>
-        </Inline>
+            <AppText variant="caption" color="muted" align="right" style={styles.percent}>
+              {formatPercent(slice.percent)}
+            </AppText>
+          </Inline>
+        )}
       </View>
-      <Icon name="chevron-right" size="small" color="muted" />
+      {!isCompact && <Icon name="chevron-right" size="small" color="muted" />}
     </Touchable>
   );
 }
@@ -60,9 +60,10 @@ export function ExpenseGroupRow({ total: { group, amountMinor }, slice, onPress 
 const BAR_HEIGHT = scaleSize(6);
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   body: { flex: 1, gap: spacing.xxs },
-  track: { width: '33%', flexShrink: 1, borderRadius: radii.round, backgroundColor: colors.divider },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
+  track: { flex: 1, borderRadius: radii.round, backgroundColor: colors.divider },
   bar: { height: BAR_HEIGHT, minWidth: BAR_HEIGHT, borderRadius: radii.round },
-  value: { flexShrink: 0, marginLeft: 'auto' },
+  percent: { minWidth: scaleSize(44) },
 });

@@ -22,7 +22,7 @@ export function ForecastRow({ forecast }: Props) {
   if (!usePaidAccess()) {
     return (
       <ListRow
-        leading={<IconTile icon="lock" size="medium" />}
+        leading={<IconTile icon="lock" />}
         title={t(isYearOver ? 'insights.forecast.yearChart' : 'insights.forecast.yearEnd')}
         subtitle={t('account.gate.badge')}
         onPress={() => navigation.navigate('Paywall')}
@@ -31,7 +31,7 @@ export function ForecastRow({ forecast }: Props) {
   }
   return (
     <ListRow
-      leading={<IconTile icon="trending-up" tone={LEVEL_TONES[forecastLevel]} size="medium" />}
+      leading={<IconTile icon="trending-up" tone={LEVEL_TONES[forecastLevel]} />}
       title={t(isYearOver ? 'insights.forecast.yearChart' : 'insights.forecast.series.forecast')}
       value={isYearOver ? undefined : formatMoney(forecastMinor)}
       subtitle={verdict}

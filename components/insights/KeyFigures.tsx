@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import type { ColorName } from '@/constants/theme';
 import { calculateChange, type FigureName } from '@/domain/insights/performance';
 import type { Period } from '@/domain/insights/periods';
 import { useFigureText } from '@/hooks/insights/useFigureText';
 import { useDateFormats } from '@/hooks/useDateFormats';
 import type { PerformanceReport } from '@/services/insights/getPerformanceReport';
 import { AppText } from '../ui/AppText';
-import { FigureCard } from '../ui/FigureCard';
 import { Inline } from '../ui/Inline';
 import { Stack } from '../ui/Stack';
+import { FigureCard } from './FigureCard';
 import { ProfitHero } from './ProfitHero';
 
 interface Props {
@@ -24,10 +23,10 @@ const CARDS = [
   { name: 'burden', icon: 'percent', tone: 'accent' },
 ] as const;
 
-function getChangeColor(name: FigureName, change: number): ColorName {
-  if (change === 0) return 'muted';
+function getTrendAppearance(name: FigureName, change: number) {
+  if (change === 0) return { icon: 'minus', color: 'muted' } as const;
   const isImprovement = name === 'income' ? change > 0 : change < 0;
-  return isImprovement ? 'success' : 'danger';
+  return { icon: change > 0 ? 'trending-up' : 'trending-down', color: isImprovement ? 'success' : 'danger' } as const;
 }
 
 export function KeyFigures({ period, report }: Props) {
@@ -51,8 +50,7 @@ export function KeyFigures({ period, report }: Props) {
               tone={tone}
               label={getLabel(name, current.figures)}
               value={formatValue(name, current.figures)}
-              note={change && formatChange(change)}
-              noteColor={change && getChangeColor(name, change.value)}
+              trend={change && { text: formatChange(change), ...getTrendAppearance(name, change.value) }}
               onPress={() => openCalculation(name)}
             />
           );

@@ -32,7 +32,7 @@ export function LedgerPreview({ ledger: { range, totals, sections } }: Props) {
         <HeroCard testID="ledger-total">
           <HeroFigure label={t('insights.ledger.income')} amountMinor={totals.totalMinor} />
           <AppText variant="note" color="onHeroMuted" style={heroStyles.smallText}>
-            {t('insights.document.owner', { name, taxId })}
+            {`${name}\n${t('settings.taxId', { taxId })}`}
           </AppText>
         </HeroCard>
         <Card>
@@ -59,5 +59,10 @@ export function LedgerPreview({ ledger: { range, totals, sections } }: Props) {
 }
 
 const styles = StyleSheet.create({
-  total: { padding: spacing.md, borderRadius: radii.control, backgroundColor: colors.accentTint },
+  total: {
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.control,
+    backgroundColor: colors.accentTint,
+  },
 });

@@ -11,9 +11,11 @@ interface Props {
 
 export function LegendLabel({ label, color, value }: Props) {
   return (
-    <Inline accessible>
-      <View style={[styles.swatch, { backgroundColor: color }]} />
-      <AppText color="secondary">{label}</AppText>
+    <Inline accessible isWrapping style={styles.row}>
+      <Inline style={styles.label}>
+        <View style={[styles.swatch, { backgroundColor: color }]} />
+        <AppText color="secondary">{label}</AppText>
+      </Inline>
       {value ? (
         <AppText variant="strong" style={styles.value}>
           {value}
@@ -24,6 +26,8 @@ export function LegendLabel({ label, color, value }: Props) {
 }
 
 const styles = StyleSheet.create({
-  value: { flexShrink: 0, marginLeft: 'auto' },
+  row: { rowGap: 0 },
+  label: { flexShrink: 1 },
+  value: { marginLeft: 'auto' },
   swatch: { width: scaleSize(10), height: scaleSize(10), borderRadius: radii.round },
 });

@@ -5,7 +5,6 @@ import { useActiveProfile } from '@/hooks/useActiveProfile';
 import { useDataQuery } from '@/hooks/useDataQuery';
 import { listLatestTransactions } from '@/services/transactions/listTransactions';
 import { TransactionRow } from '../transactions/TransactionRow';
-import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
@@ -25,12 +24,12 @@ export function ManualExpenses({ range }: Props) {
   const rows = useDataQuery(listLatestTransactions, useActiveProfile().id, filter, PREVIEW_ROW_COUNT + 1);
 
   return (
-    <Section title={title} testID="manual-expenses">
-      {rows.length === 0 ? (
-        <AppText variant="note" color="muted">
-          {t('insights.expenses.manualHint')}
-        </AppText>
-      ) : (
+    <Section
+      title={title}
+      description={rows.length === 0 ? t('insights.expenses.manualHint') : undefined}
+      testID="manual-expenses"
+    >
+      {rows.length > 0 && (
         <RowGroup>
           {rows.slice(0, PREVIEW_ROW_COUNT).map((transaction) => (
             <TransactionRow key={transaction.id} transaction={transaction} />

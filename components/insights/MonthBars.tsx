@@ -1,4 +1,4 @@
-import { G, Rect } from 'react-native-svg';
+import { Defs, G, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { colors, radii, scaleSize, sizes } from '@/constants/theme';
 import type { Figures } from '@/domain/insights/performance';
 import type { Plot } from './ChartFrame';
@@ -12,6 +12,7 @@ interface Props {
 
 export const BAR_COLORS = { income: colors.accent, costs: colors.heroStart };
 
+const GRADIENT_ID = 'income-bar';
 const MAX_BAR_WIDTH = scaleSize(14);
 const BAR_WIDTH_RATIO = 0.3;
 const TRACK_WIDTH_RATIO = 0.86;
@@ -31,7 +32,7 @@ export function MonthBars({ plot: { width, top, bottom, getY }, monthFigures, se
     return { y: getY(Math.max(amountMinor, 0)), height, width: barWidth, rx: barWidth / 3 };
   }
 
-  return monthFigures.map((figures, index) => {
+  const columns = monthFigures.map((figures, index) => {
     const centerX = (index + 0.5) * columnWidth;
     return (
       <G key={index}>
@@ -46,11 +47,27 @@ export function MonthBars({ plot: { width, top, bottom, getY }, monthFigures, se
         />
         {figures && (
           <>
-            <Rect {...getBarProps(figures.income)} x={centerX - barWidth - sizes.border} fill={BAR_COLORS.income} />
+            <Rect
+              {...getBarProps(figures.income)}
+              x={centerX - barWidth - sizes.border}
+              fill={`url(#${GRADIENT_ID})`}
+            />
             <Rect {...getBarProps(sumCosts(figures))} x={centerX + sizes.border} fill={BAR_COLORS.costs} />
           </>
         )}
       </G>
     );
   });
+
+  return (
+    <>
+      <Defs>
+        <LinearGradient id={GRADIENT_ID} x1={0} y1={0} x2={0} y2={1}>
+          <Stop offset={0.3} stopColor={BAR_COLORS.income} />
+          <Stop offset={1} stopColor={BAR_COLORS.income} stopOpacity={0.55} />
+        </LinearGradient>
+      </Defs>
+      {columns}
+    </>
+  );
 }

@@ -54,6 +54,7 @@ export const insights = {
     manualTitle: 'Витрати поза банком',
     manualHint: 'Платили готівкою або особистою карткою? Додайте, щоб прибуток був точним.',
     add: 'Додати витрату',
+    credited: 'Зараховано {{amount}}',
     showAll: 'Показати всі',
     showMore: 'Показати ще',
     groups: {

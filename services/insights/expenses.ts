@@ -32,7 +32,7 @@ export function getDerivedExpenses(
   profileId: string,
   { group, range }: { group: DerivedExpenseGroup; range: DateRange },
   rowLimit: number,
-): { totalMinor: number; rows: Transaction[] } {
+): { totalMinor: number; rows: (Transaction & { withheldFeeMinor?: number })[] } {
   const { database } = dependencies;
   const entries = getExpenseEntries(dependencies, profileId).filter(
     (entry) => entry.group === group && isDateInRange(entry.date, range),

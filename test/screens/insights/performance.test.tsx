@@ -105,7 +105,7 @@ it('opens the receipts behind withheld fees', async () => {
 
   await pressControl(/Комісії еквайрингу/);
 
-  expect(screen.getByTestId('expense-rows')).toHaveTextContent(/Розрахунки з еквайрингу/);
+  expect(screen.getByTestId('expense-rows')).toHaveTextContent(/13,00 ₴Зараховано 987,00 ₴Розрахунки з еквайрингу/);
 });
 
 describe('an expense outside the bank', () => {
