@@ -1,5 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { TFunction } from 'i18next';
+import { UNITS } from '@/domain/register/forms';
 import type { Product } from '@/domain/register/types';
 import { formatMoney } from './format';
 
@@ -21,6 +22,11 @@ export function formatQuantityInput(qty: number): string {
 }
 
 /** `186,00 ₴ / кг` */
-export function formatUnitPrice({ priceMinor, unit }: Product): string {
-  return `${formatMoney(priceMinor)} / ${unit}`;
+export function formatUnit(t: TFunction, unit: string): string {
+  const name = UNITS.find(({ symbol }) => symbol === unit)?.name;
+  return name ? t(`register.units.${name}`) : unit;
+}
+
+export function formatUnitPrice(t: TFunction, { priceMinor, unit }: Product): string {
+  return `${formatMoney(priceMinor)} / ${formatUnit(t, unit)}`;
 }

@@ -43,6 +43,7 @@ export function CashMovementScreen({ route }: ScreenProps<{ kind: CashMovementKi
         <Divider />
         <FormField
           autoFocus
+          isProminent
           control={control}
           name="amount"
           label={t('register.cash.amount')}

@@ -77,8 +77,8 @@ export function ChooseRegisterScreen() {
           <OptionList
             options={registers.map(({ fiscalNumber, name, pointName, pointAddress }) => ({
               value: fiscalNumber,
-              label: `${pointName} · ${name}`,
-              description: `${pointAddress}\n${t('register.registerNumber')} ${fiscalNumber}`,
+              label: pointName,
+              description: `${pointAddress}\n${name}\n${t('register.registerNumber')} ${fiscalNumber}`,
             }))}
             value={selectedRegister.fiscalNumber}
             onChange={setSelectedNumber}

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CartEditor } from '@/components/register/CartEditor';
 import { ProvidedCashField } from '@/components/register/ProvidedCashField';
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
+import { FittedText } from '@/components/ui/FittedText';
 import { Inline } from '@/components/ui/Inline';
 import { Screen } from '@/components/ui/Screen';
 import { Stack } from '@/components/ui/Stack';
@@ -18,9 +20,12 @@ import { PAYMENT_METHODS, type CartItem, type PaymentMethod } from '@/domain/reg
 import { useReceiptAction } from '@/hooks/register/useReceiptAction';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
 import { useDataQuery } from '@/hooks/useDataQuery';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { getOpenShift, getRegister } from '@/services/register/queries';
 import { issueSale } from '@/services/register/receipts';
 import { formatMoney } from '@/utils/format';
+
+const PAYMENT_ICONS = { cash: 'inbox', card: 'credit-card' } as const;
 
 export function NewReceiptScreen() {
   const { t } = useTranslation();
@@ -32,6 +37,7 @@ export function NewReceiptScreen() {
   const [chosenPayment, setChosenPayment] = useState<PaymentMethod>();
   const [sheetCloseCount, setSheetCloseCount] = useState(0);
   const saleAction = useReceiptAction(issueSale);
+  const isCompact = useIsCompactLayout();
 
   const subtotalMinor = sumBy(items, calculateCost);
   const cashTotalMinor = roundCash(subtotalMinor, roundingStepMinor);
@@ -44,7 +50,14 @@ export function NewReceiptScreen() {
 
   const footer = (
     <>
-      <ValueRow isTotal label={t('register.total')} value={formatMoney(subtotalMinor)} />
+      <Inline accessible>
+        <AppText variant="section">{t('register.total')}</AppText>
+        <View style={styles.flexible}>
+          <FittedText variant="title" align="right">
+            {formatMoney(subtotalMinor)}
+          </FittedText>
+        </View>
+      </Inline>
       {cashTotalMinor !== subtotalMinor && (
         <ValueRow label={t('register.sale.roundedTotal')} value={formatMoney(cashTotalMinor)} />
       )}
@@ -52,11 +65,12 @@ export function NewReceiptScreen() {
         {PAYMENT_METHODS.map((payment) => (
           <Button
             key={payment}
+            icon={isCompact ? undefined : PAYMENT_ICONS[payment]}
             label={t(`register.payments.${payment}`)}
             isLoading={saleAction.isRunning && payment === chosenPayment}
             isDisabled={items.length === 0 || saleAction.isRunning || (payment === 'cash' && errorCode !== undefined)}
             onPress={() => completeSale(payment)}
-            style={styles.paymentButton}
+            style={styles.flexible}
           />
         ))}
       </Inline>
@@ -82,6 +96,6 @@ export function NewReceiptScreen() {
 }
 
 const styles = StyleSheet.create({
-  paymentButton: { flex: 1 },
+  flexible: { flex: 1 },
   locked: { pointerEvents: 'none', opacity: opacities.disabled },
 });

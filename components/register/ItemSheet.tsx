@@ -38,7 +38,13 @@ export function ItemSheet({ item, draft, onSave, onClose }: Props) {
     resolver: zodResolver(cartItemSchema),
     defaultValues: item
       ? { ...item, price: formatAmountInput(item.priceMinor), qty: formatQuantityInput(item.qty) }
-      : (draft ?? { name: '', price: '', qty: '1', unit: UNITS[0], vatPercent: chargesVat ? VAT_PERCENTS[0] : null }),
+      : (draft ?? {
+          name: '',
+          price: '',
+          qty: '1',
+          unit: UNITS[0].symbol,
+          vatPercent: chargesVat ? VAT_PERCENTS[0] : null,
+        }),
   });
   const [name, price, unit, vatPercent] = useWatch({ control, name: ['name', 'price', 'unit', 'vatPercent'] });
   const suggestions = useDataQuery(listRecentProducts, profileId, { searchText: name, limit: SUGGESTION_COUNT });
@@ -88,9 +94,12 @@ export function ItemSheet({ item, draft, onSave, onClose }: Props) {
         </View>
       </View>
       <FieldFrame label={t('register.item.unit')}>
-        <SegmentedControl
+        <SegmentedControl<string>
           label={t('register.item.unit')}
-          options={UNITS.map((value) => ({ value, label: value }))}
+          options={UNITS.map(({ name: unitName, symbol }) => ({
+            value: symbol,
+            label: t(`register.units.${unitName}`),
+          }))}
           value={unit}
           onChange={(value) => setValue('unit', value)}
         />

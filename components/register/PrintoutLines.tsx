@@ -11,7 +11,7 @@ interface Props {
 export function PrintoutLines({ lines }: Props) {
   return (
     <Stack gap="xxs">
-      {lines.map(({ text, value, isBold }, index) => {
+      {lines.map(({ text, value, isBold, startsGroup }, index) => {
         const textProps = isBold
           ? ({ variant: 'strong' } as const)
           : ({ variant: 'note', color: 'secondary' } as const);
@@ -20,11 +20,11 @@ export function PrintoutLines({ lines }: Props) {
             {text}
           </AppText>
         ) : (
-          <View key={index} accessible style={styles.pair}>
-            <AppText style={styles.text} {...textProps}>
-              {text}
+          <View key={index} accessible style={[styles.pair, startsGroup && index > 0 && styles.groupStart]}>
+            <AppText {...textProps}>{text}</AppText>
+            <AppText style={styles.value} {...textProps}>
+              {value}
             </AppText>
-            <AppText {...textProps}>{value}</AppText>
           </View>
         );
       })}
@@ -33,6 +33,7 @@ export function PrintoutLines({ lines }: Props) {
 }
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: spacing.md },
-  text: { flex: 1 },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  groupStart: { marginTop: spacing.sm },
+  value: { marginLeft: 'auto' },
 });

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { TruncatedText } from '@/components/ui/TruncatedText';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import type { Product } from '@/domain/register/types';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { formatMoney } from '@/utils/format';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
+import { TruncatedText } from '../ui/TruncatedText';
 
 interface Props {
   products: Product[];
@@ -12,6 +13,7 @@ interface Props {
 }
 
 export function ProductChips({ products, onSelect }: Props) {
+  const isCompact = useIsCompactLayout();
   return (
     <View style={styles.grid}>
       {products.map((product) => (
@@ -19,7 +21,7 @@ export function ProductChips({ products, onSelect }: Props) {
           key={product.name}
           aria-label={`${product.name}, ${formatMoney(product.priceMinor)}`}
           onPress={() => onSelect(product)}
-          style={styles.cell}
+          style={[styles.cell, isCompact && styles.compactCell]}
         >
           <View style={styles.chip}>
             <TruncatedText variant="caption" align="center" numberOfLines={2}>
@@ -38,11 +40,12 @@ export function ProductChips({ products, onSelect }: Props) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { width: '33.33%', padding: spacing.xs },
+  compactCell: { width: '50%' },
   chip: {
     flexGrow: 1,
     minHeight: sizes.control,
     justifyContent: 'center',
-    padding: spacing.xxs,
+    padding: spacing.xs,
     borderRadius: radii.control,
     backgroundColor: colors.accentTint,
   },

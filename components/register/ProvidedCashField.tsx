@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { parseProvidedCash } from '@/domain/register/forms';
 import { suggestCashAmounts } from '@/domain/register/receipts';
 import { formatAmountInput, formatDecimal, formatMoney } from '@/utils/format';
@@ -32,7 +33,7 @@ export function ProvidedCashField({ totalMinor, text, onChangeText }: Props) {
           onChangeText={onChangeText}
           errorMessage={errorCode && t(errorCode)}
         />
-        <Inline isWrapping gap="xs">
+        <Inline isWrapping gap="xs" style={styles.suggestions}>
           {suggestCashAmounts(totalMinor).map((amountMinor) => (
             <Chip
               key={amountMinor}
@@ -48,3 +49,8 @@ export function ProvidedCashField({ totalMinor, text, onChangeText }: Props) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // A chip's touch target already spaces the rows.
+  suggestions: { rowGap: 0 },
+});

@@ -47,7 +47,7 @@ export function ReceiptRow({ receipt, showsDate }: Props) {
       onPress={() => navigation.navigate('Receipt', { receiptId: id })}
     >
       {status !== 'fiscal' && <ReceiptStatusBadge status={status} />}
-      {replacedFiscalNos.length > 0 && <Badge tone="warning" label={t('register.renumbered.badge')} />}
+      {replacedFiscalNos.length > 0 && <Badge tone="warning" icon="hash" label={t('register.renumbered.badge')} />}
     </ListRow>
   );
 }

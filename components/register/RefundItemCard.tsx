@@ -3,7 +3,7 @@ import { parseRefundQuantity } from '@/domain/register/forms';
 import { addQuantities } from '@/domain/register/receipts';
 import type { ReceiptItem } from '@/domain/register/types';
 import { formatDecimal } from '@/utils/format';
-import { formatQuantityInput, formatUnitPrice } from '@/utils/registerText';
+import { formatQuantityInput, formatUnit, formatUnitPrice } from '@/utils/registerText';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { TextField } from '../ui/TextField';
@@ -19,7 +19,7 @@ export function RefundItemCard({ item, refundableQty, text, onChangeText }: Prop
   const { t } = useTranslation();
   const { name, unit } = item;
   const qty = parseRefundQuantity(text, refundableQty);
-  const limit = `${formatDecimal(refundableQty)} ${unit}`;
+  const limit = `${formatDecimal(refundableQty)} ${formatUnit(t, unit)}`;
 
   function stepQuantity(step: number) {
     onChangeText(formatQuantityInput(Math.min(Math.max(addQuantities(qty ?? 0, step), 0), refundableQty)));
@@ -30,7 +30,7 @@ export function RefundItemCard({ item, refundableQty, text, onChangeText }: Prop
       <TextField
         selectTextOnFocus
         label={name}
-        hint={t('register.refund.itemHint', { price: formatUnitPrice(item), limit })}
+        hint={t('register.refund.itemHint', { price: formatUnitPrice(t, item), limit })}
         errorMessage={qty === undefined ? t('register.refund.quantityRange', { limit }) : undefined}
         keyboardType="decimal-pad"
         value={text}

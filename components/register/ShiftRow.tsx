@@ -16,13 +16,14 @@ export function ShiftRow({ summary: { shift, totals } }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useDateFormats();
+  const openDate = getKyivDate(shift.openedAt);
   const hours = [shift.openedAt, shift.closedAt].flatMap((instant) =>
-    instant ? formatKyivTime(instant, 'HH:mm') : [],
+    instant ? formatKyivTime(instant, getKyivDate(instant) === openDate ? 'HH:mm' : 'HH:mm\u00a0(dd.MM)') : [],
   );
 
   return (
     <ListRow
-      title={formatDate(getKyivDate(shift.openedAt))}
+      title={formatDate(openDate)}
       subtitle={`${hours.join('–')} · ${t('register.shift.saleCount', { count: totals.sales.receiptCount })}`}
       value={formatMoney(getNetTakings(totals))}
       onPress={() => navigation.navigate('ShiftReport', { shiftId: shift.id })}

@@ -9,7 +9,15 @@ export const MAX_ITEM_NAME_LENGTH = 128;
 const MAX_QUANTITY = 99_999;
 
 /** Printed on the receipt, so they are Ukrainian in both languages. */
-export const UNITS = ['шт', 'кг', 'л', 'м', 'год', 'посл.'];
+/** Receipts carry the Ukrainian `symbol` in every app language. */
+export const UNITS = [
+  { name: 'piece', symbol: 'шт' },
+  { name: 'kilogram', symbol: 'кг' },
+  { name: 'litre', symbol: 'л' },
+  { name: 'metre', symbol: 'м' },
+  { name: 'hour', symbol: 'год' },
+  { name: 'service', symbol: 'посл.' },
+] as const;
 
 function parseQuantityInput(text: string): number | undefined {
   const decimal = parseDecimalInput(text, 3);

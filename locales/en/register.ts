@@ -7,9 +7,10 @@ export const register = {
   registerNumber: 'Register no.',
   kinds: { sale: 'Sale', refund: 'Refund', deposit: 'Cash in', withdrawal: 'Cash out' },
   payments: { cash: 'Cash', card: 'Card' },
+  units: { piece: 'pc', kilogram: 'kg', litre: 'l', metre: 'm', hour: 'h', service: 'svc' },
   statuses: { pending: 'Awaiting reply', offline: 'Offline', fiscal: 'Registered' },
   setup: {
-    title: 'A cash register in your phone',
+    title: 'A cash register on your phone',
     message:
       'Fiscal receipts for cash and card, refunds and Z reports. Free, and it works offline. Your signature key signs the receipts.',
     addKey: 'Add key',

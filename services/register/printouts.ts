@@ -8,6 +8,8 @@ export interface PrintLine {
   /** Shown opposite `text`. A line without it is centred. */
   value?: string;
   isBold?: boolean;
+  /** Adds space above, so that an item's quantity is not read as part of the previous item. */
+  startsGroup?: boolean;
 }
 
 /** A receipt or report as the screen, the printer and the shared file all show it. */
@@ -32,10 +34,13 @@ p{margin:0;text-align:center}
 .pair{display:flex;justify-content:space-between;gap:8px;text-align:left}
 .pair span+span{white-space:nowrap}
 .bold{font-weight:700}
+p+.group{margin-top:4px}
 svg{display:block;width:150px;margin:4px auto;break-inside:avoid}`;
 
-function renderLine({ text, value, isBold }: PrintLine): string {
-  const classNames = [value !== undefined && 'pair', isBold && 'bold'].filter(Boolean).join(' ');
+function renderLine({ text, value, isBold, startsGroup }: PrintLine): string {
+  const classNames = [value !== undefined && 'pair', isBold && 'bold', startsGroup && 'group']
+    .filter(Boolean)
+    .join(' ');
   return `<p class="${classNames}"><span>${escapeHtml(text)}</span><span>${escapeHtml(value ?? '')}</span></p>`;
 }
 

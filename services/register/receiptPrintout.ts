@@ -39,7 +39,7 @@ export function listSellerLines({ register, isTest }: Shift): PrintLine[] {
 function listItemLines({ name, qty, unit, priceMinor, costMinor, vatPercent }: ReceiptItem): PrintLine[] {
   const cost = formatAmount(costMinor);
   return [
-    { text: `${formatDecimal(qty)} ${unit} × ${formatAmount(priceMinor)}`, value: '' },
+    { text: `${formatDecimal(qty)} ${unit} × ${formatAmount(priceMinor)}`, value: '', startsGroup: true },
     { text: name, value: vatPercent === null ? cost : `${cost} ${VAT_LETTERS[vatPercent]}`, isBold: true },
   ];
 }
