@@ -1,12 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { BalanceRow } from '@/components/cabinet/BalanceRow';
 import { CabinetNotices } from '@/components/cabinet/CabinetNotices';
 import { ComparisonCard } from '@/components/cabinet/ComparisonCard';
 import { DebtSummary } from '@/components/cabinet/DebtSummary';
-import { EstimateLabel } from '@/components/cabinet/EstimateLabel';
 import { RefreshCabinetButton } from '@/components/cabinet/RefreshCabinetButton';
 import { RegistrationCard } from '@/components/cabinet/RegistrationCard';
 import { Button } from '@/components/ui/Button';
+import { MessageCard } from '@/components/ui/MessageCard';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -20,6 +21,7 @@ import { getCabinetOverview } from '@/services/cabinet/getCabinetOverview';
 
 export function CabinetBalanceScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const openLink = useOpenLink();
   const keyStatus = useKeyStatus();
   const overview = useDataQuery(getCabinetOverview, useActiveProfile().id);
@@ -27,7 +29,15 @@ export function CabinetBalanceScreen() {
   return (
     <Screen title={t('cabinet.balance.screenTitle')} actions={<RefreshCabinetButton />}>
       <Stack>
-        {keyStatus.state === 'absent' && <EstimateLabel />}
+        {keyStatus.state === 'absent' && (
+          <MessageCard
+            icon="key"
+            title={t('cabinet.balance.notFetchedTitle')}
+            message={t('cabinet.balance.estimateMessage')}
+          >
+            <Button label={t('cabinet.key.add')} onPress={() => navigation.navigate('SignatureKey')} />
+          </MessageCard>
+        )}
         {overview && <DebtSummary owedMinor={overview.owedMinor} fetchedAt={overview.fetchedAt} />}
         <CabinetNotices overview={overview} />
         {overview?.comparisons.map((comparison) => (

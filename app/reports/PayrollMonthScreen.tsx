@@ -13,6 +13,7 @@ import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { Stack } from '@/components/ui/Stack';
 import type { IsoDate } from '@/domain/dates';
 import { listUnpaidTaxes } from '@/domain/payroll/calculatePayroll';
 import { getFullName } from '@/domain/payroll/employment';
@@ -75,24 +76,26 @@ export function PayrollMonthScreen({ route: { params } }: ScreenProps<{ monthSta
       <ReadOnlyNotice />
       {isReported && <Notice tone="warning" message={t('reports.payroll.alreadyReported')} />}
       <Section title={t('reports.payroll.gross')}>
-        {editedPayroll.wages.map(({ employee, netMinor }, index) => (
+        <Stack gap="xl">
+          {editedPayroll.wages.map(({ employee, netMinor }, index) => (
+            <FormField
+              key={employee.id}
+              control={control}
+              name={`wages.${index}.grossMinor`}
+              label={getFullName(employee)}
+              hint={t('reports.payroll.net', { amount: formatMoney(netMinor) })}
+              keyboardType="decimal-pad"
+              suffix="₴"
+            />
+          ))}
           <FormField
-            key={employee.id}
             control={control}
-            name={`wages.${index}.grossMinor`}
-            label={getFullName(employee)}
-            hint={t('reports.payroll.net', { amount: formatMoney(netMinor) })}
-            keyboardType="decimal-pad"
-            suffix="₴"
+            name="paymentDate"
+            type="date"
+            label={t('reports.payroll.paymentDate')}
+            hint={t('reports.payroll.paymentDateHint')}
           />
-        ))}
-        <FormField
-          control={control}
-          name="paymentDate"
-          type="date"
-          label={t('reports.payroll.paymentDate')}
-          hint={t('reports.payroll.paymentDateHint')}
-        />
+        </Stack>
       </Section>
       <PayrollTaxes payroll={editedPayroll} ruleYear={payroll.ruleYear}>
         {needsMark && (

@@ -46,7 +46,7 @@ export function ComparisonCard({ comparison: { kind, balance, overdueMinor, upco
           {t(`tax.kinds.${kind}`)}
         </AppText>
       </Inline>
-      <Inline>
+      <Inline isWrapping>
         <ComparisonFigure
           source={t('cabinet.balance.cabinetColumn')}
           caption={t('cabinet.balance.debtCaption')}

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '@/constants/theme';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { formatMoney } from '@/utils/format';
 import { AppText } from '../ui/AppText';
 import { FittedText } from '../ui/FittedText';
@@ -11,29 +12,34 @@ interface Props {
   amountMinor: number;
 }
 
-/** One of the two figures that stand side by side for a tax. */
+/** One of the two figures that are compared for a tax. They stack where half the width would shrink the amount. */
 export function ComparisonFigure({ source, caption, amountMinor }: Props) {
+  const isCompact = useIsCompactLayout();
   return (
-    <Stack accessible gap="xxs" style={styles.tile}>
+    <Stack accessible gap="xxs" style={[styles.tile, isCompact && styles.compactTile]}>
       <AppText variant="caption" color="secondary">
-        {source}
+        {isCompact ? `${source}: ${caption}` : source}
       </AppText>
       <FittedText variant="header" color={amountMinor > 0 ? 'danger' : 'text'}>
         {formatMoney(amountMinor)}
       </FittedText>
-      <AppText variant="caption" color="muted">
-        {caption}
-      </AppText>
+      {!isCompact && (
+        <AppText variant="caption" color="muted">
+          {caption}
+        </AppText>
+      )}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '40%',
     alignSelf: 'stretch',
     padding: spacing.md,
     borderRadius: radii.control,
     backgroundColor: colors.screen,
   },
+  compactTile: { flexBasis: '100%' },
 });

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import type { PayerCard } from '@/domain/cabinet/types';
-import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Section } from '../ui/Section';
 import { DetailField } from './DetailField';
@@ -23,15 +22,12 @@ export function RegistrationCard({ payerCard: { group, taxOfficeCode, taxOfficeN
 
   if (!fields.some(({ value }) => value)) return null;
   return (
-    <Section title={t('cabinet.registration.title')}>
+    <Section title={t('cabinet.registration.title')} description={t('cabinet.registration.note')}>
       <Card>
         {fields.map((field) => (
           <DetailField key={field.label} {...field} />
         ))}
       </Card>
-      <AppText variant="note" color="muted">
-        {t('cabinet.registration.note')}
-      </AppText>
     </Section>
   );
 }

@@ -1,7 +1,6 @@
 import { useFieldArray, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { FilingDetails } from '@/domain/filings/detailsForm';
-import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FormField } from '../ui/FormField';
@@ -17,10 +16,7 @@ export function ActivityFields({ control }: Props) {
   const { fields, append, remove } = useFieldArray({ control, name: 'activities' });
 
   return (
-    <Section title={t('reports.details.activities')}>
-      <AppText variant="note" color="muted">
-        {t('reports.details.activitiesHint')}
-      </AppText>
+    <Section title={t('reports.details.activities')} description={t('reports.details.activitiesHint')}>
       {fields.map(({ id }, index) => (
         <Card key={id}>
           <FormField

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getYear, type DateRange } from '@/domain/dates';
 import { isAnnualPeriod } from '@/domain/filings/formCodes';
@@ -9,6 +10,7 @@ import { useDateFormats } from '@/hooks/useDateFormats';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
 import { Section } from '../ui/Section';
 import { ValueRow } from '../ui/ValueRow';
 import { EsvAnnexFields } from './EsvAnnexFields';
@@ -63,14 +65,16 @@ export function DeclarationFields({ forms, period }: Props) {
                 </AppText>
               </>
             )}
-            {rowNumbers.filter(getRowText).map((rowNumber) => (
-              <ValueRow
-                key={rowNumber}
-                isTotal={rowNumber === totalRowNumber}
-                label={t(`reports.preview.rows.row${rowNumber}`)}
-                note={t('reports.preview.row', { rowNumber })}
-                value={formatFormAmount(getRowText(rowNumber))}
-              />
+            {rowNumbers.filter(getRowText).map((rowNumber, index) => (
+              <Fragment key={rowNumber}>
+                {rowNumber === totalRowNumber && index > 0 && <Divider />}
+                <ValueRow
+                  isTotal={rowNumber === totalRowNumber}
+                  label={t(`reports.preview.rows.row${rowNumber}`)}
+                  note={t('reports.preview.row', { rowNumber })}
+                  value={formatFormAmount(getRowText(rowNumber))}
+                />
+              </Fragment>
             ))}
             {name !== 'income' && getRowText(totalRowNumber) && !isAnnualPeriod(period) && (
               <Button

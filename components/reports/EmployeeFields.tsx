@@ -7,6 +7,7 @@ import { FormField } from '../ui/FormField';
 import { RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { Stack } from '../ui/Stack';
 import { FormSwitchRow } from './FormSwitchRow';
 
 interface Props {
@@ -33,7 +34,7 @@ export function EmployeeFields({ control }: Props) {
         />
       ))}
       <FormField control={control} name="taxId" label={t('profile.fields.taxId')} keyboardType="number-pad" />
-      <FieldFrame label={t('reports.employee.sex')} errorMessage={sexState.error && t('common.errors.required')}>
+      <FieldFrame label={t('reports.employee.sex')} errorMessage={sexState.error && t('reports.errors.sexRequired')}>
         <SegmentedControl
           label={t('reports.employee.sex')}
           options={sexOptions}
@@ -42,38 +43,40 @@ export function EmployeeFields({ control }: Props) {
         />
       </FieldFrame>
       <Section title={t('reports.employee.job')}>
-        <FormField
-          control={control}
-          name="salaryMinor"
-          label={t('reports.employee.salary')}
-          hint={t('reports.employee.salaryHint')}
-          keyboardType="decimal-pad"
-          suffix="₴"
-        />
-        <FormField control={control} name="hireDate" type="date" label={t('reports.employee.hireDate')} />
-        <FormField
-          control={control}
-          name="dismissalDate"
-          type="date"
-          label={t('reports.employee.dismissalDate')}
-          hint={t('reports.employee.dismissalDateHint')}
-        />
-        <RowGroup>
-          <FormSwitchRow
+        <Stack gap="xl">
+          <FormField
             control={control}
-            name="terms.isPrimaryJob"
-            title={t('reports.employee.isPrimaryJob')}
-            subtitle={t('reports.employee.isPrimaryJobHint')}
+            name="salaryMinor"
+            label={t('reports.employee.salary')}
+            hint={t('reports.employee.salaryHint')}
+            keyboardType="decimal-pad"
+            suffix="₴"
           />
-          <FormSwitchRow control={control} name="terms.isPartTime" title={t('reports.employee.isPartTime')} />
-          <FormSwitchRow
+          <FormField control={control} name="hireDate" type="date" label={t('reports.employee.hireDate')} />
+          <FormField
             control={control}
-            name="terms.hasDisability"
-            title={t('reports.employee.hasDisability')}
-            subtitle={t('reports.employee.hasDisabilityHint')}
+            name="dismissalDate"
+            type="date"
+            label={t('reports.employee.dismissalDate')}
+            hint={t('reports.employee.dismissalDateHint')}
           />
-          <FormSwitchRow control={control} name="isCitizen" title={t('reports.employee.isCitizen')} />
-        </RowGroup>
+          <RowGroup>
+            <FormSwitchRow
+              control={control}
+              name="terms.isPrimaryJob"
+              title={t('reports.employee.isPrimaryJob')}
+              subtitle={t('reports.employee.isPrimaryJobHint')}
+            />
+            <FormSwitchRow control={control} name="terms.isPartTime" title={t('reports.employee.isPartTime')} />
+            <FormSwitchRow
+              control={control}
+              name="terms.hasDisability"
+              title={t('reports.employee.hasDisability')}
+              subtitle={t('reports.employee.hasDisabilityHint')}
+            />
+            <FormSwitchRow control={control} name="isCitizen" title={t('reports.employee.isCitizen')} />
+          </RowGroup>
+        </Stack>
       </Section>
     </>
   );

@@ -23,7 +23,7 @@ export function EmployeeRow({ employee }: Props) {
     <ListRow
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={`${formatMoney(salaryMinor)} · ${dates}`}
+      subtitle={`${formatMoney(salaryMinor)}, ${dates}`}
       onPress={() => navigation.navigate('Employee', { employeeId: id })}
     />
   );

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { ParsedForm } from '@/domain/filings/parseReturnForm';
-import { AppText } from '../ui/AppText';
+import { DetailField } from '../cabinet/DetailField';
 import { Card } from '../ui/Card';
 import { Section } from '../ui/Section';
 import { formatFormDate } from './formValues';
@@ -13,7 +12,7 @@ interface Props {
 export function FilerFields({ form: { code, fields, rows } }: Props) {
   const { t } = useTranslation();
   const activities = rows.flatMap((row) => (row.G1S ? `${row.G1S} ${row.G2S ?? ''}` : [])).join('\n');
-  const entries = [
+  const entries: [label: string, value?: string][] = [
     [t('profile.fields.name'), fields.HNAME],
     [t('profile.fields.taxId'), fields.HTIN],
     [t('reports.details.taxOfficeName'), fields.HSTI],
@@ -27,18 +26,13 @@ export function FilerFields({ form: { code, fields, rows } }: Props) {
     [t('reports.details.phone'), fields.HTEL],
     [t('reports.preview.signature'), [fields.HBOS, formatFormDate(fields.HFILL)].join(', ')],
     [t('reports.preview.form'), code],
-  ].filter(([, value]) => value);
+  ];
 
   return (
     <Section title={t('reports.preview.sections.filer')}>
       <Card>
         {entries.map(([label, value]) => (
-          <View key={label} accessible>
-            <AppText variant="note" color="muted">
-              {label}
-            </AppText>
-            <AppText>{value}</AppText>
-          </View>
+          <DetailField key={label} label={label} value={value} />
         ))}
       </Card>
     </Section>

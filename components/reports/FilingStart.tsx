@@ -10,6 +10,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { NumberedSteps } from '../ui/NumberedSteps';
 import { RowGroup } from '../ui/RowGroup';
+import { Section } from '../ui/Section';
 import { FiledElsewhereRow } from './FiledElsewhereRow';
 import { FilingLayout } from './FilingLayout';
 import { MissingIncomeCard } from './MissingIncomeCard';
@@ -45,9 +46,11 @@ export function FilingStart({ taxReturn }: Props) {
       {blocker === 'missingIncome' && <MissingIncomeCard taxReturn={taxReturn} />}
       {blocker && blocker !== 'missingIncome' && <ReturnBlockerCard blocker={blocker} period={period} />}
       {!blocker && (
-        <Card>
-          <NumberedSteps steps={[type, ...STEP_NAMES].map((name) => t(`reports.filing.steps.${name}`))} />
-        </Card>
+        <Section title={t('reports.filing.stepsTitle')}>
+          <Card>
+            <NumberedSteps steps={[type, ...STEP_NAMES].map((name) => t(`reports.filing.steps.${name}`))} />
+          </Card>
+        </Section>
       )}
       {type === 'employerReturn' && <ReturnPayrolls period={period} />}
       <RowGroup>

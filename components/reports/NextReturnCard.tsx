@@ -43,6 +43,7 @@ export function NextReturnCard({ taxReturn, onOpen }: Props) {
       </Stack>
       <Button
         isCompact
+        icon={canPrepare ? 'edit-3' : 'file-text'}
         label={t(canPrepare ? 'reports.list.prepare' : 'reports.list.open')}
         onPress={onOpen}
         style={styles.button}

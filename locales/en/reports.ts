@@ -35,10 +35,11 @@ export const reports = {
     lastRejection: 'Why it was rejected',
     addCash: 'Enter cash income',
     editDetails: 'Edit the details',
-    filedElsewhere: 'Already filed elsewhere?',
-    filedElsewhereNote: 'Mark it and the reminders stop',
+    filedElsewhere: 'Filed it elsewhere?',
+    filedElsewhereNote: 'Mark it to stop reminders',
     notOwed: 'This return is not required',
     notOwedNote: 'With the profile as it is now, it is not among your returns.',
+    stepsTitle: 'How it works',
     steps: {
       declaration: 'Lichba fills in the declaration from your statements.',
       employerReturn: 'Lichba fills in the return and annexes Д1 and 4ДФ from the wages you entered.',
@@ -53,7 +54,7 @@ export const reports = {
       action: 'Add key',
     },
     limits: {
-      declaration: 'If you hold farmland you need annex 2: file in the cabinet.',
+      declaration: 'If you hold farmland you need annex\u00a02: file in the cabinet.',
       employerReturn:
         'The return has wages only. Add any sick leave, vacation or payments to other proprietors or individuals in the cabinet.',
     },
@@ -115,10 +116,11 @@ export const reports = {
   },
   previous: {
     title: 'Previous declaration',
-    explanation: 'Copy the amounts from the declaration you filed, including any corrections. Home will use them too.',
+    explanation:
+      'Copy the amounts from the declaration you filed, including any corrections. They also affect what you have to pay.',
     singleTaxMinor: 'Single tax, row 12',
     militaryMinor: 'Military levy, row 23',
-    reset: 'Remove my amounts',
+    reset: 'Clear my amounts',
     origins: {
       calculated: 'Calculated from statements. Compare with what you filed.',
       manual: 'You entered the amounts',
@@ -183,8 +185,6 @@ export const reports = {
     paidOut: 'Paid out {{amount}}',
     remitted: 'Paid {{amount}}',
     base: 'Base {{amount}}',
-    person:
-      'Tax\u00a0ID\u00a0{{taxId}}\nIncome\u00a0tax\u00a0{{incomeTax}} · levy\u00a0{{military}} · contribution\u00a0{{esv}}',
     finalDeclaration: 'Last declaration',
     signature: 'Signature and date',
     form: 'Form',
@@ -207,7 +207,7 @@ export const reports = {
     wageEsvAnnex: 'Д1 for {{month}}',
     withholdingAnnex: '4ДФ for {{month}}',
     shared:
-      'You saved the XML. If the cabinet accepted these files unchanged, say so and Lichba will keep the filed amounts.',
+      'You saved the XML. If the cabinet accepted these files unchanged, confirm it and Lichba will keep the filed amounts.',
     confirm: 'The cabinet accepted it',
   },
   outcome: {
@@ -257,14 +257,14 @@ export const reports = {
     katottgCode: 'КАТОТТГ code',
     katottgCodeHint: 'The code of your town: UA and 17 digits. It is on your previous employer return.',
     activities: 'Activities',
-    activitiesHint: 'Those you carried on in the reporting period.',
+    activitiesHint: 'What you did in the reporting period.',
     mainActivityCode: 'Main КВЕД code',
     activityCode: 'КВЕД code',
     activityName: 'Activity name',
     addActivity: 'Add activity',
     removeActivity: 'Remove activity',
     contacts: 'Contacts (optional)',
-    email: 'E-mail',
+    email: 'Email',
     phone: 'Phone',
   },
   payroll: {
@@ -272,7 +272,7 @@ export const reports = {
     employees: 'Employees',
     months: 'Wages',
     emptyTitle: 'No employees yet',
-    emptyMessage: 'Add them, and Lichba will calculate payroll taxes and fill in the employer return.',
+    emptyMessage: 'Add them and Lichba will calculate payroll taxes and fill in the employer return.',
     noRules: 'Lichba has no rules for {{year}}. Taxes on that year’s wages are still due.',
     notEntered: 'Wages not entered',
     enterMonth: 'Enter wages for {{month}}',
@@ -324,7 +324,8 @@ export const reports = {
     termsNote: 'New terms do not recalculate the months whose taxes are already paid.',
     remove: 'Delete employee',
     removeTitle: 'Delete this employee?',
-    removeMessage: 'All wages entered for this person will go too. If they have left, enter their last day instead.',
+    removeMessage:
+      'All wages entered for this person will be deleted too. If they have left, enter their last day instead.',
   },
   errors: {
     longText: 'This text is too long',
@@ -332,10 +333,11 @@ export const reports = {
     activityCode: 'Enter a code such as 62.01',
     postalCode: 'A postal code has 5 digits',
     katottgCode: 'Enter UA and 17 digits',
-    email: 'Check the e-mail address',
+    email: 'Check the email address',
     phone: 'Enter a number such as +380 44 000 00 00',
     headcount: 'Enter a whole number',
     employeeTaxId: 'Check the number: it needs 10 digits with no typos',
+    sexRequired: 'Choose one',
     dismissalBeforeHire: 'The last day cannot be before the hire date',
     earlyPaymentDate: 'This date is before the month began',
     duplicateEmployee: 'A person with this tax ID already works for you on these dates.',
