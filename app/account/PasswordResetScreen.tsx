@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AuthScreen } from '@/components/account/AuthScreen';
 import { EMAIL_INPUT_PROPS } from '@/components/account/emailInputProps';
+import { formatEmail } from '@/components/account/formatEmail';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { IconTile } from '@/components/ui/IconTile';
@@ -41,7 +42,7 @@ export function PasswordResetScreen({ route }: Props) {
           icon="mail"
           tone="success"
           title={t('account.code.heading')}
-          message={t('account.reset.sent', { email: recipient })}
+          message={t('account.reset.sent', { email: formatEmail(recipient) })}
         >
           <Button label={t('account.reset.backToSignIn')} onPress={navigation.goBack} />
         </MessageCard>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AuthScreen } from '@/components/account/AuthScreen';
 import { CodeInput } from '@/components/account/CodeInput';
+import { formatEmail } from '@/components/account/formatEmail';
 import { ResendCodeButton } from '@/components/account/ResendCodeButton';
 import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/IconTile';
@@ -38,7 +39,7 @@ export function SignInCodeScreen({ route }: Props) {
       title={t('account.signIn.title')}
       illustration={<IconTile icon="mail" size="hero" />}
       heading={t('account.code.heading')}
-      subtitle={t('account.code.subtitle', { email, minutes: SIGN_IN_CODE_LIFETIME_MINUTES })}
+      subtitle={t('account.code.subtitle', { email: formatEmail(email), minutes: SIGN_IN_CODE_LIFETIME_MINUTES })}
       submitLabel={t('account.signIn.submit')}
       onSubmit={() => signIn.run(code)}
       isSubmitting={signIn.isRunning}

@@ -1,18 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
 import { AppText } from '@/components/ui/AppText';
+import { DateTile } from '@/components/ui/DateTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { MessageCard } from '@/components/ui/MessageCard';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { Stack } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { toIsoDate } from '@/domain/dates';
 import { REMINDER_TYPES } from '@/domain/reminders/planReminders';
 import type { Settings } from '@/domain/settings';
 import { useAction } from '@/hooks/useAction';
 import { useDataQuery } from '@/hooks/useDataQuery';
-import { useDateFormats } from '@/hooks/useDateFormats';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useSettings } from '@/hooks/useSettings';
 import { listReminderNotifications } from '@/services/reminders/listReminderNotifications';
@@ -24,7 +25,6 @@ const CHRONOLOGICAL_TYPES = [...REMINDER_TYPES].reverse();
 export function RemindersScreen() {
   const { t } = useTranslation();
   const dependencies = useDependencies();
-  const { formatDate } = useDateFormats();
   const { remindersOn, reminderTypes } = useSettings();
   const notifications = useDataQuery(listReminderNotifications).slice(0, UPCOMING_COUNT);
   const saveSettings = useAction((changes: Partial<Settings>) => updateSettings(dependencies, changes)).run;
@@ -53,16 +53,17 @@ export function RemindersScreen() {
         ))}
       </RowGroup>
       {notifications.length > 0 && (
-        <Section title={t('reminders.upcoming')}>
+        <Section title={t('reminders.upcoming')} description={t('reminders.upcomingNote')}>
           <RowGroup>
             {notifications.map(({ id, fireAt, title, body }) => (
-              <ListRow key={id} title={formatDate(toIsoDate(fireAt))}>
-                <AppText variant="caption" color="accentText">
-                  {title}
-                </AppText>
-                <AppText variant="note" color="muted">
-                  {body}
-                </AppText>
+              <ListRow key={id} leading={<DateTile date={toIsoDate(fireAt)} />} title={title}>
+                <Stack gap="sm">
+                  {body.split('\n').map((line, index) => (
+                    <AppText key={index} variant="note" color="muted">
+                      {line}
+                    </AppText>
+                  ))}
+                </Stack>
               </ListRow>
             ))}
           </RowGroup>

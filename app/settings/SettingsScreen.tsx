@@ -12,24 +12,34 @@ import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { LANGUAGE_NAMES } from '@/constants/languages';
+import { getKyivDate } from '@/domain/dates';
 import { LANGUAGES, type Language } from '@/domain/settings';
 import { usePlanText } from '@/hooks/account/usePlanText';
+import { useKeyStatus } from '@/hooks/cabinet/useKeyStatus';
 import { useAction } from '@/hooks/useAction';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useSettings } from '@/hooks/useSettings';
 import { setAppLock } from '@/services/appLock';
 import { changeLanguage, updateSettings } from '@/services/settings';
+import { formatNumericDate } from '@/utils/format';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function SettingsScreen() {
   const { t } = useTranslation();
   const dependencies = useDependencies();
-  const { language, analyticsOn, appLock } = useSettings();
+  const { language, analyticsOn, appLock, remindersOn } = useSettings();
+  const keyStatus = useKeyStatus();
   const plan = usePlanText();
   const toggleLock = useAction((isOn: boolean) => setAppLock(dependencies, isOn));
   const toggleAnalytics = useAction((isOn: boolean) => updateSettings(dependencies, { analyticsOn: isOn }));
   const selectLanguage = useAction((value: Language) => changeLanguage(dependencies, value));
+
+  function describeKey(): string {
+    if (keyStatus.state === 'absent') return t('settings.keyAbsent');
+    if (keyStatus.state === 'expired') return t('cabinet.key.states.expired');
+    return t('settings.keyValidTo', { date: formatNumericDate(getKyivDate(keyStatus.validTo)) });
+  }
 
   return (
     <Screen title={t('common.tabs.Settings')}>
@@ -39,13 +49,18 @@ export function SettingsScreen() {
         <RowGroup>
           <SettingsLink route="TaxRegimes" icon="layers" title={t('profile.regimes.title')} />
           <SettingsLink route="RecipientAccounts" icon="hash" title={t('payments.accounts.title')} />
-          <SettingsLink route="Reminders" icon="bell" title={t('reminders.title')} />
+          <SettingsLink
+            route="Reminders"
+            icon="bell"
+            title={t('reminders.title')}
+            subtitle={remindersOn ? undefined : t('settings.remindersOff')}
+          />
         </RowGroup>
       </Section>
       <Section title={t('settings.sections.connections')} variant="label">
         <RowGroup>
           <SettingsLink route="Banks" icon="credit-card" title={t('banks.title')} />
-          <SettingsLink route="SignatureKey" icon="key" title={t('settings.signatureKey')} />
+          <SettingsLink route="SignatureKey" icon="key" title={t('settings.signatureKey')} subtitle={describeKey()} />
         </RowGroup>
       </Section>
       <Section title={t('settings.sections.app')} variant="label">

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { spacing } from '@/constants/theme';
 import { useAccountUser } from '@/hooks/account/useAccountUser';
 import { useCloseWhen } from '@/hooks/account/useCloseWhen';
 import { AppText } from '../ui/AppText';
@@ -51,7 +52,7 @@ export function AuthScreen({
   return (
     <Screen title={title} footer={footer}>
       <Stack gap="sm" style={styles.introduction}>
-        {height >= MIN_HEIGHT_FOR_ILLUSTRATION && illustration}
+        {height >= MIN_HEIGHT_FOR_ILLUSTRATION && <View style={styles.illustration}>{illustration}</View>}
         <AppText role="heading" variant="figure" align="center">
           {heading}
         </AppText>
@@ -66,5 +67,6 @@ export function AuthScreen({
 
 const styles = StyleSheet.create({
   introduction: { alignItems: 'center' },
-  subtitle: { alignSelf: 'stretch' },
+  illustration: { marginVertical: spacing.sm },
+  subtitle: { alignSelf: 'stretch', paddingHorizontal: spacing.lg },
 });

@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, typography } from '@/constants/theme';
 import type { SubscriptionOffer } from '@/services/account/dependencies';
+import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { FittedText } from '../ui/FittedText';
 import { HeroCaption } from '../ui/HeroCaption';
-import { HeroCard } from '../ui/HeroCard';
+import { HeroCard, heroStyles } from '../ui/HeroCard';
 import { Stack } from '../ui/Stack';
 
 interface Props {
@@ -31,6 +32,9 @@ export function OfferCard({ offer }: Props) {
             style={styles.spinner}
           />
         )}
+        <AppText color="onHeroMuted" style={heroStyles.smallText}>
+          {t('account.paywall.pricePeriod')}
+        </AppText>
       </Stack>
       {offer?.hasFreeTrial && <Badge label={t('account.paywall.freeTrial')} tone="accent" icon="gift" />}
     </HeroCard>

@@ -10,6 +10,7 @@ import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
+import { formatEmail } from './formatEmail';
 
 interface Props {
   email: string;
@@ -27,7 +28,11 @@ export function SignedInRows({ email }: Props) {
   return (
     <>
       <RowGroup>
-        <ListRow leading={<IconTile icon="user" size="medium" />} title={t('account.user.signedIn')} subtitle={email} />
+        <ListRow
+          leading={<IconTile icon="user" size="medium" />}
+          title={t('account.user.signedIn')}
+          subtitle={formatEmail(email)}
+        />
         <ListRow
           leading={<IconTile icon="log-out" size="medium" tone="neutral" />}
           title={t('account.user.signOut')}

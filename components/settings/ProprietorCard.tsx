@@ -24,7 +24,7 @@ export function ProprietorCard() {
       <Inline gap="md">
         <Avatar name={profile.name} />
         <Stack gap="xxs" style={styles.details}>
-          <AppText variant="section">{profile.name}</AppText>
+          <AppText variant="header">{profile.name}</AppText>
           <AppText variant="note" color="muted">
             {t('settings.taxId', { taxId: profile.taxId })}
           </AppText>

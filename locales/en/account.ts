@@ -12,6 +12,7 @@ export const account = {
   paywall: {
     title: 'What you get',
     plan: 'Annual subscription',
+    pricePeriod: 'a year, cancel any time',
     freeTrial: 'First month free',
     loadingPrice: 'Loading the price',
     startTrial: 'Start free trial',
@@ -49,19 +50,19 @@ export const account = {
     delete: 'Delete account',
     deleteTitle: 'Delete your account?',
     deleteMessage:
-      'We will permanently delete your e-mail address and subscription record. The data on this phone stays. This does not cancel a subscription: to stop paying, cancel it in your {{store}} account.',
+      'We will permanently delete your email address and subscription record. The data on this phone stays. This does not cancel a subscription: to stop paying, cancel it in your {{store}} account.',
     deleteConfirm: 'Delete permanently',
     deleted: 'Account deleted',
     privacyNote:
-      'The account holds only your e-mail and subscription. Transactions, amounts and keys stay on this phone.',
+      'The account holds only your email and subscription. Transactions, amounts and keys stay on this phone.',
   },
   signIn: {
     title: 'Sign-in',
     heading: 'Sign in to Lichba',
-    subtitle: 'An account keeps your subscription when you change phones.',
+    subtitle: 'Keep your subscription when you change phones.',
     method: 'Sign-in method',
-    methods: { code: 'With a code', password: 'With a password' },
-    email: 'E-mail',
+    methods: { code: 'By code', password: 'By password' },
+    email: 'Email',
     emailHint: 'We will send a code. No separate sign-up is needed.',
     password: 'Password',
     requestCode: 'Get a code',
@@ -76,7 +77,7 @@ export const account = {
     resend: 'Send a new code',
     resendIn: 'New code in {{seconds}} s',
     resent: 'New code sent',
-    spamHint: 'No e-mail? Check your spam folder.',
+    spamHint: 'No email? Check your spam folder.',
   },
   signUp: { title: 'Sign-up', heading: 'New account', passwordHint: 'At least 8 characters', submit: 'Create account' },
   reset: {
@@ -89,8 +90,8 @@ export const account = {
   errors: {
     invalidEmail: 'Enter an address such as name@ukr.net',
     weakPassword: 'This password is too short',
-    wrongCredentials: 'The e-mail or password is wrong. Check them, or sign in with an e-mailed code.',
-    signUpRefused: 'An account could not be created for this address. Sign in with an e-mailed code.',
+    wrongCredentials: 'The email or password is wrong. Check them, or sign in with an emailed code.',
+    signUpRefused: 'An account could not be created for this address. Sign in with an emailed code.',
     accountDisabled: 'This account is blocked.',
     sessionEnded: 'Your session has ended. Sign in again.',
     wrongCode: 'That code is wrong. Check the digits in the latest message.',
@@ -102,8 +103,7 @@ export const account = {
     notConfigured: 'Sign-in and subscriptions are not available in this version of the app.',
     storeUnavailable: 'The app store is not responding. Check your connection and try again.',
     invalidReceipt: 'The store did not confirm this purchase.',
-    foreignPurchase:
-      'This subscription belongs to another Lichba account. Sign in with the e-mail you subscribed with.',
+    foreignPurchase: 'This subscription belongs to another Lichba account. Sign in with the email you subscribed with.',
     verificationDelayed:
       'The purchase is not confirmed yet. Do not pay again: Lichba will check it once it is back online.',
     nothingToRestore: 'No active subscription was found.',

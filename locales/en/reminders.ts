@@ -20,6 +20,7 @@ export const reminders = {
     lastDay: 'Also on Friday, for a weekend deadline',
   },
   upcoming: 'Coming up',
+  upcomingNote: 'What you will receive on these days.',
   emptyTitle: 'No reminders yet',
   emptyMessage: 'The calculated periods have no deadline left to remind you of.',
   request: {

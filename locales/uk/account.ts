@@ -12,6 +12,7 @@ export const account = {
   paywall: {
     title: 'Що дає підписка',
     plan: 'Річна підписка',
+    pricePeriod: 'на рік, скасувати можна будь\u2011коли',
     freeTrial: 'Перший місяць безкоштовно',
     loadingPrice: 'Завантажуємо ціну',
     startTrial: 'Спробувати безкоштовно',

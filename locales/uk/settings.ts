@@ -10,10 +10,13 @@ export const settings = {
   },
   editProfile: 'Редагувати',
   signatureKey: 'Ключ підпису (КЕП)',
+  remindersOff: 'Вимкнено',
+  keyAbsent: 'Не додано',
+  keyValidTo: 'Чинний до {{date}}',
   version: 'Лічба {{version}}',
   lock: {
     title: 'Блокування',
-    note: 'Біометрія або код телефона під час запуску й після хвилини у фоні.',
+    note: 'Біометрія або код телефона',
     locked: 'Лічбу заблоковано',
     unlock: 'Розблокувати',
     prompt: 'Підтвердьте, що це ви',
@@ -21,6 +24,15 @@ export const settings = {
   disclaimer: {
     title: 'Застереження й обмеження',
     limitsTitle: 'Чого Лічба не робить',
+    topics: {
+      years: 'Інші роки',
+      exemptions: 'Пільги та штрафи',
+      vat: 'ПДВ',
+      corrections: 'Уточнення',
+      leave: 'Лікарняні й відпустки',
+      debts: 'Борги',
+      background: 'Оновлення у фоні',
+    },
     limits: {
       years: 'Не рахує періоди поза {{firstYear}}–{{lastYear}} роками.',
       exemptions: 'Не враховує пільг з ЄСВ та єдиного податку й не нараховує штрафів і пені.',

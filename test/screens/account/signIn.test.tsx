@@ -104,7 +104,7 @@ describe('with a password', () => {
     await fillField('Пароль', '12345678');
     await pressControl('Створити акаунт');
 
-    expect(screen.getByText('new@example.com')).toBeOnTheScreen();
+    expect(screen.getByText('new\u200b@example.com')).toBeOnTheScreen();
   });
 
   it('sends a reset link to the typed address', async () => {
