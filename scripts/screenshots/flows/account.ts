@@ -50,10 +50,18 @@ export async function runFlow(session: Session): Promise<void> {
   await captureScreen('account-sign-in');
   await fillField(t('account.signIn.email'), EMAIL);
   await capturePasswordScreens(session);
+  await page.evaluate(() => window.preview.account.storeBilling.setPaymentResult('pending'));
   await captureCodeScreens(session);
+  await waitForText(t('account.paywall.pendingMessage', { store: t('account.stores.appStore') }));
+  await captureScreen('account-paywall-pending');
+  await page.evaluate(() => window.preview.account.storeBilling.setPaymentResult('purchased'));
+  await pressControl(t('account.paywall.startTrial'));
 
-  await waitForText(t('account.plan.trialUntil', { date: '' }));
-  await captureScreen('account-trial');
+  await waitForText(t('account.plan.paidUntil', { date: '' }));
+  await captureScreen('account-paid');
+  await pressControl(t('account.user.signOut'));
+  await captureScreen('account-sign-out');
+  await pressControl(t('common.close'));
   await pressControl(t('account.user.delete'));
   await captureScreen('account-delete');
 }

@@ -54,6 +54,9 @@ async function importKey(session: Session): Promise<void> {
 export async function runFlow(session: Session): Promise<void> {
   const { t, page, loadDemo, captureScreen, openScreen, pressControl, waitForText } = session;
   const profileId = await loadDemo('freelancer');
+  await openScreen('CabinetBalance');
+  await captureScreen('cabinet-without-key');
+  await pressControl(t('common.back'));
   await importKey(session);
 
   await openScreen('CabinetBalance');
@@ -75,4 +78,10 @@ export async function runFlow(session: Session): Promise<void> {
   await waitForText(t('cabinet.balance.refreshFailed'));
   await page.getByTestId('cabinet-card').evaluate((element) => element.scrollIntoView());
   await captureScreen('cabinet-home-offline');
+
+  await session.setDate('2026-10-26');
+  await openScreen('SignatureKey');
+  await captureScreen('key-expired');
+  await pressControl(t('cabinet.key.remove'));
+  await captureScreen('key-remove');
 }

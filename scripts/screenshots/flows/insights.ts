@@ -80,7 +80,7 @@ async function captureShop(session: Session) {
 
 async function captureEmptyProfile(session: Session) {
   const { t, captureScreen, loadDemo, openScreen, pressControl, setDate } = session;
-  const { grantPaidAccess, addEntry } = createSteps(session);
+  const { grantPaidAccess, captureForecast, addEntry } = createSteps(session);
 
   await loadDemo('empty');
   await grantPaidAccess();
@@ -88,9 +88,17 @@ async function captureEmptyProfile(session: Session) {
   await captureScreen('insights-performance-empty');
   await addEntry('expense', '12345678');
   await captureScreen('insights-performance-loss');
+  await openScreen('Ledger');
+  await captureScreen('insights-ledger-empty');
+  await addEntry('income', '23456789');
+  await captureScreen('insights-ledger-large');
+  await pressControl(t('common.back'));
   await setDate('2027-01-07');
   await pressControl(t('insights.period.next'));
   await captureScreen('insights-performance-no-rules');
+  await captureForecast('insights-forecast-year-over');
+  await openScreen('LimitForecast', { year: 2027 });
+  await captureScreen('insights-forecast-no-rules');
 }
 
 export async function runFlow(session: Session): Promise<void> {

@@ -1,16 +1,28 @@
 import type { Session } from '../session';
 
-const TOAST_DURATION_MS = 3000;
-
 async function setUpRegister({ t, page, loadDemo, openScreen, pressControl, waitForText, captureScreen }: Session) {
   const profileId = await loadDemo('empty');
   await openScreen('Tabs', { screen: 'Register' });
   await captureScreen('register-setup');
   await page.evaluate((id) => window.preview.cabinet.installTestKey(id), profileId);
+  await page.evaluate(() =>
+    window.preview.register.server.setSwitches({ outage: 'unreachable', hasNoRegisters: true }),
+  );
   await pressControl(t('register.setup.choose'));
+  await waitForText(t('register.setup.loadFailed'));
+  await captureScreen('register-choose-offline');
+  await page.evaluate(() => window.preview.register.server.setSwitches({ outage: 'none' }));
+  await pressControl(t('common.retry'));
+  await waitForText(t('register.setup.noneTitle'));
+  await captureScreen('register-choose-empty');
+  await page.evaluate(() => window.preview.register.server.setSwitches({ hasNoRegisters: false }));
+  await pressControl(t('common.retry'));
   await waitForText(t('register.testMode.title'));
   await captureScreen('register-choose');
   await pressControl(t('register.setup.connect'));
+  await pressControl(t('register.history.title'));
+  await captureScreen('register-history-empty');
+  await pressControl(t('common.back'));
   await pressControl(t('register.shift.open'));
 }
 
@@ -22,9 +34,8 @@ async function addItem({ t, pressControl, fillField }: Session, name: string, pr
 }
 
 async function sellOnline(session: Session) {
-  const { t, page, pressControl, fillField, waitForText, captureScreen } = session;
+  const { t, pressControl, fillField, waitForText, captureScreen } = session;
   await pressControl(t('register.sale.title'));
-  await page.waitForTimeout(TOAST_DURATION_MS);
   await captureScreen('register-sale-empty');
   await addItem(session, 'Американо', '70');
   await addItem(session, 'Круасан із мигдалевим кремом і шоколадом', '85');
@@ -32,7 +43,7 @@ async function sellOnline(session: Session) {
   await fillField(t('register.item.name'), 'Печиво');
   await fillField(t('register.item.price'), '186');
   await fillField(t('register.item.quantity'), '0,33');
-  await pressControl('кг', 'radio');
+  await pressControl(t('register.units.kilogram'), 'radio');
   await captureScreen('register-item');
   await pressControl(t('register.item.add'));
   await fillField(t('register.sale.provided'), '500');
@@ -112,7 +123,32 @@ async function closeShift({ t, setDate, pressControl, waitForText, captureScreen
   await captureScreen('register-history');
 }
 
+async function sellInTestMode(session: Session) {
+  const { t, pressControl, fillField, waitForText, captureScreen } = session;
+  await fillField(t('register.history.search'), '55555');
+  await captureScreen('register-search-empty');
+  await pressControl(t('common.back'));
+  await pressControl(t('register.settings.title'));
+  await pressControl(t('register.testMode.title'), 'switch');
+  await pressControl(t('common.back'));
+  await pressControl(t('register.shift.open'));
+  await pressControl(t('register.sale.title'));
+  await addItem(session, 'Кавообсмажувальна машина з доставкою, монтажем і навчанням персоналу', '12345678,90');
+  await captureScreen('register-sale-large');
+  await pressControl(t('register.payments.cash'));
+  await waitForText(t('register.statuses.fiscal'));
+  await captureScreen('register-receipt-large');
+  await pressControl(t('common.back'));
+  await captureScreen('register-test-mode');
+  await pressControl(t('register.report.x'));
+  await captureScreen('register-x-report');
+  await pressControl(t('common.back'));
+  await pressControl(t('register.cash.withdrawal.shortcut'));
+  await pressControl(t('register.cash.all'));
+  await captureScreen('register-withdrawal');
+}
+
 export async function runFlow(session: Session): Promise<void> {
-  for (const runStep of [setUpRegister, sellOnline, sellOffline, moveCash, renumberReceipt, closeShift])
+  for (const runStep of [setUpRegister, sellOnline, sellOffline, moveCash, renumberReceipt, closeShift, sellInTestMode])
     await runStep(session);
 }

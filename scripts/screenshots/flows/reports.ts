@@ -24,6 +24,8 @@ async function signDraft({ t, pressControl, fillField, captureScreen }: Session,
 async function exportDeclaration({ t, loadDemo, openScreen, pressControl, fillField, captureScreen }: Session) {
   const { taxOfficeName, taxAddress, activities } = SHOP_FILING_DETAILS;
   await loadDemo('empty');
+  await openScreen('Payroll');
+  await captureScreen('reports-payroll-empty');
   await openScreen('Filing', { obligationId: 'declaration:2025-10-01:2025-12-31' });
   await captureScreen('reports-start');
   await pressControl(t('reports.filing.generate'));
@@ -41,6 +43,11 @@ async function exportDeclaration({ t, loadDemo, openScreen, pressControl, fillFi
   await captureScreen('reports-missing-income');
   await pressControl(t('reports.previous.title'));
   await pressControl(t('reports.previous.reset'));
+  await pressControl(t('reports.filing.addCash'));
+  await fillField(t('transactions.entry.amount'), '12345678,90');
+  await fillField(t('transactions.entry.date'), '15122025');
+  await pressControl(t('common.save'));
+  await captureScreen('reports-draft-over-limit');
   await pressControl(t('reports.export.title'));
   await pressControl(/F0103309/);
   await captureScreen('reports-export');
@@ -69,6 +76,7 @@ async function fileDeclaration(session: Session) {
 
   await setFault(session, 'dropBeforeStoring');
   await pressControl(t('reports.outcome.fix'));
+  await captureScreen('reports-draft-after-rejection');
   await signDraft(session);
   await waitForText(t('reports.outcome.undelivered.title'));
   await captureScreen('reports-undelivered');
@@ -80,24 +88,40 @@ async function fileDeclaration(session: Session) {
   await captureScreen('reports-accepted');
 }
 
-async function fileEmployerReturn(session: Session) {
-  const { t, loadDemo, openScreen, pressControl, waitForText, captureScreen } = session;
-  await installKey(session, await loadDemo('shop'));
+async function editPayroll({ t, openScreen, pressControl, fillField, captureScreen }: Session) {
   await pressControl(t('common.tabs.Reports'), 'tab');
   await captureScreen('reports-list-employer');
   await pressControl(t('reports.payroll.title'));
-  await captureScreen('reports-payroll');
+  await pressControl(t('reports.employee.add'));
+  await pressControl(t('common.save'));
+  await captureScreen('reports-employee-errors');
+  await pressControl(t('common.back'));
   await pressControl(/Прикладна/);
+  await fillField(t('reports.employee.lastName'), 'Нечуй-Костянтинопольська');
   await captureScreen('reports-employee');
+  await pressControl(t('reports.employee.remove'));
+  await captureScreen('reports-employee-delete');
+  await pressControl(t('common.close'));
+  await pressControl(t('common.save'));
+  await captureScreen('reports-payroll');
   await openScreen('PayrollMonth', { monthStart: '2026-10-01' });
   await captureScreen('reports-payroll-month');
-  await pressControl(/^ЄСВ/);
+  await pressControl(new RegExp(`^${t('reports.payroll.taxes.esv')}`));
   await captureScreen('reports-payroll-calculation');
   await pressControl(t('common.close'));
+}
 
+async function fileEmployerReturn(session: Session) {
+  const { t, openScreen, pressControl, waitForText, captureScreen } = session;
   await openScreen('Filing', { obligationId: 'declaration:2026-01-01:2026-12-31' });
   await pressControl(t('reports.filing.generate'));
   await captureScreen('reports-annual-draft');
+  await pressControl(t('reports.settings.headcount'));
+  await captureScreen('reports-headcount');
+  await pressControl(t('common.close'));
+  await pressControl(t('common.back'));
+  await openScreen('Filing', { obligationId: 'employerReturn:2026-04-01:2026-06-30' });
+  await captureScreen('reports-employer-filed');
   await pressControl(t('common.back'));
   await openScreen('Filing', { obligationId: 'employerReturn:2026-10-01:2026-12-31' });
   await captureScreen('reports-employer-blocked');
@@ -118,5 +142,10 @@ async function fileEmployerReturn(session: Session) {
 export async function runFlow(session: Session): Promise<void> {
   await exportDeclaration(session);
   await fileDeclaration(session);
+  await installKey(session, await session.loadDemo('shop'));
+  await editPayroll(session);
   await fileEmployerReturn(session);
+  await session.setDate('2027-01-07');
+  await session.openScreen('Tabs', { screen: 'Reports' });
+  await session.captureScreen('reports-list-no-rules');
 }

@@ -1,8 +1,6 @@
 import type { Session } from '../session';
 
 const PUSHED_SCREENS = {
-  ProfileDetails: 'settings-profile',
-  TaxRegimes: 'settings-regimes',
   Reminders: 'settings-reminders',
   Disclaimer: 'settings-disclaimer',
   Privacy: 'settings-privacy',
@@ -16,22 +14,25 @@ export async function runFlow({
   loadDemo,
   openScreen,
   pressControl,
+  setDate,
   waitForText,
 }: Session): Promise<void> {
   await loadDemo('empty');
   await pressControl(t('common.tabs.Settings'), 'tab');
   await captureScreen('settings');
-  await pressControl(t('profile.switcher.title'));
-  await captureScreen('settings-switcher');
-  await pressControl(t('common.close'));
 
   for (const [route, name] of Object.entries(PUSHED_SCREENS)) {
     await openScreen(route as keyof typeof PUSHED_SCREENS);
     await captureScreen(name);
     await pressControl(t('common.back'));
   }
-  await openScreen('TaxRegime', {});
-  await captureScreen('settings-regime-change');
+  await page.evaluate(() => window.preview.notifier.setPermission('denied'));
+  await launchApp();
+  await page.getByRole('tablist').waitFor();
+  await pressControl(t('common.tabs.Settings'), 'tab');
+  await setDate('2027-03-01');
+  await openScreen('Reminders');
+  await captureScreen('settings-reminders-denied');
   await pressControl(t('common.back'));
 
   await pressControl(t('settings.lock.title'), 'switch');
