@@ -33,7 +33,9 @@ export function createFiscalClient(fetch: Fetch, random: RandomSource): FiscalCl
       body,
       timeoutMs,
     });
-    if (response.status !== 200 && response.status !== 204) throw createHttpError(response);
+    // Only 204 means "no data": an empty body under 200 is a truncated reply.
+    if (response.status === 204) return encodeUtf8('{}');
+    if (response.status !== 200) throw createHttpError(response);
     return response.bytes;
   }
 
@@ -44,8 +46,7 @@ export function createFiscalClient(fetch: Fetch, random: RandomSource): FiscalCl
   ): Promise<z.output<Schema>> {
     const json = JSON.stringify({ ...command, UID: random.createId() });
     const bytes = await postBody('cmd', signer ? signer.signContent(encodeUtf8(json)) : json, timeoutMs);
-    // An empty reply means "no data".
-    const reply: unknown = readReply(() => JSON.parse(decodeUtf8(bytes) || '{}'));
+    const reply: unknown = readReply(() => JSON.parse(decodeUtf8(bytes)));
     const failure = schemas.commandErrorSchema.safeParse(reply).data;
     if (failure) throw createServerError(failure.ErrorCode, failure.ErrorMessage);
     return readReply(() => schema.parse(reply));

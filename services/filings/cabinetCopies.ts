@@ -26,11 +26,17 @@ function isRegistered({ registrationNumber, statusText }: FiledDocument): boolea
   return Boolean(registrationNumber) && !foldText(statusText).includes('не прийнято');
 }
 
+/** For overriding a receipt. The register's other status texts are undocumented, and may mean a refusal too. */
+export function isExplicitlyAccepted(document: FiledDocument): boolean {
+  return isRegistered(document) && foldText(document.statusText).includes('прийнято');
+}
+
 /** The latest registered return of this type and period, whichever program filed it. */
 async function fetchCabinetCopy(
   { cabinetClient }: AppDependencies,
   signer: Signer,
   { type, period }: Pick<Filing, 'type' | 'period'>,
+  isAccepted = isRegistered,
 ): Promise<CabinetCopy | undefined> {
   const { endDate } = period;
   const documents = await cabinetClient.fetchFiledDocuments(signer, {
@@ -38,7 +44,7 @@ async function fetchCabinetCopy(
     month: getMonth(endDate),
   });
   const candidates = documents.filter(
-    (document) => document.formCode === getMainFormCode(type, period) && isRegistered(document),
+    (document) => document.formCode === getMainFormCode(type, period) && isAccepted(document),
   );
 
   for (const document of sortBy(candidates, ({ receivedAt }) => -(receivedAt?.getTime() ?? 0))) {
@@ -59,8 +65,9 @@ export async function adoptCabinetCopy(
   dependencies: AppDependencies,
   signer: Signer,
   filing: Filing,
+  isAccepted = isRegistered,
 ): Promise<boolean> {
-  const copy = await fetchCabinetCopy(dependencies, signer, filing);
+  const copy = await fetchCabinetCopy(dependencies, signer, filing, isAccepted);
   if (!copy) return false;
 
   const mainFile = filing.files.at(0);

@@ -6,7 +6,7 @@ import type { AppDependencies } from '../dependencies';
 import { logUnexpectedError } from '../logUnexpectedError';
 import { loadSigner } from '../signature/signatureKey';
 import type { Signer } from '../signature/signer';
-import { adoptCabinetCopy } from './cabinetCopies';
+import { adoptCabinetCopy, isExplicitlyAccepted } from './cabinetCopies';
 import { interpretReceipts, recordOutcome } from './outcomes';
 import { getFiling } from './returns';
 
@@ -27,7 +27,7 @@ async function refreshStatus(dependencies: AppDependencies, signer: Signer, key:
     const changes = interpretReceipts(receipts);
     if (changes.status !== 'accepted') {
       // Receipt 2 may be unreadable, or refuse a second copy that the phone's HTTP client sent by itself.
-      await adoptCabinetCopy(dependencies, signer, filing).catch((error: unknown) =>
+      await adoptCabinetCopy(dependencies, signer, filing, isExplicitlyAccepted).catch((error: unknown) =>
         logUnexpectedError(dependencies, error),
       );
     }

@@ -60,6 +60,12 @@ it('reads HTTP 204 as no registers', async () => {
   expect(await createClient(204, null).fetchRegisters(FAST_SIGNER)).toEqual([]);
 });
 
+it('does not read a reply that lost its body as no registers', async () => {
+  await expect(createClient(200, '').fetchRegisters(FAST_SIGNER)).rejects.toMatchObject({
+    code: 'register.errors.serverUnavailable',
+  });
+});
+
 it('prefixes each document of a package with its little-endian length', async () => {
   const client = createClient(200, 'OK');
 

@@ -43,7 +43,7 @@ describe('a filing', () => {
 
   it('is accepted when the cabinet refuses a copy that the HTTP client repeated', async () => {
     server.setPendingPollCount(-1);
-    environment.network.setInterceptor((send, url) => (url.endsWith('/report') ? send().then(send) : send()));
+    environment.network.setInterceptor((send, url) => (url.endsWith('/report') ? send().then(() => send()) : send()));
 
     expect(await fileDeclaration()).toMatchObject({ status: 'accepted', isExternal: false, rejection: null });
   });
@@ -51,6 +51,15 @@ describe('a filing', () => {
   it('keeps its rejection when the register is unreadable', async () => {
     server.setFault('rejectFiling');
     editReplies('"content"', '"unknown"');
+
+    expect((await fileDeclaration()).status).toBe('rejected');
+  });
+
+  it('keeps its rejection when the register lists the return under an unknown status', async () => {
+    server.setPendingPollCount(0);
+    editReplies(/"finalKvt":1[^}]+|"flagName":"[^"]+"/, (field) =>
+      field.startsWith('"finalKvt') ? '"finalKvt":1,"status":-1' : '"flagName":"x"',
+    );
 
     expect((await fileDeclaration()).status).toBe('rejected');
   });

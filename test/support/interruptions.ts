@@ -148,7 +148,7 @@ export async function expectRecoveryAtEachStep(environment, faultName, scenario)
   return state;
 }
 
-/** The values of all secure store items that the profile has ever written and that still exist. */
+/** The value of each secure store key that is recorded for the profile. */
 export async function listStoredSecrets({ dependencies: { database, secureStore }, profile }) {
   return Promise.all(selectSecretKeys(database, profile.id).map((key) => secureStore.getItem(key)));
 }

@@ -36,10 +36,11 @@ export function createMutations(bytes, count) {
   return fc.sample(fc.noBias(editLists), { numRuns: count, seed: 1 }).map((edits) => edits.reduce(applyEdit, bytes));
 }
 
-/** A copy of the JSON or XML in `bytes` for each field and each wrong value, and one in which that field is absent. */
+/** A copy of the JSON or XML in `bytes` for each distinct field and each wrong value, and one without that field. */
 export function createFieldMutations(bytes) {
   const text = Buffer.from(bytes).toString('latin1');
-  return [...text.matchAll(FIELD_PATTERN)].flatMap(({ 0: field, 1: jsonKey, 2: xmlName, index }) => {
+  const distinctFields = new Map([...text.matchAll(FIELD_PATTERN)].map((match) => [match[0], match]));
+  return [...distinctFields.values()].flatMap(({ 0: field, 1: jsonKey, 2: xmlName, index }) => {
     const replacements = jsonKey
       ? ['"unknown":0', ...JSON_VALUES.map((value) => jsonKey + value)]
       : ['', ...XML_VALUES.map((value) => `<${xmlName}>${value}</${xmlName}>`)];
