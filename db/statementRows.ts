@@ -2,7 +2,7 @@ import { and, between, eq, getTableColumns, inArray, isNull, sql } from 'drizzle
 import type { DateRange } from '@/domain/dates';
 import { addDailyIncomes } from './dailyIncomes';
 import type { Database } from './database';
-import { toJsonTable } from './jsonTable';
+import { isInList, toJsonTable } from './jsonTable';
 import { transactions } from './schema/transactions';
 import type { NewTransaction } from './transactions';
 
@@ -78,7 +78,7 @@ export function selectRowsByExternalId(
       and(
         eq(transactions.sourceId, sourceId),
         isNull(transactions.importId),
-        sql`${transactions.externalId} in (select value from ${toJsonTable(externalIds)})`,
+        isInList(transactions.externalId, externalIds),
       ),
     )
     .all();

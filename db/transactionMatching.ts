@@ -4,6 +4,7 @@ import type { DailyIncome } from '@/domain/tax/types';
 import type { IncomeRow } from '@/domain/transactions/matchClientRefunds';
 import type { Transaction } from '@/domain/transactions/types';
 import type { Database } from './database';
+import { isInList, toJsonTable } from './jsonTable';
 import { transactions } from './schema/transactions';
 import { isFromCashSources } from './transactions';
 import { isVisibleTransaction } from './visibleTransactions';
@@ -12,15 +13,17 @@ export interface MatchingScope {
   profileId: string;
   /** Absent for all counterparties. */
   counterpartyKeys?: string[];
-  /** Signed. Absent for all amounts. */
-  amountsMinor?: number[];
+  /** Limits the scope to the counterparty and amount, in either direction, of each of these. */
+  similarRows?: readonly Pick<Transaction, 'counterpartyKey' | 'amountMinor'>[];
 }
 
-function isInScope({ profileId, counterpartyKeys, amountsMinor }: MatchingScope): SQL | undefined {
+function isInScope({ profileId, counterpartyKeys, similarRows }: MatchingScope): SQL | undefined {
+  const { counterpartyKey, amountMinor } = transactions;
+  const pairs = similarRows?.flatMap((row) => [1, -1].map((sign) => [row.counterpartyKey, sign * row.amountMinor]));
   return and(
     isVisibleTransaction(profileId),
-    counterpartyKeys && inArray(transactions.counterpartyKey, counterpartyKeys),
-    amountsMinor && inArray(transactions.amountMinor, amountsMinor),
+    counterpartyKeys && isInList(counterpartyKey, counterpartyKeys),
+    pairs && sql`(${counterpartyKey}, ${amountMinor}) in (select value ->> 0, value ->> 1 from ${toJsonTable(pairs)})`,
   );
 }
 
@@ -70,7 +73,7 @@ export function selectMatchedRows(database: Database, scope: MatchingScope): Tra
 export function selectClientRefunds(database: Database, { profileId, counterpartyKeys }: MatchingScope): Transaction[] {
   const { klass, amountMinor, counterpartyKey } = transactions;
   // The unary plus makes SQLite use the small index of refunds instead of reading all of a counterparty's debits.
-  const hasCounterparty = counterpartyKeys && inArray(sql`+${counterpartyKey}`, counterpartyKeys);
+  const hasCounterparty = counterpartyKeys && isInList(sql`+${counterpartyKey}`, counterpartyKeys);
   return selectInScope(database, { profileId }, eq(klass, 'refund'), lt(amountMinor, 0), hasCounterparty);
 }
 

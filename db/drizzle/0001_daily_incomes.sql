@@ -7,7 +7,9 @@ CREATE TABLE `daily_incomes` (
 );
 --> statement-breakpoint
 DROP INDEX `transactions_external_id`;--> statement-breakpoint
+DROP INDEX `transactions_import`;--> statement-breakpoint
 CREATE UNIQUE INDEX `transactions_external_id` ON `transactions` (`source_id`,`external_id`) WHERE import_id IS NULL;--> statement-breakpoint
+CREATE INDEX `transactions_import` ON `transactions` (`import_id`) WHERE import_id IS NOT NULL;--> statement-breakpoint
 ALTER TABLE `transactions` DROP COLUMN `search_text`;--> statement-breakpoint
 INSERT INTO `daily_incomes`
 SELECT profile_id, date, coalesce(sum(taxable_minor), 0) FROM `transactions` GROUP BY profile_id, date;--> statement-breakpoint
@@ -21,3 +23,5 @@ CREATE TRIGGER `daily_incomes_on_delete` AFTER DELETE ON `transactions` WHEN old
 	UPDATE daily_incomes SET amount_minor = amount_minor - old.taxable_minor
 	WHERE profile_id = old.profile_id AND date = old.date;
 END;
+--> statement-breakpoint
+INSERT INTO `reclassifications` (profile_id) SELECT id FROM `profiles`;

@@ -59,7 +59,9 @@ export const transactions = sqliteTable(
     uniqueIndex('transactions_external_id')
       .on(table.sourceId, table.externalId)
       .where(sql`import_id IS NULL`),
-    index('transactions_import').on(table.importId),
+    index('transactions_import')
+      .on(table.importId)
+      .where(sql`import_id IS NOT NULL`),
     // Orders the list, and covers the totals by day, month, class and category.
     index('transactions_totals').on(
       table.profileId,

@@ -56,7 +56,6 @@ export function createFakeBank({ core, storage }: DevContext, provider: BankProv
   }
 
   const getKyivTime = () => formatKyivTime(core.clock.getNow(), 'yyyy-MM-dd HH:mm:ss');
-  const getOperationTime = ({ date, time }: Operation) => `${date} ${time}`;
 
   const listAccounts = (customerName: CustomerName = 'freelancer') =>
     state.accounts.filter((account) => account.customerName === customerName);
@@ -119,10 +118,16 @@ export function createFakeBank({ core, storage }: DevContext, provider: BankProv
     /** What has happened on the account by the dev clock, oldest first. */
     listOperations(account: FakeAccount): Operation[] {
       const now = getKyivTime();
+      const [today, currentTime] = now.split(' ');
       const operations = [...(state.hasHistory ? listHistory(now) : []), ...state.addedOperations].filter(
-        (operation) => operation.accountId === account.id && getOperationTime(operation) <= now,
+        ({ accountId, date, time }) =>
+          accountId === account.id && (date === today ? time <= currentTime : date < today),
       );
-      return sortBy(operations, getOperationTime);
+      return sortBy(
+        operations,
+        ({ date }) => date,
+        ({ time }) => time,
+      );
     },
   };
 }

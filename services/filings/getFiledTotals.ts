@@ -1,5 +1,4 @@
 import { selectExternalTotals } from '@/db/externalTotals';
-import { selectFilingSummaries } from '@/db/filings';
 import { getYear } from '@/domain/dates';
 import { includesMissingIncome } from '@/domain/filings/includesMissingIncome';
 import type { TotalsOrigin } from '@/domain/filings/types';
@@ -8,7 +7,13 @@ import { RULE_YEARS, type RuleYear } from '@/domain/tax/ruleYears';
 import type { FiledTotals } from '@/domain/tax/types';
 import { cacheUntilDataChanges } from '../cacheUntilDataChanges';
 import type { CoreDependencies } from '../dependencies';
-import { getCoverage, getDailyIncomes, getObligationMarks, getProfile } from '../profiles/profileFacts';
+import {
+  getCoverage,
+  getDailyIncomes,
+  getFilingSummaries,
+  getObligationMarks,
+  getProfile,
+} from '../profiles/profileFacts';
 
 interface SourcedTotals extends FiledTotals {
   year: number;
@@ -24,17 +29,16 @@ type KnownTotals = SourcedTotals & { isIncomeMissing: boolean };
  * the app; then the quarter's own accepted declaration; then the previous-period rows of the next one.
  */
 function listCandidates(dependencies: CoreDependencies, profileId: string): SourcedTotals[] {
-  const { database } = dependencies;
   // The user can withdraw the mark of an exported declaration, and its figures go with it.
   const filedIds = new Set(getObligationMarks(dependencies, profileId).map((mark) => mark.obligationId));
-  const filings = selectFilingSummaries(database, profileId).filter(({ obligationId }) => filedIds.has(obligationId));
+  const filings = getFilingSummaries(dependencies, profileId).filter(({ obligationId }) => filedIds.has(obligationId));
   const listDeclaredTotals = (part: 'current' | 'previous', origin: TotalsOrigin) =>
     filings.flatMap(({ totals, period, isExternal }) =>
       totals?.[part] ? [{ ...totals[part], year: getYear(period.endDate), origin, isExternal }] : [],
     );
 
   return [
-    ...selectExternalTotals(database, profileId).map((totals) => ({ ...totals, isExternal: true })),
+    ...selectExternalTotals(dependencies.database, profileId).map((totals) => ({ ...totals, isExternal: true })),
     ...listDeclaredTotals('current', 'filing'),
     ...listDeclaredTotals('previous', 'nextFiling'),
   ];

@@ -1,5 +1,5 @@
 import { upsertExternalTotals } from '@/db/externalTotals';
-import { selectFilingSummaries, updateFiling } from '@/db/filings';
+import { updateFiling } from '@/db/filings';
 import { sortBy } from '@/domain/collections';
 import type { DateRange } from '@/domain/dates';
 import { sumSingleTax } from '@/domain/filings/declarationFigures';
@@ -7,6 +7,7 @@ import type { FilingKey } from '@/domain/filings/types';
 import { getQuarter } from '@/domain/periods';
 import type { AppDependencies, CoreDependencies } from '../dependencies';
 import { findObligation } from '../payments/getObligations';
+import { getFilingSummaries } from '../profiles/profileFacts';
 import { writeProfileData } from '../profiles/writeProfileData';
 import { hasUnrecordedDays } from '../tax/getIncomeCompleteness';
 import { getDeclarationFigures } from './declarationInputs';
@@ -21,7 +22,7 @@ export interface IncomeChange extends FilingKey {
 
 /** The declarations that this app generated and that need a correction, earliest first. */
 export function listIncomeChanges(dependencies: CoreDependencies, profileId: string): IncomeChange[] {
-  const filings = sortBy(selectFilingSummaries(dependencies.database, profileId), ({ period }) => period.endDate);
+  const filings = sortBy(getFilingSummaries(dependencies, profileId), ({ period }) => period.endDate);
   return filings.flatMap(({ obligationId, period, status, totals, isExternal }) => {
     const declaredMinor = totals?.incomeMinor;
     if (declaredMinor === undefined || isExternal) return [];

@@ -25,7 +25,7 @@ import type { AppDependencies } from '../dependencies';
 import { writeData } from '../profiles/writeProfileData';
 import { createRowPreparer, type PreparedRow, type RowPreparer } from '../transactions/createRowPreparer';
 import { loadDerivationContext } from '../transactions/loadDerivationContext';
-import { reconcileTransactions, refreshMatches } from '../transactions/reconcileTransactions';
+import { reconcileTransactions, refreshMatchesOfRows } from '../transactions/reconcileTransactions';
 import { reviseTransaction } from '../transactions/reviseTransaction';
 import { findSameAccounts, isUnnamedSource } from './findSameAccounts';
 import { runExclusively } from './runExclusively';
@@ -68,6 +68,7 @@ function reviseRow(database: Database, stored: StoredRow, bankRow: PreparedRow):
   reviseTransaction(database, stored.id, bankRow);
 }
 
+/** `changedRows` of the result has each inserted row, and each revised row as it was and as it is. */
 function upsertRows(database: Database, { profileId, sourceId }: BankPage, rows: BankRow[], prepareRow: RowPreparer) {
   const storedRows = selectRowsByExternalId(
     database,
@@ -75,20 +76,22 @@ function upsertRows(database: Database, { profileId, sourceId }: BankPage, rows:
     rows.map((row) => row.externalId),
   );
   const storedByExternalId = new Map(storedRows.map((stored) => [stored.externalId, stored]));
-  const changedRows = rows.filter((row) => !isUnchanged(storedByExternalId.get(row.externalId), row));
-  if (changedRows.length === 0) return { newCount: 0, changedCount: 0 };
+  const bankRows = rows
+    .filter((row) => !isUnchanged(storedByExternalId.get(row.externalId), row))
+    .map((row) => prepareRow(row, { sourceId, externalId: row.externalId, importId: null }));
+  if (bankRows.length === 0) return { newCount: 0, changedRows: [] };
 
   const storedIds = new Set(storedRows.map(({ id }) => id));
   const fileRows = selectComparableRows(database, {
     profileId,
     sourceIds: [sourceId],
-    range: getRowRange(changedRows),
+    range: getRowRange(bankRows),
   }).filter(({ id, importId }) => importId !== null && !storedIds.has(id));
-  const fileMatches = matchDuplicates(changedRows, fileRows, () => true);
-  const prepareBankRow = (row: BankRow) => prepareRow(row, { sourceId, externalId: row.externalId, importId: null });
-  const newRows: BankRow[] = [];
+  const fileMatches = matchDuplicates(bankRows, fileRows, () => true);
+  const newRows: PreparedRow[] = [];
+  const changedRows = [...bankRows];
 
-  changedRows.forEach((row, rowIndex) => {
+  bankRows.forEach((row, rowIndex) => {
     const fileMatch = fileMatches[rowIndex];
     const copies = [storedByExternalId.get(row.externalId), fileMatch && selectRow(database, fileMatch.id)].filter(
       (copy) => copy !== undefined,
@@ -101,10 +104,11 @@ function upsertRows(database: Database, { profileId, sourceId }: BankPage, rows:
       moveDuplicateLinks(database, copy.id, keptCopy.id);
       deleteTransaction(database, copy.id);
     }
-    reviseRow(database, keptCopy, prepareBankRow(row));
+    reviseRow(database, keptCopy, row);
+    changedRows.push(...copies);
   });
-  insertRows(database, newRows.map(prepareBankRow));
-  return { newCount: newRows.length, changedCount: changedRows.length };
+  insertRows(database, newRows);
+  return { newCount: newRows.length, changedRows };
 }
 
 function writePage(database: Database, page: BankPage, rows: BankRow[], prepareRow: RowPreparer): { newCount: number } {
@@ -115,13 +119,14 @@ function writePage(database: Database, page: BankPage, rows: BankRow[], prepareR
 
   for (const { id } of findSameAccounts(database, sources.filter(isUnnamedSource), rows))
     mergeSources(database, id, sourceId);
-  const { newCount, changedCount } = upsertRows(database, page, rows, prepareRow);
+  const { newCount, changedRows } = upsertRows(database, page, rows, prepareRow);
   const removedRows = selectRowsByExternalId(database, sourceId, removedExternalIds);
   for (const { id } of removedRows) deleteTransaction(database, id);
   if (coveredRange) extendBankCoverage(database, sourceId, coveredRange);
+  const affectedRows = [...changedRows, ...removedRows];
   // A page adds no own IBAN, so the table scan of `reconcileTransactions` is not needed.
-  if (changedCount + removedRows.length > 0)
-    refreshMatches(database, { profileId }, loadDerivationContext(database, profileId));
+  if (affectedRows.length > 0)
+    refreshMatchesOfRows(database, profileId, affectedRows, loadDerivationContext(database, profileId));
   return { newCount };
 }
 

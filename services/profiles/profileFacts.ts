@@ -1,5 +1,6 @@
 import { selectCoverage } from '@/db/coverage';
 import { selectDailyIncomes } from '@/db/dailyIncomes';
+import { selectFilingSummaries } from '@/db/filings';
 import { selectObligationMarks } from '@/db/obligationMarks';
 import { selectProfile } from '@/db/profiles';
 import { selectSources } from '@/db/sources';
@@ -15,6 +16,10 @@ export const getCoverage = cacheUntilDataChanges(({ database }, profileId) => se
 
 export const getObligationMarks = cacheUntilDataChanges(({ database }, profileId) =>
   selectObligationMarks(database, profileId),
+);
+
+export const getFilingSummaries = cacheUntilDataChanges(({ database }, profileId) =>
+  selectFilingSummaries(database, profileId),
 );
 
 /** Taxable income by day, for all dates, in date order. */

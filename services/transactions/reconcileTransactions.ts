@@ -11,7 +11,6 @@ import {
 } from '@/db/transactionMatching';
 import { selectTransactions, updateTransaction } from '@/db/transactions';
 import { matchReversals } from '@/domain/classification/reversals';
-import { splitIntoBatches } from '@/domain/collections';
 import { deriveTransaction, type DerivationContext, type RowEvidence } from '@/domain/transactions/deriveTransaction';
 import { findCoveredDeposits } from '@/domain/transactions/findCoveredDeposits';
 import { matchClientRefunds } from '@/domain/transactions/matchClientRefunds';
@@ -19,7 +18,7 @@ import type { DerivedFields, Transaction } from '@/domain/transactions/types';
 import { listCashSourceIds } from './cashSources';
 import { loadDerivationContext } from './loadDerivationContext';
 
-/** The number of rows or keys in one statement, and the number of rows between two yields to the UI. */
+/** The number of rows in one statement, and the number of rows between two yields to the UI. */
 export const BATCH_SIZE = 250;
 
 /** Derives the stored row's fields again and writes those that changed. */
@@ -34,7 +33,9 @@ export function refreshDerivedFields(
   if (changes.length > 0) updateTransaction(database, transaction.id, Object.fromEntries(changes));
 }
 
-function listCounterpartyKeys(rows: readonly Transaction[]): string[] {
+type ChangedRow = Pick<Transaction, 'counterpartyKey' | 'amountMinor' | 'isCash' | 'isCashDeposit'>;
+
+function listCounterpartyKeys(rows: readonly ChangedRow[]): string[] {
   return [...new Set(rows.flatMap((row) => row.counterpartyKey ?? []))];
 }
 
@@ -50,9 +51,8 @@ function refreshReversals(database: Database, scope: MatchingScope, context: Der
 
 function refreshClientRefunds(database: Database, scope: MatchingScope, context: DerivationContext): void {
   const refunds = selectClientRefunds(database, scope);
-  const receipts = splitIntoBatches(listCounterpartyKeys(refunds), BATCH_SIZE).flatMap((counterpartyKeys) =>
-    selectIncomeRows(database, { ...scope, counterpartyKeys }),
-  );
+  if (refunds.length === 0) return;
+  const receipts = selectIncomeRows(database, { ...scope, counterpartyKeys: listCounterpartyKeys(refunds) });
   const matches = matchClientRefunds(refunds, receipts, context.taxRegimes);
   for (const refund of refunds)
     refreshDerivedFields(database, refund, context, { refundMatch: matches.get(refund.id) });
@@ -74,6 +74,18 @@ export function refreshMatches(database: Database, scope: MatchingScope, context
   refreshCashDeposits(database, scope.profileId, context);
 }
 
+/** Refreshes only the matches that adding, changing or removing `rows` can affect. */
+export function refreshMatchesOfRows(
+  database: Database,
+  profileId: string,
+  rows: readonly ChangedRow[],
+  context: DerivationContext,
+): void {
+  refreshReversals(database, { profileId, similarRows: rows }, context);
+  refreshClientRefunds(database, { profileId, counterpartyKeys: listCounterpartyKeys(rows) }, context);
+  if (rows.some((row) => row.isCash || row.isCashDeposit)) refreshCashDeposits(database, profileId, context);
+}
+
 /** Run it in the write transaction that changed these rows' facts or manual choices. */
 export function rederiveTransactions(database: Database, profileId: string, transactionIds: number[]): void {
   const rows = selectTransactions(database, transactionIds);
@@ -81,12 +93,7 @@ export function rederiveTransactions(database: Database, profileId: string, tran
   if (rows.length === 0) return;
   const context = loadDerivationContext(database, profileId);
   for (const row of rows) refreshDerivedFields(database, row, context);
-
-  const scope = { profileId, counterpartyKeys: listCounterpartyKeys(rows) };
-  const amountsMinor = rows.flatMap(({ amountMinor }) => [amountMinor, -amountMinor]);
-  refreshReversals(database, { ...scope, amountsMinor }, context);
-  refreshClientRefunds(database, scope, context);
-  if (rows.some((row) => row.isCash || row.isCashDeposit)) refreshCashDeposits(database, profileId, context);
+  refreshMatchesOfRows(database, profileId, rows, context);
 }
 
 /**

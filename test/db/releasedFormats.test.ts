@@ -1,5 +1,6 @@
 import { gunzipSync } from 'node:zlib';
 import { sql } from 'drizzle-orm';
+import { selectReclassifications } from '@/db/reclassifications';
 import { createNodeEnvironment, openMemoryDatabase } from '@/dev/node/environment';
 import { sumBy } from '@/domain/collections';
 import { getObligations } from '@/services/payments/getObligations';
@@ -27,6 +28,10 @@ describe('a database of format 1', () => {
 
   it('keeps every transaction', () => {
     expect(dependencies.database.values(sql`SELECT count(*) FROM transactions`)).toEqual([[998]]);
+  });
+
+  it('queues its rows for the current classification rules', () => {
+    expect(selectReclassifications(dependencies.database)).toMatchObject([{ profileId, counterpartyKey: null }]);
   });
 
   it('finds its rows by text', () => {

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { selectDailyIncomes } from '@/db/dailyIncomes';
 import { i18n } from '@/locales/i18n';
 import { getErrorMessage } from '@/utils/errorMessages';
 import { ACCOUNT_IBAN, listAmounts } from '../services/imports/support';
@@ -18,7 +19,10 @@ let environment;
 let database;
 let initialTables;
 
-const readTables = () => TABLE_NAMES.map((name) => database.values(sql`select * from ${sql.identifier(name)}`));
+const readTables = () => [
+  ...TABLE_NAMES.map((name) => database.values(sql`select * from ${sql.identifier(name)}`)),
+  selectDailyIncomes(database, environment.profile.id),
+];
 
 /** Resolves to the import's error, or to undefined when it succeeds. */
 const tryImport = () =>

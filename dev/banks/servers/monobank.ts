@@ -2,6 +2,7 @@ import { fromUnixTime } from 'date-fns/fromUnixTime';
 import { getUnixTime } from 'date-fns/getUnixTime';
 import type { Fetch } from '@/api/http';
 import { getKyivDate, getKyivInstant, isDateInRange, type IsoDate } from '@/domain/dates';
+import { memoize } from '@/domain/memoize';
 import type { DevContext } from '../../devContext';
 import { createHtmlReply, createJsonReply, type Reply } from '../../replies';
 import { CUSTOMERS } from '../data/accounts';
@@ -25,11 +26,17 @@ const MANAGED_CLIENT = {
 
 const createError = (status: number, errorDescription: string) => createJsonReply(status, { errorDescription });
 
+// A time zone conversion is slow, and every page lists the operations of its whole range.
+const getOperationTime = memoize((dateTime: string) => {
+  const [date, time] = dateTime.split(' ');
+  return getUnixTime(getKyivInstant(date, time));
+});
+
 function buildItem(operation: Operation, account: FakeAccount, balance: number) {
   const { counterparty, amountMinor, mcc } = operation;
   return {
     id: `${operation.id}=`,
-    time: getUnixTime(getKyivInstant(operation.date, operation.time)),
+    time: getOperationTime(`${operation.date} ${operation.time}`),
     description: operation.caption ?? (amountMinor > 0 ? `Від: ${counterparty.name}` : counterparty.name),
     comment: operation.purpose || undefined,
     mcc: mcc ?? TRANSFER_MCC,

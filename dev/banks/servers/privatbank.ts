@@ -111,7 +111,8 @@ export function addPrivatBankServer({ core, network }: DevContext, bank: FakeBan
     return { status: 200, body: { status: 'SUCCESS', type: 'settings', settings } };
   }
 
-  function getPage(type: string, items: object[], query: URLSearchParams): JsonReply {
+  /** An item is built only for the page that has it. */
+  function getPage(type: string, items: (() => object)[], query: URLSearchParams): JsonReply {
     const pageSize = Math.min(Number(query.get('limit') ?? DEFAULT_PAGE_SIZE), MAX_PAGE_SIZE);
     const startIndex = bank.getFault() === 'repeatedPageId' ? 0 : parseInt(query.get('followId') ?? '0', 10);
     const endIndex = startIndex + pageSize;
@@ -123,7 +124,7 @@ export function addPrivatBankServer({ core, network }: DevContext, bank: FakeBan
       type,
       exist_next_page: hasNextPage,
       next_page_id: hasNextPage ? `${endIndex}_online` : undefined,
-      [type]: pageItems.length > 0 ? pageItems : undefined,
+      [type]: pageItems.length > 0 ? pageItems.map((buildItem) => buildItem()) : undefined,
     };
     return { status: 200, body };
   }
@@ -140,13 +141,17 @@ export function addPrivatBankServer({ core, network }: DevContext, bank: FakeBan
       const balances = accounts.flatMap((account) =>
         buildDailyBalances(bank.listOperations(account), account, range, finalDate),
       );
-      return getPage('balances', balances, query);
+      return getPage(
+        'balances',
+        balances.map((balance) => () => balance),
+        query,
+      );
     }
     const transactions = accounts.flatMap((account) =>
       bank
         .listOperations(account)
         .filter(({ date }) => isDateInRange(date, range))
-        .map((operation) => buildTransaction(operation, account, finalDate)),
+        .map((operation) => () => buildTransaction(operation, account, finalDate)),
     );
     return getPage('transactions', transactions, query);
   }

@@ -147,3 +147,29 @@ it('drops a page that arrives after its account was deleted', async () => {
 
   expect(listStatementSources(environment.dependencies, environment.profile.id)).toEqual([]);
 });
+
+describe('a credit that reverses a debit of another page', () => {
+  const debit = buildBankRow({ externalId: 'B', date: '2026-07-10', amountMinor: -1_000_00, description: 'Рахунок 5' });
+  const getCreditClass = () => listVisibleRows(environment).find((row) => row.amountMinor > 0).klass;
+
+  beforeEach(async () => {
+    await storePage([buildBankRow({ description: 'Рахунок 5' })]);
+    await storePage([debit]);
+  });
+
+  it('becomes a refund', () => {
+    expect(getCreditClass()).toBe('refund');
+  });
+
+  it('is income again when the bank revises the debit', async () => {
+    await storePage([{ ...debit, amountMinor: -900_00 }]);
+
+    expect(getCreditClass()).toBe('income');
+  });
+
+  it('is income again when the bank removes the debit', async () => {
+    await storePage([], { removedExternalIds: ['B'] });
+
+    expect(getCreditClass()).toBe('income');
+  });
+});
