@@ -64,12 +64,20 @@ export function getMonth(date: IsoDate): number {
   return Number(date.slice(5, 7));
 }
 
+/** Every recalculation of obligations shifts the same period bounds and deadlines, so the results are kept. */
+function createDateShifter(addUnits: (localDate: Date, count: number) => Date) {
+  return memoize((count: number) => memoize((date: IsoDate) => toIsoDate(addUnits(toLocalDate(date), count))));
+}
+
+const getDayShifter = createDateShifter(addDays);
+const getMonthShifter = createDateShifter(addMonths);
+
 export function shiftDays(date: IsoDate, dayCount: number): IsoDate {
-  return toIsoDate(addDays(toLocalDate(date), dayCount));
+  return getDayShifter(dayCount)(date);
 }
 
 export function shiftMonths(date: IsoDate, monthCount: number): IsoDate {
-  return toIsoDate(addMonths(toLocalDate(date), monthCount));
+  return getMonthShifter(monthCount)(date);
 }
 
 /** Negative when `endDate` is before `startDate`. */

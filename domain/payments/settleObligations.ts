@@ -83,8 +83,8 @@ export function settleObligations(input: SettlementInput): Obligation[] {
   }
 
   return balances.map((balance) => ({
-    ...balance.obligation,
     profileId,
+    ...balance.obligation,
     paidMinor: getPaidAmount(balance),
     remainingMinor: getRemainingAmount(balance),
     status: isTaxKind(balance.obligation.kind) ? getPaymentStatus(balance, input) : getReturnStatus(balance, input),

@@ -1,11 +1,11 @@
 import { selectBankAccounts } from '@/db/bankAccounts';
 import { selectBankConnections, type BankConnection } from '@/db/bankConnections';
-import { selectCoverage } from '@/db/coverage';
 import { sortBy } from '@/domain/collections';
 import { getEarlierDate, getLaterDate, type DateRange } from '@/domain/dates';
 import type { SourceCoverage } from '@/domain/tax/statementGaps';
 import type { CoreDependencies } from '../dependencies';
 import { listStatementSources } from '../imports/planImport';
+import { getCoverage } from '../profiles/profileFacts';
 
 export interface AccountSummary {
   id: string;
@@ -45,8 +45,9 @@ function getCoveredRange(coverage: SourceCoverage[], sourceId: string | null): D
   };
 }
 
-export function listBankConnections({ database }: CoreDependencies, profileId: string): ConnectionSummary[] {
-  const coverage = selectCoverage(database, profileId);
+export function listBankConnections(dependencies: CoreDependencies, profileId: string): ConnectionSummary[] {
+  const { database } = dependencies;
+  const coverage = getCoverage(dependencies, profileId);
 
   return selectBankConnections(database, profileId).map((connection) => {
     const accounts = selectBankAccounts(database, connection.id);
@@ -71,7 +72,7 @@ export function listBankConnections({ database }: CoreDependencies, profileId: s
 }
 
 export function listUnconnectedSources(dependencies: CoreDependencies, profileId: string): UnconnectedSource[] {
-  const coverage = selectCoverage(dependencies.database, profileId);
+  const coverage = getCoverage(dependencies, profileId);
   const connectedSourceIds = listBankConnections(dependencies, profileId).flatMap(({ accounts }) =>
     accounts.map((account) => account.sourceId),
   );

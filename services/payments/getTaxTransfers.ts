@@ -29,13 +29,13 @@ export const getTaxTransfers = cacheUntilDataChanges((dependencies, profileId) =
   function buildTransfer(row: TaxTransferRow): TaxTransfer {
     const evidence = getEvidence(row);
     return {
-      ...evidence,
-      ...parsePurpose(row.description, row.date),
       transactionId: row.id,
       date: row.date,
       amountMinor: Math.abs(row.amountMinor),
       kind: getTaxPaymentKind(evidence, payer),
       linkedObligationId: links.get(row.id),
+      ...evidence,
+      ...parsePurpose(row.description, row.date),
     };
   }
 
