@@ -24,7 +24,9 @@ export interface Printout {
 // In points. The page is an 80 mm paper roll.
 const PAGE_WIDTH = 227;
 const LINE_HEIGHT = 15;
-const MARGINS_AND_QR_HEIGHT = 260;
+const GROUP_MARGIN = 4;
+const MARGINS_HEIGHT = 106;
+const QR_CODE_HEIGHT = 160;
 const LINE_CHARACTER_COUNT = 26;
 
 const STYLES = `@page{margin:0}
@@ -34,7 +36,7 @@ p{margin:0;text-align:center}
 .pair{display:flex;justify-content:space-between;gap:8px;text-align:left}
 .pair span+span{white-space:nowrap}
 .bold{font-weight:700}
-p+.group{margin-top:4px}
+p+.group,section+p{margin-top:${GROUP_MARGIN}px}
 svg{display:block;width:150px;margin:4px auto;break-inside:avoid}`;
 
 function renderLine({ text, value, isBold, startsGroup }: PrintLine): string {
@@ -42,6 +44,12 @@ function renderLine({ text, value, isBold, startsGroup }: PrintLine): string {
     .filter(Boolean)
     .join(' ');
   return `<p class="${classNames}"><span>${escapeHtml(text)}</span><span>${escapeHtml(value ?? '')}</span></p>`;
+}
+
+function estimateLineHeight({ text, value = '', startsGroup }: PrintLine): number {
+  return (
+    Math.ceil((text.length + value.length) / LINE_CHARACTER_COUNT) * LINE_HEIGHT + (startsGroup ? GROUP_MARGIN : 0)
+  );
 }
 
 async function renderHtml({ sections, verificationUrl, footer }: Printout): Promise<string> {
@@ -58,10 +66,8 @@ export async function sendToPrinter({ printer }: CoreDependencies, printout: Pri
 }
 
 export async function shareAsPdf({ printer, files }: CoreDependencies, printout: Printout): Promise<void> {
-  const lineCount = sumBy([...printout.sections.flat(), ...printout.footer], ({ text, value = '' }) =>
-    Math.ceil((text.length + value.length) / LINE_CHARACTER_COUNT),
-  );
-  const pageSize = { width: PAGE_WIDTH, height: MARGINS_AND_QR_HEIGHT + lineCount * LINE_HEIGHT };
-  const bytes = await printer.renderPdf(await renderHtml(printout), pageSize);
+  const textHeight = sumBy([...printout.sections.flat(), ...printout.footer], estimateLineHeight);
+  const height = MARGINS_HEIGHT + textHeight + (printout.verificationUrl ? QR_CODE_HEIGHT : 0);
+  const bytes = await printer.renderPdf(await renderHtml(printout), { width: PAGE_WIDTH, height });
   await files.shareFile({ name: printout.fileName, mimeType: 'application/pdf', bytes });
 }
