@@ -37,7 +37,7 @@ export function ExpenseGroupRow({ total: { group, amountMinor }, slice, onPress 
       <View style={styles.body}>
         <View style={styles.titleLine}>
           <AppText>{getGroupLabel(group)}</AppText>
-          <AppText variant="strong" color={slice ? 'text' : 'success'}>
+          <AppText variant="strong" color={slice ? 'text' : 'success'} style={styles.amount}>
             {formatMoney(amountMinor)}
           </AppText>
         </View>
@@ -65,5 +65,6 @@ const styles = StyleSheet.create({
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
   track: { flex: 1, borderRadius: radii.round, backgroundColor: colors.divider },
   bar: { height: BAR_HEIGHT, minWidth: BAR_HEIGHT, borderRadius: radii.round },
+  amount: { marginLeft: 'auto' },
   percent: { minWidth: scaleSize(44) },
 });

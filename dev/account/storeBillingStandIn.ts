@@ -26,7 +26,7 @@ export interface StoreBillingStandIn extends StoreBilling {
 
 const SUBSCRIPTION_KEY = 'account.phoneSubscription';
 const PAYMENT_RESULT_KEY = 'account.paymentResult';
-const SAMPLE_PRICE = '799,00 ₴';
+const SAMPLE_PRICE = '799,00\u00a0₴';
 
 export function createStoreBillingStandIn(
   { core, network, storage }: DevContext,

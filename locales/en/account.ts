@@ -72,7 +72,7 @@ export const account = {
   },
   code: {
     heading: 'Check your inbox',
-    subtitle: 'We sent a code to {{email}}. It expires in {{minutes}}\u00a0min.',
+    subtitle: 'We sent a code to\n{{email}}.\nIt expires in {{minutes}}\u00a0min.',
     label: 'Verification code',
     resend: 'Send a new code',
     resendIn: 'New code in {{seconds}} s',

@@ -58,7 +58,7 @@ export const account = {
   signIn: {
     title: 'Вхід',
     heading: 'Увійдіть у Лічбу',
-    subtitle: 'Акаунт збереже підписку, якщо ви зміните телефон.',
+    subtitle: 'Акаунт збереже підписку, якщо ви\u00a0зміните\u00a0телефон.',
     method: 'Спосіб входу',
     methods: { code: 'Код із листа', password: 'З паролем' },
     email: 'Електронна пошта',
@@ -71,7 +71,7 @@ export const account = {
   },
   code: {
     heading: 'Перевірте пошту',
-    subtitle: 'Ми надіслали код на {{email}}. Він діє {{minutes}} хв.',
+    subtitle: 'Ми надіслали код на\n{{email}}.\nВін діє {{minutes}}\u00a0хв.',
     label: 'Код підтвердження',
     resend: 'Надіслати новий код',
     resendIn: 'Новий код — через {{seconds}} с',

@@ -137,7 +137,7 @@ export const insights = {
     remaining: 'Залишилося',
     perDay: 'У середньому на день',
     perDayNote: 'щоб вкластися до кінця року',
-    limitDate: 'Дата досягнення ліміту',
+    limitDate: 'Досягнення ліміту',
     notThisYear: 'не цього року',
     elapsedDays: 'Минуло днів',
     yearDays: 'Днів у році',
