@@ -15,7 +15,7 @@ export function createFakeNetwork(storage: DevStorage) {
   const handlers = new Map<string, Fetch>();
   const requests: (HttpRequest & { url: string })[] = [];
   const isOffline = () => storage.readValue<boolean>(OFFLINE_KEY, false);
-  let intercept: Interceptor = (send) => send();
+  let interceptRequest: Interceptor = (send) => send();
 
   const deliverRequest: Fetch = async (url, request) => {
     const handler = handlers.get(new URL(url).hostname);
@@ -24,7 +24,7 @@ export function createFakeNetwork(storage: DevStorage) {
     return handler(url, request);
   };
   const fetch: Fetch = (url, request) =>
-    intercept((changedRequest = request) => deliverRequest(url, changedRequest), url, request);
+    interceptRequest((changedRequest = request) => deliverRequest(url, changedRequest), url, request);
 
   return {
     fetch,
@@ -32,7 +32,7 @@ export function createFakeNetwork(storage: DevStorage) {
     isOffline,
     setOffline: (value: boolean) => storage.writeValue(OFFLINE_KEY, value),
     addServer: (hostname: string, handler: Fetch) => void handlers.set(hostname, handler),
-    setInterceptor: (interceptor: Interceptor) => void (intercept = interceptor),
+    setInterceptor: (interceptor: Interceptor) => void (interceptRequest = interceptor),
   };
 }
 

@@ -48,8 +48,8 @@ async function readState(environment) {
 /** `onRevoked` is called when the user has to enter a new credential. */
 function createSyncScenario(provider, onRevoked) {
   return {
-    run: syncNow,
-    async recover(environment, { step }) {
+    runAction: syncNow,
+    async resumeAction(environment, { step }) {
       expect(getConnection(environment).errorCode).not.toBe('common.errors.unexpected');
       environment.clock.advanceTime(RATE_LIMIT_DELAY_MS);
       await syncAllBanks(environment.dependencies);
@@ -87,13 +87,13 @@ describe.each(BANK_PROVIDERS)('%s', (provider) => {
   });
 
   it.each(FAULT_NAMES)('keeps one connection and one credential after %s at any step', async (faultName) => {
-    function run(environment) {
+    function runAction(environment) {
       environment.clock.advanceTime(RATE_LIMIT_DELAY_MS);
       return connectFakeBank(environment, environment.profile.id, provider);
     }
     const environment = await createEnvironmentWithAccount(provider);
 
-    const state = await expectRecoveryAtEachStep(environment, faultName, { run, readState });
+    const state = await expectRecoveryAtEachStep(environment, faultName, { runAction, readState });
 
     expect(state).toMatchObject({ connections: [{ status: 'ok' }], secretCount: 1 });
   });
@@ -107,9 +107,9 @@ describe.each([
     const environment = await createEnvironmentWithOperations('monobank');
     await syncNow(environment);
     const connectionId = getConnection(environment).id;
-    const run = ({ dependencies }) => disconnectBank(dependencies, connectionId, { shouldDeleteRows });
+    const runAction = ({ dependencies }) => disconnectBank(dependencies, connectionId, { shouldDeleteRows });
 
-    const state = await expectRecoveryAtEachStep(environment, faultName, { run, readState });
+    const state = await expectRecoveryAtEachStep(environment, faultName, { runAction, readState });
 
     expect(state).toEqual({ amounts, connections: [], secretCount: 0 });
   });

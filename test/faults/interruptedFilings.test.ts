@@ -13,9 +13,9 @@ function getDeclaration({ dependencies, profile }) {
 }
 
 const FILING_SCENARIO = {
-  run: fileReturn,
+  runAction: fileReturn,
   /** The app resumes, and the user sends the return again whenever the screen offers it. */
-  async recover(environment) {
+  async resumeAction(environment) {
     await pollPendingFilings(environment.dependencies);
     if (isUndelivered(getDeclaration(environment))) reopenDraft(environment.dependencies, getDeclaration(environment));
     if (getDeclaration(environment).status === 'draft') await fileReturn(environment);

@@ -37,21 +37,27 @@ async function readState(environment) {
 }
 
 it.each(FAULT_NAMES)('replaces a key, always leaving a usable one, after %s at any step', async (faultName) => {
-  async function recover(environment) {
+  async function resumeAction(environment) {
     await expect(loadSigner(environment.dependencies, environment.profile.id)).resolves.toBeDefined();
     await importKey(environment);
   }
 
   expect(
-    await expectRecoveryAtEachStep(await createEnvironmentWithKey(), faultName, { run: importKey, recover, readState }),
+    await expectRecoveryAtEachStep(await createEnvironmentWithKey(), faultName, {
+      runAction: importKey,
+      resumeAction,
+      readState,
+    }),
   ).toEqual({ state: 'valid', canFile: true, secretCount: 1 });
 });
 
 it.each(STORAGE_FAULT_NAMES)('removes a key after %s at any step', async (faultName) => {
-  const run = ({ dependencies, profile }) => removeSignatureKey(dependencies, profile.id);
+  const runAction = ({ dependencies, profile }) => removeSignatureKey(dependencies, profile.id);
 
-  expect(await expectRecoveryAtEachStep(await createEnvironmentWithKey(), faultName, { run, readState })).toEqual({
-    state: 'absent',
-    secretCount: 0,
-  });
+  expect(await expectRecoveryAtEachStep(await createEnvironmentWithKey(), faultName, { runAction, readState })).toEqual(
+    {
+      state: 'absent',
+      secretCount: 0,
+    },
+  );
 });

@@ -35,9 +35,9 @@ function readState(shop) {
 }
 
 it.each(FAULT_NAMES)('opens one shift after %s at any step', async (faultName) => {
-  const run = ({ dependencies, profile }) => openShift(dependencies, profile.id);
+  const runAction = ({ dependencies, profile }) => openShift(dependencies, profile.id);
 
-  expect(await expectRecoveryAtEachStep(await createShop(), faultName, { run, readState })).toMatchObject({
+  expect(await expectRecoveryAtEachStep(await createShop(), faultName, { runAction, readState })).toMatchObject({
     serverKinds: ['openShift'],
     shifts: [{ status: 'open' }],
   });
@@ -45,13 +45,17 @@ it.each(FAULT_NAMES)('opens one shift after %s at any step', async (faultName) =
 
 it.each(FAULT_NAMES)('registers a sale once after %s at any step', async (faultName) => {
   /** The cashier enters the sale again after an error, or when the shift does not list it. */
-  async function recover(shop, { errorMessage }) {
+  async function resumeAction(shop, { errorMessage }) {
     await syncShop(shop);
     if (errorMessage || listReceipts(shop).length === 0) await sellItems(shop);
   }
 
   expect(
-    await expectRecoveryAtEachStep(await createOpenShop(), faultName, { run: sellItems, recover, readState }),
+    await expectRecoveryAtEachStep(await createOpenShop(), faultName, {
+      runAction: sellItems,
+      resumeAction,
+      readState,
+    }),
   ).toMatchObject(ONE_SALE);
 });
 
@@ -63,7 +67,7 @@ it.each(FAULT_NAMES)(
     const { fiscalNo } = await sellItems(shop);
     shop.network.setOffline(false);
     const scenario = {
-      run: syncShop,
+      runAction: syncShop,
       readState: (copy) => ({ ...readState(copy), fiscalNo: listReceipts(copy)[0].fiscalNo }),
     };
 
@@ -74,9 +78,9 @@ it.each(FAULT_NAMES)(
 it.each(FAULT_NAMES)('closes a shift with one Z report after %s at any step', async (faultName) => {
   const shop = await createOpenShop();
   await sellItems(shop);
-  const run = ({ dependencies }) => closeShift(dependencies, shop.shiftId);
+  const runAction = ({ dependencies }) => closeShift(dependencies, shop.shiftId);
 
-  expect(await expectRecoveryAtEachStep(shop, faultName, { run, readState })).toMatchObject({
+  expect(await expectRecoveryAtEachStep(shop, faultName, { runAction, readState })).toMatchObject({
     serverKinds: ['openShift', 'sale', 'zReport', 'closeShift'],
     shifts: [{ status: 'closed', zTotals: { sales: { totalMinor: 55_00 } } }],
   });

@@ -83,12 +83,12 @@ describe('the read API', () => {
     await fileReport();
     const [document] = await client.fetchFiledDocuments(signer, PERIOD);
     const fetchTotals = async () => readTaxTotals(parseReturnForm(await client.fetchFiledXml(signer, document)).fields);
-    const { replay } = await recordReplies(environment, fetchTotals);
+    const { replayCall } = await recordReplies(environment, fetchTotals);
     const bytes = readFixture('returns/group3-2026-q1/26509999900013F0103309100000000120320262650.xml');
     const hasStatedTax = ({ singleTaxMinor }, xml) =>
       Math.abs(Number(/<R012G3>(.*)<\/R012G3>/s.exec(decodeUtf8(xml))?.[1] ?? 0) * 100 - singleTaxMinor) < 1;
 
-    expect(await listReplyOutcomes({ bytes, replay }, 400, hasStatedTax)).toEqual(REFUSED_OR_VALID);
+    expect(await listReplyOutcomes({ bytes, replayCall }, 400, hasStatedTax)).toEqual(REFUSED_OR_VALID);
   });
 });
 
@@ -96,11 +96,11 @@ describe('the exchange API', () => {
   it('reports a stored return as received, when the reply says so, or as unknown', async () => {
     const { bytes } = await recordReplies(environment, () => client.submitReport(signer, [FILE]), -1);
     skipSigning();
-    const { replay } = await recordReplies(environment, () => client.submitReport(signer, [FILE]), -1);
+    const { replayCall } = await recordReplies(environment, () => client.submitReport(signer, [FILE]), -1);
     const isJustified = ({ outcome }, reply) =>
       outcome === 'unknown' || (outcome === 'received' && /"status":\s*"OK"/.test(decodeUtf8(reply)));
 
-    expect(await listReplyOutcomes({ bytes, replay }, 100, isJustified)).toEqual(['valid']);
+    expect(await listReplyOutcomes({ bytes, replayCall }, 100, isJustified)).toEqual(['valid']);
   });
 
   it.each([
@@ -120,7 +120,10 @@ describe('the exchange API', () => {
 it.each(['receipt-1', 'receipt-2-accepted', 'receipt-2-rejected'])(
   'accepts a mutation of %s only with the wording and a registration number',
   async (name) => {
-    const recording = { bytes: readFixture(`receipts/${name}.xml`), replay: (bytes) => parseReceipt(bytes).receipt };
+    const recording = {
+      bytes: readFixture(`receipts/${name}.xml`),
+      replayCall: (bytes) => parseReceipt(bytes).receipt,
+    };
     const isJustified = ({ outcome, text, registrationNumber }) =>
       outcome !== 'accepted' || (text.includes('Прийнято') && /^0*[1-9]/.test(registrationNumber));
 

@@ -81,10 +81,10 @@ describe('a command', () => {
 
 it('reads or refuses the reply to a package', async () => {
   const bytes = Buffer.from('{"OfflineSessionId":70002,"OfflineSeed":271828182845904}');
-  const replay = (reply) => createReplyingClient(reply).sendPackage(FAST_SIGNER, [Uint8Array.of(7)]);
+  const replayCall = (reply) => createReplyingClient(reply).sendPackage(FAST_SIGNER, [Uint8Array.of(7)]);
   const isUsable = ({ offlineCredentials }) => areValidCredentials(offlineCredentials);
 
-  expect(await listReplyOutcomes({ bytes, replay }, 200, isUsable)).toEqual(REFUSED_OR_VALID);
+  expect(await listReplyOutcomes({ bytes, replayCall }, 200, isUsable)).toEqual(REFUSED_OR_VALID);
 });
 
 it.each([
@@ -92,7 +92,7 @@ it.each([
   ['ticket-error', ['refused']],
 ])('takes a fiscal number from a mutation of %s only when it states a success', async (name, expectedOutcomes) => {
   mockSignatures();
-  const recording = { bytes: readFixture(`fiscal/${name}.xml`), replay: receiveTicket };
+  const recording = { bytes: readFixture(`fiscal/${name}.xml`), replayCall: receiveTicket };
   const isJustified = ({ fiscalNo, offlineCredentials }, xml) =>
     /<ERRORCODE>\s*0+\s*</.test(decodeUtf8(xml)) && isFiscalNumber(fiscalNo) && areValidCredentials(offlineCredentials);
 
@@ -103,13 +103,13 @@ it('counts a ticket that was damaged after signing as no reply', async () => {
   mockCurveOperations();
   seedTestKeys();
   const bytes = signAsTaxService(readFixture('fiscal/ticket-open-shift.xml'), new Date('2026-12-15'));
-  const replay = (reply) =>
+  const replayCall = (reply) =>
     receiveTicket(reply).then(
       ({ fiscalNo }) => fiscalNo,
       (error) => (isConnectionFailure(error) ? Promise.reject(error) : error.message),
     );
 
-  expect(await listReplyOutcomes({ bytes, replay }, 600, (fiscalNo) => fiscalNo === '9000000001')).toEqual(
+  expect(await listReplyOutcomes({ bytes, replayCall }, 600, (fiscalNo) => fiscalNo === '9000000001')).toEqual(
     REFUSED_OR_VALID,
   );
 });

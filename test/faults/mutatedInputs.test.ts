@@ -70,7 +70,7 @@ it.each([
     }
     expect(await fetchRows(undefined)).toHaveLength(3);
 
-    expect(await listReplyOutcomes({ bytes: statementBytes, replay: fetchRows }, count, isValidRow)).toEqual([
+    expect(await listReplyOutcomes({ bytes: statementBytes, replayCall: fetchRows }, count, isValidRow)).toEqual([
       'refused',
       'valid',
     ]);

@@ -106,10 +106,10 @@ it('encrypts to a mutated certificate of the cabinet, or refuses it', async () =
   // Only the real key agreement finds that a point is not on the curve.
   jest.mocked(deriveSharedSecret).mockRestore();
   const environment = await createKeyEnvironment();
-  const { bytes, replay } = await recordReplies(environment, () =>
+  const { bytes, replayCall } = await recordReplies(environment, () =>
     environment.client.fetchReceipts(environment.signer, '7'),
   );
   Object.assign(environment.signer, FAST_SIGNER);
 
-  expect(await listOutcomes(createMutations(bytes, 200), replay)).toEqual(REFUSED_OR_VALID);
+  expect(await listOutcomes(createMutations(bytes, 200), replayCall)).toEqual(REFUSED_OR_VALID);
 });

@@ -94,7 +94,7 @@ function isFaultyStep({ kinds, laterKinds }, { kind, isInTransaction }) {
   return kinds.includes(kind) && !(isInTransaction && laterKinds.includes(kind));
 }
 
-async function runScenario(environment, { run, recover = run, readState }, faultName, faultIndex) {
+async function runScenario(environment, { runAction, resumeAction = runAction, readState }, faultName, faultIndex) {
   const steps = [];
   const leakDetector = createLeakDetector();
   let fault = FAULTS[faultName];
@@ -107,14 +107,17 @@ async function runScenario(environment, { run, recover = run, readState }, fault
   });
   leakDetector.watchDependencies(environment.dependencies);
 
-  const [{ reason: error }] = await Promise.allSettled([run(environment)]);
+  const [{ reason: error }] = await Promise.allSettled([runAction(environment)]);
   fault = undefined;
   leakDetector.addError(error);
   const step = steps[faultIndex];
   const errorMessage = error && faultName !== 'kill' ? getErrorMessage(i18n.t, error) : undefined;
 
   if (step)
-    await recover(faultName === 'kill' ? await restartEnvironment(environment) : environment, { step, errorMessage });
+    await resumeAction(faultName === 'kill' ? await restartEnvironment(environment) : environment, {
+      step,
+      errorMessage,
+    });
   else if (error) throw error;
   const state = await readState(await restartEnvironment(environment));
   environment.dependencies.database.session.client.close();
@@ -122,10 +125,10 @@ async function runScenario(environment, { run, recover = run, readState }, fault
 }
 
 /**
- * Lists the database writes, secure store writes and requests of `scenario.run`, then repeats it on a copy of
- * `environment` with the fault at each of them. `scenario.recover`, by default `run`, is what the app and the user do
- * next. Every repetition must show a specific error or none, leak no secret, and end with the `scenario.readState` of
- * the uninterrupted run, which is returned.
+ * Lists the database writes, secure store writes and requests of `scenario.runAction`, then repeats it on a copy of
+ * `environment` with the fault at each of them. `scenario.resumeAction`, by default `runAction`, is what the app and the
+ * user do next. Every repetition must show a specific error or none, leak no secret, and end with the
+ * `scenario.readState` of the uninterrupted run, which is returned.
  */
 export async function expectRecoveryAtEachStep(environment, faultName, scenario) {
   const databaseBytes = environment.dependencies.database.session.client.export();

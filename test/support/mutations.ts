@@ -37,7 +37,7 @@ export function createMutations(bytes, count) {
 }
 
 /** A copy of the JSON or XML in `bytes` for each distinct field and each wrong value, and one without that field. */
-export function createFieldMutations(bytes) {
+function createFieldMutations(bytes) {
   const text = Buffer.from(bytes).toString('latin1');
   const distinctFields = new Map([...text.matchAll(FIELD_PATTERN)].map((match) => [match[0], match]));
   return [...distinctFields.values()].flatMap(({ 0: field, 1: jsonKey, 2: xmlName, index }) => {
@@ -83,7 +83,7 @@ export async function listOutcomes(inputs, parse, isValidItem = () => true) {
 }
 
 /**
- * Runs `call` against the fake servers and records their replies. `replay(bytes)` repeats the call without them, with
+ * Runs `call` against the fake servers and records their replies. `replayCall(bytes)` repeats the call without them, with
  * `bytes` in place of the reply at `replyIndex`.
  */
 export async function recordReplies({ network }, call, replyIndex = 0) {
@@ -95,15 +95,15 @@ export async function recordReplies({ network }, call, replyIndex = 0) {
   });
   const result = await call();
 
-  function replay(bytes) {
+  function replayCall(bytes) {
     const pendingReplies = replies.with(replyIndex, createReply(200, bytes));
     network.setInterceptor(async () => pendingReplies.shift() ?? createReply(503));
     return call();
   }
-  return { result, replay, bytes: new Uint8Array(await replies.at(replyIndex).arrayBuffer()) };
+  return { result, replayCall, bytes: new Uint8Array(await replies.at(replyIndex).arrayBuffer()) };
 }
 
 /** `listOutcomes` for every field mutation and `count` byte mutations of a reply from `recordReplies`. */
-export function listReplyOutcomes({ bytes, replay }, count, isValidItem = undefined) {
-  return listOutcomes([...createFieldMutations(bytes), ...createMutations(bytes, count)], replay, isValidItem);
+export function listReplyOutcomes({ bytes, replayCall }, count, isValidItem = undefined) {
+  return listOutcomes([...createFieldMutations(bytes), ...createMutations(bytes, count)], replayCall, isValidItem);
 }
