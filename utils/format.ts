@@ -62,7 +62,7 @@ export function createDateFormats(language: Language) {
   const formatQuarter = ({ year, quarter }: Quarter) =>
     language === 'uk'
       ? `${ROMAN_QUARTERS[quarter]}${NO_BREAK_SPACE}квартал${NO_BREAK_SPACE}${year}`
-      : `Q${quarter} ${year}`;
+      : `Q${quarter}${NO_BREAK_SPACE}${year}`;
 
   /** `жовтень 2026` */
   const formatMonth = (date: IsoDate) => formatByPattern(date, 'LLLL yyyy');

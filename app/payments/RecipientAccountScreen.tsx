@@ -18,6 +18,7 @@ import { useActiveProfile } from '@/hooks/useActiveProfile';
 import { useDataQuery } from '@/hooks/useDataQuery';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useToday } from '@/hooks/useToday';
 import { getRecipient, removeRecipient, saveRecipient } from '@/services/payments/recipients';
 import type { ScreenProps } from '../navigation/screenRegistry';
@@ -29,6 +30,7 @@ export function RecipientAccountScreen({ route }: ScreenProps<{ kind: TaxKind }>
   const { t } = useTranslation();
   const dependencies = useDependencies();
   const profile = useActiveProfile();
+  const isCompact = useIsCompactLayout();
   const { showSuccess } = useFeedback();
   const recipient = useDataQuery(getRecipient, profile.id, kind);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
@@ -66,6 +68,8 @@ export function RecipientAccountScreen({ route }: ScreenProps<{ kind: TaxKind }>
         label={t('payments.fields.iban')}
         placeholder="UA"
         autoCapitalize="characters"
+        multiline={isCompact}
+        submitBehavior="blurAndSubmit"
       />
       <FormField
         control={control}

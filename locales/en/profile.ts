@@ -15,7 +15,7 @@ export const profile = {
       subtitle: 'Taxes and the social contribution start from this date.',
     },
     regime: {
-      title: 'Which group are you in?',
+      title: 'Which group are\u00a0you\u00a0in?',
       subtitle: 'It sets your rates and deadlines. You can add a change of group in Settings.',
     },
   },

@@ -57,7 +57,7 @@ it('ends a quarter with its total and the year to date', async () => {
     ['Total for July 2026', 1_000_00],
     ['Total for August 2026', 0],
     ['Total for September 2026', 1_000_00],
-    ['Total for Q3 2026', 2_000_00],
+    ['Total for Q3\u00a02026', 2_000_00],
     ['Year to 30.09.2026', 3_000_00],
   ]);
 });
@@ -71,7 +71,7 @@ it('restarts the running totals in a range that crosses a year', async () => {
 
   expect(listTotals(readLedger(environment, { startDate: '2025-12-15', endDate: '2026-01-10' }))).toEqual([
     ['Total for 15.12.2025\u00a0– 31.12.2025', 1_000_00],
-    ['Total for Q4 2025', 2_000_00],
+    ['Total for Q4\u00a02025', 2_000_00],
     ['Total for 2025', 2_000_00],
     ['Total for 01.01.2026\u00a0– 10.01.2026', 1_000_00],
     ['Quarter to 10.01.2026', 1_000_00],
