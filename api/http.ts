@@ -9,14 +9,10 @@ export interface HttpRequest {
 }
 
 /** The part of the standard `fetch` that the clients use. */
-export type Fetch = (
-  url: string,
-  request: HttpRequest,
-) => Promise<Pick<Response, 'status' | 'headers' | 'arrayBuffer'>>;
+export type Fetch = (url: string, request: HttpRequest) => Promise<Pick<Response, 'status' | 'arrayBuffer'>>;
 
 export interface HttpResponse {
   status: number;
-  headers: Headers;
   bytes: Uint8Array;
 }
 
@@ -38,7 +34,7 @@ export async function sendRequest(
     const bytes = new Uint8Array(await response.arrayBuffer());
     // On Android, an abort in the middle of the body resolves with the bytes received so far.
     if (controller.signal.aborted) throw new Error('sendRequest: the body is truncated');
-    return { status: response.status, headers: response.headers, bytes };
+    return { status: response.status, bytes };
   } catch {
     // Only the host is named: a path can hold an account number, and the native error can quote a header's token.
     const { host } = new URL(url);

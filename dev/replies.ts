@@ -8,7 +8,7 @@ export function getBodyBytes(body: string | Uint8Array = ''): Uint8Array {
 }
 
 export function createReply(status: number, body?: string | Uint8Array): Reply {
-  return { status, headers: new Headers(), arrayBuffer: async () => new Uint8Array(getBodyBytes(body)).buffer };
+  return { status, arrayBuffer: async () => new Uint8Array(getBodyBytes(body)).buffer };
 }
 
 export function createJsonReply(status: number, body: unknown): Reply {
