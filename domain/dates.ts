@@ -26,9 +26,6 @@ export function isIsoDate(text: string): boolean {
   return /^\d{4}-\d{2}-\d{2}$/.test(text) && isExists(getYear(text), getMonth(text) - 1, Number(text.slice(8)));
 }
 
-/** Callers share each result, and date-fns never mutates an argument. */
-const toLocalDate = memoize((date: IsoDate) => parseISO(date));
-
 /** The calendar date of `localDate` in the phone's time zone. */
 export function toIsoDate(localDate: Date): IsoDate {
   return formatISO(localDate, { representation: 'date' });
@@ -64,9 +61,12 @@ export function getMonth(date: IsoDate): number {
   return Number(date.slice(5, 7));
 }
 
-/** Every recalculation of obligations shifts the same period bounds and deadlines, so the results are kept. */
+/**
+ * Every recalculation of obligations shifts the same period bounds and deadlines, so the results are cached.
+ * A local `Date` must not be: it names another day once the phone changes its time zone.
+ */
 function createDateShifter(addUnits: (localDate: Date, count: number) => Date) {
-  return memoize((count: number) => memoize((date: IsoDate) => toIsoDate(addUnits(toLocalDate(date), count))));
+  return memoize((count: number) => memoize((date: IsoDate) => toIsoDate(addUnits(parseISO(date), count))));
 }
 
 const getDayShifter = createDateShifter(addDays);
@@ -82,11 +82,11 @@ export function shiftMonths(date: IsoDate, monthCount: number): IsoDate {
 
 /** Negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
-  return differenceInCalendarDays(toLocalDate(endDate), toLocalDate(startDate));
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }
 
 export function isWeekendDate(date: IsoDate): boolean {
-  return isWeekend(toLocalDate(date));
+  return isWeekend(parseISO(date));
 }
 
 export function getEarlierDate(left: IsoDate, right: IsoDate): IsoDate {
