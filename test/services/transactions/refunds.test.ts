@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { undoImport } from '@/services/imports/importHistory';
 import { setTaxableAmount, setTransactionClass } from '@/services/transactions/editTransaction';
+import { reclassifyProfile } from '@/services/transactions/reclassifyProfile';
 import { createTestEnvironment } from '../../support/environment';
 import { buildRow, importRows } from '../../support/statements';
 import { readTotalIncome, readTransaction, readTransactions } from '../../support/transactions';
@@ -17,6 +18,16 @@ async function createEnvironment(rows, profileOptions = {}) {
 describe('a refund to a client', () => {
   it('reduces income in the quarter of its receipt', async () => {
     expect(readTotalIncome(await createEnvironment([buildRow(), buildRefund({ amountMinor: -400_00 })]))).toBe(600_00);
+  });
+
+  it('still reduces income between the batches of a reclassification', async () => {
+    const expenses = Array.from({ length: 300 }, (_, index) => buildRow({ amountMinor: -index - 1 }));
+    const environment = await createEnvironment([buildRow(), buildRefund({ amountMinor: -400_00 }), ...expenses]);
+
+    const reclassification = reclassifyProfile(environment.dependencies, environment.profile.id);
+
+    expect(readTotalIncome(environment)).toBe(600_00);
+    await reclassification;
   });
 
   it('asks for a corrective declaration in a later quarter', async () => {
