@@ -21,7 +21,7 @@ function containsTerm([firstSpellings, ...laterSpellings]: SearchTerm): SQL | un
 /** Matches rows that contain every word of `query`, or whose amount or tax ID it is. */
 export function matchesSearch(query: string): SQL | undefined {
   const containsTerms = and(...parseSearchTerms(query).map(containsTerm));
-  const amountMinor = parseAmountInput(query);
+  const amountMinor = parseAmountInput(query.replace(/^\s*[-−+]/, ''));
   if (amountMinor === undefined) return containsTerms;
   return or(
     containsTerms,

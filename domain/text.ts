@@ -43,8 +43,11 @@ export function foldText(text: string): string {
   return MIXED_SCRIPT_PATTERN.test(folded) ? folded.replace(/[a-zïа-яіїєґ']+/g, foldWord) : folded;
 }
 
-/** The lower-case `character`, then the others that can stand for it: its upper case and its homoglyphs. */
+/** The characters that can stand for `character`: itself and its homoglyphs, in both cases. */
 export function listSpellings(character: string): string[] {
-  const homoglyphs = HOMOGLYPH_GROUPS.find((group) => group.includes(character)) ?? [];
-  return [...new Set([character, ...homoglyphs].flatMap((spelling) => [spelling, spelling.toUpperCase()]))];
+  const lowerCase = character.toLowerCase();
+  const homoglyphs = HOMOGLYPH_GROUPS.find((group) => group.includes(lowerCase)) ?? [lowerCase];
+  const spellings = new Set([character, ...homoglyphs.flatMap((homoglyph) => [homoglyph, homoglyph.toUpperCase()])]);
+  // The other case of `ß` or `İ` is two characters.
+  return [...spellings].filter((spelling) => spelling.length === character.length);
 }

@@ -3,7 +3,8 @@ import { analyse } from 'chardet';
 import { decode, getDecoder } from 'iconv-lite';
 
 /** chardet scans its input once per encoding that it knows, so it gets a sample. */
-const SAMPLE_BYTE_COUNT = 128;
+const SAMPLE_BYTE_COUNT = 256;
+const SAMPLED_RANGE_BYTE_COUNT = 8192;
 
 function toBuffer(bytes: Uint8Array): Buffer {
   return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
@@ -11,12 +12,16 @@ function toBuffer(bytes: Uint8Array): Buffer {
 
 /** The only non-Unicode encoding that banks use is windows-1251. */
 export function detectEncoding(bytes: Uint8Array): string {
-  // Leading ASCII is the same in both encodings and would fill the sample with no evidence.
+  // ASCII is the same in both encodings and would fill the sample with no evidence.
   const sampleStart = Math.max(
     0,
     bytes.findIndex((byte) => byte > 0x7f),
   );
-  const candidates = analyse(bytes.subarray(sampleStart, sampleStart + SAMPLE_BYTE_COUNT));
+  // The first half is kept whole, because UTF-16 is recognised by the positions of its zero bytes.
+  const sample = bytes
+    .subarray(sampleStart, sampleStart + SAMPLED_RANGE_BYTE_COUNT)
+    .filter((byte, index, range) => index < SAMPLE_BYTE_COUNT / 2 || byte > 0x7f || range[index - 1] > 0x7f);
+  const candidates = analyse(sample.subarray(0, SAMPLE_BYTE_COUNT));
   return candidates.find(({ name }) => /^UTF|1251/.test(name))?.name ?? 'windows-1251';
 }
 
