@@ -1,9 +1,9 @@
-import { and, between, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import type { DateRange } from '@/domain/dates';
 import { addDailyIncomes } from './dailyIncomes';
 import type { Database } from './database';
 import { isInList, toJsonTable } from './jsonTable';
-import { transactions } from './schema/transactions';
+import { HAS_SOURCE_ASSIGNED_ID, transactions } from './schema/transactions';
 import type { NewTransaction } from './transactions';
 
 export type StoredRow = typeof transactions.$inferSelect;
@@ -48,9 +48,9 @@ export function selectComparableRows(
     limit = -1,
   }: { profileId: string; sourceIds: string[]; range: DateRange; limit?: number },
 ) {
-  const { id, importId, date, amountMinor, currency, counterparty, counterpartyTaxId } = transactions;
+  const { id, importId, date, amountMinor, currency, counterparty, counterpartyTaxId, description } = transactions;
   return database
-    .select({ id, importId, date, amountMinor, currency, counterparty, counterpartyTaxId })
+    .select({ id, importId, date, amountMinor, currency, counterparty, counterpartyTaxId, description })
     .from(transactions)
     .where(
       and(
@@ -65,7 +65,6 @@ export function selectComparableRows(
     .all();
 }
 
-/** Among the rows that the source's bank owns. */
 export function selectRowsByExternalId(
   database: Database,
   sourceId: string,
@@ -75,11 +74,7 @@ export function selectRowsByExternalId(
     .select()
     .from(transactions)
     .where(
-      and(
-        eq(transactions.sourceId, sourceId),
-        isNull(transactions.importId),
-        isInList(transactions.externalId, externalIds),
-      ),
+      and(eq(transactions.sourceId, sourceId), HAS_SOURCE_ASSIGNED_ID, isInList(transactions.externalId, externalIds)),
     )
     .all();
 }

@@ -4,7 +4,7 @@ import { getDirection } from '@/domain/transactions/directions';
 import type { Transaction } from '@/domain/transactions/types';
 import { addDailyIncomes } from './dailyIncomes';
 import type { Database } from './database';
-import { transactions } from './schema/transactions';
+import { HAS_SOURCE_ASSIGNED_ID, transactions } from './schema/transactions';
 import { isVisibleTransaction } from './visibleTransactions';
 
 export type NewTransaction = Omit<typeof transactions.$inferInsert, 'id'>;
@@ -63,9 +63,8 @@ export function countRuleTargets(database: Database, transaction: Transaction, m
   return rows.length;
 }
 
-/** No cash row comes from a file. Saying so lets SQLite use the index of external ids. */
 export function isFromCashSources(cashSourceIds: string[]): SQL | undefined {
-  return and(inArray(transactions.sourceId, cashSourceIds), isNull(transactions.importId));
+  return and(inArray(transactions.sourceId, cashSourceIds), HAS_SOURCE_ASSIGNED_ID);
 }
 
 export function hasCashIncome(database: Database, cashSourceIds: string[]): boolean {

@@ -8,7 +8,7 @@ CREATE TABLE `daily_incomes` (
 --> statement-breakpoint
 DROP INDEX `transactions_external_id`;--> statement-breakpoint
 DROP INDEX `transactions_import`;--> statement-breakpoint
-CREATE UNIQUE INDEX `transactions_external_id` ON `transactions` (`source_id`,`external_id`) WHERE import_id IS NULL;--> statement-breakpoint
+CREATE UNIQUE INDEX `transactions_external_id` ON `transactions` (`source_id`,`external_id`) WHERE external_id NOT GLOB 'file:*';--> statement-breakpoint
 CREATE INDEX `transactions_import` ON `transactions` (`import_id`) WHERE import_id IS NOT NULL;--> statement-breakpoint
 ALTER TABLE `transactions` DROP COLUMN `search_text`;--> statement-breakpoint
 INSERT INTO `daily_incomes`

@@ -7,6 +7,12 @@ import { imports } from './imports';
 import { createProfileIdColumn } from './profiles';
 import { sources } from './sources';
 
+/**
+ * True where `external_id` came from a bank or a cash source, even if an import has since become the row's owner.
+ * A query needs this condition to use the index of external ids.
+ */
+export const HAS_SOURCE_ASSIGNED_ID = sql`external_id NOT GLOB 'file:*'`;
+
 /** `Transaction` in the domain documents the columns. */
 export const transactions = sqliteTable(
   'transactions',
@@ -56,9 +62,7 @@ export const transactions = sqliteTable(
   },
   (table) => [
     // Only banks and cash sources look rows up by id. A file's duplicates are found by date and amount.
-    uniqueIndex('transactions_external_id')
-      .on(table.sourceId, table.externalId)
-      .where(sql`import_id IS NULL`),
+    uniqueIndex('transactions_external_id').on(table.sourceId, table.externalId).where(HAS_SOURCE_ASSIGNED_ID),
     index('transactions_import')
       .on(table.importId)
       .where(sql`import_id IS NOT NULL`),

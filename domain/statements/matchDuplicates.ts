@@ -9,10 +9,14 @@ export interface ComparableRow {
   currency: string;
   counterparty: string;
   counterpartyTaxId?: string | null;
+  description: string;
 }
 
-function normalizeCounterparty(name: string): string {
-  return foldText(name)
+/** Bounds the search for a similar description among thousands of otherwise equal rows. */
+const MAX_COMPARED_CANDIDATE_COUNT = 50;
+
+function normalizeText(text: string): string {
+  return foldText(text)
     .replace(/[\s"'«»“”„.,]/g, '')
     .replace(/i/g, 'і');
 }
@@ -29,27 +33,45 @@ export function matchDuplicates<Candidate extends ComparableRow>(
 ): (Candidate | undefined)[] {
   const matches = rows.map((): Candidate | undefined => undefined);
   const usedCandidates = new Set<Candidate>();
+  const getTextKey = memoize(normalizeText);
 
-  function runPass(passCandidates: readonly Candidate[], getEvidence: (row: ComparableRow) => string): void {
+  /** A bank's API can prefix a purpose, and its file can cut one short. */
+  function haveSimilarDescriptions(row: ComparableRow, candidate: Candidate): boolean {
+    const [left, right] = [getTextKey(row.description), getTextKey(candidate.description)];
+    return left !== '' && right !== '' && (left.includes(right) || right.includes(left));
+  }
+
+  function runPass(
+    passCandidates: readonly Candidate[],
+    getEvidence: (row: ComparableRow) => string,
+    isMatch: (row: ComparableRow, candidate: Candidate) => boolean = () => true,
+  ): void {
     const unusedCandidates = passCandidates.filter((candidate) => !usedCandidates.has(candidate));
     if (unusedCandidates.length === 0) return;
     const getKey = (row: ComparableRow) => `${row.date}|${row.amountMinor}|${row.currency}|${getEvidence(row)}`;
-    // Reversed, so that `pop` yields candidates in their stored order.
-    const candidatesByKey = groupBy(unusedCandidates.reverse(), getKey);
+    const candidatesByKey = groupBy(unusedCandidates, getKey);
     rows.forEach((row, rowIndex) => {
-      const match = matches[rowIndex] ? undefined : candidatesByKey.get(getKey(row))?.pop();
-      if (!match) return;
+      const group = (matches[rowIndex] ? undefined : candidatesByKey.get(getKey(row))) ?? [];
+      const index = group.slice(0, MAX_COMPARED_CANDIDATE_COUNT).findIndex((candidate) => isMatch(row, candidate));
+      if (index < 0) return;
+      const [match] = group.splice(index, 1);
       matches[rowIndex] = match;
       usedCandidates.add(match);
     });
   }
 
-  const getNameKey = memoize(normalizeCounterparty);
-  runPass(candidates, (row) => getNameKey(row.counterparty));
-  runPass(
+  /** Equal rows pair by description before order: one of them can be a sale and another a loan. */
+  function matchByEvidence(passCandidates: readonly Candidate[], getEvidence: (row: ComparableRow) => string): void {
+    runPass(passCandidates, (row) => `${getEvidence(row)}|${getTextKey(row.description)}`);
+    runPass(passCandidates, getEvidence, haveSimilarDescriptions);
+    runPass(passCandidates, getEvidence);
+  }
+
+  matchByEvidence(candidates, (row) => getTextKey(row.counterparty));
+  matchByEvidence(
     candidates.filter((candidate) => candidate.counterpartyTaxId),
     (row) => row.counterpartyTaxId ?? '',
   );
-  runPass(candidates.filter(ignoresCounterparty), () => '');
+  matchByEvidence(candidates.filter(ignoresCounterparty), () => '');
   return matches;
 }

@@ -173,3 +173,47 @@ describe('a credit that reverses a debit of another page', () => {
     expect(getCreditClass()).toBe('income');
   });
 });
+
+it('revises a row that passed to a file when its bank is connected again', async () => {
+  await storePage([buildBankRow()]);
+  await importRows(environment, [buildFileRow()]);
+  deleteBankRows(environment.dependencies.database, connectAccount());
+
+  await storePage([buildBankRow({ date: '2026-07-17', amountMinor: 1_012_00 })]);
+
+  expect(listAmounts(environment)).toEqual([1_012_00]);
+});
+
+describe('a sale and a loan of one date, amount and counterparty', () => {
+  const [sale, loan] = ['Оплата за послуги', 'Поворотна фінансова допомога'].map((description) =>
+    buildFileRow({ description }),
+  );
+  const listClasses = () => listVisibleRows(environment).map(({ description, klass }) => [description, klass]);
+
+  it('keep a manual class when the bank lists them in another order', async () => {
+    await importRows(environment, [sale, loan]);
+    markLastRowAsLoan();
+
+    await storePage(
+      [loan, sale].map(({ description }) =>
+        buildBankRow({ externalId: description, description: `Від: Приклад. ${description}` }),
+      ),
+    );
+
+    expect(listClasses()).toEqual([
+      ['Від: Приклад. Оплата за послуги', 'income'],
+      ['Від: Приклад. Поворотна фінансова допомога', 'loan'],
+    ]);
+  });
+
+  it('are both stored when an earlier file had only the loan', async () => {
+    await importRows(environment, [loan]);
+
+    await importRows(environment, [sale, loan]);
+
+    expect(listClasses()).toEqual([
+      ['Поворотна фінансова допомога', 'loan'],
+      ['Оплата за послуги', 'income'],
+    ]);
+  });
+});
