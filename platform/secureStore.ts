@@ -1,6 +1,7 @@
 import * as SecureStore from 'expo-secure-store';
 import type { KeyValueStore } from '@/services/device';
 import { createKeyedMutex } from '@/utils/keyedMutex';
+import { logError } from './logError';
 
 // Never copied to another device or a backup, and readable by background work once the phone has been unlocked.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -18,13 +19,23 @@ function saveIndex(keys: string[]): Promise<void> {
   return SecureStore.setItemAsync(INDEX_KEY, JSON.stringify(keys), OPTIONS);
 }
 
+async function addToIndex(key: string): Promise<void> {
+  const storedKeys = await listSecureStoreKeys();
+  if (!storedKeys.includes(key)) await saveIndex([...storedKeys, key]);
+}
+
 export const secureStore: KeyValueStore = {
-  getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
+  getItem: (key) =>
+    mutex.runExclusive(INDEX_KEY, async () => {
+      const value = await SecureStore.getItemAsync(key, OPTIONS);
+      // The index lacks the items that release 1.0.0 stored.
+      if (value !== null) await addToIndex(key).catch(logError);
+      return value;
+    }),
 
   setItem: (key, value) =>
     mutex.runExclusive(INDEX_KEY, async () => {
-      const storedKeys = await listSecureStoreKeys();
-      if (!storedKeys.includes(key)) await saveIndex([...storedKeys, key]);
+      await addToIndex(key);
       await SecureStore.setItemAsync(key, value, OPTIONS);
     }),
 

@@ -61,6 +61,15 @@ it('removes the secrets that an earlier installation left', async () => {
   expect([...nativeState.secrets.keys()]).toEqual(['stored_keys', 'database_key']);
 });
 
+it('removes an unindexed secret that the earlier installation had read', async () => {
+  nativeState.secrets.set('tok_1', { value: 'token' });
+  await secureStore.getItem('tok_1');
+
+  await openEncryptedDatabase();
+
+  expect(nativeState.secrets.has('tok_1')).toBe(false);
+});
+
 it('keeps the secrets of a database that has tables', async () => {
   database.run(sql`CREATE TABLE profiles (id)`);
   await secureStore.setItem('tok_1', 'token');
