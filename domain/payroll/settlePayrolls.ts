@@ -1,5 +1,6 @@
 import { intersectRanges } from '../dateRanges';
 import { countDaysBetween, shiftDays } from '../dates';
+import { isAnnualPeriod } from '../filings/formCodes';
 import { BOOKING_DELAY_DAY_COUNT, GRACE_DAY_COUNT, TOLERANCE_MINOR } from '../payments/balance';
 import { getPayrollTaxKind } from '../payments/identifyTaxPayment';
 import type { TaxTransfer } from '../payments/types';
@@ -19,16 +20,22 @@ interface PayrollBalance {
 
 type MatchRule = (payment: TaxTransfer, balance: PayrollBalance) => boolean;
 
-const namesMonth: MatchRule = ({ period }, { tax }) => Boolean(period && intersectRanges(period, tax.period));
+/** A purpose with only a year, as in «ПДФО за 2026 р.», leaves the month to the payment's date. */
+const hasNamedMonths = ({ period }: TaxTransfer) => period !== undefined && !isAnnualPeriod(period);
 
-const isNearWagePayment: MatchRule = ({ period, date }, { payroll: { paymentDate } }) =>
-  !period && paymentDate !== null && Math.abs(countDaysBetween(paymentDate, date)) <= BOOKING_DELAY_DAY_COUNT;
+const isNearWagePayment: MatchRule = (payment, { payroll: { paymentDate } }) =>
+  !hasNamedMonths(payment) &&
+  paymentDate !== null &&
+  Math.abs(countDaysBetween(paymentDate, payment.date)) <= BOOKING_DELAY_DAY_COUNT;
 
-const precedesLatestDate: MatchRule = ({ period, date }, { tax }) =>
-  !period && date <= shiftDays(tax.latestDate, GRACE_DAY_COUNT);
+const precedesLatestDate: MatchRule = (payment, { tax }) =>
+  !hasNamedMonths(payment) && payment.date <= shiftDays(tax.latestDate, GRACE_DAY_COUNT);
 
-function canSettleTax({ date, isDebtPayment }: TaxTransfer, { period, dueDate }: PayrollTax): boolean {
-  return isDebtPayment ? date > dueDate : date >= period.startDate;
+const MATCH_RULES: MatchRule[] = [hasNamedMonths, isNearWagePayment, precedesLatestDate];
+
+function canSettleTax({ date, period, isDebtPayment }: TaxTransfer, tax: PayrollTax): boolean {
+  if (period && !intersectRanges(period, tax.period)) return false;
+  return isDebtPayment ? date > tax.dueDate : date >= tax.period.startDate;
 }
 
 function settleTax({ tax, paidMinor }: PayrollBalance): PayrollTax {
@@ -54,7 +61,7 @@ export function settlePayrolls<Payroll extends EnteredPayroll>(
       return { payment, targets, availableMinor: payment.amountMinor };
     });
 
-  for (const matchesRule of [namesMonth, isNearWagePayment, precedesLatestDate]) {
+  for (const matchesRule of MATCH_RULES) {
     for (const funds of paymentFunds.filter(({ availableMinor }) => availableMinor > 0)) {
       for (const balance of funds.targets.filter((target) => matchesRule(funds.payment, target))) {
         // A month with missing wages takes the whole payment, which would otherwise tick the next month.

@@ -46,6 +46,8 @@ it.each([
   ['the oldest month when none is named', '2026-10-05', 3_600_00, 'ПДФО', [0, 3_600_00]],
   ['no month that has not begun', '2026-09-30', 7_200_00, 'ПДФО', [0, 3_600_00]],
   ['the current month once the previous deadline is long past', '2026-11-10', 3_600_00, 'ПДФО', [3_600_00, 0]],
+  ['the current month when only the year is named', '2026-11-10', 3_600_00, 'ПДФО за 2026 р.', [3_600_00, 0]],
+  ['no month outside the named year', '2026-10-05', 3_600_00, 'ПДФО за 2025 р.', [3_600_00, 3_600_00]],
   ['no current month with a debt payment', '2026-11-10', 3_600_00, '140 ПДФО', [3_600_00, 3_600_00]],
   ['a tax with a payment that is 1 UAH short', '2026-10-05', 3_599_00, 'ПДФО', [0, 3_600_00]],
   ['nothing more with a payment that is rounded up', '2026-10-05', 3_600_50, 'ПДФО', [0, 3_600_00]],
