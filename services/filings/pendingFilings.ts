@@ -1,5 +1,6 @@
 import { selectPendingFilingKeys } from '@/db/filings';
-import { AppError } from '@/domain/errors';
+import type { FilingReceipt } from '@/domain/cabinet/types';
+import { AppError, hasErrorCode } from '@/domain/errors';
 import { isPending, isUndelivered } from '@/domain/filings/filingStatus';
 import type { FilingKey } from '@/domain/filings/types';
 import type { AppDependencies } from '../dependencies';
@@ -20,9 +21,17 @@ async function refreshStatus(dependencies: AppDependencies, signer: Signer, key:
   if (!filing?.submittedAt || !isPending(filing)) return;
 
   const searchedAt = clock.getNow();
-  let receipts = filing.submissionId ? await cabinetClient.fetchReceipts(signer, filing.submissionId) : [];
-  if (receipts.length === 0)
-    receipts = await cabinetClient.findReceipts(signer, filing.files[0].fileName, filing.submittedAt);
+  let receipts: FilingReceipt[];
+  try {
+    receipts = filing.submissionId ? await cabinetClient.fetchReceipts(signer, filing.submissionId) : [];
+    if (receipts.length === 0)
+      receipts = await cabinetClient.findReceipts(signer, filing.files[0].fileName, filing.submittedAt);
+  } catch (error) {
+    // An unreadable message stays in the inbox and fails every search, so only the register can settle the filing.
+    const isUnreadable = hasErrorCode(error, 'cabinet.errors.unexpectedReply');
+    if (isUnreadable && (await adoptCabinetCopy(dependencies, signer, filing, isExplicitlyAccepted))) return;
+    throw error;
+  }
   if (receipts.length > 0) {
     const changes = interpretReceipts(receipts);
     if (changes.status !== 'accepted') {

@@ -71,6 +71,15 @@ describe('a filing', () => {
     expect(canResend(await fileDeclaration())).toBe(false);
   });
 
+  it('is accepted from the register while a receipt in the inbox is plain text', async () => {
+    server.updateSettings({ fault: 'dropAfterStoring', pendingPollCount: -1 });
+    environment.network.setInterceptor((send, url) =>
+      /\/post\/incoming\/.+\/xml$/.test(url) ? createReply(200, Buffer.from('Receipt')) : send(),
+    );
+
+    expect((await fileDeclaration()).status).toBe('accepted');
+  });
+
   it('takes no figures from a document of another form', async () => {
     await fileReturn(environment, Q2_DECLARATION_ID);
     editReplies('<C_DOC_SUB>033', '<C_DOC_SUB>991');
