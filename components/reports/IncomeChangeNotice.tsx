@@ -28,18 +28,19 @@ export function IncomeChangeNotice({ taxReturn: { profileId, obligationId } }: P
 
   if (!change) return null;
   const amounts = { declared: formatMoney(change.declaredMinor), current: formatMoney(change.currentMinor) };
+  const laterNote = change.hasLaterDeclaration ? ` ${t('reports.correction.laterDeclaration')}` : '';
   return (
     <>
       <Notice
         tone="warning"
         title={t('tax.calculation.correctionTitle')}
-        message={t('reports.correction.message', amounts)}
+        message={t('reports.correction.message', amounts) + laterNote}
         action={{ label: t('reports.correction.action'), onPress: () => setIsConfirming(true) }}
       />
       {isConfirming && (
         <ConfirmSheet
           title={t('reports.correction.confirmTitle')}
-          message={t('reports.correction.confirmMessage', amounts)}
+          message={t('reports.correction.confirmMessage', amounts) + laterNote}
           confirmLabel={t('reports.export.confirm')}
           onConfirm={() => confirmCorrection.run(change)}
           onClose={() => setIsConfirming(false)}

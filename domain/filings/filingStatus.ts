@@ -6,7 +6,7 @@ import type { Filing } from './types';
  */
 const MIN_SEARCH_DURATION_MS = 180_000;
 
-export function isPending({ status }: Filing): boolean {
+export function isPending({ status }: Pick<Filing, 'status'>): boolean {
   return status === 'signed' || status === 'sent';
 }
 

@@ -133,6 +133,7 @@ export const reports = {
     summary: 'Income changed by {{amount}} after the declaration for {{period}} was filed.',
     message:
       'The declaration states income of {{declared}}, but the transactions now give {{current}}. If they are right, file a correction in the tax cabinet.',
+    laterDeclaration: 'Also correct the later declarations filed for that year, or the difference may count twice.',
     action: 'I have filed the correction',
     confirmTitle: 'Did the cabinet accept the correction?',
     confirmMessage:

@@ -2,7 +2,7 @@ import { insertFilingIfAbsent, updateFiling } from '@/db/filings';
 import { AppError } from '@/domain/errors';
 import { buildDeclaration } from '@/domain/filings/buildDeclaration';
 import { buildEmployerReturn } from '@/domain/filings/buildEmployerReturn';
-import { canResend } from '@/domain/filings/filingStatus';
+import { canResend, isPending } from '@/domain/filings/filingStatus';
 import { EMPLOYER_FORM_START_DATE, isAnnualPeriod } from '@/domain/filings/formCodes';
 import { DEFAULT_DECLARATION_OPTIONS, type FilingKey, type ReturnFile } from '@/domain/filings/types';
 import { isHiredOrDismissedIn } from '@/domain/payroll/employment';
@@ -11,7 +11,7 @@ import { getObligationId } from '@/domain/tax/obligation';
 import type { AppDependencies, CoreDependencies } from '../dependencies';
 import { getToday } from '../getToday';
 import { listPeriodPayrolls } from '../payroll/payrolls';
-import { getObligationMarks } from '../profiles/profileFacts';
+import { getFilingSummaries, getObligationMarks } from '../profiles/profileFacts';
 import { writeProfileData } from '../profiles/writeProfileData';
 import { getDeclarationInputs } from './declarationInputs';
 import { getFiler } from './filingDetails';
@@ -22,13 +22,16 @@ import { getDraftFiling, getFiling, type TaxReturn } from './returns';
 export type ReturnBlocker =
   'missingIncome' | 'yearFiled' | 'oldForm' | 'staffChange' | 'noEmployees' | 'missingWages' | 'noAccruals';
 
-/** Income over the limit or a change of group swaps the annual and the Q4 declaration, even after one is filed. */
+/** Income over the limit or a change of group swaps the annual and the Q4 declaration, even after one is sent. */
 function isYearFiledOnOtherForm(dependencies: CoreDependencies, { profileId, period }: TaxReturn): boolean {
   const { year, quarter } = getQuarter(period.endDate);
   if (quarter !== 4) return false;
   const otherPeriod = isAnnualPeriod(period) ? getQuarterRange({ year, quarter }) : getYearRange(year);
   const otherId = getObligationId('declaration', otherPeriod);
-  return getObligationMarks(dependencies, profileId).some(({ obligationId }) => obligationId === otherId);
+  const pendingFilings = getFilingSummaries(dependencies, profileId).filter(isPending);
+  return [...getObligationMarks(dependencies, profileId), ...pendingFilings].some(
+    ({ obligationId }) => obligationId === otherId,
+  );
 }
 
 export function getReturnBlocker(dependencies: CoreDependencies, taxReturn: TaxReturn): ReturnBlocker | undefined {

@@ -1,6 +1,8 @@
+import { updateFiling } from '@/db/filings';
 import { reconcileDraft } from '@/services/filings/cabinetCopies';
 import { getReturnBlocker } from '@/services/filings/drafts';
 import { listIncomeChanges, recordCorrection } from '@/services/filings/incomeChanges';
+import { getFiling } from '@/services/filings/returns';
 import { listImports, undoImport } from '@/services/imports/importHistory';
 import {
   createFilingEnvironment,
@@ -9,6 +11,7 @@ import {
   generateDraft,
   Q2_DECLARATION_ID,
   Q4_DECLARATION_ID,
+  submitDraft,
 } from '../../support/filings';
 import { buildRow, importRows } from '../../support/statements';
 
@@ -39,6 +42,32 @@ it('generates no second declaration when income added to a filed year exceeds th
 
   expect(getReturnBlocker(environment.dependencies, findReturn(environment, Q4_DECLARATION_ID))).toBe('yearFiled');
   expect(listChanges(environment)).toMatchObject([{ obligationId: ANNUAL_DECLARATION_ID }]);
+});
+
+it('generates no second declaration while the first awaits its receipt', async () => {
+  const environment = await createFilingEnvironment({ group: 1, date: '2027-01-07' });
+  await submitDraft(environment, generateDraft(environment, ANNUAL_DECLARATION_ID));
+  await importRows(environment, [buildRow({ date: '2026-12-01', amountMinor: 1_200_000_00 })]);
+
+  expect(getReturnBlocker(environment.dependencies, findReturn(environment, Q4_DECLARATION_ID))).toBe('yearFiled');
+});
+
+it('reports a change to a declaration whose totals release 1.0.0 stored without income', async () => {
+  const environment = await createFiledEnvironment();
+  const filing = getFiling(environment.dependencies, findReturn(environment, Q2_DECLARATION_ID));
+  updateFiling(environment.dependencies.database, filing, { totals: { ...filing.totals, incomeMinor: undefined } });
+  await addLateQ2Income(environment);
+
+  expect(listChanges(environment)).toMatchObject([{ declaredMinor: 100_000_00, hasLaterDeclaration: false }]);
+});
+
+it('reports that a later declaration has already charged the difference', async () => {
+  const environment = await createFiledEnvironment();
+  await addLateQ2Income(environment);
+  const { fields } = await fileReturn(environment);
+
+  expect(fields).toMatchObject({ R013G3: '5000.00', R014G3: '10500.00' });
+  expect(listChanges(environment)).toMatchObject([{ obligationId: Q2_DECLARATION_ID, hasLaterDeclaration: true }]);
 });
 
 it('reports no fall in income that a removed statement causes', async () => {
