@@ -35,8 +35,8 @@ const classifyCashDeposit: CreditRule = ({ row, text, context, ownerEvidence, su
 
 const classifyDoubtfulIncome: CreditRule = ({ text, subject, ownerEvidence }) => {
   if (ownerEvidence === 'possibleNamesake') return { klass: 'income', reason: 'possibleNamesake', needsReview: true };
+  if (subject?.kind === 'sale' && subject.isLeading) return undefined;
   const isSale = subject?.kind === 'sale' || subject?.kind === 'fee';
-  if (isSale && subject.isLeading) return undefined;
   // A bank that credits money without naming a sale is seldom paying for one.
   const isAmbiguous = (!isSale && (subject || text.party.isBank)) || AMBIGUOUS_PATTERN.test(text.purpose);
   return isAmbiguous ? DOUBTFUL_INCOME : undefined;
@@ -45,13 +45,13 @@ const classifyDoubtfulIncome: CreditRule = ({ text, subject, ownerEvidence }) =>
 /** Strongest evidence first. */
 const CREDIT_RULES = [
   classifyDistributedReceipt,
+  classifyNonTaxable,
   classifyTreasuryRefund,
   classifyExchange,
   classifyCashDeposit,
   classifyOwnTransfer,
   classifyOwnAccountCaption,
   classifyLoan,
-  classifyNonTaxable,
   classifyReversal,
   classifyCancellationCaption,
   classifyRefundWording,

@@ -1,15 +1,40 @@
 import { isTreasuryIban } from '../payments/getBudgetCode';
 import { getAccountKind } from './accountKinds';
-import { findSubject } from './findSubject';
+import { findSubject, type Subject } from './findSubject';
 import { hasTaxCounterparty } from './hasTaxCounterparty';
 import { identifyOwner, isOwnAccount } from './identifyOwner';
 import { isExchange } from './isExchange';
-import { createPhrasePattern } from './phrasePatterns';
+import { createPhraseFinder, createPhrasePattern } from './phrasePatterns';
 import type { RowText } from './readRowText';
 import type { ClassifiableRow, Classification, ClassificationContext } from './types';
+import { FEE_PHRASES } from './vocabulary/banks';
+import { LENDER_PHRASES, LOAN_PHRASES } from './vocabulary/loan';
 import { OWN_FUNDS_PHRASES } from './vocabulary/ownTransfer';
+import { CUSTOMER_REFUND_PHRASES, REFUND } from './vocabulary/refund';
 
 const OWN_FUNDS_PATTERN = createPhrasePattern(OWN_FUNDS_PHRASES);
+const LENDER_PATTERN = createPhrasePattern([...LENDER_PHRASES, 'кредит']);
+const REFUND_PATTERN = createPhrasePattern([REFUND]);
+/** Skips the goods, an order or an acquirer's marks, which can precede the words for a loan or a refund. */
+const findDebitSubject = createPhraseFinder({
+  loan: LOAN_PHRASES,
+  refund: CUSTOMER_REFUND_PHRASES,
+  charge: [...FEE_PHRASES, '[ос]плата|послуг*|страхуван*|обслуговуван*|доставк*|довідк*'],
+});
+
+function isLoan(row: ClassifiableRow, { party, purpose }: RowText, subject: Subject | undefined): boolean {
+  if (!subject) return getAccountKind(row.counterpartyIban) === 'businessLoan';
+  if (subject.kind === 'topic') return false;
+  if (party.isBank || LENDER_PATTERN.test(party.foldedText)) return findDebitSubject(purpose)?.kind === 'loan';
+  return subject.kind === 'loan' && !party.isCompany;
+}
+
+function isRefund({ party, purpose }: RowText, subject: Subject | undefined): boolean {
+  if (subject?.kind === 'refund' && (subject.isLeading || !party.isCompany)) return true;
+  const match = findDebitSubject(purpose);
+  // An acquirer debits either its fee or a customer's refund.
+  return match ? match.kind === 'refund' : (party.isPaymentProcessor || party.isBank) && REFUND_PATTERN.test(purpose);
+}
 
 function findDebitClass(
   row: ClassifiableRow,
@@ -32,14 +57,13 @@ function findDebitClass(
   if (ownerEvidence && ownerEvidence !== 'possibleNamesake') return { klass: 'ownTransfer', reason: ownerEvidence };
 
   const mayBeOwner = text.isCaption || text.party.isBank || ownerEvidence === 'possibleNamesake';
-  if (mayBeOwner && (subject ? subject.kind === 'ownAccount' : OWN_FUNDS_PATTERN.test(text.purpose))) {
+  const isUnidentified = !text.party.isCompany && !row.counterpartyTaxId && !row.counterpartyIban;
+  const namesOwnAccount = subject?.kind === 'ownAccount' && (mayBeOwner || isUnidentified);
+  if (namesOwnAccount || (mayBeOwner && !subject && OWN_FUNDS_PATTERN.test(text.purpose))) {
     return { klass: 'ownTransfer', reason: 'ownAccountWording' };
   }
-  const isLoan = subject ? subject.kind === 'loan' : getAccountKind(row.counterpartyIban) === 'businessLoan';
-  if (isLoan && text.party.isBank) return { klass: 'loan', reason: 'loanWording' };
-  if (subject?.kind === 'refund' && (subject.isLeading || !text.party.isCompany)) {
-    return { klass: 'refund', reason: 'refundWording' };
-  }
+  if (isLoan(row, text, subject)) return { klass: 'loan', reason: 'loanWording' };
+  if (isRefund(text, subject)) return { klass: 'refund', reason: 'refundWording' };
   return { klass: 'expense', reason: 'defaultDebit' };
 }
 

@@ -8,12 +8,11 @@ import { EXCHANGE_PHRASES } from './vocabulary/exchange';
 import { TOPIC_WORDS } from './vocabulary/grammar';
 import { SALE_PHRASES } from './vocabulary/income';
 import { LOAN_PHRASES } from './vocabulary/loan';
-import { NON_TAXABLE_PHRASES } from './vocabulary/nonTaxable';
 import { OWN_ACCOUNT_PHRASES } from './vocabulary/ownTransfer';
 import { REFUND_PHRASES } from './vocabulary/refund';
 import { splitWords } from './words';
 
-type SubjectKind = 'exchange' | 'nonTaxable' | 'loan' | 'ownAccount' | 'refund' | 'fee' | 'sale';
+type SubjectKind = 'exchange' | 'loan' | 'ownAccount' | 'refund' | 'fee' | 'sale';
 
 export interface Subject {
   /** `topic`: the phrase is a detail of some other payment, as in `виготовлення вивіски «Обмін валют»`. */
@@ -41,7 +40,6 @@ function createSubjectFinder(exchangePhrases: string[]) {
   // Longer readings come first: `повернення позики` is a loan, although it starts like a refund.
   return createPhraseFinder<SubjectKind>({
     exchange: exchangePhrases,
-    nonTaxable: NON_TAXABLE_PHRASES,
     loan: LOAN_PHRASES,
     ownAccount: OWN_ACCOUNT_PHRASES,
     refund: REFUND_PHRASES,

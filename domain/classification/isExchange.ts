@@ -40,14 +40,14 @@ export function isExchange(
   // A fee that follows other words is a detail of the deal.
   if (subject && subject.kind !== 'exchange' && (subject.kind !== 'fee' || subject.isLeading)) return false;
   const { party, purpose, isCaption } = text;
-  const isBankOrOwner = party.isBank || ownerEvidence !== undefined;
-  const isFromBankAccount = getAccountKind(row.counterpartyIban) === 'bankInternal';
-  if (!isBankOrOwner && !isFromBankAccount && !isCaption) return false;
-  if (subject?.kind === 'exchange') return isBankOrOwner || subject.isLeading;
-
   const isForeign = row.currency !== HOME_CURRENCY;
   const isCredit = row.amountMinor > 0;
   const isForeignCredit = isForeign && isCredit;
+  // Clients' payments from abroad also arrive from transit accounts, or under no name.
+  const isInternal = getAccountKind(row.counterpartyIban) === 'bankInternal' || !party.foldedText;
+  const isBankOrOwner = party.isBank || ownerEvidence !== undefined || (isInternal && !isForeignCredit);
+  if (!isBankOrOwner && !isInternal && !isCaption) return false;
+  if (subject?.kind === 'exchange') return isBankOrOwner || subject.isLeading;
   if (!subject && !isForeignCredit && isExchangeAccount(text)) return true;
 
   // A bank may name the deal from its own side, where the client's sale is a purchase.
@@ -60,8 +60,6 @@ export function isExchange(
   const isLeading = listPrecedingContentWords(text, action.index).every((word) => CURRENCY_PATTERN.test(word));
   const hasCurrency = (isForeign && !isCredit) || CURRENCY_PATTERN.test(purpose);
   if (!hasCurrency) return isLeading && isBankOrOwner && DETAIL_PATTERN.test(purpose);
-  if (isBankOrOwner && !isForeignCredit) return true;
-  // Clients' payments also arrive from transit accounts and correspondent banks, and can mention a currency.
-  if (isForeignCredit) return isLeading && party.isBank && !FOREIGN_RECEIPT_PATTERN.test(purpose);
-  return isLeading && (isFromBankAccount || !party.foldedText);
+  // A client's payment can arrive from a correspondent bank and mention a currency.
+  return isForeignCredit ? isLeading && party.isBank && !FOREIGN_RECEIPT_PATTERN.test(purpose) : isBankOrOwner;
 }

@@ -24,6 +24,8 @@ const TRANSFER_PATTERN = createPhrasePattern([...TRANSFER_PHRASES, ...GOAL_PHRAS
 
 /** The word after a preposition of origin, or a word in Latin letters. */
 const SOURCE_PATTERN = /(?<!зв'язку) (?:з|із|від|от|через) \S+|[a-z\d]+/g;
+/** The name that the owner gave to a card or a savings account. */
+const ACCOUNT_NAME_PATTERN = /["«].*["»]/;
 const BLANK_PURPOSE_PATTERN = /^[ .]*(без пдв)?[ .]*$/;
 
 function isPlainTransfer(credit: Credit): boolean {
@@ -58,9 +60,11 @@ function mayNameRevenue(credit: Credit): boolean {
 export const classifyOwnTransfer: CreditRule = (credit) => {
   const { row, text, subject, ownerEvidence } = credit;
   if (!ownerEvidence || ownerEvidence === 'possibleNamesake') return undefined;
-  const namesOtherClass = subject?.isLeading && (subject.kind === 'loan' || subject.kind === 'nonTaxable');
+  const namesLoan = subject
+    ? subject.isLeading && subject.kind === 'loan'
+    : getAccountKind(row.counterpartyIban) === 'businessLoan';
   const isGoal = GOAL_PATTERN.find(text.purpose)?.index === 0;
-  if (namesOtherClass && !isGoal && !isOwnAccount(row, ownerEvidence)) return undefined;
+  if (namesLoan && !isGoal && !isOwnAccount(row, ownerEvidence)) return undefined;
   if (mayNameRevenue(credit)) return { klass: 'income', reason: 'revenueUnderOwnName', needsReview: true };
   const mayBeFromAbroad = row.currency !== HOME_CURRENCY && ownerEvidence !== 'ownIban' && !hasClientAccount(row);
   if (mayBeFromAbroad && !OWN_MONEY_PATTERN.test(text.purpose)) {
@@ -72,8 +76,9 @@ export const classifyOwnTransfer: CreditRule = (credit) => {
 
 export const classifyOwnAccountCaption: CreditRule = (credit) => {
   const { text, subject } = credit;
-  if (subject?.kind !== 'ownAccount' || !subject.isLeading || !(text.isCaption || text.party.isBank)) return undefined;
-  return hasUnexplainedWord(credit)
+  if (subject?.kind !== 'ownAccount' || !subject.isLeading) return undefined;
+  if (!text.isCaption && !text.party.isBank && !OWN_MONEY_PATTERN.test(text.party.foldedText)) return undefined;
+  return hasUnexplainedWord(credit, getDetails(credit).replace(ACCOUNT_NAME_PATTERN, ''))
     ? undefined
     : { klass: 'ownTransfer', reason: 'ownAccountWording', needsReview: false };
 };

@@ -1,5 +1,5 @@
 import { foldText } from '../text';
-import { findSubject, type Subject } from './findSubject';
+import { findSubject, listPrecedingContentWords, type Subject } from './findSubject';
 import { isFormalWord } from './vocabulary/formalWords';
 import { identifyOwner, type OwnerEvidence } from './identifyOwner';
 import { isWordOfName } from './matchOwnerName';
@@ -15,9 +15,11 @@ const DEDUCTION_PATTERN = createPhrasePattern(DEDUCTION_PHRASES);
 const GOAL_PATTERN = createPhrasePattern(GOAL_PHRASES);
 const WORK_PATTERN = createPhrasePattern(WORK_PHRASES);
 const AMOUNT_PATTERN = /(?<![\d.])\d+[.,]\d\d(?![\d.]\d)|\d ?грн/;
+/** Before the instrumental case, `за` cites a document or a programme. */
+const OBJECT_PATTERN = /(?:^|[ .,;])за (?!\S+(?:[оеє]ю|[нвк]им|[иа]ми)(?![а-я]))\S+|[,:] \S+(?:ння|ка|ція)(?![а-я])/g;
 const CLAUSE_PATTERN = /^.*?(?=[,;:]| від | от |$)/;
 /** The name of a bank's product or a state programme. */
-const PRODUCT_NAME_PATTERN = /(?:догов|програм|продукт)\S* ["«][^"»]*|(?:програмою|програмі) \S+/g;
+const PRODUCT_NAME_PATTERN = /(?:догов|програм|продукт|вклад|депозит)\S* ["«][^"»]*|(?:програмою|програмі) \S+/g;
 /** The letters of a number such as `2026/куб-11`. */
 const NUMBER_LETTERS_PATTERN = new RegExp(
   `(?<![${LETTERS}])(?:[${LETTERS}]{1,4}[-/_]){0,3}[${LETTERS}]{1,4}[-/_]?\\d|(?<=\\d[-/_]?)[${LETTERS}]{1,4}(?![${LETTERS}])`,
@@ -41,7 +43,7 @@ export type CreditRule = (credit: Credit) => Classification | undefined;
 
 export const DOUBTFUL_INCOME: Classification = { klass: 'income', reason: 'ambiguousWording', needsReview: true };
 
-function namesOtherClass(subject: Subject | undefined): subject is Subject {
+export function namesOtherClass(subject: Subject | undefined): subject is Subject {
   return subject !== undefined && subject.kind !== 'sale' && subject.kind !== 'fee';
 }
 
@@ -66,14 +68,14 @@ export function readCredit(row: ClassifiableRow, text: RowText, context: Classif
   if (isFollowedByWork(text.purpose, subject) || isDeduction(text.purpose, subject))
     return { ...credit, subject: { ...subject, kind: 'topic' } };
   // Formal words and the owner's name can also precede the subject of a credit.
-  const isLeading = subject.isLeading || !hasUnexplainedWord(credit, text.purpose.slice(0, subject.index));
+  const isLeading = subject.isLeading || isLeadingPhrase(credit, subject.index);
   return { ...credit, subject: { ...subject, isLeading } };
 }
 
 /** The purpose without the phrase that suggests a class other than income. */
 export function getDetails({ text: { purpose }, subject }: Credit): string {
   if (!namesOtherClass(subject)) return purpose;
-  return purpose.slice(0, subject.index) + purpose.slice(subject.endIndex);
+  return `${purpose.slice(0, subject.index)}-${purpose.slice(subject.endIndex)}`;
 }
 
 /** Removes the clause that says what the money will be spent on: `на закупівлю товару`. */
@@ -95,6 +97,17 @@ export function listUnexplainedWords(credit: Credit, details = getDetails(credit
 
 export function hasUnexplainedWord(credit: Credit, details = getDetails(credit)): boolean {
   return listUnexplainedWords(credit, details).length > 0;
+}
+
+/** The unexplained words that stand where a purpose names a purchase: after `за`, or as a clause's action noun. */
+export function listUnexplainedObjects(credit: Credit, details: string): string[] {
+  return listUnexplainedWords(credit, details.match(OBJECT_PATTERN)?.join() ?? '');
+}
+
+/** Whether only formal words, adjectives and names precede `index` in the purpose, and none of them deducts an amount. */
+export function isLeadingPhrase(credit: Credit, index: number): boolean {
+  if (DEDUCTION_PATTERN.test(credit.text.purpose.slice(0, index))) return false;
+  return !hasUnexplainedWord(credit, listPrecedingContentWords(credit.text, index).join());
 }
 
 /** A lender or an insurer that pays a seller names the customer. */

@@ -41,9 +41,9 @@ const REFUND_OBJECT_PATTERN = /(?: за|^refund) \S+/g;
 /** The tax service and the Treasury also buy goods and services, so the payer alone decides nothing. */
 export const classifyTreasuryRefund: CreditRule = (credit) => {
   const { row, text, subject } = credit;
-  if (subject?.isLeading && (subject.kind === 'sale' || subject.kind === 'nonTaxable')) return undefined;
-  // The purpose is left out: an accountant's clients name taxes in theirs.
-  if (!hasTaxCounterparty(row, '')) return undefined;
+  if (subject?.isLeading && subject.kind === 'sale') return undefined;
+  // The purpose is left out: an accountant's clients name taxes in theirs. A bank has a treasury of its own.
+  if (text.party.isBank || !hasTaxCounterparty(row, '')) return undefined;
   const isWordedAsRefund = subject?.kind === 'refund' && subject.isLeading;
   const isFromTaxAccount =
     isTreasuryIban(row.counterpartyIban ?? '') || findBudgetCodeInName(row.counterparty) !== undefined;
@@ -97,7 +97,10 @@ export const classifyCancellationCaption: CreditRule = (credit) => {
 /** A refund can name any goods, so it needs some evidence that the owner was their buyer. */
 function concernsOwnPurchase(credit: Credit): boolean {
   const { purpose, party } = credit.text;
-  const isFromBusiness = party.isCompany || party.foldedText.includes('фоп') || credit.row.currency !== HOME_CURRENCY;
+  // A bank names a person in at least two words.
+  const isBrandName = party.foldedText === party.words[0];
+  const isFromBusiness =
+    party.isCompany || isBrandName || party.foldedText.includes('фоп') || credit.row.currency !== HOME_CURRENCY;
   const nouns = listUnexplainedWords(credit).filter((word) => !isIntroductoryWord(word));
   // Any word beyond the name of the goods could say that the owner bought them for this client.
   const namesGoodsOnly = PRICE_REFUND_PATTERN.test(purpose) && nouns.length <= 1;

@@ -22,8 +22,8 @@ export interface PayerContext {
 }
 
 const TAX_NAMES: Record<TaxKind, string> = {
-  singleTax: '[єе]д(ин*)?( )?(под(ат*)?|налог*)|[єе]п|ен(?=$|\\sза)|(single|unified) tax|y?ed[iy]n* podat*',
-  military: '(військ*|війс|воен*)( )?(зб*|сбор*)|в/?з|military (levy|tax|fee|duty)|vi*kov* zbir',
+  singleTax: '[єе]д(ин*)?( )?(под(ат*)?|налог*)|[єе]( )?п|ен(?=$|\\sза)|(single|unified) tax|y?ed[iy]n* podat*',
+  military: '(вій?ськ*|війс|воен*)( )?(зб*|сбор*)|в/?з|military (levy|tax|fee|duty)|vi*kov* zbir',
   esv: '([єе]д(ин*)?( )?(соц*( )?)?|соц*( )?)(внес*|вн|взнос*)|[єе]св|ecb|y?esv|(unified |single )?social contribution',
 };
 const TAX_NAME_PATTERNS = TAX_KINDS.map((kind) => ({ kind, pattern: createPhrasePattern([TAX_NAMES[kind]]) }));
@@ -40,7 +40,7 @@ const PAYMENT_WORD_PATTERN = createPhrasePattern([
 const TREASURY_PATTERN = createPhrasePattern([
   // «Гук» is also a surname, so the abbreviation counts only before a preposition, a region or a slash-separated name.
   '^г?ук(?=\\s[ув]\\s|[\\s.][^/]{0,80}/)|г?ук(?=\\s?/)|^гук (* )?(обл(аст*)?|ки[їє]ві?)',
-  '^((гу|гол*|упр*|главн*|держ*|гос*) ){0,3}(держ|гос)?(казнач|казначейств*)|(держ|гос)?казнач* служб*|(г?у)?дксу?|^guk [uv]|^state treasury',
+  '^((гу|гол*|упр*|главн*|держ*|гос*) ){0,3}(держ|гос)?(казнач|казначейств*)|(держ|гос)?казнач* служб*|(г?у)?дксу?|^(guk [uv]|u?dksu)|^state treasury',
   // The user's own label for the recipient of any tax.
   '^(податкова|налоговая|treasury|((державний|місцевий) |держ)?бюджет( україни)?)$',
 ]);

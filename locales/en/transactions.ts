@@ -53,7 +53,7 @@ export const transactions = {
     treasuryRefund: 'The money came from the Treasury or the tax service. Returned tax is not income.',
     loanWording: 'The description mentions a loan or repayable aid.',
     nonTaxableWording:
-      'It looks like interest, cashback, dividends, a grant or an insurance payout. No single tax is due on these.',
+      'It looks like interest, cashback, dividends, state aid, an insurance payout or a personal receipt. No single tax is due on these.',
     taxRecipient: 'A payment to the Treasury or the tax service.',
     cashDeposit:
       'A cash deposit. If this revenue is already recorded, choose “Own transfer” so that it is not counted twice.',

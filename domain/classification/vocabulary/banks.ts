@@ -10,6 +10,6 @@ export const FEE_PHRASES = [
 
 /** Counterparty names without the word «банк» under which a bank posts its own operations. */
 export const BANK_PHRASES = [
-  'акб|аб південний|пумб|pumb|fuib|райф*|raiffeisen|аваль|приват|privat|ощад|mono|monobank|моно|укрсиб|агріколь|agricole',
+  'акб|аб південний|пумб|pumb|fuib|райф*|raiffeisen|аваль|приват|privat|ощад|mono|monobank|моно|укрсиб|агріколь|agricole|sense|otp|отп',
   ...EXCHANGE_ACCOUNT_PHRASES,
 ];
