@@ -25,7 +25,7 @@ it('leads from Home to a declaration whose income changed, until its correction 
   await renderApp(environment);
 
   await pressControl(/дохід змінився на \+10\s000,00/);
-  await pressControl(/Уточнення вже подано/);
+  await pressControl(/Уже подали уточнення/);
   await pressControl('Кабінет прийняв');
 
   expect(screen.queryByText('Потрібна уточнююча декларація')).toBeNull();
