@@ -12,14 +12,24 @@ import { readFixture } from '../support/environment';
 
 const selectSchema = ({ database }) => database.values(sql`SELECT sql FROM sqlite_master ORDER BY name`);
 
-describe('a database of format 1', () => {
+async function openFixture(formatVersion) {
+  const database = await openMemoryDatabase(gunzipSync(readFixture(`databases/format-${formatVersion}.db.gz`)));
+  const { dependencies } = await createNodeEnvironment({ database });
+  return { dependencies, profileId: getActiveProfile(dependencies).id };
+}
+
+it('queues the rows of format 1 for the current classification rules', async () => {
+  const { dependencies, profileId } = await openFixture(1);
+
+  expect(selectReclassifications(dependencies.database)).toMatchObject([{ profileId, counterpartyKey: null }]);
+});
+
+describe.each([1, 2])('a database of format %i', (formatVersion) => {
   let dependencies;
   let profileId;
 
   beforeAll(async () => {
-    const database = await openMemoryDatabase(gunzipSync(readFixture('databases/format-1.db.gz')));
-    ({ dependencies } = await createNodeEnvironment({ database }));
-    profileId = getActiveProfile(dependencies).id;
+    ({ dependencies, profileId } = await openFixture(formatVersion));
   });
 
   it('migrates to the schema of a fresh install', async () => {
@@ -28,10 +38,6 @@ describe('a database of format 1', () => {
 
   it('keeps every transaction', () => {
     expect(dependencies.database.values(sql`SELECT count(*) FROM transactions`)).toEqual([[998]]);
-  });
-
-  it('queues its rows for the current classification rules', () => {
-    expect(selectReclassifications(dependencies.database)).toMatchObject([{ profileId, counterpartyKey: null }]);
   });
 
   it('finds its rows by text', () => {
