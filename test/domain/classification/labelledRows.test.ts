@@ -1,4 +1,4 @@
-// The rows are invented and model-labelled. The rules were tuned to them, so they estimate no accuracy.
+// The rows are invented and model-labelled. The rules were tuned to all but the held-out ones.
 import Papa from 'papaparse';
 import { classifyTransaction } from '@/domain/classification/classifyTransaction';
 import { profile as owner } from '../../fixtures/classification-cases.json';
@@ -31,4 +31,17 @@ it.each([
 
 it('counts as income, for review, the other credits whose wording a sale could share', () => {
   expect(classifyFixture('undecided').filter((row) => row.klass !== 'income' || !row.needsReview)).toEqual([]);
+});
+
+describe('the held-out rows', () => {
+  const rows = ['held-out-1', 'held-out-2', 'held-out-3'].flatMap(classifyFixture);
+  const mismatches = rows.filter((row) => row.klass !== row.expected);
+
+  it('get their class in at least 97% of cases', () => {
+    expect(mismatches.length / rows.length).toBeLessThanOrEqual(0.03);
+  });
+
+  it('lose no income', () => {
+    expect(mismatches.filter((row) => row.expected === 'income')).toEqual([]);
+  });
 });
