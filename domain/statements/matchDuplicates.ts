@@ -62,7 +62,7 @@ export function matchDuplicates<Candidate extends ComparableRow>(
 
   /** Equal rows pair by description before order: one of them can be a sale and another a loan. */
   function matchByEvidence(passCandidates: readonly Candidate[], getEvidence: (row: ComparableRow) => string): void {
-    runPass(passCandidates, (row) => `${getEvidence(row)}|${getTextKey(row.description)}`);
+    runPass(passCandidates, (row) => `${getEvidence(row)}|${row.description}`);
     runPass(passCandidates, getEvidence, haveSimilarDescriptions);
     runPass(passCandidates, getEvidence);
   }
