@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import Toast from 'react-native-toast-message';
 import { App } from '@/app/App';
 import { navigationRef } from '@/app/navigation/navigationRef';
 import { IosDatePicker } from '@/components/ui/IosDatePicker';
@@ -12,6 +13,10 @@ jest.spyOn(AppState, 'addEventListener').mockImplementation((type, listener) => 
   if (type === 'change') appStateListeners.add(listener);
   return { remove: () => appStateListeners.delete(listener) };
 });
+
+// A toast appears and hides from timers, which would otherwise fire outside act() in a slow test.
+const showToast = Toast.show;
+jest.spyOn(Toast, 'show').mockImplementation((params) => act(() => showToast({ ...params, autoHide: false })));
 
 /** Renders the whole app over `environment` and waits for its first screen. */
 export async function renderApp(environment, appProps = {}) {
