@@ -10,9 +10,11 @@ function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>) {
   const isError = type === 'error';
 
   return (
-    <View aria-hidden={!isVisible} testID="toast" style={styles.toast}>
-      <IconTile size="small" icon={isError ? 'alert-circle' : 'check'} tone={isError ? 'danger' : 'success'} />
-      <AppText color="onHero">{text1}</AppText>
+    <View aria-hidden={!isVisible} testID="toast" style={[styles.frame, !isError && styles.passThrough]}>
+      <View style={styles.toast}>
+        <IconTile size="small" icon={isError ? 'alert-circle' : 'check'} tone={isError ? 'danger' : 'success'} />
+        <AppText color="onHero">{text1}</AppText>
+      </View>
     </View>
   );
 }
@@ -26,15 +28,16 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  // Sized to its text, so that a short message does not cover the header's buttons.
+  frame: { width: '100%', maxWidth: sizes.maxContentWidth, paddingHorizontal: spacing.md },
+  // The header's buttons keep working under a confirmation. An error stays longer, so it takes the dismissing swipe.
+  passThrough: { pointerEvents: 'none' },
+  // Covers the whole header, so that no part of the title shows beside it.
   toast: {
-    marginHorizontal: spacing.lg,
-    maxWidth: sizes.maxContentWidth,
+    minHeight: sizes.touchTarget + spacing.lg,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    padding: spacing.sm,
-    paddingRight: spacing.lg,
+    gap: spacing.md,
+    padding: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.heroStart,
     boxShadow: shadows.floating,

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing, type ColorName } from '@/constants/theme';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { AppText } from './AppText';
 
 interface Props {
@@ -15,34 +16,37 @@ const SHORT_LABEL_LENGTH = 11;
 
 /** A label and its value on one line, for breakdowns inside a padded `Card`. */
 export function ValueRow({ label, value, note, valueColor, isTotal }: Props) {
+  const isCompact = useIsCompactLayout();
   // A single word or a total's larger type would break mid-word, so there the value wraps instead of the label.
   const canLabelWrap = !isTotal && label.includes(' ') && label.length > SHORT_LABEL_LENGTH;
+  const noteText = note ? (
+    <AppText variant="note" color="muted">
+      {note}
+    </AppText>
+  ) : null;
 
   return (
     <View accessible>
       <View style={styles.row}>
-        <AppText
-          variant={isTotal ? 'section' : 'body'}
-          color={isTotal ? 'text' : 'secondary'}
-          style={canLabelWrap && styles.wrappingLabel}
-        >
-          {label}
-        </AppText>
+        <View style={[styles.label, canLabelWrap && styles.wrappingLabel]}>
+          <AppText variant={isTotal ? 'section' : 'body'} color={isTotal ? 'text' : 'secondary'}>
+            {label}
+          </AppText>
+          {/* In a compact layout the value often wraps, and must not separate the note from its label. */}
+          {isCompact && noteText}
+        </View>
         <AppText variant={isTotal ? 'section' : 'strong'} color={valueColor} style={styles.value}>
           {value}
         </AppText>
       </View>
-      {note ? (
-        <AppText variant="note" color="muted">
-          {note}
-        </AppText>
-      ) : null}
+      {!isCompact && noteText}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: spacing.md },
+  label: { flexShrink: 1 },
   wrappingLabel: { flexGrow: 1, flexBasis: '45%' },
   value: { marginLeft: 'auto' },
 });
