@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { PrintoutActions } from '@/components/register/PrintoutActions';
 import { PrintoutCard } from '@/components/register/PrintoutCard';
 import { ReceiptFooter } from '@/components/register/ReceiptFooter';
 import { ReceiptSummary } from '@/components/register/ReceiptSummary';
 import { TestModeNotice } from '@/components/register/TestModeNotice';
+import { Button } from '@/components/ui/Button';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { MessageCard } from '@/components/ui/MessageCard';
 import { Notice } from '@/components/ui/Notice';
@@ -16,6 +18,7 @@ import type { ScreenProps } from '../navigation/screenRegistry';
 
 export function ReceiptScreen({ route }: ScreenProps<{ receiptId: string; isNew?: boolean }>) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { receiptId, isNew } = route.params;
   const details = useDataQuery(getReceiptDetails, receiptId);
 
@@ -27,7 +30,12 @@ export function ReceiptScreen({ route }: ScreenProps<{ receiptId: string; isNew?
           tone="danger"
           title={t('register.rejected.title')}
           message={t('register.rejected.hint')}
-        />
+        >
+          <Button
+            label={t('register.rejected.openRegister')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Register' }, { pop: true })}
+          />
+        </MessageCard>
       </Screen>
     );
   }
@@ -57,7 +65,7 @@ export function ReceiptScreen({ route }: ScreenProps<{ receiptId: string; isNew?
           message={t('register.renumbered.hint', { numbers: receipt.replacedFiscalNos.join(', ') })}
         />
       )}
-      <ReceiptSummary receipt={receipt} refunds={refunds} />
+      <ReceiptSummary receipt={receipt} refunds={refunds} isTest={shift.isTest} />
       {printout && <PrintoutCard printout={printout} />}
     </Screen>
   );

@@ -22,7 +22,7 @@ export function SettlementSummary({ obligation }: Props) {
 
   return (
     <Card testID="settlement-summary">
-      <ObligationStatusBadge obligation={obligation} />
+      <ObligationStatusBadge obligation={obligation} showsRemainder={false} />
       {isTaxKind(kind) && (
         <>
           <Stack accessible gap="xxs">

@@ -12,10 +12,11 @@ import { ReceiptStatusBadge } from './ReceiptStatusBadge';
 interface Props {
   receipt: Receipt;
   refunds: Receipt[];
+  isTest: boolean;
 }
 
 /** What the cashier needs at a glance: the amount, the change and whether the server has the receipt. */
-export function ReceiptSummary({ receipt: { status, totalMinor, providedMinor, fiscalNo }, refunds }: Props) {
+export function ReceiptSummary({ receipt: { status, totalMinor, providedMinor, fiscalNo }, refunds, isTest }: Props) {
   const { t } = useTranslation();
   const refundedMinor = sumBy(refunds, (refund) => refund.totalMinor);
 
@@ -26,7 +27,7 @@ export function ReceiptSummary({ receipt: { status, totalMinor, providedMinor, f
         <FittedText variant="title">{formatMoney(totalMinor)}</FittedText>
         {fiscalNo !== null && (
           <AppText selectable color="secondary">
-            {t('register.receipt.number', { number: fiscalNo })}
+            {t(isTest ? 'register.receipt.testNumber' : 'register.receipt.number', { number: fiscalNo })}
           </AppText>
         )}
         {status !== 'fiscal' && (

@@ -76,14 +76,21 @@ export function FilingOutcome({ taxReturn, filing, isSending }: Props) {
         {rejectionText && <Notice tone="danger" message={rejectionText} />}
       </MessageCard>
       <IncomeChangeNotice taxReturn={taxReturn} />
-      <RowGroup>
-        {registrationNumber && <ListRow title={t('reports.outcome.registrationNumber')} value={registrationNumber} />}
-        {submittedAt && <ListRow title={t('reports.outcome.submittedAt')} value={formatDateTime(submittedAt)} />}
-        {receipts.map((receipt, index) => (
-          <FilingReceiptRow key={index} receipt={receipt} />
-        ))}
-        {stage !== 'accepted' && !isSending && <FiledElsewhereRow obligationId={filing.obligationId} />}
-      </RowGroup>
+      {stage !== 'sending' && (
+        <RowGroup>
+          {registrationNumber && <ListRow title={t('reports.outcome.registrationNumber')} value={registrationNumber} />}
+          {submittedAt && (
+            <ListRow
+              title={t(filing.status === 'signed' ? 'reports.outcome.attemptedAt' : 'reports.outcome.submittedAt')}
+              value={formatDateTime(submittedAt)}
+            />
+          )}
+          {receipts.map((receipt, index) => (
+            <FilingReceiptRow key={index} receipt={receipt} />
+          ))}
+          {stage !== 'accepted' && !isSending && <FiledElsewhereRow obligationId={filing.obligationId} />}
+        </RowGroup>
+      )}
       <ReturnPreview filing={filing} files={filing.files} />
     </FilingLayout>
   );

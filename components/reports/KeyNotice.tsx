@@ -24,7 +24,10 @@ export function KeyNotice({ problem }: Props) {
       tone="accent"
       icon="key"
       message={t(`reports.filing.key.${problem}`)}
-      action={{ label: t('reports.filing.key.action'), onPress: () => navigation.navigate('SignatureKey') }}
+      action={{
+        label: t(problem === 'absent' ? 'reports.filing.key.action' : 'cabinet.key.replace'),
+        onPress: () => navigation.navigate('SignatureKey'),
+      }}
     />
   );
 }

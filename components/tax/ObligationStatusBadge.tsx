@@ -10,11 +10,13 @@ import { Badge } from '../ui/Badge';
 
 interface Props {
   obligation: Obligation;
+  /** False where the remaining amount is already shown beside the badge. */
+  showsRemainder?: boolean;
 }
 
 const DUE_SOON_DAY_COUNT = 10;
 
-export function ObligationStatusBadge({ obligation }: Props) {
+export function ObligationStatusBadge({ obligation, showsRemainder = true }: Props) {
   const { t } = useTranslation();
   const today = useToday();
   const { getCountdownText } = useObligationText();
@@ -39,11 +41,14 @@ export function ObligationStatusBadge({ obligation }: Props) {
       return {
         tone: 'danger',
         icon: 'alert-circle',
-        label: paidMinor > 0 ? t('tax.status.overduePartly', { amount }) : t('tax.status.overdue'),
+        label: showsRemainder && paidMinor > 0 ? t('tax.status.overduePartly', { amount }) : t('tax.status.overdue'),
       };
     }
     if (status === 'partly' && remainingMinor === 0) return { icon: 'check', label: t('tax.status.paidSoFar') };
-    if (status === 'partly') return { tone: 'warning', icon: 'pie-chart', label: t('tax.status.partly', { amount }) };
+    if (status === 'partly') {
+      const label = showsRemainder ? t('tax.status.partly', { amount }) : t('tax.status.partlyPaid');
+      return { tone: 'warning', icon: 'pie-chart', label };
+    }
     if (!isWindowOpen) return { icon: 'calendar', label: t('tax.status.upcoming') };
 
     const isDueSoon = countDaysBetween(today, obligation.safePaymentDate) <= DUE_SOON_DAY_COUNT;

@@ -8,10 +8,10 @@ import type { Transaction, TransactionFilter } from '@/domain/transactions/types
 import { useTransactionMonths } from '@/hooks/transactions/useTransactionMonths';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { type MonthTotals, type TransactionMonths } from '@/services/transactions/listTransactionsByMonth';
-import { LoadingBlock } from '../ui/LoadingBlock';
 import { MessageCard } from '../ui/MessageCard';
 import type { ScreenLayoutProps } from '../ui/ScreenLayout';
 import { MonthHeader } from './MonthHeader';
+import { SearchSkeleton } from './SearchSkeleton';
 import { TransactionRow } from './TransactionRow';
 
 interface Props extends Pick<ScreenLayoutProps, 'refresh'> {
@@ -77,7 +77,7 @@ export function TransactionList({ filter, header, emptyMessage, refresh }: Props
       ListEmptyComponent={
         <View style={styles.empty}>
           {continueSearch ? (
-            <LoadingBlock />
+            <SearchSkeleton />
           ) : (
             <MessageCard icon="search" tone="neutral" title={t('transactions.list.noMatches')} message={emptyMessage} />
           )}

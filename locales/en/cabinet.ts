@@ -31,7 +31,8 @@ export const cabinet = {
     expiredTitle: 'Your key has expired',
     expiredMessage: 'Tax service checks, filing and the register will work again with a new key.',
     signingOnlyTitle: 'This key cannot file returns',
-    signingOnlyMessage: 'It has no encryption certificate. Tax service checks and the register work.',
+    signingOnlyMessage:
+      'It has no encryption certificate. Tax service checks and the register work. To file, replace the key.',
   },
   import: {
     title: 'Add key',

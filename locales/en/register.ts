@@ -106,6 +106,7 @@ export const register = {
   receipt: {
     title: 'Receipt',
     number: 'Fiscal no. {{number}}',
+    testNumber: 'Test no. {{number}}',
     itemCount_one: '{{count}}\u00a0item',
     itemCount_other: '{{count}}\u00a0items',
     offlineHint: 'The receipt is valid. It goes to the tax service once you are connected.',
@@ -117,6 +118,7 @@ export const register = {
     hint: 'The tax service did not accept it. Go back to the register and enter it again.',
     message: 'A receipt for {{amount}} is not registered. If the payment took place, enter it again.',
     dismiss: 'Got it',
+    openRegister: 'Go to the register',
   },
   renumbered: {
     title: 'Receipt numbers have changed',

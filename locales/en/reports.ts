@@ -239,6 +239,7 @@ export const reports = {
     },
     registrationNumber: 'Registration number',
     submittedAt: 'Sent',
+    attemptedAt: 'Tried to send',
     receipt: 'Receipt no. {{number}}',
     noReceiptText: 'You can read the receipt in the tax cabinet.',
     wait: 'Sending…',

@@ -15,6 +15,7 @@ export const tax = {
     paidSoFar: 'Paid on known income',
     filed: 'Filed',
     partly: '{{amount}} left',
+    partlyPaid: 'Partly paid',
     overdue: 'Overdue',
     overduePartly: '{{amount}} overdue',
     uncovered: 'No statement for this period',

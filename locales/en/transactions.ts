@@ -94,6 +94,7 @@ export const transactions = {
     search: 'Search',
     searchPlaceholder: 'Name, details, amount',
     clearSearch: 'Clear search',
+    searching: 'Searching transactions',
     noMatches: 'No matching transactions',
     noMatchesHint: 'Change the search or choose another type.',
     expenses: 'Expenses',

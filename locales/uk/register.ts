@@ -110,6 +110,7 @@ export const register = {
   receipt: {
     title: 'Чек',
     number: 'Фіскальний № {{number}}',
+    testNumber: 'Тестовий № {{number}}',
     itemCount_one: '{{count}}\u00a0позиція',
     itemCount_few: '{{count}}\u00a0позиції',
     itemCount_many: '{{count}}\u00a0позицій',
@@ -123,6 +124,7 @@ export const register = {
     hint: 'Податкова його не прийняла. Поверніться до каси й проведіть його ще раз.',
     message: 'Чек на {{amount}} не зареєстровано. Якщо розрахунок відбувся, проведіть його ще раз.',
     dismiss: 'Зрозуміло',
+    openRegister: 'До каси',
   },
   renumbered: {
     title: 'Номери чеків змінилися',

@@ -236,6 +236,7 @@ export const reports = {
     },
     registrationNumber: 'Реєстраційний номер',
     submittedAt: 'Надіслано',
+    attemptedAt: 'Спроба надіслати',
     receipt: 'Квитанція № {{number}}',
     noReceiptText: 'Текст квитанції можна прочитати в Електронному кабінеті.',
     wait: 'Надсилаємо…',

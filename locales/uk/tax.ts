@@ -15,6 +15,7 @@ export const tax = {
     paidSoFar: 'Сплачено з відомого доходу',
     filed: 'Подано',
     partly: 'Залишок {{amount}}',
+    partlyPaid: 'Сплачено частково',
     overdue: 'Прострочено',
     overduePartly: 'Прострочено {{amount}}',
     uncovered: 'Немає виписки за цей період',

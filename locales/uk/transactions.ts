@@ -89,6 +89,7 @@ export const transactions = {
     search: 'Пошук',
     searchPlaceholder: 'Назва, опис, сума',
     clearSearch: 'Очистити пошук',
+    searching: 'Шукаємо операції',
     noMatches: 'Таких операцій немає',
     noMatchesHint: 'Змініть запит або оберіть інший тип.',
     expenses: 'Витрати',

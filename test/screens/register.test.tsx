@@ -90,6 +90,17 @@ it('shows the change on the issued receipt', async () => {
   expect(within(screen.getByTestId('receipt-summary')).getByText('145,00 ₴')).toBeOnTheScreen();
 });
 
+it('does not call the number of a test receipt fiscal', async () => {
+  const shop = await createOpenShop({ isTestMode: true });
+  const { id: receiptId, fiscalNo } = await sellItems(shop);
+  await renderApp(shop);
+
+  await openScreen('Receipt', { receiptId });
+
+  expect(screen.getByText(`Тестовий № ${fiscalNo}`)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Фіскальний №/)).toBeNull();
+});
+
 it('lets a VAT payer choose the rate of an item', async () => {
   const shop = await createOpenShop({ vatPayer: true });
   await openRegisterTab(shop);

@@ -95,6 +95,16 @@ describe('the declaration', () => {
     expect(await screen.findByText('Реєстраційний номер')).toBeOnTheScreen();
   });
 
+  it('is not called sent when the cabinet did not receive it', async () => {
+    const environment = await createFilingEnvironment();
+    environment.cabinet.server.setFault('dropBeforeStoring');
+    await openDraft(environment);
+    await signDraft();
+
+    expect(await screen.findByText('Спроба надіслати')).toBeOnTheScreen();
+    expect(screen.queryByText('Надіслано')).toBeNull();
+  });
+
   it('is shared as XML without a key, and then marked as filed', async () => {
     const environment = await createFilingEnvironment({ hasKey: false });
     await openDraft(environment);
