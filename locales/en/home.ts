@@ -36,6 +36,7 @@ export const home = {
   },
   advances: {
     due: '{{deadline}}. Tick once you have paid.',
+    late: 'The deadline has passed. If you have not paid yet, do so at once, then tick.',
     unconfirmed:
       'The rates may have risen, but your payment has not. Check the amounts in the tax cabinet {{deadline}}, then tick.',
     paid: 'The statement shows both payments. Lichba does not check their amounts.',

@@ -1,6 +1,10 @@
 import { upsertObligationMark } from '@/db/obligationMarks';
-import { buildIsoDate, getMonth, getYear } from '@/domain/dates';
-import { listUncalculatedAdvances, type UncalculatedAdvance } from '@/domain/payments/uncalculatedAdvances';
+import { buildIsoDate, getKyivDate, getMonth, getYear } from '@/domain/dates';
+import {
+  isAdvanceOpen,
+  listUncalculatedAdvances,
+  type UncalculatedAdvance,
+} from '@/domain/payments/uncalculatedAdvances';
 import { getRuleYear } from '@/domain/tax/ruleYears';
 import type { AppDependencies, CoreDependencies } from '../dependencies';
 import { getToday } from '../getToday';
@@ -24,12 +28,19 @@ export function getUncalculatedAdvances(dependencies: CoreDependencies, profileI
   });
 }
 
-/** Undefined unless the current month owes advances and has no rule year. */
-export function findCurrentAdvance(dependencies: CoreDependencies, profileId: string): UncalculatedAdvance | undefined {
+/** This month's advance, and the earlier ones that are still open or whose mark of today can be withdrawn. */
+export function listCurrentAdvances(dependencies: CoreDependencies, profileId: string): UncalculatedAdvance[] {
   const today = getToday(dependencies);
-  if (getRuleYear(getYear(today))) return undefined;
+  if (getRuleYear(getYear(today))) return [];
   const monthStart = buildIsoDate(getYear(today), getMonth(today), 1);
-  return getUncalculatedAdvances(dependencies, profileId).find(({ windowStartDate }) => windowStartDate === monthStart);
+  const creationDate = getKyivDate(getProfile(dependencies, profileId).createdAt);
+  const marks = getObligationMarks(dependencies, profileId);
+
+  return getUncalculatedAdvances(dependencies, profileId).filter((advance) => {
+    if (advance.windowStartDate >= monthStart) return advance.windowStartDate === monthStart;
+    if (isAdvanceOpen(advance)) return advance.dueDate >= creationDate;
+    return marks.some(({ obligationId, date }) => obligationId === advance.id && date === today);
+  });
 }
 
 /** Records the user's word that the month's advances are paid in full. `unmarkObligation` withdraws it. */

@@ -59,6 +59,21 @@ it('stops the reminders of a 2027 advance that is ticked on Home', async () => {
   expect(items.find(({ wording }) => wording === 'uncalculatedPayment').dueDate).toBe('2027-02-20');
 });
 
+it('keeps an unpaid 2027 advance on Home in the next month', async () => {
+  const environment = await createTestEnvironment({ date: '2027-01-07', group: 1 });
+  environment.clock.setDate('2027-02-03');
+
+  await renderApp(environment);
+
+  expect(screen.getByRole('checkbox', { name: /за січень 2027/ })).toHaveTextContent(/Строк сплати минув/);
+});
+
+it('lists no 2027 advance that fell due before the install', async () => {
+  await openHomeWithEntry({ date: '2027-02-03' });
+
+  expect(screen.getByRole('checkbox', { name: /2027/ })).toHaveTextContent(/за лютий 2027/);
+});
+
 it('marks all payments from before the install at once, and no current one', async () => {
   const { dependencies, profile } = await openHomeWithEntry();
 
