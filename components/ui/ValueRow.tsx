@@ -13,12 +13,15 @@ interface Props {
 
 /** A label up to this length needs less than the share of the row that a wrapping label reserves. */
 const SHORT_LABEL_LENGTH = 11;
+/** A word that is wider than that share in a compact layout. */
+const LONG_WORD_PATTERN = /\S{13}/;
 
 /** A label and its value on one line, for breakdowns inside a padded `Card`. */
 export function ValueRow({ label, value, note, valueColor, isTotal }: Props) {
   const isCompact = useIsCompactLayout();
-  // A single word or a total's larger type would break mid-word, so there the value wraps instead of the label.
-  const canLabelWrap = !isTotal && label.includes(' ') && label.length > SHORT_LABEL_LENGTH;
+  const hasLongWord = isCompact && LONG_WORD_PATTERN.test(label);
+  // A single or long word, or a total's larger type, would break mid-word, so there the value wraps instead.
+  const canLabelWrap = !isTotal && !hasLongWord && label.includes(' ') && label.length > SHORT_LABEL_LENGTH;
   const noteText = note ? (
     <AppText variant="note" color="muted">
       {note}
