@@ -1,12 +1,11 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { isExists } from 'date-fns/isExists';
 import { isWeekend } from 'date-fns/isWeekend';
 import { parseISO } from 'date-fns/parseISO';
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { memoize } from './memoize';
 
@@ -36,20 +35,36 @@ export function buildIsoDate(year: number, month: number, day: number): IsoDate 
   return `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
 }
 
-export function formatKyivTime(time: Date | number, pattern: string): string {
-  return formatInTimeZone(time, KYIV_TIME_ZONE, pattern);
-}
-
-// A time zone conversion goes through Intl, which is slow on a phone. Kyiv's offset is a whole number of hours.
-const getKyivDateOfHour = memoize((hourIndex: number) => formatKyivTime(hourIndex * millisecondsInHour, 'yyyy-MM-dd'));
-
-export function getKyivDate(instant: Date): IsoDate {
-  return getKyivDateOfHour(Math.floor(instant.getTime() / millisecondsInHour));
-}
-
 /** The instant at which Kyiv's clocks show `time` (`HH:mm:ss`) on `date`. */
 export function getKyivInstant(date: IsoDate, time = '00:00:00'): Date {
   return fromZonedTime(`${date}T${time}`, KYIV_TIME_ZONE);
+}
+
+// A time zone conversion goes through Intl, which is slow on a phone.
+const getOffsetAtNoon = memoize((dayIndex: number): number => {
+  const utcNoon = new Date((dayIndex + 0.5) * millisecondsInDay);
+  return utcNoon.getTime() - getKyivInstant(utcNoon.toISOString().slice(0, 10), '12:00:00').getTime();
+});
+
+/** Returns the form `2026-07-01T12:30:00+03:00`. */
+export function toKyivTimestamp(time: Date | number): string {
+  // Kyiv's offset is a whole number of hours, and changes at 01:00 UTC.
+  const offsetMs = getOffsetAtNoon(Math.floor((Number(time) - millisecondsInHour) / millisecondsInDay));
+  return `${new Date(Number(time) + offsetMs).toISOString().slice(0, 19)}+0${offsetMs / millisecondsInHour}:00`;
+}
+
+export function getKyivDate(instant: Date): IsoDate {
+  return toKyivTimestamp(instant).slice(0, 10);
+}
+
+/**
+ * `pattern` takes `yyyy`, `MM`, `dd`, `HH`, `mm` and `ss`. The `formatInTimeZone` of date-fns-tz builds a local `Date`,
+ * and so moves a time that the phone's own time zone skips in spring.
+ */
+export function formatKyivTime(time: Date | number, pattern: string): string {
+  const [yyyy, MM, dd, HH, mm, ss] = toKyivTimestamp(time).split(/\D/);
+  const fields: Record<string, string> = { yyyy, MM, dd, HH, mm, ss };
+  return pattern.replace(/yyyy|MM|dd|HH|mm|ss/g, (token) => fields[token]);
 }
 
 export function getYear(date: IsoDate): number {

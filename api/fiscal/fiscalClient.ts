@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { concatBytes, decodeBase64, decodeUtf8, encodeUtf8, prefixWithLength, type Bytes } from '@/domain/bytes';
-import { formatKyivTime } from '@/domain/dates';
+import { toKyivTimestamp } from '@/domain/dates';
 import { decodeXml } from '@/domain/xml';
 import type { RandomSource } from '@/services/device';
 import { MAX_PACKAGE_DOCUMENT_COUNT, type FiscalClient } from '@/services/register/fiscalClient';
@@ -65,7 +65,7 @@ export function createFiscalClient(fetch: Fetch, random: RandomSource): FiscalCl
         OfflineSessionId: offlineSession?.sessionId,
         OfflineSeed: offlineSession?.seed,
         // The server drops the command if it arrives late, when it could undo an acknowledged end of the session.
-        Timestamp: formatKyivTime(time, "yyyy-MM-dd'T'HH:mm:ssxxx"),
+        Timestamp: toKyivTimestamp(time),
         Timeout: REQUEST_TIMEOUT_MS,
       };
       return sendCommand(command, schemas.registerStateSchema, { signer });
