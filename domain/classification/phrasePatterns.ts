@@ -1,15 +1,17 @@
 // Hermes interprets regular expressions, so a long alternation costs one attempt for each phrase and word.
 // Phrases are therefore indexed by their first word, and a phrase's expression runs only where that word stands.
-import { memoize } from '../memoize';
+import { memoize, memoizeLatest } from '../memoize';
 import { listStems, splitAlternatives, type Stem } from './phraseStems';
 import { LETTERS, locateWords, PREFIX_HASH_COUNT, PREFIX_LENGTH, type WordPosition } from './words';
 
 const SINGLE_STEM_PATTERN = new RegExp(`^[${LETTERS}]+\\*?$`);
+/** The only digits that a phrase may name. A text that has them is its own template. */
+const LEDGER_ACCOUNT_PATTERN = /26[02]0/;
 
 interface PhraseMatch<Kind> {
-  kind: Kind;
-  index: number;
-  endIndex: number;
+  readonly kind: Kind;
+  readonly index: number;
+  readonly endIndex: number;
 }
 
 interface IndexEntry<Kind> {
@@ -22,7 +24,16 @@ interface IndexEntry<Kind> {
 /** By `prefixHash`, in the order of the phrases. */
 type PhraseIndex<Kind> = (IndexEntry<Kind>[] | undefined)[];
 
+/** A text with each digit replaced by 0. Most purposes in a statement differ only in numbers, and so share matches. */
+interface TextTemplate {
+  text: string;
+  matches: Map<PhraseIndex<string>, PhraseMatch<string> | undefined>;
+}
+
 function compilePhrase(phrase: string): RegExp {
+  if (/\d(?![\d,]*\})/.test(phrase.replaceAll(LEDGER_ACCOUNT_PATTERN.source, ''))) {
+    throw new Error(`compilePhrase: phrase="${phrase}" names a digit, which a template would hide`);
+  }
   const source = phrase
     .replace(/\((?!\?)/g, '(?:')
     .replaceAll('*', `[${LETTERS}]*`)
@@ -65,8 +76,25 @@ function matchEntries<Kind>(entries: IndexEntry<Kind>[], text: string, { index, 
   return undefined;
 }
 
+const locateLatestWords = memoizeLatest(locateWords);
+
+function findLeftmostMatch<Kind>(phraseIndex: PhraseIndex<Kind>, text: string, startIndex: number) {
+  const words = locateLatestWords(text);
+  for (let wordIndex = 0; wordIndex < words.length; wordIndex++) {
+    const word = words[wordIndex];
+    const entries = phraseIndex[word.prefixHash];
+    const match = entries && word.index >= startIndex && matchEntries(entries, text, word);
+    if (match) return match;
+  }
+  return undefined;
+}
+
+const createTemplate = memoize((text: string): TextTemplate => ({ text, matches: new Map() }));
+
 /** Several finders read the same text in turn. */
-let latestText = { text: '', words: locateWords('') };
+const getTemplate = memoizeLatest((text: string) =>
+  createTemplate(LEDGER_ACCOUNT_PATTERN.test(text) ? text : text.replace(/\d/g, '0')),
+);
 
 /**
  * Returns a function that finds the leftmost phrase, as whole words, in folded text. At the same index, the earlier
@@ -78,15 +106,11 @@ export function createPhraseFinder<Kind extends string>(phrasesByKind: Record<Ki
 
   return (text: string, startIndex = 0): PhraseMatch<Kind> | undefined => {
     phraseIndex ??= buildIndex(phrasesByKind);
-    if (text !== latestText.text) latestText = { text, words: locateWords(text) };
-    const { words } = latestText;
-    for (let wordIndex = 0; wordIndex < words.length; wordIndex++) {
-      const word = words[wordIndex];
-      const entries = phraseIndex[word.prefixHash];
-      const match = entries && word.index >= startIndex && matchEntries(entries, text, word);
-      if (match) return match;
-    }
-    return undefined;
+    const template = getTemplate(text);
+    if (startIndex > 0) return findLeftmostMatch(phraseIndex, template.text, startIndex);
+    const { matches } = template;
+    if (!matches.has(phraseIndex)) matches.set(phraseIndex, findLeftmostMatch(phraseIndex, template.text, 0));
+    return matches.get(phraseIndex) as PhraseMatch<Kind> | undefined;
   };
 }
 

@@ -17,6 +17,22 @@ it.each([
   expect(createPhrasePattern([phrase]).find(text)?.index).toBe(expected);
 });
 
+it('tells apart texts that differ only in the length of a number', () => {
+  const { find } = createPhrasePattern(['пдв']);
+
+  expect(['акт 7 пдв', 'акт 8 пдв', 'акт 80 пдв'].map((text) => find(text).index)).toEqual([6, 6, 7]);
+});
+
+it('tells a ledger account from another number of its length', () => {
+  const pattern = createPhrasePattern(['рах(?=\\.26[02]0)']);
+
+  expect(['рах.1234', 'рах.2600', 'рах.2620', 'рах.2610'].map(pattern.test)).toEqual([false, true, true, false]);
+});
+
+it('rejects a phrase that names another number', () => {
+  expect(() => createPhrasePattern(['додаток 4дф']).test('')).toThrow('names a digit');
+});
+
 describe('a finder with two kinds', () => {
   const findPhrase = createPhraseFinder({ loan: ['повернен* позик*'], refund: ['повернен*'] });
 
