@@ -1,7 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import type { ByteSource } from '@/domain/byteSource';
 import type { Files } from '@/services/device';
 import { logError } from './logError';
 import { random } from './random';
@@ -27,6 +28,22 @@ export function deleteTemporaryFiles(): void {
   for (const name of TEMPORARY_DIRECTORY_NAMES) deleteIfPresent(new Directory(Paths.cache, name));
 }
 
+/** A deleted file stays readable through its open handle, which closes when it is garbage-collected. */
+function openAndDelete(file: File): ByteSource {
+  try {
+    const handle = file.open(FileMode.ReadOnly);
+    return {
+      length: file.size,
+      subarray(startOffset, endOffset) {
+        handle.offset = startOffset;
+        return handle.readBytes(endOffset - startOffset);
+      },
+    };
+  } finally {
+    deleteIfPresent(file);
+  }
+}
+
 export const files: Files = {
   async pickFile() {
     // No type filter: banks label statements inconsistently, and key containers have no registered type.
@@ -34,13 +51,7 @@ export const files: Files = {
     const { assets } = await getDocumentAsync({ copyToCacheDirectory: Platform.OS === 'android' });
     if (!assets) return undefined;
     const [{ uri, name }] = assets;
-    const copy = new File(uri);
-    let bytesPromise: Promise<Uint8Array> | undefined;
-    return {
-      name,
-      byteCount: copy.size,
-      readBytes: () => (bytesPromise ??= copy.bytes().finally(() => deleteIfPresent(copy))),
-    };
+    return { name, content: openAndDelete(new File(uri)) };
   },
 
   async shareFile({ name, mimeType, bytes }) {

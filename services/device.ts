@@ -1,3 +1,5 @@
+import type { ByteSource } from '@/domain/byteSource';
+
 /** What the services need from the phone. `platform/` implements these; `dev/` has the stand-ins. */
 
 export interface Clock {
@@ -20,9 +22,8 @@ export interface KeyValueStore {
 
 export interface PickedFile {
   name: string;
-  byteCount: number;
-  /** Separate from picking, so that a file over a size limit is refused without being read. */
-  readBytes(): Promise<Uint8Array>;
+  /** Read on demand, so a large statement is never in memory whole and a file over a limit is not read at all. */
+  content: ByteSource;
 }
 
 export interface OutputFile {

@@ -43,9 +43,7 @@ export function createNodeDevice(storage: DevStorage) {
     files: {
       async pickFile() {
         const file = phone.fileToPick;
-        return (
-          file && { name: file.name, byteCount: file.bytes.length, readBytes: async () => new Uint8Array(file.bytes) }
-        );
+        return file && { name: file.name, content: new Uint8Array(file.bytes) };
       },
       shareFile: async (file) => void phone.sharedFiles.push(file),
     },

@@ -21,8 +21,10 @@ export function isBlankCell(cell: Cell): boolean {
 }
 
 export function parseTextCell(cell: Cell): string {
-  // Appending makes a new string. A substring can keep all the file text around it in memory.
-  return isBlankCell(cell) ? '' : `${cell} `.replace(/[\x00-\x1f]+/g, ' ').trim();
+  if (isBlankCell(cell)) return '';
+  const text = String(cell);
+  // Joining makes a new string. A substring can keep all the file text around it in memory.
+  return (text[0] + text.slice(1)).replace(/[\x00-\x1f]+/g, ' ').trim();
 }
 
 /** Returns minor units. A numeric cell is rounded, since `19.99 * 100` is below 1999. */

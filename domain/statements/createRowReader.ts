@@ -1,4 +1,4 @@
-import { memoize } from '../memoize';
+import { memoize, memoizeLatest } from '../memoize';
 import { HOME_CURRENCY } from '../money';
 import type { StatementRow } from '../transactions/types';
 import {
@@ -59,6 +59,7 @@ export function createRowReader(statement: Statement, mapping: ColumnMapping) {
   const parseDirection = memoize(parseDirectionCell);
   const parseCurrency = memoize(parseCurrencyCell);
   const parseIban = memoize(parseIbanCell);
+  const parseAccountIban = memoizeLatest(parseIban);
   const parseTaxId = memoize(parseTaxIdCell);
   const parseMcc = memoize(parseMccCell);
   const parseName = memoize(parseTextCell);
@@ -116,7 +117,7 @@ export function createRowReader(statement: Statement, mapping: ColumnMapping) {
       description,
       counterpartyTaxId: parseTaxId(getCell(cells, taxIdIndex)),
       counterpartyIban: parseIban(getCell(cells, ibanIndex)),
-      accountIban: parseIban(getCell(cells, columns.accountIban)) ?? title.accountIban,
+      accountIban: parseAccountIban(getCell(cells, columns.accountIban)) ?? title.accountIban,
       mcc: parseMcc(getCell(cells, columns.mcc)),
     };
     return { row, isCurrencyAssumed: currency === undefined };

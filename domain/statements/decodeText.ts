@@ -1,6 +1,7 @@
 import { Buffer } from 'buffer';
 import { analyse } from 'chardet';
 import { decode, getDecoder } from 'iconv-lite';
+import { readChunks, type ByteSource } from '../byteSource';
 
 /** chardet scans its input once per encoding that it knows, so it gets a sample. */
 const SAMPLE_BYTE_COUNT = 256;
@@ -10,15 +11,20 @@ function toBuffer(bytes: Uint8Array): Buffer {
   return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
 
+function findNonAsciiOffset(source: ByteSource): number | undefined {
+  for (const { chunk, offset } of readChunks(source)) {
+    const index = chunk.findIndex((byte) => byte > 0x7f);
+    if (index >= 0) return offset + index;
+  }
+  return undefined;
+}
+
 /** The only non-Unicode encoding that banks use is windows-1251. */
-export function detectEncoding(bytes: Uint8Array): string {
+export function detectEncoding(source: ByteSource): string {
   // ASCII is the same in both encodings and would fill the sample with no evidence.
-  const sampleStart = Math.max(
-    0,
-    bytes.findIndex((byte) => byte > 0x7f),
-  );
+  const sampleStart = findNonAsciiOffset(source) ?? 0;
   // The first half is kept whole, because UTF-16 is recognised by the positions of its zero bytes.
-  const sample = bytes
+  const sample = source
     .subarray(sampleStart, sampleStart + SAMPLED_RANGE_BYTE_COUNT)
     .filter((byte, index, range) => index < SAMPLE_BYTE_COUNT / 2 || byte > 0x7f || range[index - 1] > 0x7f);
   const candidates = analyse(sample.subarray(0, SAMPLE_BYTE_COUNT));

@@ -1,3 +1,4 @@
+import type { ByteSource } from '../byteSource';
 import { detectColumnsByContents } from './detectColumnsByContents';
 import { detectColumnsByHeader } from './detectColumnsByHeader';
 import { findHeader, type TableHeader } from './findHeader';
@@ -15,8 +16,8 @@ export interface Statement extends TableHeader {
   isDetectedByContents: boolean;
 }
 
-export function openStatement(bytes: Uint8Array): Statement {
-  const table = readTable(bytes);
+export function openStatement(source: ByteSource): Statement {
+  const table = readTable(source);
   const header = findHeader(table);
   const namedColumns = detectColumnsByHeader(header);
   const detectedColumns = detectColumnsByContents(header, namedColumns);

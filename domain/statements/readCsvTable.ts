@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { readChunks, type ByteSource } from '../byteSource';
 import { sortBy, sumBy } from '../collections';
 import { isAmountCell, isDateText } from './cells';
 import { createChunkDecoder } from './decodeText';
@@ -8,7 +9,6 @@ import type { Table, TableRow } from './types';
 const DELIMITERS = [';', '\t', ',', '|'];
 const LINE_FEED = 0x0a;
 const CARRIAGE_RETURN = 0x0d;
-const WINDOW_BYTE_COUNT = 32_768;
 const DELIMITER_SAMPLE_BYTE_COUNT = 8192;
 const DELIMITER_SAMPLE_ROW_COUNT = 60;
 
@@ -25,24 +25,28 @@ function hasAbsorbedRows(recordText: string, delimiter: string, cellCount: numbe
   return rows.every((cells) => cells.length >= cellCount && cells.some(isDateText));
 }
 
-/** Parses the complete records of `text`. `length` is the count of characters that they take. */
-function parseWindow(text: string, delimiter: string, isLastWindow: boolean): { records: string[][]; length: number } {
-  const records: string[][] = [];
-  let length = 0;
-  Papa.parse<string[]>(text, {
-    delimiter,
-    newline: '\n',
-    step({ data, errors, meta }) {
+/**
+ * Returns the function that parses the complete records of a window. `length` is the count of characters that they
+ * take. One parser serves all windows: each `Papa.parse` keeps its input until a full garbage collection.
+ */
+function createWindowParser(delimiter: string) {
+  const results: Papa.ParseStepResult<string[][]>[] = [];
+  const parser = new Papa.Parser({ delimiter, newline: '\n', step: (result) => results.push(result) });
+
+  return function parseWindow(text: string, isLastWindow: boolean): { records: string[][]; length: number } {
+    const records: string[][] = [];
+    let length = 0;
+    parser.parse(text, 0, false);
+    for (const { data, errors, meta } of results.splice(0)) {
       // The last record may continue in the next window, which starts with it.
-      if (!isLastWindow && meta.cursor >= text.length && length > 0) return;
+      if (!isLastWindow && meta.cursor >= text.length && length > 0) break;
       const recordText = text.slice(length, meta.cursor - Number(text[meta.cursor - 1] === '\n'));
-      if (errors.length === 0 && !hasAbsorbedRows(recordText, delimiter, data.length)) records.push(data);
+      if (errors.length === 0 && !hasAbsorbedRows(recordText, delimiter, data[0].length)) records.push(data[0]);
       else for (const line of recordText.split('\n')) records.push(parseLine(line, delimiter));
       length = meta.cursor;
-    },
-  });
-  // The parser outlives this call until a full garbage collection, and would keep `records` with it.
-  return { records: records.splice(0), length };
+    }
+    return { records, length };
+  };
 }
 
 /** Spreadsheets get `="0012"` or `'0012` from exporters that want a cell kept as text. */
@@ -53,25 +57,28 @@ function cleanCell(cell: string): string {
 }
 
 /** Decodes one window at a time. On a phone, decoding a whole file takes an array element per character. */
-function* readRows(bytes: Uint8Array, encoding: string, delimiter: string): Generator<TableRow> {
+function* readRows(source: ByteSource, encoding: string, delimiter: string): Generator<TableRow> {
   const decodeChunk = createChunkDecoder(encoding);
+  const parseWindow = createWindowParser(delimiter);
   let rowNumber = 0;
   let text = '';
-  for (let offset = 0; offset < bytes.length; offset += WINDOW_BYTE_COUNT) {
-    const isLastWindow = offset + WINDOW_BYTE_COUNT >= bytes.length;
-    text += decodeChunk(bytes.subarray(offset, offset + WINDOW_BYTE_COUNT));
+  for (const { chunk, isLast: isLastWindow } of readChunks(source)) {
+    text += decodeChunk(chunk);
     // A BOM recurs inside a file made by joining several exports.
     text = text.replace(/\r(?=[^\n])/g, '\n').replaceAll('\ufeff', '');
     const endIndex = isLastWindow ? text.length : text.lastIndexOf('\n') + 1 || text.length;
-    const { records, length } = parseWindow(text.slice(0, endIndex), delimiter, isLastWindow);
-    for (const record of records) yield { rowNumber: (rowNumber += 1), cells: record.map(cleanCell) };
+    const { records, length } = parseWindow(text.slice(0, endIndex), isLastWindow);
+    for (const cells of records) {
+      for (let index = 0; index < cells.length; index++) cells[index] = cleanCell(cells[index]);
+      yield { rowNumber: (rowNumber += 1), cells };
+    }
     text = text.slice(length);
   }
 }
 
 /** The delimiter that exposes the most column names, dates and amounts. Counting characters would follow the titles. */
-function detectDelimiter(bytes: Uint8Array, encoding: string): string {
-  const sample = bytes.subarray(0, DELIMITER_SAMPLE_BYTE_COUNT);
+function detectDelimiter(source: ByteSource, encoding: string): string {
+  const sample = source.subarray(0, DELIMITER_SAMPLE_BYTE_COUNT);
   const getScore = (delimiter: string) =>
     sumBy([...readRows(sample, encoding, delimiter)].slice(0, DELIMITER_SAMPLE_ROW_COUNT), ({ cells }) => {
       if (cells.length < 2) return 0;
@@ -92,8 +99,17 @@ function countByte(bytes: Uint8Array, byte: number): number {
   return count;
 }
 
-export function readCsvTable(bytes: Uint8Array, encoding: string): Table {
-  const delimiter = detectDelimiter(bytes, encoding);
-  const lineCount = Math.max(countByte(bytes, LINE_FEED), countByte(bytes, CARRIAGE_RETURN)) + 1;
-  return { readRows: () => readRows(bytes, encoding, delimiter), rowCount: lineCount, delimiter };
+function countLines(source: ByteSource): number {
+  let lineFeedCount = 0;
+  let carriageReturnCount = 0;
+  for (const { chunk } of readChunks(source)) {
+    lineFeedCount += countByte(chunk, LINE_FEED);
+    carriageReturnCount += countByte(chunk, CARRIAGE_RETURN);
+  }
+  return Math.max(lineFeedCount, carriageReturnCount) + 1;
+}
+
+export function readCsvTable(source: ByteSource, encoding: string): Table {
+  const delimiter = detectDelimiter(source, encoding);
+  return { readRows: () => readRows(source, encoding, delimiter), rowCount: countLines(source), delimiter };
 }

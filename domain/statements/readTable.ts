@@ -1,3 +1,4 @@
+import { readAllBytes, type ByteSource } from '../byteSource';
 import { AppError } from '../errors';
 import { decodeText, detectEncoding } from './decodeText';
 import { decompressArchive } from './decompressArchive';
@@ -20,30 +21,31 @@ function loadHtmlTable(html: string): Table {
   return readHtmlTable(html);
 }
 
-function readAnyFormat(bytes: Uint8Array): Table {
-  const signature = String.fromCharCode(...bytes.subarray(0, 4));
-  if (signature === SIGNATURES.pdf) throw new AppError('imports.errors.pdfFile', 'readTable: bytes are a PDF');
+function readAnyFormat(source: ByteSource): Table {
+  const signature = String.fromCharCode(...source.subarray(0, 4));
+  if (signature === SIGNATURES.pdf) throw new AppError('imports.errors.pdfFile', 'readTable: source is a PDF');
   if (signature === SIGNATURES.zip || signature === SIGNATURES.xls) {
-    assertWorkbookSize(bytes.length);
+    assertWorkbookSize(source.length);
+    const bytes = readAllBytes(source);
     return loadWorkbookTable(signature === SIGNATURES.zip ? decompressArchive(bytes) : bytes);
   }
 
-  const encoding = detectEncoding(bytes);
-  const sample = decodeText(bytes.subarray(0, SAMPLE_BYTE_COUNT), encoding);
+  const encoding = detectEncoding(source);
+  const sample = decodeText(source.subarray(0, SAMPLE_BYTE_COUNT), encoding);
   if (!/[^\s;,]/.test(sample))
-    throw new AppError('imports.errors.emptyFile', `readTable: no content in byteCount=${bytes.length}`);
+    throw new AppError('imports.errors.emptyFile', `readTable: no content in byteCount=${source.length}`);
   if (/[\x00-\x08][^]*[\x00-\x08]/.test(sample.slice(0, BINARY_SAMPLE_LENGTH)))
-    throw new AppError('imports.errors.unsupportedFile', 'readTable: bytes are neither text nor a workbook');
-  if (!sample.trimStart().startsWith('<')) return readCsvTable(bytes, encoding);
-  assertWorkbookSize(bytes.length);
-  const text = decodeText(bytes, encoding).trimStart();
+    throw new AppError('imports.errors.unsupportedFile', 'readTable: source is neither text nor a workbook');
+  if (!sample.trimStart().startsWith('<')) return readCsvTable(source, encoding);
+  assertWorkbookSize(source.length);
+  const text = decodeText(readAllBytes(source), encoding).trimStart();
   return XML_WORKBOOK_PATTERN.test(sample) ? loadWorkbookTable(text) : loadHtmlTable(text);
 }
 
 /** Reads a CSV, XLS, XLSX or HTML file. The format comes from the bytes, since banks name HTML files `.xls`. */
-export function readTable(bytes: Uint8Array): Table {
-  assertFileSize(bytes.length);
-  const table = readAnyFormat(bytes);
+export function readTable(source: ByteSource): Table {
+  assertFileSize(source.length);
+  const table = readAnyFormat(source);
   assertRowCount(table.rowCount);
   return table;
 }

@@ -1,6 +1,5 @@
 import { selectColumnMapping, upsertColumnMapping } from '@/db/columnMappings';
 import type { DateRange } from '@/domain/dates';
-import { assertFileSize } from '@/domain/statements/fileLimits';
 import { openStatement } from '@/domain/statements/openStatement';
 import type { AppDependencies, CoreDependencies } from '../dependencies';
 import type { PickedFile } from '../device';
@@ -14,12 +13,10 @@ export async function openStatementFile(
   profileId: string,
   pickedFile: PickedFile,
 ): Promise<StatementFile> {
-  assertFileSize(pickedFile.byteCount);
-  const bytes = await pickedFile.readBytes();
   // A workbook is read in one step, so the progress screen must be drawn first.
   await clock.sleep(0);
 
-  const statement = openStatement(bytes);
+  const statement = openStatement(pickedFile.content);
   return {
     profileId,
     name: pickedFile.name,

@@ -1,3 +1,4 @@
+import { readAllBytes } from '@/domain/byteSource';
 import { AppError } from '@/domain/errors';
 import type { CoreDependencies } from '../dependencies';
 
@@ -13,11 +14,12 @@ export interface KeyFile {
 export async function pickKeyFile({ files }: CoreDependencies): Promise<KeyFile | undefined> {
   const file = await files.pickFile();
   if (!file) return undefined;
-  if (file.byteCount > MAX_BYTE_COUNT) {
+  const { name, content } = file;
+  if (content.length > MAX_BYTE_COUNT) {
     throw new AppError(
       'cabinet.errors.fileTooLarge',
-      `pickKeyFile: byteCount=${file.byteCount} exceeds ${MAX_BYTE_COUNT}`,
+      `pickKeyFile: byteCount=${content.length} exceeds ${MAX_BYTE_COUNT}`,
     );
   }
-  return { name: file.name, bytes: await file.readBytes() };
+  return { name, bytes: readAllBytes(content) };
 }

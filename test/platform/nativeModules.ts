@@ -85,14 +85,20 @@ class FileSystemEntry {
 
   create() {}
 
-  async bytes() {
-    return nativeState.pickedBytes;
+  open() {
+    return {
+      offset: 0,
+      readBytes(byteCount) {
+        return nativeState.pickedBytes.slice(this.offset, (this.offset += byteCount));
+      },
+    };
   }
 }
 
 export const fileSystem = {
   Directory: FileSystemEntry,
   File: FileSystemEntry,
+  FileMode: { ReadOnly: 'r' },
   Paths: { document: 'documents', cache: 'cache' },
 };
 
