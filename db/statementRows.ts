@@ -2,7 +2,7 @@ import { and, between, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import type { DateRange } from '@/domain/dates';
 import { addDailyIncomes } from './dailyIncomes';
 import type { Database } from './database';
-import { isInList, toJsonTable } from './jsonTable';
+import { isInList, toTupleTable } from './jsonTable';
 import { HAS_SOURCE_ASSIGNED_ID, transactions } from './schema/transactions';
 import type { NewTransaction } from './transactions';
 
@@ -11,6 +11,12 @@ export type StoredRow = typeof transactions.$inferSelect;
 const { id: _idColumn, ...INSERTED_COLUMNS } = getTableColumns(transactions);
 const INSERTED_FIELDS = Object.keys(INSERTED_COLUMNS) as (keyof NewTransaction)[];
 
+function isVariedField(rows: readonly NewTransaction[], field: keyof NewTransaction): boolean {
+  const firstValue = rows[0][field];
+  for (let index = 1; index < rows.length; index++) if (rows[index][field] !== firstValue) return true;
+  return false;
+}
+
 /**
  * Inserts `rows` of one profile. Call it in a transaction. Passing values to the driver costs more than storing them,
  * so a value that all rows share is bound once and the others go as one JSON document.
@@ -18,10 +24,7 @@ const INSERTED_FIELDS = Object.keys(INSERTED_COLUMNS) as (keyof NewTransaction)[
 export function insertRows(database: Database, rows: readonly Required<NewTransaction>[]): void {
   if (rows.length === 0) return;
   const [firstRow] = rows;
-  const variedFields = INSERTED_FIELDS.filter((field) => {
-    const firstValue = firstRow[field];
-    return rows.some((row) => row[field] !== firstValue);
-  });
+  const variedFields = INSERTED_FIELDS.filter((field) => isVariedField(rows, field));
   const tuples = rows.map((row) => variedFields.map((field) => row[field]));
   const columnNames = INSERTED_FIELDS.map((field) => sql.identifier(INSERTED_COLUMNS[field].name));
   const columnValues = INSERTED_FIELDS.map((field) =>
@@ -29,11 +32,11 @@ export function insertRows(database: Database, rows: readonly Required<NewTransa
       ? sql.raw(`tuple ->> '$[${variedFields.indexOf(field)}]'`)
       : sql.param(firstRow[field], INSERTED_COLUMNS[field]),
   );
-  // OFFSET keeps SQLite from flattening the subquery, which would parse each tuple again for every column.
+  // With every column in the table's order, `id` included, SQLite builds a row without copying its values.
   database.run(sql`
-    insert into ${transactions} ${columnNames}
-    select ${sql.join(columnValues, sql`, `)}
-    from (select jsonb(value) as tuple from ${toJsonTable(tuples)} limit -1 offset 0)
+    insert into ${transactions} (id, ${sql.join(columnNames, sql`, `)})
+    select null, ${sql.join(columnValues, sql`, `)}
+    from ${toTupleTable(tuples)}
   `);
   addDailyIncomes(database, firstRow.profileId, rows);
 }

@@ -1,4 +1,4 @@
-import { and, eq, exists, inArray, isNotNull, lt, ne, notInArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, exists, inArray, isNotNull, lt, lte, ne, notInArray, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import type { DailyIncome } from '@/domain/tax/types';
 import type { IncomeRow } from '@/domain/transactions/matchClientRefunds';
@@ -87,16 +87,27 @@ export function selectIncomeRows(database: Database, scope: MatchingScope): Inco
     .all();
 }
 
-/** Rows whose class may have been decided with a list of own accounts other than `ownIbans`. */
-export function selectRowsAffectedByIbans(database: Database, profileId: string, ownIbans: string[]): Transaction[] {
+/** Rows up to `lastId` whose class may have been decided with a list of own accounts other than `ownIbans`. */
+export function selectRowsAffectedByIbans(
+  database: Database,
+  profileId: string,
+  ownIbans: string[],
+  lastId: number,
+): Transaction[] {
   const { id, counterpartyIban, reason, klassManual } = transactions;
   const isAffected = or(
     and(inArray(counterpartyIban, ownIbans), ne(reason, 'ownIban')),
     and(notInArray(counterpartyIban, ownIbans), eq(reason, 'ownIban')),
   );
   // No index holds the IBAN. Without the profile condition, SQLite scans the table in order instead of at random.
-  const affectedIds = database.select({ id }).from(transactions).where(isAffected);
-  return selectInScope(database, { profileId }, inArray(id, affectedIds), eq(klassManual, false));
+  const affectedRows = database
+    .select({ id })
+    .from(transactions)
+    .where(and(lte(id, lastId), isAffected))
+    .all();
+  if (affectedRows.length === 0) return [];
+  const affectedIds = affectedRows.map((row) => row.id);
+  return selectInScope(database, { profileId }, isInList(id, affectedIds), eq(klassManual, false));
 }
 
 export function selectCashDeposits(database: Database, profileId: string): Transaction[] {

@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, isNull, lte, ne, notInArray, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lte, max, ne, notInArray, or, type SQL } from 'drizzle-orm';
 import { getRuleDirections, RULE_EXEMPT_REASONS } from '@/domain/transactions/counterpartyRules';
 import { getDirection } from '@/domain/transactions/directions';
 import type { Transaction } from '@/domain/transactions/types';
@@ -30,6 +30,16 @@ export function selectTransactionIds(database: Database, profileId: string, coun
     .where(and(eq(transactions.profileId, profileId), hasCounterparty))
     .all();
   return rows.map((row) => row.id);
+}
+
+/** Ids only grow. Returns 0 when no profile has a row. */
+export function selectLastTransactionId(database: Database): number {
+  return (
+    database
+      .select({ id: max(transactions.id) })
+      .from(transactions)
+      .all()[0].id ?? 0
+  );
 }
 
 export function selectRowsWithoutRate(database: Database, profileId: string) {

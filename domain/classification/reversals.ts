@@ -19,13 +19,16 @@ export function isReversal(credit: ClassifiableRow, debit: TransactionFacts): bo
 }
 
 /** Maps each credit to the latest earlier debit that it reverses. A debit is reversed at most once. */
-export function matchReversals<Row extends TransactionFacts & { externalId: string }>(rows: readonly Row[]) {
+export function matchReversals<Row extends TransactionFacts & { id: number; externalId: string }>(
+  rows: readonly Row[],
+) {
   const debitsByCredit = new Map<Row, Row>();
   const sortedRows = sortBy(
     rows,
     (row) => row.date,
     (row) => row.amountMinor,
     (row) => row.externalId,
+    (row) => row.id,
   );
   const groups = groupBy(
     sortedRows,

@@ -7,7 +7,11 @@ import type { Transaction } from './types';
  * earlier deposits.
  */
 export function findCoveredDeposits(deposits: readonly Transaction[], cashIncomes: readonly DailyIncome[]) {
-  const sortedDeposits = sortBy(deposits, (deposit) => deposit.externalId);
+  const sortedDeposits = sortBy(
+    deposits,
+    (deposit) => deposit.externalId,
+    (deposit) => deposit.id,
+  );
   // The sort is stable, so a day's income precedes its deposits.
   const movements = sortBy<DailyIncome | Transaction>([...cashIncomes, ...sortedDeposits], ({ date }) => date);
   const coveredAmounts = new Map<Transaction, number>();

@@ -73,12 +73,13 @@ function sumTaxableShares(allocations: Allocation[]): number | null {
   );
 }
 
-/** Row ids depend on the order of imports, so ties are broken by `externalId`. */
+/** Row ids depend on the order of imports, so they break ties only within one file, whose rows share an `externalId`. */
 function sortByDate<Row extends MatchableRow>(rows: readonly Row[]): Row[] {
   return sortBy(
     rows,
     (row) => row.date,
     (row) => row.externalId,
+    (row) => row.id,
   );
 }
 

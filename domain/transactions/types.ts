@@ -80,6 +80,7 @@ export interface Transaction extends Required<TransactionFacts>, ManualChoices, 
   id: number;
   profileId: string;
   sourceId: string;
+  /** The id that a bank or a cash source gave the row. A file gives none, so its rows share one that names the import. */
   externalId: string;
   /** The money did not pass through a bank account: the row was entered by hand or by the register. */
   isCash: boolean;

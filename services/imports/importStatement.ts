@@ -2,11 +2,13 @@ import { runTransaction } from '@/db/database';
 import { activateImport, insertDuplicateLinks, insertPendingImport } from '@/db/imports';
 import { insertSource, mergeSources } from '@/db/sources';
 import { insertRows } from '@/db/statementRows';
+import { selectLastTransactionId } from '@/db/transactions';
 import { splitIntoBatches, sumBy } from '@/domain/collections';
 import type { DateRange } from '@/domain/dates';
 import type { AppDependencies } from '../dependencies';
 import { assertProfileWritable, writeData } from '../profiles/writeProfileData';
 import { createRowPreparer } from '../transactions/createRowPreparer';
+import { listOwnIbans } from '../transactions/loadDerivationContext';
 import { reconcileTransactions } from '../transactions/reconcileTransactions';
 import { deletePendingImports } from './deletePendingImports';
 import { planImport, type AccountPlan, type PlanRequest } from './planImport';
@@ -60,10 +62,9 @@ async function writeBatches(
 
   for (const { source, newRows, duplicateIds } of plans) {
     insertDuplicateLinks(database, importId, duplicateIds);
+    const origin = { sourceId: source.id, importId, externalId: `file:${importId}` };
     for (const batch of splitIntoBatches(newRows, BATCH_ROW_COUNT)) {
-      const preparedRows = batch.map((row, index) =>
-        prepareRow(row, { sourceId: source.id, importId, externalId: `file:${importId}:${storedCount + index}` }),
-      );
+      const preparedRows = batch.map((row) => prepareRow(row, origin));
       runTransaction(database, (transaction) => insertRows(transaction, preparedRows));
       storedCount += batch.length;
       await reportProgress(dependencies, request, storedCount / allNewRows.length);
@@ -80,13 +81,17 @@ export function importStatement(dependencies: AppDependencies, request: ImportRe
     const plans = await planImport(dependencies, request);
     const importId = beginImport(dependencies, request, plans);
     try {
+      const ownIbans = listOwnIbans(dependencies.database, profileId);
+      const lastEarlierId = selectLastTransactionId(dependencies.database);
       await writeBatches(dependencies, request, plans, importId);
       writeData(dependencies, (database) => {
         activateImport(database, importId);
         for (const { source, mergedSourceIds } of plans) {
           for (const mergedSourceId of mergedSourceIds) mergeSources(database, mergedSourceId, source.id);
         }
-        reconcileTransactions(database, profileId);
+        // A bank can list a new account between two batches.
+        const hasSameIbans = listOwnIbans(database, profileId).join() === ownIbans.join();
+        reconcileTransactions(database, profileId, hasSameIbans ? lastEarlierId : undefined);
       });
     } catch (error) {
       deletePendingImports(dependencies);

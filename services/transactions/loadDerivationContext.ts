@@ -8,11 +8,15 @@ import { groupBy } from '@/domain/collections';
 import type { DerivationContext } from '@/domain/transactions/deriveTransaction';
 import { listCashSourceIds } from './cashSources';
 
+export function listOwnIbans(database: Database, profileId: string): string[] {
+  const sourceIbans = selectSources(database, profileId).flatMap((source) => source.iban ?? []);
+  return [...new Set([...sourceIbans, ...selectOwnerIbans(database, profileId)])];
+}
+
 export function loadDerivationContext(database: Database, profileId: string): DerivationContext {
   const { name, taxId, taxRegimes } = selectProfile(database, profileId);
-  const sourceIbans = selectSources(database, profileId).flatMap((source) => source.iban ?? []);
   return {
-    owner: { name, taxId, ibans: [...new Set([...sourceIbans, ...selectOwnerIbans(database, profileId)])] },
+    owner: { name, taxId, ibans: listOwnIbans(database, profileId) },
     taxRegimes,
     counterpartyRules: groupBy(selectCounterpartyRules(database, profileId), (rule) => rule.counterpartyKey),
     recordsCashIncome: hasCashIncome(database, listCashSourceIds(profileId)),

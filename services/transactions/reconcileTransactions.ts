@@ -9,7 +9,7 @@ import {
   selectRowsAffectedByIbans,
   type MatchingScope,
 } from '@/db/transactionMatching';
-import { selectTransactions, updateTransaction } from '@/db/transactions';
+import { selectLastTransactionId, selectTransactions, updateTransaction } from '@/db/transactions';
 import { matchReversals } from '@/domain/classification/reversals';
 import { deriveTransaction, type DerivationContext, type RowEvidence } from '@/domain/transactions/deriveTransaction';
 import { findCoveredDeposits } from '@/domain/transactions/findCoveredDeposits';
@@ -98,11 +98,16 @@ export function rederiveTransactions(database: Database, profileId: string, tran
 
 /**
  * Updates the rows whose class or amount depends on other rows or on the owner's accounts. Run it in the write
- * transaction that added or removed statement rows or accounts.
+ * transaction that added or removed statement rows or accounts. Rows after `lastStaleId` were derived with the
+ * current accounts.
  */
-export function reconcileTransactions(database: Database, profileId: string): void {
+export function reconcileTransactions(
+  database: Database,
+  profileId: string,
+  lastStaleId = selectLastTransactionId(database),
+): void {
   const context = loadDerivationContext(database, profileId);
-  const affectedRows = selectRowsAffectedByIbans(database, profileId, [...context.owner.ibans]);
+  const affectedRows = selectRowsAffectedByIbans(database, profileId, [...context.owner.ibans], lastStaleId);
   for (const row of affectedRows) refreshDerivedFields(database, row, context);
   refreshMatches(database, { profileId }, context);
 }

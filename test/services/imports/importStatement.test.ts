@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { transactions } from '@/db/schema/transactions';
+import { insertSource } from '@/db/sources';
 import { isVisibleTransaction } from '@/db/visibleTransactions';
 import { sumBy } from '@/domain/collections';
 import { countRowsRemovedByUndo, listImports, undoImport } from '@/services/imports/importHistory';
@@ -44,6 +45,23 @@ describe('storing', () => {
     await importFixture(environment, 'privatbank-multi-account.xlsx');
 
     expect(listSources().map(({ name }) => name)).toEqual(['USD ••0005', 'USD ••0004', 'UAH ••0001']);
+  });
+
+  it('keeps the order and the values of rows across batches', async () => {
+    await importRows(environment, MANY_ROWS);
+
+    const storedRows = environment.dependencies.database.select().from(transactions).orderBy(transactions.id).all();
+    expect(storedRows.map((row) => row.amountMinor)).toEqual(MANY_ROWS.map((row) => row.amountMinor));
+  });
+
+  it('recognises an own account that is added while the rows are written', async () => {
+    const addAccount = () =>
+      insertSource(environment.dependencies.database, { ...listSources()[0], id: 'added', iban: ACCOUNT_IBAN });
+    const row = buildRow({ counterparty: '', description: 'Переказ', counterpartyIban: ACCOUNT_IBAN });
+
+    await importRows(environment, [row], { onProgress: addAccount });
+
+    expect(listVisibleRows(environment)).toMatchObject([{ reason: 'ownIban' }]);
   });
 
   it('covers the period of a statement with no operations', async () => {
