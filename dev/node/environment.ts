@@ -8,7 +8,10 @@ import { createNodeDevice } from './device';
 
 export async function openMemoryDatabase(bytes?: Uint8Array): Promise<Database> {
   const sqlJs = await initSqlJs();
-  return drizzle(new sqlJs.Database(bytes));
+  const connection = new sqlJs.Database(bytes);
+  // sql.js emulates files in memory and copies each as it grows, so it gets none besides the database.
+  connection.run('PRAGMA temp_store = MEMORY; PRAGMA journal_mode = MEMORY');
+  return drizzle(connection);
 }
 
 /** The app's services under Node. Passing the `database` and `storage` of an earlier one simulates a restart. */
