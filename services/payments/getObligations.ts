@@ -1,19 +1,17 @@
 import { getKyivDate, type IsoDate } from '@/domain/dates';
-import { HOME_CURRENCY } from '@/domain/money';
 import { settleObligations } from '@/domain/payments/settleObligations';
 import type { Obligation } from '@/domain/payments/types';
 import { cacheUntilDataChanges } from '../cacheUntilDataChanges';
 import type { CoreDependencies } from '../dependencies';
 import { getToday } from '../getToday';
-import { getCoverage, getObligationMarks, getProfile, getSources } from '../profiles/profileFacts';
+import { getObligationMarks, getProfile } from '../profiles/profileFacts';
 import { isAmountFinal } from '../tax/getIncomeCompleteness';
 import { getCalculatedObligations } from '../tax/taxInputs';
+import { getPaymentCoverage } from './getPaymentCoverage';
 import { getTaxTransfers } from './getTaxTransfers';
 
 function loadObligations(dependencies: CoreDependencies, profileId: string, today: IsoDate): Obligation[] {
   const { regDate, createdAt } = getProfile(dependencies, profileId);
-  const coverage = getCoverage(dependencies, profileId);
-  const homeCurrencySources = getSources(dependencies, profileId).filter(({ currency }) => currency === HOME_CURRENCY);
 
   return settleObligations({
     ...getTaxTransfers(dependencies, profileId),
@@ -23,7 +21,7 @@ function loadObligations(dependencies: CoreDependencies, profileId: string, toda
     creationDate: getKyivDate(createdAt),
     obligations: getCalculatedObligations(dependencies, profileId),
     marks: getObligationMarks(dependencies, profileId),
-    coverage: coverage.filter(({ sourceId }) => homeCurrencySources.some(({ id }) => id === sourceId)),
+    coverage: getPaymentCoverage(dependencies, profileId),
     isAmountFinal: (obligation) => isAmountFinal(dependencies, profileId, obligation),
   });
 }

@@ -13,6 +13,7 @@ import { listMonthRanges } from '@/domain/periods';
 import { RULE_YEARS, type RuleYear } from '@/domain/tax/ruleYears';
 import { cacheUntilDataChanges } from '../cacheUntilDataChanges';
 import type { AppDependencies, CoreDependencies } from '../dependencies';
+import { getPaymentCoverage } from '../payments/getPaymentCoverage';
 import { getTaxTransfers } from '../payments/getTaxTransfers';
 import { writeProfileData } from '../profiles/writeProfileData';
 
@@ -45,9 +46,14 @@ const listUnsettledPayrolls = cacheUntilDataChanges(({ database }, profileId): P
   ).filter((payroll) => payroll.employees.length > 0);
 });
 
+function applyPayments(dependencies: CoreDependencies, profileId: string, payrolls: Payroll[]): Payroll[] {
+  const { payments } = getTaxTransfers(dependencies, profileId);
+  return settlePayrolls(payrolls, payments, getPaymentCoverage(dependencies, profileId));
+}
+
 /** Every month of the rule years in which somebody was employed, in date order, with statement payments applied. */
 export const listPayrolls = cacheUntilDataChanges((dependencies, profileId) =>
-  settlePayrolls(listUnsettledPayrolls(dependencies, profileId), getTaxTransfers(dependencies, profileId).payments),
+  applyPayments(dependencies, profileId, listUnsettledPayrolls(dependencies, profileId)),
 );
 
 export function listPeriodPayrolls(dependencies: CoreDependencies, profileId: string, period: DateRange): Payroll[] {
@@ -93,7 +99,7 @@ export function previewPayroll(
   const payrolls = listUnsettledPayrolls(dependencies, profileId).map((payroll) =>
     payroll.period.startDate === monthStart ? applyPayrollValues(payroll, values) : payroll,
   );
-  return getMonthPayroll(settlePayrolls(payrolls, getTaxTransfers(dependencies, profileId).payments), monthStart);
+  return getMonthPayroll(applyPayments(dependencies, profileId, payrolls), monthStart);
 }
 
 function storePayroll(database: Database, profileId: string, payroll: Payroll): void {

@@ -8,17 +8,18 @@ import { buildTransfer } from '../payments/support';
 const [EMPLOYEE] = DEMO_EMPLOYEES;
 
 /** A complete month owes income tax of 3,600, a levy of 1,000 and ЄСВ of 4,400. */
-function buildPayroll(month, { paymentDate = null, isComplete = true } = {}) {
+function buildPayroll(month, { paymentDate = null, isComplete = true, areTaxesPaid = false } = {}) {
   const wages = isComplete ? [{ employee: EMPLOYEE, grossMinor: 20_000_00, terms: EMPLOYEE.terms }] : [];
-  const payrollMonth = { period: getMonthRange(2026, month), paymentDate, areTaxesPaid: false, wages };
+  const payrollMonth = { period: getMonthRange(2026, month), paymentDate, areTaxesPaid, wages };
   return { ...calculatePayroll(payrollMonth, getRuleYear(2026)), isComplete };
 }
 
 const buildPayment = (...fields) => buildTransfer('payroll', ...fields);
 
 /** The unpaid income tax of September and October. */
-function listRemainders(payments, { september, october } = {}) {
-  const payrolls = settlePayrolls([buildPayroll(9, september), buildPayroll(10, october)], payments);
+function listRemainders(payments, { september, october, statementStartDate = '2026-09-01' } = {}) {
+  const coverage = [{ startDate: statementStartDate, endDate: '2026-11-30' }];
+  const payrolls = settlePayrolls([buildPayroll(9, september), buildPayroll(10, october)], payments, coverage);
   return payrolls.map(({ taxes }) => taxes[0].remainingMinor);
 }
 
@@ -34,7 +35,8 @@ it.each([
   [[], 'ЄСВ', { kind: 'esv' }],
   [[], 'ЄСВ із зарплати', { linkedObligationId: 'esv:2026-07-01:2026-09-30' }],
 ])('settles %j with purpose "%s" and %j', (expectedKinds, description, overrides) => {
-  const [{ taxes }] = settlePayrolls([buildPayroll(9)], [buildPayment('2026-09-30', 9_000_00, description, overrides)]);
+  const payments = [buildPayment('2026-09-30', 9_000_00, description, overrides)];
+  const [{ taxes }] = settlePayrolls([buildPayroll(9)], payments, []);
 
   expect(taxes.filter((tax) => tax.remainingMinor === 0).map((tax) => tax.kind)).toEqual(expectedKinds);
 });
@@ -72,4 +74,59 @@ it('does not settle October with a payment that can be for a September with no e
   const payments = [buildPayment('2026-10-05', 3_600_00, 'ПДФО')];
 
   expect(listRemainders(payments, { september: { isComplete: false } })).toEqual([0, 3_600_00]);
+});
+
+describe('with wages paid out on the 5th of the next month', () => {
+  const september = { paymentDate: '2026-10-05' };
+  const october = { paymentDate: '2026-11-05' };
+  const COVERED = { september, october };
+  const MARKED = { september: { ...september, areTaxesPaid: true }, october };
+  const UNCOVERED = { september, october, statementStartDate: '2026-10-01' };
+
+  const buildPayments = (amountsByDate, description = 'ПДФО') =>
+    Object.entries(amountsByDate).map(([date, amountMinor]) => buildPayment(date, amountMinor, description));
+
+  it.each([
+    ['is marked as paid', MARKED, { '2026-10-20': 1_500_00 }, [0, 2_100_00]],
+    ['has no statement', UNCOVERED, { '2026-10-20': 1_500_00 }, [3_600_00, 2_100_00]],
+    [
+      'had an equal advance before the statement begins',
+      UNCOVERED,
+      { '2026-10-05': 1_800_00, '2026-10-20': 1_800_00, '2026-11-05': 1_800_00 },
+      [1_800_00, 0],
+    ],
+    ['is paid by the same transfer', COVERED, { '2026-09-21': 1_500_00, '2026-10-05': 3_600_00 }, [0, 2_100_00]],
+  ])('gives October the tax on its advance when September %s', (_name, options, amountsByDate, expectedRemainders) => {
+    expect(listRemainders(buildPayments(amountsByDate), options)).toEqual(expectedRemainders);
+  });
+
+  it.each([
+    ['is marked as paid', MARKED, { '2026-10-20': 3_600_00 }],
+    ['is marked after a short payment', MARKED, { '2026-10-05': 3_200_00, '2026-10-20': 400_00 }],
+    ['has no statement', UNCOVERED, { '2026-10-20': 3_600_00 }],
+    [
+      'has a statement from before its advance',
+      { ...COVERED, statementStartDate: '2026-09-15' },
+      { '2026-09-21': 1_800_00, '2026-10-20': 1_800_00 },
+    ],
+    ['lacks a wage', { ...UNCOVERED, september: { ...september, isComplete: false } }, { '2026-10-20': 3_600_00 }],
+  ])('does not settle October with a late payment for a September that %s', (_name, options, amountsByDate) => {
+    expect(listRemainders(buildPayments(amountsByDate), options)).toEqual([0, 3_600_00]);
+  });
+
+  it('first settles a September that complete statements show as unpaid', () => {
+    expect(listRemainders(buildPayments({ '2026-10-20': 1_500_00 }), COVERED)).toEqual([2_100_00, 3_600_00]);
+  });
+
+  it('chooses among the months of a named range by the date of the payment', () => {
+    const payments = buildPayments({ '2026-11-05': 3_600_00 }, 'ПДФО за вересень-жовтень');
+
+    expect(listRemainders(payments, UNCOVERED)).toEqual([3_600_00, 0]);
+  });
+
+  it('settles the oldest month of a named range when the date points to none', () => {
+    const payments = buildPayments({ '2026-12-21': 3_600_00 }, 'ПДФО за вересень-жовтень');
+
+    expect(listRemainders(payments, COVERED)).toEqual([0, 3_600_00]);
+  });
 });
