@@ -7,7 +7,7 @@ import { listIncomeChanges } from '@/services/filings/incomeChanges';
 import { formatSignedMoney } from '@/utils/format';
 import { Notice } from '../ui/Notice';
 
-/** Leads to the earliest filed declaration whose income has changed. */
+/** Leads to the earliest filed declaration that needs a correction. */
 export function CorrectionNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -15,12 +15,12 @@ export function CorrectionNotice() {
   const change = useDataQuery(listIncomeChanges, useActiveProfile().id).at(0);
 
   if (!change) return null;
-  const { obligationId, period, declaredMinor, currentMinor } = change;
+  const { obligationId, reason, period, declaredMinor, currentMinor } = change;
   return (
     <Notice
       tone="warning"
       title={t('tax.calculation.correctionTitle')}
-      message={t('reports.correction.summary', {
+      message={t(`reports.correction.${reason}.summary`, {
         period: formatPeriod(period),
         amount: formatSignedMoney(currentMinor - declaredMinor),
       })}

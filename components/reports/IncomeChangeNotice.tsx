@@ -13,7 +13,7 @@ interface Props {
   taxReturn: TaxReturn;
 }
 
-/** Shown on a filed declaration while its income differs from that of the transactions. */
+/** Shown on a filed declaration while it needs a correction. */
 export function IncomeChangeNotice({ taxReturn: { profileId, obligationId } }: Props) {
   const { t } = useTranslation();
   const dependencies = useDependencies();
@@ -34,13 +34,13 @@ export function IncomeChangeNotice({ taxReturn: { profileId, obligationId } }: P
       <Notice
         tone="warning"
         title={t('tax.calculation.correctionTitle')}
-        message={t('reports.correction.message', amounts) + laterNote}
+        message={t(`reports.correction.${change.reason}.message`, amounts) + laterNote}
         action={{ label: t('reports.correction.action'), onPress: () => setIsConfirming(true) }}
       />
       {isConfirming && (
         <ConfirmSheet
           title={t('reports.correction.confirmTitle')}
-          message={t('reports.correction.confirmMessage', amounts) + laterNote}
+          message={t(`reports.correction.${change.reason}.confirmMessage`, amounts) + laterNote}
           confirmLabel={t('reports.export.confirm')}
           onConfirm={() => confirmCorrection.run(change)}
           onClose={() => setIsConfirming(false)}

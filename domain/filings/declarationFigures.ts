@@ -1,4 +1,3 @@
-import { sumBy } from '../collections';
 import { getMonth, type DateRange } from '../dates';
 import { getQuarter, type Quarter } from '../periods';
 import { getTaxRegime } from '../profiles/getTaxRegime';
@@ -22,12 +21,16 @@ export interface DeclarationFigures {
   previousTotals: TaxTotals;
 }
 
+/** The year-to-date total, filed or else calculated, of the quarter that `tax` is for. */
+function getChargedTotal(tax: CalculatedObligation | undefined): number {
+  return tax?.calcTrace.formula === 'cumulative' ? tax.calcTrace.previousMinor + tax.amountMinor : 0;
+}
+
 export function collectDeclarationFigures(input: TaxInput, period: DateRange): DeclarationFigures {
   const { endDate } = period;
   const earlierTaxes = calculateIncomeTaxes(input).filter((tax) => tax.periodEnd < endDate);
-  const earlierSingleTaxes = earlierTaxes.filter((tax) => tax.kind === 'singleTax');
-  const earlierLevies = earlierTaxes.filter((tax) => tax.kind === 'military');
-  const previousTax = earlierSingleTaxes.at(-1);
+  const previousTax = earlierTaxes.findLast((tax) => tax.kind === 'singleTax');
+  const previousLevy = earlierTaxes.findLast((tax) => tax.kind === 'military');
 
   return {
     period,
@@ -37,10 +40,7 @@ export function collectDeclarationFigures(input: TaxInput, period: DateRange): D
       .map((advance) => ({ ...advance, group: getTaxRegime(input.taxRegimes, advance.periodStart).group })),
     esvMonths: listEsvMonths(input).filter((month) => month.period.endDate <= endDate),
     previousQuarter: previousTax && getQuarter(previousTax.periodEnd),
-    previousTotals: {
-      singleTaxMinor: sumBy(earlierSingleTaxes, (tax) => tax.amountMinor),
-      militaryMinor: sumBy(earlierLevies, (levy) => levy.amountMinor),
-    },
+    previousTotals: { singleTaxMinor: getChargedTotal(previousTax), militaryMinor: getChargedTotal(previousLevy) },
   };
 }
 

@@ -43,13 +43,15 @@ function calculateCumulativeTax(
 ): CalculatedObligation[] {
   const { ruleYear, filedTotals, dailyIncomes, regDate } = input;
   const obligations: CalculatedObligation[] = [];
-  let previousMinor = 0;
+  let chargedMinor = 0;
 
   for (const quarterTotals of quarters) {
     const { quarter, period, totals, isGroup3 } = quarterTotals;
     const lines = kind === 'singleTax' ? listSingleTaxLines(input, quarterTotals) : [totals.military];
     const yearToDateMinor = sumBy(lines, (line) => line.resultMinor);
-    const filedYearToDateMinor = filedTotals?.find((filed) => filed.quarter === quarter)?.[`${kind}Minor`];
+    const filedQuarter = filedTotals?.find((filed) => filed.quarter === quarter);
+    const filedYearToDateMinor = filedQuarter?.[`${kind}Minor`];
+    const previousMinor = filedQuarter?.quotedTotals?.[`${kind}Minor`] ?? chargedMinor;
     const amountMinor = (filedYearToDateMinor ?? yearToDateMinor) - previousMinor;
     if (!isGroup3 && amountMinor <= 0) continue;
 
@@ -75,7 +77,7 @@ function calculateCumulativeTax(
         },
       }),
     );
-    previousMinor += amountMinor;
+    chargedMinor = previousMinor + amountMinor;
   }
   return obligations;
 }

@@ -17,6 +17,11 @@ export interface FiledTotals {
   militaryMinor: number;
 }
 
+export interface FiledQuarter extends FiledTotals {
+  /** What the declaration subtracted in rows 13 and 24, where known. Correcting an earlier one does not change it. */
+  quotedTotals?: FiledTotals;
+}
+
 export interface TaxInput {
   regDate: IsoDate;
   hasEmployees: boolean;
@@ -24,7 +29,7 @@ export interface TaxInput {
   /** In any order. Dates outside the rule year or before `regDate` are ignored. */
   dailyIncomes: readonly DailyIncome[];
   ruleYear: RuleYear;
-  filedTotals?: readonly FiledTotals[];
+  filedTotals?: readonly FiledQuarter[];
 }
 
 /** `baseMinor × ratePercent`, rounded once. */

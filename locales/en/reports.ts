@@ -130,14 +130,22 @@ export const reports = {
     },
   },
   correction: {
-    summary: 'Income changed by {{amount}} after the declaration for {{period}} was filed.',
-    message:
-      'The declaration states income of {{declared}}, but the transactions now give {{current}}. If they are right, file a correction in the tax cabinet.',
+    income: {
+      summary: 'Income changed by {{amount}} after the declaration for {{period}} was filed.',
+      message:
+        'The declaration states income of {{declared}}, but the transactions now give {{current}}. If they are right, file a correction in the tax cabinet.',
+      confirmMessage:
+        'Lichba will take {{current}} as the filed income. Any difference in tax will count towards this period instead of the next.',
+    },
+    previousTotals: {
+      summary: 'The declaration for {{period}} quotes amounts of the previous one that have since changed.',
+      message:
+        'The amounts of the previous declaration have changed, but rows 13 and 24 of this one still have the old ones. Correct it in the tax cabinet, or the difference may count twice.',
+      confirmMessage: 'Lichba will take rows 13 and 24 as corrected and recalculate the tax for this period.',
+    },
     laterDeclaration: 'Also correct the later declarations filed for that year, or the difference may count twice.',
     action: 'I have filed the correction',
     confirmTitle: 'Did the cabinet accept the correction?',
-    confirmMessage:
-      'Lichba will take {{current}} as the filed income. Any difference in tax will count towards this period instead of the next.',
   },
   summary: {
     income: 'Income, year to date',

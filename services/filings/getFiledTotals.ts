@@ -4,7 +4,7 @@ import { includesMissingIncome } from '@/domain/filings/includesMissingIncome';
 import type { TotalsOrigin } from '@/domain/filings/types';
 import { QUARTER_NUMBERS, type Quarter } from '@/domain/periods';
 import { RULE_YEARS, type RuleYear } from '@/domain/tax/ruleYears';
-import type { FiledTotals } from '@/domain/tax/types';
+import type { FiledQuarter } from '@/domain/tax/types';
 import { cacheUntilDataChanges } from '../cacheUntilDataChanges';
 import type { CoreDependencies } from '../dependencies';
 import {
@@ -15,7 +15,7 @@ import {
   getProfile,
 } from '../profiles/profileFacts';
 
-interface SourcedTotals extends FiledTotals {
+interface SourcedTotals extends FiledQuarter {
   year: number;
   origin: TotalsOrigin;
   /** False when this app generated the declaration from its own statements. */
@@ -32,15 +32,19 @@ function listCandidates(dependencies: CoreDependencies, profileId: string): Sour
   // The user can withdraw the mark of an exported declaration, and its figures go with it.
   const filedIds = new Set(getObligationMarks(dependencies, profileId).map((mark) => mark.obligationId));
   const filings = getFilingSummaries(dependencies, profileId).filter(({ obligationId }) => filedIds.has(obligationId));
-  const listDeclaredTotals = (part: 'current' | 'previous', origin: TotalsOrigin) =>
-    filings.flatMap(({ totals, period, isExternal }) =>
-      totals?.[part] ? [{ ...totals[part], year: getYear(period.endDate), origin, isExternal }] : [],
-    );
+  const declarations = filings.map(({ totals, period, isExternal }) => ({
+    ...totals,
+    source: { year: getYear(period.endDate), isExternal },
+  }));
 
   return [
     ...selectExternalTotals(dependencies.database, profileId).map((totals) => ({ ...totals, isExternal: true })),
-    ...listDeclaredTotals('current', 'filing'),
-    ...listDeclaredTotals('previous', 'nextFiling'),
+    ...declarations.flatMap<SourcedTotals>(({ current, previous, source }) =>
+      current ? { ...current, ...source, origin: 'filing', quotedTotals: previous } : [],
+    ),
+    ...declarations.flatMap<SourcedTotals>(({ previous, source }) =>
+      previous ? { ...previous, ...source, origin: 'nextFiling' } : [],
+    ),
   ];
 }
 
@@ -57,10 +61,15 @@ function listKnownTotals(dependencies: CoreDependencies, profileId: string, rule
     const quarterCandidates = candidates.filter((candidate) => candidate.quarter === quarter);
     const totals = quarterCandidates.at(0);
     if (!totals) return [];
-    const matchesOwnFiling = quarterCandidates.some(
+    const ownTotals = quarterCandidates.find(
       ({ isExternal, singleTaxMinor }) => !isExternal && singleTaxMinor === totals.singleTaxMinor,
     );
-    return { ...totals, isIncomeMissing: !matchesOwnFiling && includesMissingIncome(totals, input, coverage) };
+    return {
+      ...totals,
+      // Only an own declaration's correction can be recorded, so another program's rows 13 and 24 could stay outdated.
+      quotedTotals: ownTotals?.quotedTotals,
+      isIncomeMissing: !ownTotals && includesMissingIncome(totals, input, coverage),
+    };
   });
 }
 
@@ -73,7 +82,7 @@ const getKnownTotalsByYear = cacheUntilDataChanges(
  * The filed figures that the tax engine applies. Those that include income which the statements lack are left out:
  * subtracting them from the next quarter's incomplete total would understate its tax.
  */
-export function getFiledTotals(dependencies: CoreDependencies, profileId: string, year: number): FiledTotals[] {
+export function getFiledTotals(dependencies: CoreDependencies, profileId: string, year: number): FiledQuarter[] {
   const knownTotals = getKnownTotalsByYear(dependencies, profileId).get(year) ?? [];
   return knownTotals.filter(({ isIncomeMissing }) => !isIncomeMissing);
 }

@@ -2,9 +2,9 @@ import { upsertExternalTotals } from '@/db/externalTotals';
 import { updateFiling } from '@/db/filings';
 import { sortBy } from '@/domain/collections';
 import { getYear, type DateRange } from '@/domain/dates';
-import { sumSingleTax } from '@/domain/filings/declarationFigures';
+import { sumSingleTax, type DeclarationFigures } from '@/domain/filings/declarationFigures';
 import { parseFormAmount, parseReturnForm } from '@/domain/filings/parseReturnForm';
-import type { FilingKey } from '@/domain/filings/types';
+import type { DeclaredTotals, FilingKey } from '@/domain/filings/types';
 import { getQuarter } from '@/domain/periods';
 import type { AppDependencies, CoreDependencies } from '../dependencies';
 import { findObligation, getObligations } from '../payments/getObligations';
@@ -12,10 +12,13 @@ import { getFilingSummaries } from '../profiles/profileFacts';
 import { writeProfileData } from '../profiles/writeProfileData';
 import { hasUnrecordedDays } from '../tax/getIncomeCompleteness';
 import { getDeclarationFigures } from './declarationInputs';
+import { getFiledTotals } from './getFiledTotals';
 import { getFiling } from './returns';
 
-/** A filed declaration whose year-to-date income no longer equals that of the transactions. */
+/** A filed declaration that a change of income has outdated. */
 export interface IncomeChange extends FilingKey {
+  /** `income`: row 08 differs from the transactions. `previousTotals`: only rows 13 and 24 are outdated. */
+  reason: 'income' | 'previousTotals';
   period: DateRange;
   declaredMinor: number;
   currentMinor: number;
@@ -36,37 +39,54 @@ function isLaterDeclarationFiled(dependencies: CoreDependencies, profileId: stri
   );
 }
 
+function quotesOutdatedTotals(
+  dependencies: CoreDependencies,
+  profileId: string,
+  { period, previousTotals }: DeclarationFigures,
+): boolean {
+  const { year, quarter } = getQuarter(period.endDate);
+  const filedQuarter = getFiledTotals(dependencies, profileId, year).find((filed) => filed.quarter === quarter);
+  if (!filedQuarter?.quotedTotals) return false;
+  const { singleTaxMinor, militaryMinor } = filedQuarter.quotedTotals;
+  return singleTaxMinor !== previousTotals.singleTaxMinor || militaryMinor !== previousTotals.militaryMinor;
+}
+
 /** The declarations that this app generated and that need a correction, earliest first. */
 export function listIncomeChanges(dependencies: CoreDependencies, profileId: string): IncomeChange[] {
   const filings = sortBy(getFilingSummaries(dependencies, profileId), ({ period }) => period.endDate);
-  return filings.flatMap(({ obligationId, type, period, status, totals, isExternal }) => {
+  return filings.flatMap<IncomeChange>(({ obligationId, type, period, status, totals, isExternal }) => {
     if (type !== 'declaration' || !totals || isExternal) return [];
     if (status !== 'accepted' && findObligation(dependencies, profileId, obligationId)?.status !== 'paid') return [];
     const declaredMinor = totals.incomeMinor ?? readDeclaredIncome(dependencies, { profileId, obligationId });
     if (declaredMinor === undefined) return [];
 
-    const { range, incomeMinor: currentMinor } = getDeclarationFigures(dependencies, profileId, period).totals;
-    const isStatementMissing = currentMinor < declaredMinor && hasUnrecordedDays(dependencies, profileId, range);
-    if (currentMinor === declaredMinor || isStatementMissing) return [];
+    const figures = getDeclarationFigures(dependencies, profileId, period);
+    const { range, incomeMinor: currentMinor } = figures.totals;
+    const change = { profileId, obligationId, period, declaredMinor, currentMinor };
+    if (currentMinor === declaredMinor) {
+      const isOutdated = quotesOutdatedTotals(dependencies, profileId, figures);
+      return isOutdated ? { ...change, reason: 'previousTotals', hasLaterDeclaration: false } : [];
+    }
+    if (currentMinor < declaredMinor && hasUnrecordedDays(dependencies, profileId, range)) return [];
     const hasLaterDeclaration = isLaterDeclarationFiled(dependencies, profileId, period);
-    return { profileId, obligationId, period, declaredMinor, currentMinor, hasLaterDeclaration };
+    return { ...change, reason: 'income', hasLaterDeclaration };
   });
 }
 
 /** Records the user's word that the cabinet accepted a correction with today's figures. They replace the filed ones. */
 export function recordCorrection(dependencies: AppDependencies, change: IncomeChange): void {
   const { profileId, period } = change;
-  const { totals } = getDeclarationFigures(dependencies, profileId, period);
-  const declaredTotals = { ...getFiling(dependencies, change)?.totals, incomeMinor: totals.incomeMinor };
+  const { year, quarter } = getQuarter(period.endDate);
+  const { totals, previousQuarter, previousTotals } = getDeclarationFigures(dependencies, profileId, period);
+  const taxTotals = { quarter, singleTaxMinor: sumSingleTax(totals), militaryMinor: totals.military.resultMinor };
+  const declaredTotals: DeclaredTotals = {
+    incomeMinor: totals.incomeMinor,
+    current: getFiling(dependencies, change)?.totals?.current && taxTotals,
+    previous: previousQuarter && { quarter: previousQuarter.quarter, ...previousTotals },
+  };
   writeProfileData(dependencies, profileId, (database) => {
     updateFiling(database, change, { totals: declaredTotals });
-    if (!declaredTotals.current) return;
-    upsertExternalTotals(database, {
-      ...getQuarter(period.endDate),
-      profileId,
-      singleTaxMinor: sumSingleTax(totals),
-      militaryMinor: totals.military.resultMinor,
-      origin: 'manual',
-    });
+    // The cabinet's copy of the original declaration would otherwise take precedence.
+    if (declaredTotals.current) upsertExternalTotals(database, { ...taxTotals, profileId, year, origin: 'manual' });
   });
 }

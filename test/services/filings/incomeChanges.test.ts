@@ -10,16 +10,30 @@ import {
   findReturn,
   generateDraft,
   Q2_DECLARATION_ID,
+  Q3_DECLARATION_ID,
   Q4_DECLARATION_ID,
   submitDraft,
 } from '../../support/filings';
+import { readObligation } from '../../support/payments';
 import { buildRow, importRows } from '../../support/statements';
+import { payObligations } from '../../support/taxPayments';
 
 const ANNUAL_DECLARATION_ID = 'declaration:2026-01-01:2026-12-31';
 
-const addLateQ2Income = (environment) =>
-  importRows(environment, [buildRow({ date: '2026-06-01', amountMinor: 10_000_00 })]);
+const addLateQ2Income = (environment, amountMinor = 10_000_00) =>
+  importRows(environment, [buildRow({ date: '2026-06-01', amountMinor })]);
 const listChanges = ({ dependencies, profile }) => listIncomeChanges(dependencies, profile.id);
+
+const confirmFirstChange = (environment) => recordCorrection(environment.dependencies, listChanges(environment)[0]);
+
+const TAX_PERIODS = ['2026-04-01:2026-06-30', '2026-07-01:2026-09-30', '2026-10-01:2026-12-31'];
+
+/** What is left to pay for Q2, Q3 and Q4. */
+const listRemainders = (environment, kind = 'singleTax') =>
+  TAX_PERIODS.map((period) => readObligation(environment, `${kind}:${period}`).remainingMinor);
+
+const payIncomeTaxes = (environment) =>
+  payObligations(environment, ({ calcTrace }) => calcTrace.formula === 'cumulative');
 
 async function createFiledEnvironment() {
   const environment = await createFilingEnvironment();
@@ -81,9 +95,90 @@ it('reports no fall in income that a removed statement causes', async () => {
 it('takes a recorded correction out of the next declaration', async () => {
   const environment = await createFiledEnvironment();
   await addLateQ2Income(environment);
-  recordCorrection(environment.dependencies, listChanges(environment)[0]);
+  confirmFirstChange(environment);
   await reconcileDraft(environment.dependencies, generateDraft(environment).key);
 
   expect(listChanges(environment)).toEqual([]);
   expect(generateDraft(environment).fields).toMatchObject({ R013G3: '5500.00', R014G3: '10000.00', R025G3: '2000.00' });
+});
+
+it('owes both differences when one declaration is corrected twice', async () => {
+  const environment = await createFiledEnvironment();
+  await payIncomeTaxes(environment);
+  await addLateQ2Income(environment);
+  confirmFirstChange(environment);
+  await addLateQ2Income(environment, 4_000_00);
+  confirmFirstChange(environment);
+
+  expect(listRemainders(environment)).toEqual([700_00, 0, 0]);
+});
+
+describe('income that is added to Q2 after Q2 and Q3 were filed and paid', () => {
+  let environment;
+
+  beforeEach(async () => {
+    environment = await createFiledEnvironment();
+    await fileReturn(environment);
+    await payIncomeTaxes(environment);
+    await addLateQ2Income(environment);
+    confirmFirstChange(environment);
+  });
+
+  it.each([
+    ['singleTax', 500_00],
+    ['military', 100_00],
+  ])('leaves its %s unpaid while only Q2 is corrected', (kind, expectedMinor) => {
+    expect(listRemainders(environment, kind).slice(0, 2)).toEqual([expectedMinor, 0]);
+  });
+
+  it('stays unpaid once the cabinet supplies its copy of Q3', async () => {
+    await reconcileDraft(environment.dependencies, generateDraft(environment, Q4_DECLARATION_ID).key);
+
+    expect(listRemainders(environment)[0]).toBe(500_00);
+  });
+
+  it('leaves the Q4 declaration quoting the filed Q3', () => {
+    expect(generateDraft(environment, Q4_DECLARATION_ID).fields).toMatchObject({
+      R013G3: '15000.00',
+      R024G3: '3000.00',
+    });
+  });
+
+  it('is owed once when both are corrected', () => {
+    confirmFirstChange(environment);
+
+    expect(listChanges(environment)).toEqual([]);
+    expect(listRemainders(environment)).toEqual([500_00, 0, 0]);
+  });
+
+  it('leaves a second addition unpaid while only Q2 is corrected again', async () => {
+    confirmFirstChange(environment);
+    await addLateQ2Income(environment, 4_000_00);
+    confirmFirstChange(environment);
+
+    expect(listRemainders(environment)[0]).toBe(700_00);
+  });
+});
+
+describe('a correction of Q2 after Q3 charged the difference', () => {
+  let environment;
+
+  beforeEach(async () => {
+    environment = await createFiledEnvironment();
+    await addLateQ2Income(environment);
+    await fileReturn(environment);
+    await payIncomeTaxes(environment);
+    confirmFirstChange(environment);
+  });
+
+  it('calls for a correction of Q3, whose income is unchanged', () => {
+    expect(listChanges(environment)).toMatchObject([{ obligationId: Q3_DECLARATION_ID, reason: 'previousTotals' }]);
+  });
+
+  it('leaves nothing to pay once Q3 is corrected too', () => {
+    confirmFirstChange(environment);
+
+    expect(listChanges(environment)).toEqual([]);
+    expect(listRemainders(environment)).toEqual([0, 0, 0]);
+  });
 });
