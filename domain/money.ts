@@ -1,3 +1,5 @@
+import { sumBy } from './collections';
+
 export const HOME_CURRENCY = 'UAH';
 
 const DECIMAL_PATTERN = /^(\d+)(?:\.(\d+))?$/;
@@ -23,6 +25,18 @@ export function multiplyAmount(amountMinor: number, factor: string | number, div
 
 export function applyPercent(amountMinor: number, percent: string | number): number {
   return multiplyAmount(amountMinor, percent, 100);
+}
+
+/** Splits `amountMinor` in proportion to the non-negative integer `weights`. The shares sum to it exactly. */
+export function splitAmount(amountMinor: number, weights: readonly number[]): number[] {
+  let remainingMinor = amountMinor;
+  let remainingWeight = sumBy(weights, (weight) => weight);
+  return weights.map((weight) => {
+    const shareMinor = weight === 0 ? 0 : multiplyAmount(remainingMinor, weight, remainingWeight);
+    remainingMinor -= shareMinor;
+    remainingWeight -= weight;
+    return shareMinor;
+  });
 }
 
 /** Formats minor units for protocols and files: `-1234.50`. */

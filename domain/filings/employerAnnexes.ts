@@ -1,9 +1,9 @@
 import { sumBy } from '../collections';
 import { getMonth, getYear, shiftMonths, type DateRange, type IsoDate } from '../dates';
-import { toDecimalString } from '../money';
-import { listUnpaidTaxes, sumPayrollTax } from '../payroll/calculatePayroll';
+import { splitAmount, toDecimalString } from '../money';
+import { sumPayrollTax } from '../payroll/calculatePayroll';
 import { countEmployedDays } from '../payroll/employment';
-import type { CalculatedPayroll, CalculatedWage, PayrollMonth } from '../payroll/types';
+import type { CalculatedPayroll, CalculatedWage, PayrollMonth, PayrollTaxKind } from '../payroll/types';
 import type { XmlElement } from '../xml';
 import { buildTable, formatOptionalAmount, type TableRow } from './returnFiles';
 
@@ -72,26 +72,34 @@ export function buildWageEsvTable(payroll: CalculatedPayroll): XmlElement {
   };
 }
 
+/** The remitted tax of each accrued wage. A payment names no employee, so a part payment is split in proportion. */
+function listRemittedAmounts(payroll: CalculatedPayroll, kind: PayrollTaxKind): number[] {
+  const taxes = payroll.taxes.filter((tax) => tax.kind === kind);
+  const remittedMinor = sumBy(taxes, (tax) => tax.amountMinor - tax.remainingMinor);
+  const accruedAmounts = listAccruedWages(payroll).map((wage) => wage[kind].resultMinor);
+  return splitAmount(remittedMinor, accruedAmounts);
+}
+
 /** The table and totals of annex 4ДФ: income tax and military levy, accrued and remitted, for each employee. */
 export function buildWithholdingTable(payroll: CalculatedPayroll, fillDate: IsoDate): XmlElement {
-  const unpaidKinds = listUnpaidTaxes(payroll).map(({ kind }) => kind);
-
-  function buildAmountCells(wages: CalculatedWage[]): TableRow {
-    const grossMinor = sumBy(wages, (wage) => wage.grossMinor);
-    const incomeTaxMinor = sumPayrollTax(wages, 'incomeTax');
-    const militaryMinor = sumPayrollTax(wages, 'military');
-    return {
-      G03A: toDecimalString(grossMinor),
-      G03: toDecimalString(isReportedAsPaid(payroll, fillDate) ? grossMinor : 0),
-      G04A: toDecimalString(incomeTaxMinor),
-      G04: toDecimalString(unpaidKinds.includes('incomeTax') ? 0 : incomeTaxMinor),
-      G5A: toDecimalString(militaryMinor),
-      G5: toDecimalString(unpaidKinds.includes('military') ? 0 : militaryMinor),
-    };
-  }
-
   const wages = listAccruedWages(payroll);
-  const rows = wages.map((wage) => ({ G02: wage.employee.taxId, ...buildAmountCells([wage]), G05: WAGE_INCOME_CODE }));
-  const totals = Object.entries(buildAmountCells(wages)).map(([column, total]) => [`R01${column}`, total]);
+  const amountColumns = Object.entries({
+    G03A: wages.map((wage) => wage.grossMinor),
+    G03: wages.map((wage) => (isReportedAsPaid(payroll, fillDate) ? wage.grossMinor : 0)),
+    G04A: wages.map((wage) => wage.incomeTax.resultMinor),
+    G04: listRemittedAmounts(payroll, 'incomeTax'),
+    G5A: wages.map((wage) => wage.military.resultMinor),
+    G5: listRemittedAmounts(payroll, 'military'),
+  });
+
+  const rows = wages.map((wage, index) => ({
+    G02: wage.employee.taxId,
+    ...Object.fromEntries(amountColumns.map(([column, amounts]) => [column, toDecimalString(amounts[index])])),
+    G05: WAGE_INCOME_CODE,
+  }));
+  const totals = amountColumns.map(([column, amounts]) => [
+    `R01${column}`,
+    toDecimalString(sumBy(amounts, (amountMinor) => amountMinor)),
+  ]);
   return { R00G01I: payroll.wages.length, ...buildTable(rows), ...Object.fromEntries(totals) };
 }

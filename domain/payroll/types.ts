@@ -49,6 +49,9 @@ export const PAYROLL_TAX_KINDS = ['incomeTax', 'military', 'esv'] as const;
 
 export type PayrollTaxKind = (typeof PAYROLL_TAX_KINDS)[number];
 
+/** The taxes that are taken out of a wage. Only their payment is reported, in annex 4ДФ. */
+export const WITHHELD_TAX_KINDS: readonly PayrollTaxKind[] = ['incomeTax', 'military'];
+
 export type WageLine = Omit<RateLine, 'base'>;
 
 export interface CalculatedWage extends Wage, Record<PayrollTaxKind, WageLine> {

@@ -103,7 +103,9 @@ export const reports = {
     vatPayer: 'The declaration takes income without VAT. Check that it was taken out of every payment.',
     noHeadcount: 'Your profile has employees, but the declaration says zero. Enter their number.',
     unpaidWages: 'Wages for {{months}} will be reported as not paid out. Check the payment date.',
-    unpaidTaxes: 'Taxes for {{months}} will be reported as unpaid. If you paid them, mark them so.',
+    unpaidTaxes: 'Income tax or military levy for {{months}} will be reported as unpaid. If you paid it, mark it so.',
+    partlyPaidTaxes:
+      'For {{months}} the statement shows only a part of the income tax or military levy. That part will be reported, split among employees in proportion to their tax. If you paid the rest, mark it so; if the split was different, correct 4ДФ in the cabinet.',
     zeroWage: 'An employee with no wage for {{months}} is left out of the annexes. Add their leave in the cabinet.',
   },
   settings: {

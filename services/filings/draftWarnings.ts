@@ -3,6 +3,7 @@ import { getYear, type IsoDate } from '@/domain/dates';
 import { isReportedAsPaid } from '@/domain/filings/employerAnnexes';
 import type { Filing } from '@/domain/filings/types';
 import { listUnpaidTaxes } from '@/domain/payroll/calculatePayroll';
+import { WITHHELD_TAX_KINDS, type PayrollTax } from '@/domain/payroll/types';
 import { foldText } from '@/domain/text';
 import { isEncodableText } from '@/domain/xml';
 import { getPayerCard } from '../cabinet/snapshot';
@@ -24,6 +25,7 @@ interface DraftWarning {
     | 'noHeadcount'
     | 'unpaidWages'
     | 'unpaidTaxes'
+    | 'partlyPaidTaxes'
     | 'zeroWage';
   /** The first days of the payroll months that the warning is about. */
   monthStarts: IsoDate[];
@@ -56,6 +58,10 @@ function listDeclarationWarnings(dependencies: CoreDependencies, filing: Filing)
   return names.map((name) => ({ name, monthStarts: [] }));
 }
 
+function listUnremittedTaxes(payroll: Payroll): PayrollTax[] {
+  return listUnpaidTaxes(payroll).filter(({ kind }) => WITHHELD_TAX_KINDS.includes(kind));
+}
+
 function listEmployerWarnings(dependencies: CoreDependencies, { profileId, period }: Filing): DraftWarning[] {
   const payrolls = listPeriodPayrolls(dependencies, profileId, period);
   const today = getToday(dependencies);
@@ -66,7 +72,8 @@ function listEmployerWarnings(dependencies: CoreDependencies, { profileId, perio
 
   return [
     buildWarning('unpaidWages', (payroll) => payroll.grossMinor > 0 && !isReportedAsPaid(payroll, today)),
-    buildWarning('unpaidTaxes', (payroll) => listUnpaidTaxes(payroll).length > 0),
+    buildWarning('unpaidTaxes', (payroll) => listUnremittedTaxes(payroll).some((tax) => tax.paidMinor === 0)),
+    buildWarning('partlyPaidTaxes', (payroll) => listUnremittedTaxes(payroll).some((tax) => tax.paidMinor > 0)),
     buildWarning('zeroWage', (payroll) => payroll.wages.some((wage) => wage.grossMinor === 0)),
   ].filter(({ monthStarts }) => monthStarts.length > 0);
 }

@@ -2,9 +2,10 @@ import { TEST_KEY_PASSWORD } from '@/dev/cabinet/testKeys';
 import { addDemoEmployees, FREELANCER_FILING_DETAILS } from '@/dev/reports/demoData';
 import { parseReturnForm } from '@/domain/filings/parseReturnForm';
 import { createDraft, generateDraftFiles } from '@/services/filings/drafts';
+import { listDraftWarnings } from '@/services/filings/draftWarnings';
 import { saveFilingDetails } from '@/services/filings/filingDetails';
 import { pollFiling } from '@/services/filings/pendingFilings';
-import { listReturns } from '@/services/filings/returns';
+import { getFiling, listReturns } from '@/services/filings/returns';
 import { submitFiling } from '@/services/filings/submitFiling';
 import { createTestEnvironment } from './environment';
 import { buildRow, importRows } from './statements';
@@ -43,6 +44,11 @@ export function generateDraft(environment, obligationId = Q3_DECLARATION_ID) {
   createDraft(environment.dependencies, findReturn(environment, obligationId));
   const files = generateDraftFiles(environment.dependencies, key);
   return { key, files, fields: files && parseReturnForm(files[0].xml).fields };
+}
+
+export function listWarningNames(environment, obligationId) {
+  const filing = getFiling(environment.dependencies, generateDraft(environment, obligationId).key);
+  return listDraftWarnings(environment.dependencies, filing).map(({ name }) => name);
 }
 
 export function submitDraft({ dependencies }, { key, files }, keyPassword = TEST_KEY_PASSWORD) {

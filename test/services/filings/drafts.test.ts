@@ -2,11 +2,8 @@ import { DEMO_EMPLOYEES } from '@/dev/reports/demoData';
 import { createFilingDetailsSchema } from '@/domain/filings/detailsForm';
 import { checkCabinet } from '@/services/cabinet/snapshot';
 import { getReturnBlocker } from '@/services/filings/drafts';
-import { listDraftWarnings } from '@/services/filings/draftWarnings';
 import { getInitialDetails } from '@/services/filings/filingDetails';
-import { getFiling } from '@/services/filings/returns';
 import { listEmployees, removeEmployee, saveEmployee } from '@/services/payroll/employees';
-import { savePayroll } from '@/services/payroll/payrolls';
 import { updateProfileDetails } from '@/services/profiles/profiles';
 import { addManualEntry } from '@/services/transactions/manualEntries';
 import { createTestEnvironment } from '../../support/environment';
@@ -15,10 +12,12 @@ import {
   fileReturn,
   findReturn,
   generateDraft,
+  listWarningNames,
   Q3_DECLARATION_ID,
   Q3_EMPLOYER_RETURN_ID,
   Q4_DECLARATION_ID,
 } from '../../support/filings';
+import { saveWages } from '../../support/payroll';
 
 let environment;
 let dependencies;
@@ -27,16 +26,6 @@ let employeeIds;
 
 const getBlocker = (obligationId = Q3_EMPLOYER_RETURN_ID) =>
   getReturnBlocker(dependencies, findReturn(environment, obligationId));
-
-function listWarningNames(obligationId) {
-  const filing = getFiling(dependencies, generateDraft(environment, obligationId).key);
-  return listDraftWarnings(dependencies, filing).map(({ name }) => name);
-}
-
-function saveUnpaidWages(monthStart, amounts) {
-  const wages = employeeIds.map((employeeId, index) => ({ employeeId, grossMinor: amounts[index] }));
-  savePayroll(dependencies, profileId, monthStart, { wages, paymentDate: null, areTaxesPaid: false });
-}
 
 beforeEach(async () => {
   environment = await createFilingEnvironment({ hasEmployees: true });
@@ -70,18 +59,18 @@ describe('the employer return is not generated', () => {
   });
 
   it('when nothing was accrued', () => {
-    for (const monthStart of ['2026-07-01', '2026-08-01', '2026-09-01']) saveUnpaidWages(monthStart, [0, 0]);
+    for (const monthStart of ['2026-07-01', '2026-08-01', '2026-09-01']) saveWages(environment, monthStart, [0, 0]);
 
     expect(getBlocker()).toBe('noAccruals');
   });
 });
 
 it.each([Q3_DECLARATION_ID, Q3_EMPLOYER_RETURN_ID])('has no warnings for a complete %s', (obligationId) => {
-  expect(listWarningNames(obligationId)).toEqual([]);
+  expect(listWarningNames(environment, obligationId)).toEqual([]);
 });
 
 it('warns about a gap in statements', () => {
-  expect(listWarningNames(Q4_DECLARATION_ID)).toEqual(['incompleteIncome']);
+  expect(listWarningNames(environment, Q4_DECLARATION_ID)).toEqual(['incompleteIncome']);
 });
 
 it('reports no missing statement to a proprietor who recorded cash from January', async () => {
@@ -94,23 +83,23 @@ it('reports no missing statement to a proprietor who recorded cash from January'
     description: '',
   });
 
-  expect(listWarningNames(Q3_DECLARATION_ID)).toEqual(['cashOnly']);
+  expect(listWarningNames(environment, Q3_DECLARATION_ID)).toEqual(['cashOnly']);
 });
 
 it('warns about zero income even when statements are complete', () => {
-  expect(listWarningNames('declaration:2026-01-01:2026-03-31')).toEqual(['zeroIncome']);
+  expect(listWarningNames(environment, 'declaration:2026-01-01:2026-03-31')).toEqual(['zeroIncome']);
 });
 
 it('warns when the previous declaration is overdue', () => {
   environment.clock.setDate('2027-01-07');
 
-  expect(listWarningNames(Q4_DECLARATION_ID)).toContain('previousUnfiled');
+  expect(listWarningNames(environment, Q4_DECLARATION_ID)).toContain('previousUnfiled');
 });
 
 it('warns about unpaid wages, unpaid taxes and an employee without a wage', () => {
-  saveUnpaidWages('2026-09-01', [20_000_00, 0]);
+  saveWages(environment, '2026-09-01', [20_000_00, 0]);
 
-  expect(listWarningNames(Q3_EMPLOYER_RETURN_ID)).toEqual(['unpaidWages', 'unpaidTaxes', 'zeroWage']);
+  expect(listWarningNames(environment, Q3_EMPLOYER_RETURN_ID)).toEqual(['unpaidWages', 'unpaidTaxes', 'zeroWage']);
 });
 
 it.each([
@@ -120,7 +109,7 @@ it.each([
   await checkCabinet(dependencies, profileId);
   updateProfileDetails(dependencies, profileId, { ...environment.profile, name });
 
-  expect(listWarningNames(Q3_DECLARATION_ID)).toEqual(expectedNames);
+  expect(listWarningNames(environment, Q3_DECLARATION_ID)).toEqual(expectedNames);
 });
 
 it('prefills valid declaration details from the cabinet', async () => {

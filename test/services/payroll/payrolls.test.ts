@@ -2,7 +2,7 @@ import { DEMO_EMPLOYEES } from '@/dev/reports/demoData';
 import { listEmployees, saveEmployee } from '@/services/payroll/employees';
 import { getPayroll, listDuePayrollTaxes, savePayroll } from '@/services/payroll/payrolls';
 import { createTestEnvironment } from '../../support/environment';
-import { buildRow, importRows } from '../../support/statements';
+import { importSeptemberTaxes } from '../../support/payroll';
 
 const [DETAILS] = DEMO_EMPLOYEES;
 const SEPTEMBER = '2026-09-01';
@@ -15,18 +15,6 @@ let employeeId;
 function saveSeptember(areTaxesPaid) {
   const wages = [{ employeeId, grossMinor: 20_000_00 }];
   savePayroll(dependencies, profileId, SEPTEMBER, { wages, paymentDate: null, areTaxesPaid });
-}
-
-function importTaxPayments(amountsByTaxName) {
-  const rows = Object.entries(amountsByTaxName).map(([taxName, amountMinor]) =>
-    buildRow({
-      date: '2026-10-05',
-      amountMinor: -amountMinor,
-      counterparty: 'ГУК у Тестовій обл./Тестова ТГ',
-      description: `101 ${taxName} із зарплати за вересень 2026`,
-    }),
-  );
-  return importRows(environment, rows);
 }
 
 const changeEmployee = (changes) => saveEmployee(dependencies, profileId, { ...DETAILS, ...changes }, employeeId);
@@ -66,14 +54,14 @@ it.each([
 
 it('lists only what the statement leaves unpaid', async () => {
   saveSeptember(false);
-  await importTaxPayments({ ПДФО: 3_600_00, ВЗ: 1_000_00, ЄСВ: 4_000_00 });
+  await importSeptemberTaxes(environment, { ПДФО: 3_600_00, ВЗ: 1_000_00, ЄСВ: 4_000_00 });
 
   expect(listDuePayrollTaxes(dependencies, profileId)).toMatchObject([{ kind: 'esv', remainingMinor: 400_00 }]);
 });
 
 it('keeps a month that the statement pays when the terms change', async () => {
   saveSeptember(false);
-  await importTaxPayments({ ПДФО: 3_600_00, ВЗ: 1_000_00, ЄСВ: 4_400_00 });
+  await importSeptemberTaxes(environment, { ПДФО: 3_600_00, ВЗ: 1_000_00, ЄСВ: 4_400_00 });
   changeEmployee({ terms: { ...DETAILS.terms, hasDisability: true } });
 
   expect(getPayroll(dependencies, profileId, SEPTEMBER).wages[0].esv.resultMinor).toBe(4_400_00);

@@ -1,0 +1,23 @@
+import { listEmployees } from '@/services/payroll/employees';
+import { savePayroll } from '@/services/payroll/payrolls';
+import { buildRow, importRows } from './statements';
+
+/** `amounts` are the gross wages, in the order of the employee list. By default nothing is paid. */
+export function saveWages({ dependencies, profile }, monthStart, amounts, overrides = {}) {
+  const employees = listEmployees(dependencies, profile.id);
+  const wages = amounts.map((grossMinor, index) => ({ employeeId: employees[index].id, grossMinor }));
+  savePayroll(dependencies, profile.id, monthStart, { wages, paymentDate: null, areTaxesPaid: false, ...overrides });
+}
+
+/** Imports payments, made on 2026-10-05, of the taxes on September's wages. */
+export function importSeptemberTaxes(environment, amountsByTaxName) {
+  const rows = Object.entries(amountsByTaxName).map(([taxName, amountMinor]) =>
+    buildRow({
+      date: '2026-10-05',
+      amountMinor: -amountMinor,
+      counterparty: 'ГУК у Тестовій обл./Тестова ТГ',
+      description: `101 ${taxName} із зарплати за вересень 2026`,
+    }),
+  );
+  return importRows(environment, rows);
+}
