@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import type { ObligationMark } from '@/domain/payments/types';
 import type { Database } from './database';
 import { obligationMarks } from './schema/obligationMarks';
@@ -15,6 +15,15 @@ export function upsertObligationMark(database: Database, profileId: string, mark
     .run();
 }
 
+export function upsertReturnMark(
+  database: Database,
+  profileId: string,
+  mark: Pick<ObligationMark, 'obligationId' | 'origin' | 'date'>,
+): void {
+  upsertObligationMark(database, profileId, { ...mark, amountMinor: 0, priorTransactionIds: [] });
+}
+
+/** Deletes a mark that the user made. That of an accepted filing stays. */
 export function deleteManualMark(database: Database, profileId: string, obligationId: string): void {
   database
     .delete(obligationMarks)
@@ -22,7 +31,7 @@ export function deleteManualMark(database: Database, profileId: string, obligati
       and(
         eq(obligationMarks.profileId, profileId),
         eq(obligationMarks.obligationId, obligationId),
-        eq(obligationMarks.origin, 'manual'),
+        ne(obligationMarks.origin, 'filing'),
       ),
     )
     .run();

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { FiledElsewhere } from '@/components/reports/FiledElsewhere';
 import { FilingDraft } from '@/components/reports/FilingDraft';
 import { FilingOutcome } from '@/components/reports/FilingOutcome';
 import { FilingStart } from '@/components/reports/FilingStart';
+import { MarkedReturn } from '@/components/reports/MarkedReturn';
 import { SignSheet } from '@/components/reports/SignSheet';
 import { MessageCard } from '@/components/ui/MessageCard';
 import { Screen } from '@/components/ui/Screen';
@@ -35,8 +35,8 @@ export function FilingScreen({ route: { params } }: ScreenProps<{ obligationId: 
         </Screen>
       );
     }
-    const isMarkedFiled = taxReturn.obligation?.status === 'paid';
-    if (isMarkedFiled && filing?.status !== 'accepted') return <FiledElsewhere taxReturn={taxReturn} filing={filing} />;
+    const isMarked = taxReturn.obligation?.status === 'paid';
+    if (isMarked && filing?.status !== 'accepted') return <MarkedReturn taxReturn={taxReturn} filing={filing} />;
     if (filing && filing.status !== 'draft') {
       return <FilingOutcome taxReturn={taxReturn} filing={filing} isSending={submission.isRunning} />;
     }

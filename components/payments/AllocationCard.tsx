@@ -59,7 +59,7 @@ export function AllocationCard({ obligation, allocation }: Props) {
             </AppText>
           )}
         </ListRow>
-        {(payment || allocation.origin === 'manual') && (
+        {(payment || allocation.origin === 'manual' || allocation.origin === 'notRequired') && (
           <Button
             isCompact
             variant="text"

@@ -5,6 +5,7 @@ import { useDataQuery } from '@/hooks/useDataQuery';
 import { useDependencies } from '@/hooks/useDependencies';
 import { createDraft, getReturnBlocker } from '@/services/filings/drafts';
 import { getFiler } from '@/services/filings/filingDetails';
+import { canMarkNotRequired } from '@/services/filings/notRequiredMarks';
 import type { TaxReturn } from '@/services/filings/returns';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -14,6 +15,7 @@ import { Section } from '../ui/Section';
 import { FiledElsewhereRow } from './FiledElsewhereRow';
 import { FilingLayout } from './FilingLayout';
 import { MissingIncomeCard } from './MissingIncomeCard';
+import { NotRequiredRow } from './NotRequiredRow';
 import { ReturnBlockerCard } from './ReturnBlockerCard';
 import { ReturnPayrolls } from './ReturnPayrolls';
 import { ReturnStatusBadge } from './ReturnStatusBadge';
@@ -31,6 +33,7 @@ export function FilingStart({ taxReturn }: Props) {
   const dependencies = useDependencies();
   const { profileId, obligationId, type, period } = taxReturn;
   const blocker = useDataQuery(getReturnBlocker, taxReturn);
+  const mayBeUnneeded = useDataQuery(canMarkNotRequired, taxReturn);
 
   const generateDraft = useAction(() => {
     createDraft(dependencies, taxReturn);
@@ -54,6 +57,7 @@ export function FilingStart({ taxReturn }: Props) {
       )}
       {type === 'employerReturn' && <ReturnPayrolls period={period} />}
       <RowGroup>
+        {mayBeUnneeded && <NotRequiredRow taxReturn={taxReturn} />}
         <FiledElsewhereRow obligationId={obligationId} />
       </RowGroup>
     </FilingLayout>

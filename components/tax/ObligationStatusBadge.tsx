@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countDaysBetween } from '@/domain/dates';
+import { isMarkedNotRequired } from '@/domain/payments/checklist';
 import type { Obligation } from '@/domain/payments/types';
 import { isTaxKind } from '@/domain/tax/kinds';
 import { useObligationText } from '@/hooks/tax/useObligationText';
@@ -35,6 +36,7 @@ export function ObligationStatusBadge({ obligation, showsRemainder = true }: Pro
       const hasNoIncome = calcTrace.formula === 'cumulative' && calcTrace.quarterIncomeMinor === 0;
       return { icon: 'minus-circle', label: t(hasNoIncome ? 'tax.status.noIncome' : 'tax.status.nothingToPay') };
     }
+    if (isMarkedNotRequired(obligation)) return { icon: 'minus-circle', label: t('tax.status.notRequired') };
     if (status === 'paid')
       return { tone: 'success', icon: 'check', label: t(isPayment ? 'tax.status.paid' : 'tax.status.filed') };
     if (status === 'overdue') {

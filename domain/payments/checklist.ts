@@ -22,6 +22,10 @@ export function isOutstanding({ kind, status, remainingMinor }: Obligation): boo
   return isTaxKind(kind) ? remainingMinor > 0 : status !== 'paid';
 }
 
+export function isMarkedNotRequired({ allocations }: Obligation): boolean {
+  return allocations.some(({ origin }) => origin === 'notRequired');
+}
+
 /** Whether the obligation needs the user now. A tax that is zero only because its income is unknown does. */
 export function isOpen({ status, windowStartDate }: Obligation, today: IsoDate): boolean {
   return windowStartDate <= today && status !== 'paid' && status !== 'uncovered';

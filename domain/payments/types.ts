@@ -4,7 +4,7 @@ import type { CalculatedObligation } from '../tax/types';
 import type { TaxPaymentKind } from './budgetCodes';
 
 /**
- * `paid` also means filed, for a return, and nothing to pay, for a final amount that is not positive.
+ * `paid` also means filed or not required, for a return, and nothing to pay, for a final amount that is not positive.
  * `uncovered` is past due with no statement that could show the payment.
  */
 export type ObligationStatus = 'due' | 'partly' | 'paid' | 'overdue' | 'uncovered';
@@ -12,8 +12,11 @@ export type ObligationStatus = 'due' | 'partly' | 'paid' | 'overdue' | 'uncovere
 /** A record that an obligation was settled outside the statements. */
 export interface ObligationMark {
   obligationId: string;
-  /** `manual` is the user's word; `filing` is a return that the tax service accepted from the app. */
-  origin: 'manual' | 'filing';
+  /**
+   * `manual` is the user's word; `filing` is a return that the tax service accepted from the app; `notRequired` is
+   * the user's word that an employer return has nothing to report.
+   */
+  origin: 'manual' | 'filing' | 'notRequired';
   date: IsoDate;
   /** What was paid elsewhere. A later increase of the obligation is still owed. */
   amountMinor: number;

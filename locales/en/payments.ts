@@ -33,6 +33,7 @@ export const payments = {
     manual: 'From another account {{date}}',
     manualFiling: 'Filed elsewhere {{date}}',
     filing: 'Accepted on {{date}}',
+    notRequired: 'Not required: nothing was accrued',
   },
   fields: {
     recipientName: 'Recipient',

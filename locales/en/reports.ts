@@ -92,6 +92,12 @@ export const reports = {
       message: 'A return is needed only if something was accrued. Report vacation and sick leave in the cabinet.',
     },
   },
+  notRequired: {
+    action: 'Nothing was accrued?',
+    confirmMessage:
+      'Do not skip the return if this period had any wages, leave (even unpaid), sick leave, hire or dismissal, or payments to other proprietors or individuals.',
+    confirm: 'There were none',
+  },
   warnings: {
     incompleteIncome: 'Year-to-date income may be wrong: a statement, an exchange rate or a review is missing.',
     cashOnly: 'Only the cash that you entered by hand is counted.',
@@ -246,6 +252,11 @@ export const reports = {
       title: 'Marked as filed',
       message: 'Its receipts are in the tax cabinet.',
       change: 'Change status',
+    },
+    notRequired: {
+      title: 'Marked as not required',
+      message:
+        'You confirmed that nothing was accrued. If you enter wages for this period, the return will be due again.',
     },
     registrationNumber: 'Registration number',
     submittedAt: 'Sent',

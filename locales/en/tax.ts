@@ -14,6 +14,7 @@ export const tax = {
     paid: 'Paid',
     paidSoFar: 'Paid on known income',
     filed: 'Filed',
+    notRequired: 'Not required',
     partly: '{{amount}} left',
     partlyPaid: 'Partly paid',
     overdue: 'Overdue',

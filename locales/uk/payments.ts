@@ -37,6 +37,7 @@ export const payments = {
     manual: 'З іншого рахунку {{date}}',
     manualFiling: 'Подано поза Лічбою {{date}}',
     filing: 'Прийнято податковою {{date}}',
+    notRequired: 'Не потрібен: нарахувань не було',
   },
   fields: {
     recipientName: 'Отримувач',

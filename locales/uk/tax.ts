@@ -14,6 +14,7 @@ export const tax = {
     paid: 'Сплачено',
     paidSoFar: 'Сплачено з відомого доходу',
     filed: 'Подано',
+    notRequired: 'Не потрібен',
     partly: 'Залишок {{amount}}',
     partlyPaid: 'Сплачено частково',
     overdue: 'Прострочено',

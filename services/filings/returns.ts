@@ -3,6 +3,7 @@ import { sortBy } from '@/domain/collections';
 import { isDateInRange, type DateRange, type IsoDate } from '@/domain/dates';
 import { AppError } from '@/domain/errors';
 import type { Filing, FilingKey, FilingStatus } from '@/domain/filings/types';
+import { isMarkedNotRequired } from '@/domain/payments/checklist';
 import type { Obligation } from '@/domain/payments/types';
 import { isTaxKind, type ReturnKind } from '@/domain/tax/kinds';
 import { getObligationPeriod } from '@/domain/tax/obligation';
@@ -46,6 +47,7 @@ export function findNextReturn(taxReturns: readonly TaxReturn[]): TaxReturn | un
 export function isMonthReported(dependencies: CoreDependencies, profileId: string, monthStart: IsoDate): boolean {
   return listReturns(dependencies, profileId)
     .filter(({ type, period }) => type === 'employerReturn' && isDateInRange(monthStart, period))
+    .filter(({ obligation }) => !obligation || !isMarkedNotRequired(obligation))
     .some(({ status, obligation }) => obligation?.status === 'paid' || status === 'signed' || status === 'sent');
 }
 

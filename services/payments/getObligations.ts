@@ -1,14 +1,25 @@
 import { getKyivDate, type IsoDate } from '@/domain/dates';
 import { settleObligations } from '@/domain/payments/settleObligations';
-import type { Obligation } from '@/domain/payments/types';
+import type { Obligation, ObligationMark } from '@/domain/payments/types';
+import { getObligationPeriod } from '@/domain/tax/obligation';
 import { cacheUntilDataChanges } from '../cacheUntilDataChanges';
 import type { CoreDependencies } from '../dependencies';
 import { getToday } from '../getToday';
+import { hasReportablePayroll } from '../payroll/hasReportablePayroll';
 import { getObligationMarks, getProfile } from '../profiles/profileFacts';
 import { isAmountFinal } from '../tax/getIncomeCompleteness';
 import { getCalculatedObligations } from '../tax/taxInputs';
 import { getPaymentCoverage } from './getPaymentCoverage';
 import { getTaxTransfers } from './getTaxTransfers';
+
+/** Leaves out each `notRequired` mark that the payroll contradicts. */
+function listValidMarks(dependencies: CoreDependencies, profileId: string): ObligationMark[] {
+  return getObligationMarks(dependencies, profileId).filter(({ origin, obligationId }) => {
+    if (origin !== 'notRequired') return true;
+    const obligation = getCalculatedObligations(dependencies, profileId).find(({ id }) => id === obligationId);
+    return obligation && !hasReportablePayroll(dependencies, profileId, getObligationPeriod(obligation));
+  });
+}
 
 function loadObligations(dependencies: CoreDependencies, profileId: string, today: IsoDate): Obligation[] {
   const { regDate, createdAt } = getProfile(dependencies, profileId);
@@ -20,7 +31,7 @@ function loadObligations(dependencies: CoreDependencies, profileId: string, toda
     today,
     creationDate: getKyivDate(createdAt),
     obligations: getCalculatedObligations(dependencies, profileId),
-    marks: getObligationMarks(dependencies, profileId),
+    marks: listValidMarks(dependencies, profileId),
     coverage: getPaymentCoverage(dependencies, profileId),
     isAmountFinal: (obligation) => isAmountFinal(dependencies, profileId, obligation),
   });

@@ -1,14 +1,8 @@
 import type { Database } from '@/db/database';
-import { upsertObligationMark } from '@/db/obligationMarks';
+import { upsertReturnMark } from '@/db/obligationMarks';
 import type { IsoDate } from '@/domain/dates';
 
 /** Records, inside the caller's write transaction, that the tax service accepted the return on `date`. */
 export function recordFiledReturn(database: Database, profileId: string, obligationId: string, date: IsoDate): void {
-  upsertObligationMark(database, profileId, {
-    obligationId,
-    origin: 'filing',
-    date,
-    amountMinor: 0,
-    priorTransactionIds: [],
-  });
+  upsertReturnMark(database, profileId, { obligationId, origin: 'filing', date });
 }

@@ -127,6 +127,17 @@ describe('the employer return', () => {
     expect(getSummary().getByText('18 907,02 ₴')).toBeOnTheScreen();
   });
 
+  it('reads as not required once the user confirms that nothing was accrued', async () => {
+    await renderApp(await createTestEnvironment({ hasEmployees: true }));
+    await openScreen('Filing', { obligationId: Q3_EMPLOYER_RETURN_ID });
+    await pressControl(/Нарахувань не було/);
+    await pressControl('Нічого з цього не було');
+    await pressControl('Змінити позначку');
+
+    expect(screen.getByTestId('settlement-summary')).toHaveTextContent(/Не потрібен/);
+    expect(screen.getByRole('button', { name: 'Зняти позначку' })).toBeOnTheScreen();
+  });
+
   it('refers an earlier period to the cabinet', async () => {
     const environment = await createTestEnvironment({ hasEmployees: true });
     await renderApp(environment);

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Filing } from '@/domain/filings/types';
+import { isMarkedNotRequired } from '@/domain/payments/checklist';
 import type { TaxReturn } from '@/services/filings/returns';
 import { Button } from '../ui/Button';
 import { MessageCard } from '../ui/MessageCard';
@@ -13,18 +14,24 @@ interface Props {
   filing?: Filing;
 }
 
-/** A return that the user marked as filed. Its fields are known only if they confirmed the exported files. */
-export function FiledElsewhere({ taxReturn, filing }: Props) {
+const APPEARANCES = {
+  filedElsewhere: { icon: 'check', tone: 'success' },
+  notRequired: { icon: 'file-minus', tone: 'neutral' },
+} as const;
+
+/** A return that the user marked as filed or not required. Its fields are known only from confirmed exported files. */
+export function MarkedReturn({ taxReturn, filing }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { obligation } = taxReturn;
+  const outcome = obligation && isMarkedNotRequired(obligation) ? 'notRequired' : 'filedElsewhere';
 
   return (
     <FilingLayout taxReturn={taxReturn}>
       <MessageCard
-        icon="check"
-        tone="success"
-        title={t('reports.outcome.filedElsewhere.title')}
-        message={t('reports.outcome.filedElsewhere.message')}
+        {...APPEARANCES[outcome]}
+        title={t(`reports.outcome.${outcome}.title`)}
+        message={t(`reports.outcome.${outcome}.message`)}
       >
         <Button
           variant="secondary"
