@@ -55,7 +55,7 @@ export function FilingDetailsScreen({ route: { params } }: ScreenProps<{ kind: R
         keyboardType="number-pad"
       />
       <FormField control={control} name="taxAddress" label={t('reports.details.taxAddress')} multiline />
-      {hasEmployees && (
+      {(hasEmployees || params.kind === 'employerReturn') && (
         <>
           <FormField
             control={control}

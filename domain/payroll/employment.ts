@@ -1,6 +1,14 @@
 import { intersectRanges } from '../dateRanges';
-import { countDaysBetween, getYear, isDateInRange, type DateRange } from '../dates';
-import { listMonthRanges } from '../periods';
+import {
+  countDaysBetween,
+  getMonth,
+  getYear,
+  isDateInRange,
+  shiftMonths,
+  type DateRange,
+  type IsoDate,
+} from '../dates';
+import { getMonthRange, listMonthRanges } from '../periods';
 import type { EmployeeDetails, EmploymentTerms } from './types';
 
 export function getFullName({ lastName, firstName, patronymic }: EmployeeDetails): string {
@@ -22,6 +30,12 @@ export function countEmployedDays({ hireDate, dismissalDate }: EmployeeDetails, 
 
 export function isEmployedIn(employee: EmployeeDetails, period: DateRange): boolean {
   return countEmployedDays(employee, period) > 0;
+}
+
+/** Whether `employee` worked in the month of `date` or the one before, whose taxes are paid in it. */
+export function mayHavePayrollTaxesDue(employee: EmployeeDetails, date: IsoDate): boolean {
+  const { startDate } = getMonthRange(getYear(date), getMonth(date));
+  return isEmployedIn(employee, { startDate: shiftMonths(startDate, -1), endDate: date });
 }
 
 export function isEmployedThroughout({ hireDate, dismissalDate }: EmployeeDetails, period: DateRange): boolean {

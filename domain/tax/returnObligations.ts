@@ -1,4 +1,5 @@
 import { shiftDays, type DateRange, type IsoDate } from '../dates';
+import { isEmployedIn } from '../payroll/employment';
 import { getYearRange, listMonthRanges, listQuarterRanges } from '../periods';
 import { getTaxRegime } from '../profiles/getTaxRegime';
 import type { DeadlineRule } from './deadlines';
@@ -39,11 +40,12 @@ export function calculateDeclarations(input: TaxInput, incomeTaxes: CalculatedOb
   return [...quarterlyDeclarations, buildReturn('declaration', ruleYear, year, 'annualReturn')];
 }
 
-export function calculateEmployerReturns({ regDate, hasEmployees, ruleYear }: TaxInput): CalculatedObligation[] {
-  if (!hasEmployees) return [];
+export function calculateEmployerReturns(input: TaxInput): CalculatedObligation[] {
+  const { regDate, hasEmployees, employees = [], ruleYear } = input;
   const isMonthly = ruleYear.employerReturnPeriod === 'month';
   const periods = isMonthly ? listMonthRanges(ruleYear.year) : listQuarterRanges(ruleYear.year);
   return periods
     .filter((period) => period.endDate >= regDate)
+    .filter((period) => hasEmployees || employees.some((employee) => isEmployedIn(employee, period)))
     .map((period) => buildReturn('employerReturn', ruleYear, period, isMonthly ? 'monthlyReturn' : 'quarterlyReturn'));
 }

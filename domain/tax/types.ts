@@ -1,4 +1,5 @@
 import type { DateRange, IsoDate } from '../dates';
+import type { EmployeeDetails } from '../payroll/types';
 import type { QuarterNumber } from '../periods';
 import type { TaxRegime } from '../profiles/types';
 import type { Deadline } from './deadlines';
@@ -25,6 +26,8 @@ export interface FiledQuarter extends FiledTotals {
 export interface TaxInput {
   regDate: IsoDate;
   hasEmployees: boolean;
+  /** A period in which one of them was employed has an employer return, even when `hasEmployees` is false. */
+  employees?: readonly EmployeeDetails[];
   taxRegimes: readonly TaxRegime[];
   /** In any order. Dates outside the rule year or before `regDate` are ignored. */
   dailyIncomes: readonly DailyIncome[];

@@ -6,8 +6,9 @@ import { cancelReturnedPayments } from '@/domain/payments/cancelReturnedPayments
 import { getTaxPaymentKind, isTaxRefund } from '@/domain/payments/identifyTaxPayment';
 import { parsePurpose } from '@/domain/payments/parsePurpose';
 import type { TaxTransfer } from '@/domain/payments/types';
+import { mayHavePayrollTaxesDue } from '@/domain/payroll/employment';
 import { cacheUntilDataChanges } from '../cacheUntilDataChanges';
-import { getProfile } from '../profiles/profileFacts';
+import { getEmployees, getProfile } from '../profiles/profileFacts';
 
 function getEvidence({ counterparty, description, counterpartyIban, counterpartyTaxId, budgetCode }: TaxTransferRow) {
   return {
@@ -23,16 +24,18 @@ function getEvidence({ counterparty, description, counterpartyIban, counterparty
 export const getTaxTransfers = cacheUntilDataChanges((dependencies, profileId) => {
   const { database } = dependencies;
   const { hasEmployees } = getProfile(dependencies, profileId);
-  const payer = { hasEmployees, savedAccounts: selectRecipientAccounts(database, profileId) };
+  const employees = getEmployees(dependencies, profileId);
+  const savedAccounts = selectRecipientAccounts(database, profileId);
   const links = new Map(selectPaymentLinks(database, profileId).map((link) => [link.transactionId, link.obligationId]));
 
   function buildTransfer(row: TaxTransferRow): TaxTransfer {
     const evidence = getEvidence(row);
+    const isEmployer = hasEmployees || employees.some((employee) => mayHavePayrollTaxesDue(employee, row.date));
     return {
       transactionId: row.id,
       date: row.date,
       amountMinor: Math.abs(row.amountMinor),
-      kind: getTaxPaymentKind(evidence, payer),
+      kind: getTaxPaymentKind(evidence, { savedAccounts, hasEmployees: isEmployer }),
       linkedObligationId: links.get(row.id),
       ...evidence,
       ...parsePurpose(row.description, row.date),

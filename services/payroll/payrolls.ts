@@ -1,5 +1,4 @@
 import type { Database } from '@/db/database';
-import { selectEmployees } from '@/db/employees';
 import { selectPayrollMonths, upsertPayrollMonth } from '@/db/payrollMonths';
 import { selectWages, upsertWage } from '@/db/wages';
 import { sortBy } from '@/domain/collections';
@@ -15,6 +14,7 @@ import { cacheUntilDataChanges } from '../cacheUntilDataChanges';
 import type { AppDependencies, CoreDependencies } from '../dependencies';
 import { getPaymentCoverage } from '../payments/getPaymentCoverage';
 import { getTaxTransfers } from '../payments/getTaxTransfers';
+import { getEmployees } from '../profiles/profileFacts';
 import { writeProfileData } from '../profiles/writeProfileData';
 
 export interface Payroll extends CalculatedPayroll {
@@ -24,8 +24,9 @@ export interface Payroll extends CalculatedPayroll {
   isComplete: boolean;
 }
 
-const listUnsettledPayrolls = cacheUntilDataChanges(({ database }, profileId): Payroll[] => {
-  const allEmployees = selectEmployees(database, profileId);
+const listUnsettledPayrolls = cacheUntilDataChanges((dependencies, profileId): Payroll[] => {
+  const { database } = dependencies;
+  const allEmployees = getEmployees(dependencies, profileId);
   if (allEmployees.length === 0) return [];
   const months = new Map(selectPayrollMonths(database, profileId).map((month) => [month.monthStart, month]));
   const wageRows = new Map(selectWages(database, profileId).map((wage) => [wage.monthStart + wage.employeeId, wage]));

@@ -1,5 +1,6 @@
 import { selectCoverage } from '@/db/coverage';
 import { selectDailyIncomes } from '@/db/dailyIncomes';
+import { selectEmployees } from '@/db/employees';
 import { selectFilingSummaries } from '@/db/filings';
 import { selectObligationMarks } from '@/db/obligationMarks';
 import { selectProfile } from '@/db/profiles';
@@ -13,6 +14,8 @@ export const getProfile = cacheUntilDataChanges(({ database }, profileId) => sel
 export const getSources = cacheUntilDataChanges(({ database }, profileId) => selectSources(database, profileId));
 
 export const getCoverage = cacheUntilDataChanges(({ database }, profileId) => selectCoverage(database, profileId));
+
+export const getEmployees = cacheUntilDataChanges(({ database }, profileId) => selectEmployees(database, profileId));
 
 export const getObligationMarks = cacheUntilDataChanges(({ database }, profileId) =>
   selectObligationMarks(database, profileId),

@@ -4,13 +4,14 @@ import type { TaxInput } from '@/domain/tax/types';
 import { cacheUntilDataChanges } from '../cacheUntilDataChanges';
 import type { CoreDependencies } from '../dependencies';
 import { getFiledTotals } from '../filings/getFiledTotals';
-import { getDailyIncomes, getProfile } from '../profiles/profileFacts';
+import { getDailyIncomes, getEmployees, getProfile } from '../profiles/profileFacts';
 
 export function getTaxInput(dependencies: CoreDependencies, profileId: string, ruleYear: RuleYear): TaxInput {
   const { regDate, hasEmployees, taxRegimes } = getProfile(dependencies, profileId);
   return {
     regDate,
     hasEmployees,
+    employees: getEmployees(dependencies, profileId),
     taxRegimes,
     ruleYear,
     dailyIncomes: getDailyIncomes(dependencies, profileId),

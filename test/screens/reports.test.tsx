@@ -138,6 +138,13 @@ describe('the employer return', () => {
     expect(screen.getByRole('button', { name: 'Зняти позначку' })).toBeOnTheScreen();
   });
 
+  it('asks a former employer for the codes that it needs', async () => {
+    await renderApp(await createTestEnvironment({ hasEmployees: false }));
+    await openScreen('FilingDetails', { kind: 'employerReturn' });
+
+    expect(screen.getByLabelText(/КАТОТТГ/)).toBeOnTheScreen();
+  });
+
   it('refers an earlier period to the cabinet', async () => {
     const environment = await createTestEnvironment({ hasEmployees: true });
     await renderApp(environment);

@@ -132,6 +132,7 @@ it('needs the details again after the tax office changes', () => {
 
 it('still lists an accepted employer return once the profile has no employees', async () => {
   await fileReturn(environment, Q3_EMPLOYER_RETURN_ID);
+  for (const employeeId of employeeIds) removeEmployee(dependencies, profileId, employeeId);
   updateProfileDetails(dependencies, profileId, { ...environment.profile, hasEmployees: false });
 
   expect(findReturn(environment, Q3_EMPLOYER_RETURN_ID).status).toBe('accepted');

@@ -3,10 +3,13 @@ import { canMarkNotRequired, markNotRequired } from '@/services/filings/notRequi
 import { isMonthReported } from '@/services/filings/returns';
 import { unmarkObligation } from '@/services/payments/corrections';
 import { saveEmployee } from '@/services/payroll/employees';
+import { updateProfileDetails } from '@/services/profiles/profiles';
 import { listReminderItems } from '@/services/reminders/listReminderItems';
 import { createTestEnvironment } from '../../support/environment';
 import { findReturn, Q3_DECLARATION_ID, Q3_EMPLOYER_RETURN_ID } from '../../support/filings';
+import { ESV_Q3, readObligation } from '../../support/payments';
 import { saveWages } from '../../support/payroll';
+import { buildRow, importRows } from '../../support/statements';
 
 const Q4_EMPLOYER_RETURN_ID = 'employerReturn:2026-10-01:2026-12-31';
 const Q3_MONTH_STARTS = ['2026-07-01', '2026-08-01', '2026-09-01'];
@@ -94,5 +97,30 @@ describe('the mark is not offered', () => {
     ['for a declaration', Q3_DECLARATION_ID],
   ])('%s', (_name, obligationId) => {
     expect(canMarkNotRequired(dependencies, findReturn(environment, obligationId))).toBe(false);
+  });
+});
+
+describe('a profile whose last employee left in Q3', () => {
+  beforeEach(() => {
+    addEmployee({ dismissalDate: '2026-08-14' });
+    updateProfileDetails(dependencies, profileId, { ...environment.profile, hasEmployees: false });
+  });
+
+  it('is still reminded of the Q3 return', () => {
+    expect(isQ3Reminded()).toBe(true);
+  });
+
+  it.each([
+    ['2026-09-04', 0],
+    ['2026-10-09', 4_400_00],
+  ])('credits own ЄСВ with a bare payment to the tax office on %s by %i', async (date, expectedMinor) => {
+    const row = buildRow({ date, amountMinor: -4_400_00, counterparty: 'ГУ ДПС у Тестовій області', description: '' });
+    await importRows(environment, [row]);
+
+    expect(readObligation(environment, ESV_Q3).paidMinor).toBe(expectedMinor);
+  });
+
+  it('owes no Q4 return', () => {
+    expect(findReturn(environment, Q4_EMPLOYER_RETURN_ID)).toBeUndefined();
   });
 });
