@@ -56,12 +56,21 @@ const POSSIBLE_TAX_RECIPIENT_PATTERN = createPhrasePattern([
 const PAYROLL_PATTERN = createPhrasePattern([
   'пдфо|ндфл|з/?п|(зарплат|заробітн|заработн|найман|працівник|співробітник)*|на доходи фіз*|оплат* праці',
 ]);
+/** Wording that points to wages only when the payer is an employer. */
+const EMPLOYER_PAYROLL_PATTERN = createPhrasePattern([
+  '(з|із|с) аванс[уа]|з\\.п|(з|зар) пл(ат*)?',
+  '(утриман|удержан|відпускн|отпускн|лікарнян|больничн|роботодав|робітник|работник|сотрудник)*',
+]);
+const PAYROLL_RATE_PATTERN = /(?:вз|зб[іо]р\S*|сбор\S*) \(?5 ?%|8[.,]41 ?%/;
 const INCOME_TAX_PATTERN = createPhrasePattern(['пдфо|ндфл|(на доходи|з доходів) фіз*|income tax']);
 const OTHER_PAYMENT_PATTERN = createPhrasePattern(['(судов|нерухом|земел|акциз|туристичн)*|додану вартість']);
 const FINE_PATTERN = /(?<![а-яіїєґ])(?:штраф|пен[яіюи](?![а-яіїєґ]))|^[*;| ]*121(?!\d)/;
 
 /** «Платник єдиного податку» describes the payer, not the payment. */
 const TAX_STATUS_PATTERN = /платник\S* (?:[єе]дин\S*|[єе]п)/;
+
+/** «22% від мінімальної зарплати» and «без найманих працівників» describe the proprietor's own tax. */
+const OWN_TAX_REMARK_PATTERN = /% ?(?:від |от )?м[іи]н[а-яії]*[. ]+\S+|без (?:найман\S* )?працівник/g;
 
 const NO_CONTEXT: PayerContext = { savedAccounts: [], hasEmployees: false };
 
@@ -70,8 +79,15 @@ function listNamedTaxes(text: string): TaxKind[] {
   return TAX_NAME_PATTERNS.filter(({ pattern }) => pattern.test(paymentText)).map(({ kind }) => kind);
 }
 
-function getKindByWording(text: string): TaxPaymentKind | undefined {
-  if (PAYROLL_PATTERN.test(text)) return 'payroll';
+function hasPayrollWording(text: string, hasEmployees: boolean): boolean {
+  const paymentText = text.replace(OWN_TAX_REMARK_PATTERN, '');
+  if (PAYROLL_PATTERN.test(paymentText)) return true;
+  if (!hasEmployees || listNamedTaxes(text).includes('singleTax')) return false;
+  return EMPLOYER_PAYROLL_PATTERN.test(paymentText) || PAYROLL_RATE_PATTERN.test(paymentText);
+}
+
+function getKindByWording(text: string, hasEmployees: boolean): TaxPaymentKind | undefined {
+  if (hasPayrollWording(text, hasEmployees)) return 'payroll';
   const kinds = listNamedTaxes(text);
   if (kinds.length > 0) return kinds.length === 1 ? kinds[0] : 'unknown';
   return OTHER_PAYMENT_PATTERN.test(text) ? 'other' : undefined;
@@ -130,7 +146,7 @@ export function getTaxPaymentKind(row: Row, { savedAccounts, hasEmployees }: Pay
   const name = foldText(counterparty);
   // The tax office itself receives only ЄСВ, which for an employer may be the employees'.
   const kindByRecipient = TAX_OFFICE_PATTERN.test(name) && !hasEmployees ? 'esv' : 'unknown';
-  return getKindByWording(`${name} ${purpose}`) ?? kindByRecipient;
+  return getKindByWording(`${name} ${purpose}`, hasEmployees) ?? kindByRecipient;
 }
 
 /** Which tax on wages a row of kind `payroll` pays. Undefined when it has no budget code and names none, or several. */

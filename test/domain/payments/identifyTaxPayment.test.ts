@@ -68,3 +68,37 @@ it.each([
 ])('isTaxRefund is %s for "%s"', (expected, counterparty, description) => {
   expect(isTaxRefund(buildRow(counterparty, description))).toBe(expected);
 });
+
+describe('a payment with no account or budget code', () => {
+  const getKind = (description, hasEmployees) =>
+    getTaxPaymentKind(buildRow('Казначейство України', description), { savedAccounts: [], hasEmployees });
+
+  it.each([
+    ['payroll', 'ЄСВ з авансу за жовтень 2026'],
+    ['payroll', 'Військовий збір із авансу'],
+    ['payroll', 'ЄСВ з з/плати за вересень'],
+    ['payroll', 'ЄСВ із зар. плати'],
+    ['payroll', 'ЄСВ з з.п. за вересень'],
+    ['payroll', 'ВЗ утриманий за вересень'],
+    ['payroll', 'ЄСВ з відпускних'],
+    ['payroll', 'ВЗ з лікарняних'],
+    ['payroll', 'Військовий збір 5% за вересень'],
+    ['payroll', 'ЄСВ 8,41%'],
+    ['payroll', 'ЄСВ роботодавця'],
+    ['payroll', 'ЕСВ за сотрудников'],
+    ['payroll', 'ЄСВ, доплата до мінімальної зарплати'],
+    ['esv', 'ЄСВ 22% від мінімальної заробітної плати за 3 квартал'],
+    ['esv', 'ЄСВ за себе, без найманих працівників'],
+    ['military', 'Військовий збір 10% мін. зарплати за жовтень'],
+    ['military', 'Авансовий внесок з військового збору'],
+    ['military', 'Військовий збір ФОП 3 групи 5%'],
+    ['singleTax', 'Єдиний податок 5%'],
+    ['singleTax', 'Єдиний податок з авансу'],
+  ])('is an employer’s %s with purpose "%s"', (expected, description) => {
+    expect(getKind(description, true)).toBe(expected);
+  });
+
+  it('is the own levy on a client’s advance for a proprietor without employees', () => {
+    expect(getKind('Військовий збір з авансу', false)).toBe('military');
+  });
+});
