@@ -1,6 +1,6 @@
 import { sortBy } from '../collections';
 import { findUncoveredRanges, intersectRanges } from '../dateRanges';
-import { countDaysBetween, shiftDays, shiftMonths, type DateRange } from '../dates';
+import { countDaysBetween, getEarlierDate, shiftDays, shiftMonths, type DateRange, type IsoDate } from '../dates';
 import { isAnnualPeriod } from '../filings/formCodes';
 import { BOOKING_DELAY_DAY_COUNT, GRACE_DAY_COUNT, TOLERANCE_MINOR } from '../payments/balance';
 import { getPayrollTaxKind } from '../payments/identifyTaxPayment';
@@ -17,10 +17,10 @@ interface PayrollBalance {
   payroll: EnteredPayroll;
   tax: PayrollTax;
   paidMinor: number;
-  /** Whether the statements would show every timely payment of the tax. */
-  isCovered: boolean;
-  /** Whether `paidMinor` includes a payment that was made with the month's final wage payment. */
-  hasFinalPayment: boolean;
+  /** False when a wage or a statement is missing, or another month took a payment that can be this one's. */
+  isRemainderKnown: boolean;
+  /** The date of the tax payment that came with the month's final wage payment. */
+  finalPaymentDate?: IsoDate;
 }
 
 type MatchRule = (payment: TaxTransfer, balance: PayrollBalance) => boolean;
@@ -28,20 +28,27 @@ type MatchRule = (payment: TaxTransfer, balance: PayrollBalance) => boolean;
 const isNearWagePayment: MatchRule = ({ date }, { payroll: { paymentDate } }) =>
   paymentDate !== null && Math.abs(countDaysBetween(paymentDate, date)) <= BOOKING_DELAY_DAY_COUNT;
 
+/** Without an entered payment date, the final wage is taken to be paid out after the month's end. */
+const isFinalPayment: MatchRule = (payment, balance) =>
+  balance.payroll.paymentDate === null
+    ? payment.date > balance.tax.period.endDate
+    : isNearWagePayment(payment, balance);
+
+const isKnownDebt = ({ isRemainderKnown, payroll }: PayrollBalance) => isRemainderKnown && !payroll.areTaxesPaid;
+
 /** Tells a late payment of `balance` from the tax on the next month's advance, which is paid on the same dates. */
 function canBeLatePayment({ amountMinor }: TaxTransfer, balance: PayrollBalance): boolean {
-  const { payroll, tax, paidMinor, isCovered, hasFinalPayment } = balance;
-  if (!payroll.isComplete) return true;
+  const { payroll, tax, paidMinor, isRemainderKnown, finalPaymentDate } = balance;
   // The Treasury credits the oldest debt first.
-  if (isCovered && !payroll.areTaxesPaid) return true;
-  // The remainder is the tax on an advance that was paid on a date with no statement.
-  if (!isCovered && hasFinalPayment) return false;
-  return amountMinor + TOLERANCE_MINOR >= tax.amountMinor - paidMinor;
+  if (isKnownDebt(balance)) return true;
+  if (!isRemainderKnown && finalPaymentDate) return false;
+  return !payroll.isComplete || amountMinor + TOLERANCE_MINOR >= tax.amountMinor - paidMinor;
 }
 
 const isInPaymentWindow: MatchRule = (payment, balance) => {
-  const { dueDate, latestDate } = balance.tax;
-  return payment.date <= shiftDays(canBeLatePayment(payment, balance) ? latestDate : dueDate, GRACE_DAY_COUNT);
+  const { tax, finalPaymentDate = tax.dueDate } = balance;
+  const endDate = canBeLatePayment(payment, balance) ? tax.latestDate : getEarlierDate(finalPaymentDate, tax.dueDate);
+  return payment.date <= shiftDays(endDate, GRACE_DAY_COUNT);
 };
 
 /** A purpose with only a year, as in «ПДФО за 2026 р.», leaves the month to the payment's date. */
@@ -60,7 +67,7 @@ function canSettleTax({ date, period, isDebtPayment }: TaxTransfer, tax: Payroll
 
 function createBalance(payroll: EnteredPayroll, tax: PayrollTax, coverage: readonly DateRange[]): PayrollBalance {
   const gaps = findUncoveredRanges({ startDate: tax.period.startDate, endDate: tax.dueDate }, coverage);
-  return { payroll, tax, paidMinor: 0, isCovered: gaps.length === 0, hasFinalPayment: false };
+  return { payroll, tax, paidMinor: 0, isRemainderKnown: payroll.isComplete && gaps.length === 0 };
 }
 
 function allocatePayment(payment: TaxTransfer, balances: readonly PayrollBalance[]): void {
@@ -74,7 +81,10 @@ function allocatePayment(payment: TaxTransfer, balances: readonly PayrollBalance
     const openMinor = balance.payroll.isComplete ? balance.tax.amountMinor - balance.paidMinor : Infinity;
     const amountMinor = Math.min(availableMinor, openMinor);
     balance.paidMinor += amountMinor;
-    balance.hasFinalPayment ||= isNearWagePayment(payment, balance);
+    if (isFinalPayment(payment, balance)) balance.finalPaymentDate ??= payment.date;
+    if (amountMinor > 0 && !isKnownDebt(balance) && !isNearWagePayment(payment, balance)) {
+      for (const other of targets.filter((target) => target !== balance)) other.isRemainderKnown = false;
+    }
     availableMinor -= amountMinor;
     if (availableMinor <= TOLERANCE_MINOR) return;
   }

@@ -76,6 +76,21 @@ it('does not settle October with a payment that can be for a September with no e
   expect(listRemainders(payments, { september: { isComplete: false } })).toEqual([0, 3_600_00]);
 });
 
+it('keeps October’s advance in October after an August with no entered wages took September’s', () => {
+  const payrolls = [
+    buildPayroll(8, { isComplete: false }),
+    buildPayroll(9, { paymentDate: '2026-09-30' }),
+    buildPayroll(10, { paymentDate: '2026-10-30' }),
+  ];
+  const dates = ['2026-09-15', '2026-09-30', '2026-10-15', '2026-10-30'];
+  const payments = dates.map((date) => buildPayment(date, 1_800_00, 'ПДФО'));
+  const coverage = [{ startDate: '2026-09-01', endDate: '2026-10-31' }];
+
+  expect(settlePayrolls(payrolls, payments, coverage).map(({ taxes }) => taxes[0].remainingMinor)).toEqual([
+    0, 1_800_00, 0,
+  ]);
+});
+
 describe('with wages paid out on the 5th of the next month', () => {
   const september = { paymentDate: '2026-10-05' };
   const october = { paymentDate: '2026-11-05' };
@@ -94,6 +109,18 @@ describe('with wages paid out on the 5th of the next month', () => {
       UNCOVERED,
       { '2026-10-05': 1_800_00, '2026-10-20': 1_800_00, '2026-11-05': 1_800_00 },
       [1_800_00, 0],
+    ],
+    [
+      'is not entered',
+      { october, september: { isComplete: false } },
+      { '2026-10-05': 2_100_00, '2026-10-20': 1_500_00 },
+      [0, 2_100_00],
+    ],
+    [
+      'has no payment date',
+      { ...UNCOVERED, september: {} },
+      { '2026-10-05': 2_100_00, '2026-10-20': 1_500_00 },
+      [1_500_00, 2_100_00],
     ],
     ['is paid by the same transfer', COVERED, { '2026-09-21': 1_500_00, '2026-10-05': 3_600_00 }, [0, 2_100_00]],
   ])('gives October the tax on its advance when September %s', (_name, options, amountsByDate, expectedRemainders) => {
