@@ -52,7 +52,7 @@ function buildPayrollTax(kind: PayrollTaxKind, month: PayrollMonth, amountMinor:
   // Only the ЄСВ deadline is known to move forward from a weekend.
   const latestDate = kind === 'esv' ? getWorkingDayOnOrAfter(nominalDate) : nominalDate;
   const dueDate = getEarlierDate(paymentDate ?? latestDate, latestDate);
-  const safePaymentDate = getEarlierDate(dueDate, getWorkingDayOnOrBefore(nominalDate));
+  const safePaymentDate = getWorkingDayOnOrBefore(getEarlierDate(dueDate, nominalDate));
   return {
     id: `payroll:${kind}:${period.startDate}`,
     kind,

@@ -74,7 +74,7 @@ export interface PayrollTax {
   latestDate: IsoDate;
   /** The day of the wage payment, or `latestDate` when that is earlier. */
   dueDate: IsoDate;
-  /** Earlier than `dueDate` when the nominal deadline falls on a weekend. */
+  /** Earlier than `dueDate` when the wage payment or the nominal deadline falls on a weekend. */
   safePaymentDate: IsoDate;
 }
 

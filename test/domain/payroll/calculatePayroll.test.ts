@@ -55,3 +55,10 @@ it('makes each tax due on the day of the wage payment, unless its own deadline c
 
   expect(taxes.map((tax) => tax.dueDate)).toEqual(['2026-11-25', '2026-11-25', '2026-11-20']);
 });
+
+it('gives the Friday before as the safe date when wages are paid out on a weekend', () => {
+  expect(getTax('incomeTax', { paymentDate: '2026-11-07' })).toMatchObject({
+    dueDate: '2026-11-07',
+    safePaymentDate: '2026-11-06',
+  });
+});
