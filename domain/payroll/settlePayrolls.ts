@@ -105,7 +105,9 @@ export function settlePayrolls<Payroll extends EnteredPayroll>(
   coverage: readonly DateRange[],
 ): Payroll[] {
   const balancesByMonth = payrolls.map((payroll) => payroll.taxes.map((tax) => createBalance(payroll, tax, coverage)));
-  const balances = balancesByMonth.flat();
+  const hasWages = (index: number) => Boolean(payrolls.at(index)?.wages.length);
+  // Of consecutive months with no entered wages only the last takes payments, so that it receives its final one.
+  const balances = balancesByMonth.filter((_, index) => hasWages(index) || hasWages(index + 1)).flat();
   const payrollPayments = payments.filter(({ kind, linkedObligationId }) => kind === 'payroll' && !linkedObligationId);
 
   for (const payment of sortBy(payrollPayments, (transfer) => Number(!hasOneNamedMonth(transfer)))) {

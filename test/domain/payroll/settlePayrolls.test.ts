@@ -141,6 +141,17 @@ describe('with wages paid out on the 5th of the next month', () => {
     expect(listRemainders(buildPayments(amountsByDate), options)).toEqual([0, 3_600_00]);
   });
 
+  it('gives October the tax on its advance when no earlier month is entered', () => {
+    const payrolls = [
+      buildPayroll(8, { isComplete: false }),
+      buildPayroll(9, { isComplete: false }),
+      buildPayroll(10, october),
+    ];
+    const payments = buildPayments({ '2026-10-05': 2_100_00, '2026-10-20': 1_500_00 });
+
+    expect(settlePayrolls(payrolls, payments, [])[2].taxes[0].paidMinor).toBe(1_500_00);
+  });
+
   it('first settles a September that complete statements show as unpaid', () => {
     expect(listRemainders(buildPayments({ '2026-10-20': 1_500_00 }), COVERED)).toEqual([2_100_00, 3_600_00]);
   });
