@@ -344,7 +344,7 @@ export const reports = {
     hasDisability: 'Has a disability',
     hasDisabilityHint: 'Social contribution at the reduced rate.',
     isCitizen: 'Citizen of Ukraine',
-    termsNote: 'New terms do not recalculate the months whose taxes are already paid.',
+    termsNote: 'New terms do not recalculate the months that are already paid or reported.',
     remove: 'Delete employee',
     removeTitle: 'Delete this employee?',
     removeMessage:

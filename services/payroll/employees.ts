@@ -4,7 +4,7 @@ import { isEmployedIn } from '@/domain/payroll/employment';
 import type { Employee, EmployeeDetails } from '@/domain/payroll/types';
 import type { AppDependencies, CoreDependencies } from '../dependencies';
 import { writeProfileData } from '../profiles/writeProfileData';
-import { preservePaidTerms } from './payrolls';
+import { preserveTerms } from './preserveTerms';
 
 export function listEmployees({ database }: CoreDependencies, profileId: string): Employee[] {
   return selectEmployees(database, profileId);
@@ -31,7 +31,7 @@ export function saveEmployee(
     if (selectEmployees(database, profileId).some((other) => isDuplicate(employee, other))) {
       throw new AppError('reports.errors.duplicateEmployee', 'saveEmployee: taxId is already employed on these dates');
     }
-    preservePaidTerms(dependencies, profileId, employee);
+    preserveTerms(dependencies, profileId, employee);
     upsertEmployee(database, profileId, employee);
   });
   return employee;

@@ -7,7 +7,7 @@ import { calculatePayroll, listUnpaidTaxes } from '@/domain/payroll/calculatePay
 import { areSameTerms, isEmployedIn } from '@/domain/payroll/employment';
 import type { PayrollValues } from '@/domain/payroll/forms';
 import { settlePayrolls } from '@/domain/payroll/settlePayrolls';
-import type { CalculatedPayroll, Employee, PayrollTax, Wage } from '@/domain/payroll/types';
+import type { CalculatedPayroll, Employee, PayrollTax } from '@/domain/payroll/types';
 import { listMonthRanges } from '@/domain/periods';
 import { RULE_YEARS, type RuleYear } from '@/domain/tax/ruleYears';
 import { cacheUntilDataChanges } from '../cacheUntilDataChanges';
@@ -67,10 +67,11 @@ export function listDuePayrollTaxes(dependencies: CoreDependencies, profileId: s
 }
 
 function applyPayrollValues(payroll: Payroll, values: PayrollValues): Payroll {
+  const isMarkRemoved = payroll.areTaxesPaid && !values.areTaxesPaid;
   const wages = payroll.employees.flatMap((employee) => {
     const entry = values.wages.find(({ employeeId }) => employeeId === employee.id);
     const savedWage = payroll.wages.find((wage) => wage.employee.id === employee.id);
-    const terms = values.areTaxesPaid && savedWage ? savedWage.terms : employee.terms;
+    const terms = savedWage && !isMarkRemoved ? savedWage.terms : employee.terms;
     return entry ? { employee, grossMinor: entry.grossMinor, terms } : [];
   });
   return {
@@ -103,21 +104,13 @@ export function previewPayroll(
   return getMonthPayroll(applyPayments(dependencies, profileId, payrolls), monthStart);
 }
 
-function storePayroll(database: Database, profileId: string, payroll: Payroll): void {
+export function storePayroll(database: Database, profileId: string, payroll: Payroll): void {
   const { period, paymentDate, areTaxesPaid, wages } = payroll;
   const monthKey = { profileId, monthStart: period.startDate };
   upsertPayrollMonth(database, { ...monthKey, paymentDate, areTaxesPaid });
   for (const { employee, grossMinor, terms } of wages) {
-    upsertWage(database, { ...monthKey, employeeId: employee.id, grossMinor, terms: areTaxesPaid ? terms : null });
-  }
-}
-
-/** Marks the paid months that the new terms of `employee` would recalculate. A marked month keeps its terms. */
-export function preservePaidTerms(dependencies: CoreDependencies, profileId: string, employee: Employee): void {
-  const hasOtherTerms = (wage: Wage) => wage.employee.id === employee.id && !areSameTerms(wage.terms, employee.terms);
-  for (const payroll of listPayrolls(dependencies, profileId)) {
-    if (!payroll.isComplete || listUnpaidTaxes(payroll).length > 0 || !payroll.wages.some(hasOtherTerms)) continue;
-    storePayroll(dependencies.database, profileId, { ...payroll, areTaxesPaid: true });
+    const keepsTerms = areTaxesPaid || !areSameTerms(terms, employee.terms);
+    upsertWage(database, { ...monthKey, employeeId: employee.id, grossMinor, terms: keepsTerms ? terms : null });
   }
 }
 

@@ -1,7 +1,9 @@
 import { DEMO_EMPLOYEES } from '@/dev/reports/demoData';
+import { markObligation } from '@/services/payments/corrections';
 import { listEmployees, saveEmployee } from '@/services/payroll/employees';
 import { getPayroll, listDuePayrollTaxes, savePayroll } from '@/services/payroll/payrolls';
 import { createTestEnvironment } from '../../support/environment';
+import { Q3_EMPLOYER_RETURN_ID } from '../../support/filings';
 import { importSeptemberTaxes } from '../../support/payroll';
 
 const [DETAILS] = DEMO_EMPLOYEES;
@@ -65,6 +67,32 @@ it('keeps a month that the statement pays when the terms change', async () => {
   changeEmployee({ terms: { ...DETAILS.terms, hasDisability: true } });
 
   expect(getPayroll(dependencies, profileId, SEPTEMBER).wages[0].esv.resultMinor).toBe(4_400_00);
+});
+
+describe('an unpaid month whose return is filed', () => {
+  beforeEach(() => {
+    saveSeptember(false);
+    markObligation(dependencies, profileId, Q3_EMPLOYER_RETURN_ID, '2026-10-12');
+    changeEmployee({ terms: { ...DETAILS.terms, hasDisability: true } });
+  });
+
+  it('still owes the declared ЄСВ after the terms change', () => {
+    expect(listDuePayrollTaxes(dependencies, profileId)[0]).toMatchObject({ kind: 'esv', remainingMinor: 4_400_00 });
+  });
+
+  it('keeps its terms when it is saved again', () => {
+    saveSeptember(false);
+
+    expect(getPayroll(dependencies, profileId, SEPTEMBER).wages[0].esv.resultMinor).toBe(4_400_00);
+  });
+});
+
+it('takes the current terms when the mark of a paid month is removed', () => {
+  saveSeptember(true);
+  changeEmployee({ terms: { ...DETAILS.terms, hasDisability: true } });
+  saveSeptember(false);
+
+  expect(getPayroll(dependencies, profileId, SEPTEMBER).wages[0].esv.resultMinor).toBe(1_682_00);
 });
 
 it('keeps wages through a mistyped hire date', () => {
