@@ -1,23 +1,12 @@
-import { TEST_KEY_PASSWORD } from '@/dev/cabinet/testKeys';
 import type { DevEnvironment } from '@/dev/environment';
 import { SHOP_FILING_DETAILS } from '@/dev/reports/demoData';
+import { installKey, signDraft } from '../filingSteps';
 import type { Session } from '../session';
 
 type CabinetFault = Parameters<DevEnvironment['cabinet']['server']['setFault']>[0];
 
 function setFault({ page }: Session, fault: CabinetFault) {
   return page.evaluate((name) => window.preview.cabinet.server.setFault(name), fault);
-}
-
-function installKey({ page }: Session, profileId: string) {
-  return page.evaluate((id) => window.preview.cabinet.installTestKey(id), profileId);
-}
-
-async function signDraft({ t, pressControl, fillField, captureScreen }: Session, screenshotName?: string) {
-  await pressControl(t('reports.filing.sign'));
-  await fillField(t('reports.sign.password'), TEST_KEY_PASSWORD);
-  if (screenshotName) await captureScreen(screenshotName);
-  await pressControl(t('reports.sign.confirm'));
 }
 
 /** A new profile with no details, statements or key. */
