@@ -12,7 +12,7 @@ export const wages = sqliteTable(
       .references(() => employees.id, { onDelete: 'cascade' }),
     monthStart: text('month_start').notNull(),
     grossMinor: integer('gross_minor').notNull(),
-    /** Stored once the month's taxes are paid, so that a later change of terms does not rewrite that month. */
+    /** Stored once the month's taxes are paid or reported, so that a later change of terms does not rewrite it. */
     terms: text('terms', { mode: 'json' }).$type<EmploymentTerms>(),
   },
   (table) => [primaryKey({ columns: [table.employeeId, table.monthStart] })],
