@@ -78,10 +78,10 @@ export function selectClientRefunds(database: Database, { profileId, counterpart
 }
 
 export function selectIncomeRows(database: Database, scope: MatchingScope): IncomeRow[] {
-  const { id, externalId, date, amountMinor, currency, counterpartyKey, amountUahMinor, feeMinor, taxableMinor } =
+  const { id, date, description, amountMinor, currency, counterpartyKey, amountUahMinor, feeMinor, taxableMinor } =
     transactions;
   return database
-    .select({ id, externalId, date, amountMinor, currency, counterpartyKey, amountUahMinor, feeMinor, taxableMinor })
+    .select({ id, date, description, amountMinor, currency, counterpartyKey, amountUahMinor, feeMinor, taxableMinor })
     .from(transactions)
     .where(and(isInScope(scope), eq(transactions.klass, 'income')))
     .all();

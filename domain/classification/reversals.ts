@@ -1,5 +1,6 @@
-import { groupBy, sortBy } from '../collections';
+import { groupBy } from '../collections';
 import { countDaysBetween } from '../dates';
+import { sortForMatching } from '../transactions/sortForMatching';
 import type { TransactionFacts } from '../transactions/types';
 import { getCounterpartyKey } from './getCounterpartyKey';
 import type { ClassifiableRow } from './types';
@@ -19,19 +20,10 @@ export function isReversal(credit: ClassifiableRow, debit: TransactionFacts): bo
 }
 
 /** Maps each credit to the latest earlier debit that it reverses. A debit is reversed at most once. */
-export function matchReversals<Row extends TransactionFacts & { id: number; externalId: string }>(
-  rows: readonly Row[],
-) {
+export function matchReversals<Row extends TransactionFacts & { id: number }>(rows: readonly Row[]) {
   const debitsByCredit = new Map<Row, Row>();
-  const sortedRows = sortBy(
-    rows,
-    (row) => row.date,
-    (row) => row.amountMinor,
-    (row) => row.externalId,
-    (row) => row.id,
-  );
   const groups = groupBy(
-    sortedRows,
+    sortForMatching(rows),
     (row) => `${getCounterpartyKey(row)}|${row.currency}|${Math.abs(row.amountMinor)}`,
   );
 

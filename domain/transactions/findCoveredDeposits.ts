@@ -1,5 +1,6 @@
 import { sortBy } from '../collections';
 import type { DailyIncome } from '../tax/types';
+import { sortForMatching } from './sortForMatching';
 import type { Transaction } from './types';
 
 /**
@@ -7,11 +8,7 @@ import type { Transaction } from './types';
  * earlier deposits.
  */
 export function findCoveredDeposits(deposits: readonly Transaction[], cashIncomes: readonly DailyIncome[]) {
-  const sortedDeposits = sortBy(
-    deposits,
-    (deposit) => deposit.externalId,
-    (deposit) => deposit.id,
-  );
+  const sortedDeposits = sortForMatching(deposits);
   // The sort is stable, so a day's income precedes its deposits.
   const movements = sortBy<DailyIncome | Transaction>([...cashIncomes, ...sortedDeposits], ({ date }) => date);
   const coveredAmounts = new Map<Transaction, number>();

@@ -1,12 +1,13 @@
-import { groupBy, sortBy, sumBy } from '../collections';
+import { groupBy, sumBy } from '../collections';
 import { getLaterDate, getYear, type IsoDate } from '../dates';
 import { multiplyAmount } from '../money';
 import { getQuarter, getQuarterRange, getYearRange } from '../periods';
 import { getTaxRegime } from '../profiles/getTaxRegime';
 import type { TaxRegime } from '../profiles/types';
+import { sortForMatching, type SortableRow } from './sortForMatching';
 import type { Transaction } from './types';
 
-type MatchableRow = Pick<Transaction, 'id' | 'externalId' | 'date' | 'amountMinor' | 'currency' | 'counterpartyKey'>;
+type MatchableRow = SortableRow & Pick<Transaction, 'currency' | 'counterpartyKey'>;
 
 export type IncomeRow = MatchableRow & Pick<Transaction, 'amountUahMinor' | 'feeMinor' | 'taxableMinor'>;
 
@@ -73,16 +74,6 @@ function sumTaxableShares(allocations: Allocation[]): number | null {
   );
 }
 
-/** Row ids depend on the order of imports, so they break ties only within one file, whose rows share an `externalId`. */
-function sortByDate<Row extends MatchableRow>(rows: readonly Row[]): Row[] {
-  return sortBy(
-    rows,
-    (row) => row.date,
-    (row) => row.externalId,
-    (row) => row.id,
-  );
-}
-
 /** Maps the id of each refund to a client to the receipts that it returns. No part of a receipt is returned twice. */
 export function matchClientRefunds(
   refunds: readonly MatchableRow[],
@@ -90,11 +81,11 @@ export function matchClientRefunds(
   taxRegimes: readonly TaxRegime[],
 ): Map<number, RefundMatch> {
   const getClientKey = (row: MatchableRow) => `${row.currency}|${row.counterpartyKey}`;
-  const balances = sortByDate(receipts).reverse().map(createBalance);
+  const balances = sortForMatching(receipts).reverse().map(createBalance);
   const balancesByClient = groupBy(balances, ({ receipt }) => getClientKey(receipt));
   const matches = new Map<number, RefundMatch>();
 
-  for (const refund of sortByDate(refunds)) {
+  for (const refund of sortForMatching(refunds)) {
     if (refund.counterpartyKey === null) continue;
     const allocations = allocateRefund(refund, balancesByClient.get(getClientKey(refund)) ?? []);
     if (allocations.length === 0) continue;

@@ -162,3 +162,21 @@ it('gives the same classes and amounts whatever the order of imports', async () 
   });
   await fc.assert(property, { seed: 1, numRuns: 15 });
 });
+
+it.each([
+  ['a returned payment', 'Оплата за матеріали', '2026-07-01', ['Оплата за послуги', 'Переказ коштів']],
+  ['a refund', 'Повернення коштів', '2026-07-09', ['За товар, у т.ч. ПДВ 200.00 грн', 'За послуги, без ПДВ']],
+])(
+  'matches %s to the same one of two equal credits whatever their order',
+  async (_name, description, date, purposes) => {
+    const debit = buildRow({ date, amountMinor: -1_200_00, description });
+    const credits = purposes.map((purpose) =>
+      buildRow({ date: '2026-07-06', amountMinor: 1_200_00, description: purpose }),
+    );
+
+    const environment = await createEnvironment([debit, ...credits], { vatPayer: true });
+    const reversedEnvironment = await createEnvironment([debit, ...credits].reverse(), { vatPayer: true });
+
+    expect(readTotalIncome(reversedEnvironment)).toBe(readTotalIncome(environment));
+  },
+);
