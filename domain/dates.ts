@@ -64,7 +64,10 @@ export function getKyivDate(instant: Date): IsoDate {
 export function formatKyivTime(time: Date | number, pattern: string): string {
   const [yyyy, MM, dd, HH, mm, ss] = toKyivTimestamp(time).split(/\D/);
   const fields: Record<string, string> = { yyyy, MM, dd, HH, mm, ss };
-  return pattern.replace(/yyyy|MM|dd|HH|mm|ss/g, (token) => fields[token]);
+  return pattern.replace(/([a-zA-Z])\1*/g, (token) => {
+    if (!fields[token]) throw new Error(`formatKyivTime: unsupported token=${token} in pattern="${pattern}"`);
+    return fields[token];
+  });
 }
 
 export function getYear(date: IsoDate): number {

@@ -9,7 +9,7 @@ const YEAR_LAST_PATTERN = /^(?:\d\d:[\d:]+,? )?(\d{1,2})([-./])(\d{1,2})\2(\d{4}
 const COMPACT_PATTERN = /^(20\d{2})(\d{2})(\d{2})(?:T?\d{6})?$/;
 const DAY_MONTH_NAME_PATTERN = /^(\d{1,2})[\s.-]*([a-zа-яіїє]{3,9})[\s.,-]+(\d{4}|\d{2})(?=$|[\s,рг])/;
 const MONTH_NAME_DAY_PATTERN = /^([a-z]{3,9})\.? (\d{1,2}),? (\d{4})(?=$|[\s,])/;
-const INSTANT_PATTERN = /^\d{4}-\d{2}-\d{2}[T ]\d{2}:\d{2}(:[\d.]+)? ?(Z|UTC|[+-]\d{2}(:?\d{2})?)$/;
+const INSTANT_PATTERN = /^20\d{2}-\d{2}-\d{2}[T ]\d{2}:\d{2}(:[\d.]+)? ?(Z|UTC|[+-]\d{2}(:?\d{2})?)$/;
 const SERIAL_PATTERN = /^\d{5}([.,]\d+)?$/;
 
 /** Ukrainian, Russian and English. */

@@ -27,6 +27,10 @@ it('formats each field of a Kyiv time', () => {
   expect(formatKyivTime(Date.UTC(2026, 0, 2, 1, 4, 5), 'ddMMyyyy HH:mm:ss')).toBe('02012026 03:04:05');
 });
 
+it('rejects a time pattern with an unsupported token', () => {
+  expect(() => formatKyivTime(Date.UTC(2026, 0), 'dd MMMM')).toThrow('token=MMMM');
+});
+
 it('finds Kyiv midnight in summer time', () => {
   expect(getKyivInstant('2026-07-01').toISOString()).toBe('2026-06-30T21:00:00.000Z');
 });

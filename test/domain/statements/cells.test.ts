@@ -77,6 +77,13 @@ describe('dates', () => {
     expect(parseDateCell('2026-03-31T22:30:00Z')).toBe('2026-04-01');
   });
 
+  it.each(['0001-01-01T00:00:00Z', '1970-01-01T00:00:00Z', '9999-12-31T23:59:59Z'])(
+    'refuses the placeholder %s',
+    (cell) => {
+      expect(parseDateCell(cell)).toBeUndefined();
+    },
+  );
+
   it.each(['31.02.2026', '05.03.0226', '05.03.20261', '05/03/2026', 'Разом', 12])('refuses %s', (cell) => {
     expect(parseDateCell(cell)).toBeUndefined();
   });
