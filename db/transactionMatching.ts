@@ -87,12 +87,12 @@ export function selectIncomeRows(database: Database, scope: MatchingScope): Inco
     .all();
 }
 
-/** Rows up to `lastId` whose class may have been decided with a list of own accounts other than `ownIbans`. */
+/** Rows up to `lastStaleId` whose class may have been decided with a list of own accounts other than `ownIbans`. */
 export function selectRowsAffectedByIbans(
   database: Database,
   profileId: string,
   ownIbans: string[],
-  lastId: number,
+  lastStaleId: number,
 ): Transaction[] {
   const { id, counterpartyIban, reason, klassManual } = transactions;
   const isAffected = or(
@@ -103,7 +103,7 @@ export function selectRowsAffectedByIbans(
   const affectedRows = database
     .select({ id })
     .from(transactions)
-    .where(and(lte(id, lastId), isAffected))
+    .where(and(lte(id, lastStaleId), isAffected))
     .all();
   if (affectedRows.length === 0) return [];
   const affectedIds = affectedRows.map((row) => row.id);

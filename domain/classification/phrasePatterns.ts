@@ -6,7 +6,8 @@ import { LETTERS, locateWords, PREFIX_HASH_COUNT, PREFIX_LENGTH, type WordPositi
 
 const SINGLE_STEM_PATTERN = new RegExp(`^[${LETTERS}]+\\*?$`);
 /** The only digits that a phrase may name. A text that has them is its own template. */
-const LEDGER_ACCOUNT_PATTERN = /26[02]0/;
+export const LEDGER_ACCOUNT = '26[02]0';
+const LEDGER_ACCOUNT_PATTERN = new RegExp(LEDGER_ACCOUNT);
 
 interface PhraseMatch<Kind> {
   readonly kind: Kind;
@@ -31,7 +32,7 @@ interface TextTemplate {
 }
 
 function compilePhrase(phrase: string): RegExp {
-  if (/\d(?![\d,]*\})/.test(phrase.replaceAll(LEDGER_ACCOUNT_PATTERN.source, ''))) {
+  if (/\d(?![\d,]*\})/.test(phrase.replaceAll(LEDGER_ACCOUNT, ''))) {
     throw new Error(`compilePhrase: phrase="${phrase}" names a digit, which a template would hide`);
   }
   const source = phrase

@@ -59,7 +59,7 @@ export function createRowReader(statement: Statement, mapping: ColumnMapping) {
   const parseDirection = memoize(parseDirectionCell);
   const parseCurrency = memoize(parseCurrencyCell);
   const parseIban = memoize(parseIbanCell);
-  const parseAccountIban = memoizeLatest(parseIban);
+  const parseAccountIban = memoizeLatest(parseIbanCell);
   const parseTaxId = memoize(parseTaxIdCell);
   const parseMcc = memoize(parseMccCell);
   const parseName = memoize(parseTextCell);

@@ -25,28 +25,35 @@ function hasAbsorbedRows(recordText: string, delimiter: string, cellCount: numbe
   return rows.every((cells) => cells.length >= cellCount && cells.some(isDateText));
 }
 
-/**
- * Returns the function that parses the complete records of a window. `length` is the count of characters that they
- * take. One parser serves all windows: each `Papa.parse` keeps its input until a full garbage collection.
- */
-function createWindowParser(delimiter: string) {
-  const results: Papa.ParseStepResult<string[][]>[] = [];
-  const parser = new Papa.Parser({ delimiter, newline: '\n', step: (result) => results.push(result) });
+/** The parser outlives this call until a full garbage collection, so it is left without its text and its results. */
+function parseRecords(text: string, delimiter: string): Papa.ParseStepResult<string[]>[] {
+  const { length } = text;
+  const results: Papa.ParseStepResult<string[]>[] = [];
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    step(result, parser) {
+      results.push(result);
+      // The empty record after the last line break. Aborting releases the text.
+      if (result.meta.cursor >= length && result.data.length === 1) parser.abort();
+    },
+  });
+  return results.splice(0);
+}
 
-  return function parseWindow(text: string, isLastWindow: boolean): { records: string[][]; length: number } {
-    const records: string[][] = [];
-    let length = 0;
-    parser.parse(text, 0, false);
-    for (const { data, errors, meta } of results.splice(0)) {
-      // The last record may continue in the next window, which starts with it.
-      if (!isLastWindow && meta.cursor >= text.length && length > 0) break;
-      const recordText = text.slice(length, meta.cursor - Number(text[meta.cursor - 1] === '\n'));
-      if (errors.length === 0 && !hasAbsorbedRows(recordText, delimiter, data[0].length)) records.push(data[0]);
-      else for (const line of recordText.split('\n')) records.push(parseLine(line, delimiter));
-      length = meta.cursor;
-    }
-    return { records, length };
-  };
+/** Parses the complete records of `text`. `length` is the count of characters that they take. */
+function parseWindow(text: string, delimiter: string, isLastWindow: boolean): { records: string[][]; length: number } {
+  const records: string[][] = [];
+  let length = 0;
+  for (const { data, errors, meta } of parseRecords(text, delimiter)) {
+    // The last record may continue in the next window, which starts with it.
+    if (!isLastWindow && meta.cursor >= text.length && length > 0) break;
+    const recordText = text.slice(length, meta.cursor - Number(text[meta.cursor - 1] === '\n'));
+    if (errors.length === 0 && !hasAbsorbedRows(recordText, delimiter, data.length)) records.push(data);
+    else for (const line of recordText.split('\n')) records.push(parseLine(line, delimiter));
+    length = meta.cursor;
+  }
+  return { records, length };
 }
 
 /** Spreadsheets get `="0012"` or `'0012` from exporters that want a cell kept as text. */
@@ -59,7 +66,6 @@ function cleanCell(cell: string): string {
 /** Decodes one window at a time. On a phone, decoding a whole file takes an array element per character. */
 function* readRows(source: ByteSource, encoding: string, delimiter: string): Generator<TableRow> {
   const decodeChunk = createChunkDecoder(encoding);
-  const parseWindow = createWindowParser(delimiter);
   let rowNumber = 0;
   let text = '';
   for (const { chunk, isLast: isLastWindow } of readChunks(source)) {
@@ -67,7 +73,7 @@ function* readRows(source: ByteSource, encoding: string, delimiter: string): Gen
     // A BOM recurs inside a file made by joining several exports.
     text = text.replace(/\r(?=[^\n])/g, '\n').replaceAll('\ufeff', '');
     const endIndex = isLastWindow ? text.length : text.lastIndexOf('\n') + 1 || text.length;
-    const { records, length } = parseWindow(text.slice(0, endIndex), isLastWindow);
+    const { records, length } = parseWindow(text.slice(0, endIndex), delimiter, isLastWindow);
     for (const cells of records) {
       for (let index = 0; index < cells.length; index++) cells[index] = cleanCell(cells[index]);
       yield { rowNumber: (rowNumber += 1), cells };

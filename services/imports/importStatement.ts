@@ -82,7 +82,7 @@ export function importStatement(dependencies: AppDependencies, request: ImportRe
     const importId = beginImport(dependencies, request, plans);
     try {
       const ownIbans = listOwnIbans(dependencies.database, profileId);
-      const lastEarlierId = selectLastTransactionId(dependencies.database);
+      const lastStaleId = selectLastTransactionId(dependencies.database);
       await writeBatches(dependencies, request, plans, importId);
       writeData(dependencies, (database) => {
         activateImport(database, importId);
@@ -91,7 +91,7 @@ export function importStatement(dependencies: AppDependencies, request: ImportRe
         }
         // A bank can list a new account between two batches.
         const hasSameIbans = listOwnIbans(database, profileId).join() === ownIbans.join();
-        reconcileTransactions(database, profileId, hasSameIbans ? lastEarlierId : undefined);
+        reconcileTransactions(database, profileId, hasSameIbans ? lastStaleId : undefined);
       });
     } catch (error) {
       deletePendingImports(dependencies);

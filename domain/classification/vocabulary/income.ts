@@ -1,3 +1,4 @@
+import { LEDGER_ACCOUNT } from '../phrasePatterns';
 import { CONTRACT_PHRASES } from './grammar';
 import { OWN_FUNDS_PHRASES } from './ownTransfer';
 
@@ -27,7 +28,7 @@ export const TRADE_PHRASES = [
   '(?<!страхов* )акт(у|а|ом|ів)?|інвойс*|invoice*|inv|services?|замовлен*|заказ*|накл(адн*)?|за (кредитний )?договір',
   'кредитн(ими|ою) (кошт*|карт*)',
   // An invoice number is shorter than an account number, which a bank can also cut to 2600 or 2620.
-  '(рах*|сч[её]т*)(?=[\\s.№]{1,4}(?!26[02]0)\\d{1,6}(?!\\d))',
+  `(рах*|сч[её]т*)(?=[\\s.№]{1,4}(?!${LEDGER_ACCOUNT})\\d{1,6}(?!\\d))`,
   'виручк*|выручк*|виторг*|[ву] (оплату|розстрочку)|споживч*|покуп(ець|ц*)(?! товарів)|частинами|(товарн*|комерційн*) кредит*',
   'висновок',
   ...WORK_PHRASES,
