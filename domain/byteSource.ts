@@ -2,18 +2,18 @@
 export interface ByteSource {
   readonly length: number;
   /** `endOffset` may exceed `length`. */
-  subarray(startOffset: number, endOffset: number): Uint8Array;
+  slice(startOffset: number, endOffset: number): Uint8Array;
 }
 
 const CHUNK_BYTE_COUNT = 32_768;
 
 export function readAllBytes(source: ByteSource): Uint8Array {
-  return source.subarray(0, source.length);
+  return source.slice(0, source.length);
 }
 
 export function* readChunks(source: ByteSource): Generator<{ chunk: Uint8Array; offset: number; isLast: boolean }> {
   for (let offset = 0; offset < source.length; offset += CHUNK_BYTE_COUNT) {
     const endOffset = offset + CHUNK_BYTE_COUNT;
-    yield { chunk: source.subarray(offset, endOffset), offset, isLast: endOffset >= source.length };
+    yield { chunk: source.slice(offset, endOffset), offset, isLast: endOffset >= source.length };
   }
 }

@@ -3,7 +3,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import type { ByteSource } from '@/domain/byteSource';
-import type { Files } from '@/services/device';
+import type { Files, PickedFile } from '@/services/device';
 import { logError } from './logError';
 import { random } from './random';
 
@@ -28,17 +28,18 @@ export function deleteTemporaryFiles(): void {
   for (const name of TEMPORARY_DIRECTORY_NAMES) deleteIfPresent(new Directory(Paths.cache, name));
 }
 
-/** A deleted file stays readable through its open handle, which closes when it is garbage-collected. */
-function openAndDelete(file: File): ByteSource {
+/** A deleted file stays readable through its open handle. */
+function openAndDelete(file: File, name: string): PickedFile {
   try {
     const handle = file.open(FileMode.ReadOnly);
-    return {
+    const content: ByteSource = {
       length: file.size,
-      subarray(startOffset, endOffset) {
+      slice(startOffset, endOffset) {
         handle.offset = startOffset;
         return handle.readBytes(endOffset - startOffset);
       },
     };
+    return { name, content, close: () => handle.close() };
   } finally {
     deleteIfPresent(file);
   }
@@ -51,7 +52,7 @@ export const files: Files = {
     const { assets } = await getDocumentAsync({ copyToCacheDirectory: Platform.OS === 'android' });
     if (!assets) return undefined;
     const [{ uri, name }] = assets;
-    return { name, content: openAndDelete(new File(uri)) };
+    return openAndDelete(new File(uri), name);
   },
 
   async shareFile({ name, mimeType, bytes }) {

@@ -22,8 +22,9 @@ export interface KeyValueStore {
 
 export interface PickedFile {
   name: string;
-  /** Read on demand, so a large statement is never in memory whole and a file over a limit is not read at all. */
+  /** Read on demand, so a large CSV is never in memory whole and a file over a limit is not read at all. */
   content: ByteSource;
+  close(): void;
 }
 
 export interface OutputFile {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { PickFileStep } from '@/components/imports/PickFileStep';
 import { PreviewStep } from '@/components/imports/PreviewStep';
 import { SummaryStep } from '@/components/imports/SummaryStep';
@@ -10,6 +10,10 @@ type Step = { name: 'pick' } | { name: 'preview'; file: StatementFile } | { name
 export function ImportFileScreen() {
   const [step, setStep] = useState<Step>({ name: 'pick' });
   const restartImport = () => setStep({ name: 'pick' });
+
+  useEffect(() => {
+    if (step.name === 'preview') return () => step.file.close();
+  }, [step]);
 
   switch (step.name) {
     case 'pick':

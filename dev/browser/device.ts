@@ -18,7 +18,7 @@ const files: Files = {
   async pickFile() {
     const { assets } = await getDocumentAsync({ base64: false });
     const file = assets?.[0].file;
-    return file && { name: file.name, content: new Uint8Array(await file.arrayBuffer()) };
+    return file && { name: file.name, content: new Uint8Array(await file.arrayBuffer()), close: () => {} };
   },
   async shareFile({ name, bytes }) {
     const link = document.createElement('a');

@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import type { AuthenticationResult, DeviceDependencies, OutputFile } from '@/services/device';
+import type { AuthenticationResult, DeviceDependencies, OutputFile, PickedFile } from '@/services/device';
 import { createDevClock } from '../device/clock';
 import { createKeyValueStore, createSecureStoreStandIn } from '../device/keyValueStore';
 import type { DevStorage } from '../storage';
@@ -8,6 +8,7 @@ import type { DevStorage } from '../storage';
 interface PhoneState {
   /** The result of the next file picker; undefined cancels it. */
   fileToPick?: { name: string; bytes: Uint8Array };
+  openFiles: Set<PickedFile>;
   authenticationResult: AuthenticationResult;
   canOpenUrls: boolean;
   clipboardText: string;
@@ -19,9 +20,26 @@ interface PhoneState {
   reviewRequestCount: number;
 }
 
+function openFile({ openFiles }: PhoneState, { name, bytes }: { name: string; bytes: Uint8Array }): PickedFile {
+  const file: PickedFile = {
+    name,
+    content: {
+      length: bytes.length,
+      slice(startOffset, endOffset) {
+        if (!openFiles.has(file)) throw new Error(`slice: the file name=${name} is closed`);
+        return new Uint8Array(bytes.subarray(startOffset, endOffset));
+      },
+    },
+    close: () => void openFiles.delete(file),
+  };
+  openFiles.add(file);
+  return file;
+}
+
 /** A phone for tests and benchmarks. Its clock is frozen, and a rendered "PDF" is the HTML's bytes. */
 export function createNodeDevice(storage: DevStorage) {
   const phone: PhoneState = {
+    openFiles: new Set(),
     authenticationResult: 'confirmed',
     canOpenUrls: true,
     clipboardText: '',
@@ -41,10 +59,7 @@ export function createNodeDevice(storage: DevStorage) {
     secureStore: createSecureStoreStandIn(storage),
     cache: createKeyValueStore(storage, 'cache'),
     files: {
-      async pickFile() {
-        const file = phone.fileToPick;
-        return file && { name: file.name, content: new Uint8Array(file.bytes) };
-      },
+      pickFile: async () => phone.fileToPick && openFile(phone, phone.fileToPick),
       shareFile: async (file) => void phone.sharedFiles.push(file),
     },
     printer: {

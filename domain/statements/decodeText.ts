@@ -25,7 +25,7 @@ export function detectEncoding(source: ByteSource): string {
   const sampleStart = findNonAsciiOffset(source) ?? 0;
   // The first half is kept whole, because UTF-16 is recognised by the positions of its zero bytes.
   const sample = source
-    .subarray(sampleStart, sampleStart + SAMPLED_RANGE_BYTE_COUNT)
+    .slice(sampleStart, sampleStart + SAMPLED_RANGE_BYTE_COUNT)
     .filter((byte, index, range) => index < SAMPLE_BYTE_COUNT / 2 || byte > 0x7f || range[index - 1] > 0x7f);
   const candidates = analyse(sample.subarray(0, SAMPLE_BYTE_COUNT));
   return candidates.find(({ name }) => /^UTF|1251/.test(name))?.name ?? 'windows-1251';

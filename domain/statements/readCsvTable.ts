@@ -84,7 +84,7 @@ function* readRows(source: ByteSource, encoding: string, delimiter: string): Gen
 
 /** The delimiter that exposes the most column names, dates and amounts. Counting characters would follow the titles. */
 function detectDelimiter(source: ByteSource, encoding: string): string {
-  const sample = source.subarray(0, DELIMITER_SAMPLE_BYTE_COUNT);
+  const sample = source.slice(0, DELIMITER_SAMPLE_BYTE_COUNT);
   const getScore = (delimiter: string) =>
     sumBy([...readRows(sample, encoding, delimiter)].slice(0, DELIMITER_SAMPLE_ROW_COUNT), ({ cells }) => {
       if (cells.length < 2) return 0;

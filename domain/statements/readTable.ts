@@ -22,7 +22,7 @@ function loadHtmlTable(html: string): Table {
 }
 
 function readAnyFormat(source: ByteSource): Table {
-  const signature = String.fromCharCode(...source.subarray(0, 4));
+  const signature = String.fromCharCode(...source.slice(0, 4));
   if (signature === SIGNATURES.pdf) throw new AppError('imports.errors.pdfFile', 'readTable: source is a PDF');
   if (signature === SIGNATURES.zip || signature === SIGNATURES.xls) {
     assertWorkbookSize(source.length);
@@ -31,7 +31,7 @@ function readAnyFormat(source: ByteSource): Table {
   }
 
   const encoding = detectEncoding(source);
-  const sample = decodeText(source.subarray(0, SAMPLE_BYTE_COUNT), encoding);
+  const sample = decodeText(source.slice(0, SAMPLE_BYTE_COUNT), encoding);
   if (!/[^\s;,]/.test(sample))
     throw new AppError('imports.errors.emptyFile', `readTable: no content in byteCount=${source.length}`);
   if (/[\x00-\x08][^]*[\x00-\x08]/.test(sample.slice(0, BINARY_SAMPLE_LENGTH)))

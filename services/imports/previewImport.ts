@@ -28,6 +28,8 @@ export interface StatementFile {
   statement: Statement;
   /** What the user chose for an earlier file with the same header. */
   rememberedMapping?: ColumnMapping;
+  /** Each preview reads the picked file again, so it stays open until this call. */
+  close(): void;
 }
 
 /** What the user can change in the preview. */

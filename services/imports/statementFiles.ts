@@ -11,18 +11,19 @@ import type { ProgressOptions } from './reportProgress';
 export async function openStatementFile(
   { database, clock }: CoreDependencies,
   profileId: string,
-  pickedFile: PickedFile,
+  { name, content, close }: PickedFile,
 ): Promise<StatementFile> {
   // A workbook is read in one step, so the progress screen must be drawn first.
   await clock.sleep(0);
 
-  const statement = openStatement(pickedFile.content);
-  return {
-    profileId,
-    name: pickedFile.name,
-    statement,
-    rememberedMapping: selectColumnMapping(database, profileId, statement.headers),
-  };
+  try {
+    const statement = openStatement(content);
+    const rememberedMapping = selectColumnMapping(database, profileId, statement.headers);
+    return { profileId, name, statement, rememberedMapping, close };
+  } catch (error) {
+    close();
+    throw error;
+  }
 }
 
 /** Imports the previewed rows, and remembers a mapping that the user changed or had to confirm. */

@@ -1,4 +1,3 @@
-import { readAllBytes } from '@/domain/byteSource';
 import { AppError } from '@/domain/errors';
 import type { CoreDependencies } from '../dependencies';
 
@@ -14,12 +13,14 @@ export interface KeyFile {
 export async function pickKeyFile({ files }: CoreDependencies): Promise<KeyFile | undefined> {
   const file = await files.pickFile();
   if (!file) return undefined;
-  const { name, content } = file;
+  const { name, content, close } = file;
+  const bytes = content.slice(0, MAX_BYTE_COUNT);
+  close();
   if (content.length > MAX_BYTE_COUNT) {
     throw new AppError(
       'cabinet.errors.fileTooLarge',
       `pickKeyFile: byteCount=${content.length} exceeds ${MAX_BYTE_COUNT}`,
     );
   }
-  return { name, bytes: readAllBytes(content) };
+  return { name, bytes };
 }

@@ -37,7 +37,7 @@ it('reads ranges of a picked file in any order', async () => {
 
   const { content } = await files.pickFile();
 
-  expect([...content.subarray(3, 10), ...content.subarray(1, 2)]).toEqual([4, 5, 2]);
+  expect([...content.slice(3, 10), ...content.slice(1, 2)]).toEqual([4, 5, 2]);
 });
 
 it('logs a temporary file that cannot be deleted instead of stopping the launch', () => {

@@ -88,6 +88,7 @@ class FileSystemEntry {
   open() {
     return {
       offset: 0,
+      close() {},
       readBytes(byteCount) {
         return nativeState.pickedBytes.slice(this.offset, (this.offset += byteCount));
       },

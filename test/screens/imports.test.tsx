@@ -42,6 +42,23 @@ it('explains why a PDF is refused', async () => {
   expect(await screen.findByText(/^Це PDF/)).toBeOnTheScreen();
 });
 
+it('closes a refused file', async () => {
+  environment.phone.fileToPick = { name: 'statement.pdf', bytes: Buffer.from('%PDF-1.7') };
+
+  await pressControl('Обрати файл');
+  await screen.findByText(/^Це PDF/);
+
+  expect(environment.phone.openFiles.size).toBe(0);
+});
+
+it('closes an imported file', async () => {
+  await pickStatement(environment, ONE_ROW_FILE);
+
+  await submitImport();
+
+  expect(environment.phone.openFiles.size).toBe(0);
+});
+
 it('imports the column that the user chose', async () => {
   await pickStatement(environment, TWO_AMOUNT_FILE);
 
