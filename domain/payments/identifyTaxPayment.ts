@@ -58,7 +58,7 @@ const PAYROLL_PATTERN = createPhrasePattern([
 ]);
 /** Wording that points to wages only when the payer is an employer. */
 const EMPLOYER_PAYROLL_PATTERN = createPhrasePattern([
-  '(з|із|с) аванс[уа]|з\\.п|(з|зар) пл(ат*)?',
+  '(з|із|с) аванс[уа]|з\\.п|(з|зар) пл(ат([аиіуые]|ою|ой)?)?',
   '(утриман|удержан|відпускн|отпускн|лікарнян|больничн|роботодав|робітник|работник|сотрудник)*',
 ]);
 const PAYROLL_RATE_PATTERN = /(?:вз|зб[іо]р\S*|сбор\S*) \(?5 ?%|8[.,]41 ?%/;
@@ -69,8 +69,13 @@ const FINE_PATTERN = /(?<![а-яіїєґ])(?:штраф|пен[яіюи](?![а-�
 /** «Платник єдиного податку» describes the payer, not the payment. */
 const TAX_STATUS_PATTERN = /платник\S* (?:[єе]дин\S*|[єе]п)/;
 
-/** «22% від мінімальної зарплати» and «без найманих працівників» describe the proprietor's own tax. */
-const OWN_TAX_REMARK_PATTERN = /% ?(?:від |от )?м[іи]н[а-яії]*[. ]+\S+|без (?:найман\S* )?працівник/g;
+/** «22% від мінімальної зарплати» is the base of the proprietor's own ЄСВ, and of many an employee's. */
+const MINIMUM_WAGE_BASE_PATTERN = /% ?(?:від |от )?м[іи]н[а-яії]*[. ]+\S+/;
+const NO_EMPLOYEES_PATTERN = /без (?:найман\S* )?працівник/;
+/** «За себе» alone, or a rate that only the proprietor's own levy has. */
+const OWN_TAX_PATTERN = /за себ[ея](?! (?:та|[іий]) )|(?<![\d.,])10? ?%/;
+/** Payroll taxes are monthly. */
+const QUARTER_PATTERN = createPhrasePattern(['кв|кварт*']);
 
 const NO_CONTEXT: PayerContext = { savedAccounts: [], hasEmployees: false };
 
@@ -79,15 +84,17 @@ function listNamedTaxes(text: string): TaxKind[] {
   return TAX_NAME_PATTERNS.filter(({ pattern }) => pattern.test(paymentText)).map(({ kind }) => kind);
 }
 
-function hasPayrollWording(text: string, hasEmployees: boolean): boolean {
-  const paymentText = text.replace(OWN_TAX_REMARK_PATTERN, '');
-  if (PAYROLL_PATTERN.test(paymentText)) return true;
-  if (!hasEmployees || listNamedTaxes(text).includes('singleTax')) return false;
-  return EMPLOYER_PAYROLL_PATTERN.test(paymentText) || PAYROLL_RATE_PATTERN.test(paymentText);
+function hasOwnTaxWording(text: string): boolean {
+  return OWN_TAX_PATTERN.test(text) || NO_EMPLOYEES_PATTERN.test(text) || listNamedTaxes(text).includes('singleTax');
 }
 
 function getKindByWording(text: string, hasEmployees: boolean): TaxPaymentKind | undefined {
-  if (hasPayrollWording(text, hasEmployees)) return 'payroll';
+  const paymentText = text.replace(MINIMUM_WAGE_BASE_PATTERN, '').replace(NO_EMPLOYEES_PATTERN, '');
+  if (PAYROLL_PATTERN.test(paymentText)) return 'payroll';
+  if (hasEmployees && !hasOwnTaxWording(text)) {
+    if (EMPLOYER_PAYROLL_PATTERN.test(paymentText) || PAYROLL_RATE_PATTERN.test(text)) return 'payroll';
+    if (MINIMUM_WAGE_BASE_PATTERN.test(text) && !QUARTER_PATTERN.test(text)) return 'unknown';
+  }
   const kinds = listNamedTaxes(text);
   if (kinds.length > 0) return kinds.length === 1 ? kinds[0] : 'unknown';
   return OTHER_PAYMENT_PATTERN.test(text) ? 'other' : undefined;

@@ -87,7 +87,18 @@ describe('a payment with no account or budget code', () => {
     ['payroll', 'ЄСВ роботодавця'],
     ['payroll', 'ЕСВ за сотрудников'],
     ['payroll', 'ЄСВ, доплата до мінімальної зарплати'],
+    ['payroll', 'ВЗ 5% від мінімальної зарплати за жовтень'],
+    ['payroll', 'ЄСВ 8,41% від мін. зарплати'],
+    ['unknown', 'ЄСВ 22% від мінімальної зарплати за вересень'],
     ['esv', 'ЄСВ 22% від мінімальної заробітної плати за 3 квартал'],
+    ['esv', 'ЄСВ за себе 22% від мінімальної зарплати за вересень'],
+    ['esv', 'ЄСВ ФОП-роботодавця за себе'],
+    ['esv', 'ЄСВ за 3 квартал з платіжної картки'],
+    ['military', 'Військовий збір з платників єдиного податку за жовтень'],
+    ['military', 'ВЗ з платника ЄП 2 групи'],
+    ['military', 'Військовий збір 1% з авансу'],
+    ['military', 'ВЗ 10% з авансу за жовтень'],
+    ['military', 'Аванс ВЗ за жовтень'],
     ['esv', 'ЄСВ за себе, без найманих працівників'],
     ['military', 'Військовий збір 10% мін. зарплати за жовтень'],
     ['military', 'Авансовий внесок з військового збору'],
@@ -98,7 +109,10 @@ describe('a payment with no account or budget code', () => {
     expect(getKind(description, true)).toBe(expected);
   });
 
-  it('is the own levy on a client’s advance for a proprietor without employees', () => {
-    expect(getKind('Військовий збір з авансу', false)).toBe('military');
+  it.each([
+    ['military', 'Військовий збір з авансу'],
+    ['esv', 'ЄСВ 22% від мінімальної зарплати за вересень'],
+  ])('is the own %s of a proprietor without employees with purpose "%s"', (expected, description) => {
+    expect(getKind(description, false)).toBe(expected);
   });
 });
