@@ -20,7 +20,7 @@ export interface FiledTotals {
 
 export interface FiledQuarter extends FiledTotals {
   /** What the declaration subtracted in rows 13 and 24, where known. Correcting an earlier one does not change it. */
-  quotedTotals?: FiledTotals;
+  quotedTotals?: Omit<FiledTotals, 'quarter'>;
 }
 
 export interface TaxInput {

@@ -1,7 +1,7 @@
 import { selectExternalTotals } from '@/db/externalTotals';
 import { getYear } from '@/domain/dates';
 import { includesMissingIncome } from '@/domain/filings/includesMissingIncome';
-import type { TotalsOrigin } from '@/domain/filings/types';
+import type { TaxTotals, TotalsOrigin } from '@/domain/filings/types';
 import { QUARTER_NUMBERS, type Quarter } from '@/domain/periods';
 import { RULE_YEARS, type RuleYear } from '@/domain/tax/ruleYears';
 import type { FiledQuarter } from '@/domain/tax/types';
@@ -24,6 +24,9 @@ interface SourcedTotals extends FiledQuarter {
 
 type KnownTotals = SourcedTotals & { isIncomeMissing: boolean };
 
+/** Rows 13 and 24 of the year's first declaration with a tax on income. */
+const ZERO_TOTALS: TaxTotals = { singleTaxMinor: 0, militaryMinor: 0 };
+
 /**
  * In order of precedence. Typed figures and the cabinet's copy come first, since a declaration can be replaced outside
  * the app; then the quarter's own accepted declaration; then the previous-period rows of the next one.
@@ -40,7 +43,7 @@ function listCandidates(dependencies: CoreDependencies, profileId: string): Sour
   return [
     ...selectExternalTotals(dependencies.database, profileId).map((totals) => ({ ...totals, isExternal: true })),
     ...declarations.flatMap<SourcedTotals>(({ current, previous, source }) =>
-      current ? { ...current, ...source, origin: 'filing', quotedTotals: previous } : [],
+      current ? { ...current, ...source, origin: 'filing', quotedTotals: previous ?? ZERO_TOTALS } : [],
     ),
     ...declarations.flatMap<SourcedTotals>(({ previous, source }) =>
       previous ? { ...previous, ...source, origin: 'nextFiling' } : [],

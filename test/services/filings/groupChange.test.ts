@@ -1,7 +1,11 @@
 import { saveTaxRegime } from '@/services/profiles/taxRegimes';
 import { getCalculatedObligations } from '@/services/tax/taxInputs';
+import { addLateQ2Income, confirmFirstChange, listRemainders } from '../../support/corrections';
 import { createFilingEnvironment, fileReturn, generateDraft, Q2_DECLARATION_ID } from '../../support/filings';
-import { buildRow, importRows } from '../../support/statements';
+import { payObligations } from '../../support/taxPayments';
+
+/** Takes the half-year 10,000 over the limit of group 2. */
+const LATE_INCOME_MINOR = 7_121_598_00;
 
 let environment;
 
@@ -35,9 +39,29 @@ it('taxes only the income of group 3 after the move', async () => {
 
 it('charges an excess over the limit that is found after filing to its own quarter', async () => {
   await fileReturn(environment, Q2_DECLARATION_ID);
-  await importRows(environment, [buildRow({ date: '2026-06-01', amountMinor: 7_121_598_00 })]);
+  await addLateQ2Income(environment, LATE_INCOME_MINOR);
 
   expect(getCalculatedObligations(environment.dependencies, environment.profile.id)).toContainEqual(
     expect.objectContaining({ id: 'singleTax:2026-04-01:2026-06-30', amountMinor: 1_500_00 }),
   );
+});
+
+describe('an excess in Q2 that is found after the first declaration of group 3 was filed and paid', () => {
+  beforeEach(async () => {
+    await fileReturn(environment, Q2_DECLARATION_ID);
+    await fileReturn(environment);
+    await payObligations(environment, ({ kind }) => kind === 'singleTax');
+    await addLateQ2Income(environment, LATE_INCOME_MINOR);
+  });
+
+  it('is not settled by the payment for Q3', () => {
+    expect(listRemainders(environment).slice(0, 2)).toEqual([1_500_00, 0]);
+  });
+
+  it('is owed once when both declarations are corrected', () => {
+    confirmFirstChange(environment);
+    confirmFirstChange(environment);
+
+    expect(listRemainders(environment)).toEqual([1_500_00, 0, 0]);
+  });
 });

@@ -1,9 +1,15 @@
 import { updateFiling } from '@/db/filings';
 import { reconcileDraft } from '@/services/filings/cabinetCopies';
 import { getReturnBlocker } from '@/services/filings/drafts';
-import { listIncomeChanges, recordCorrection } from '@/services/filings/incomeChanges';
 import { getFiling } from '@/services/filings/returns';
 import { listImports, undoImport } from '@/services/imports/importHistory';
+import {
+  addLateQ2Income,
+  confirmFirstChange,
+  listChanges,
+  listRemainders,
+  payIncomeTaxes,
+} from '../../support/corrections';
 import {
   createFilingEnvironment,
   fileReturn,
@@ -14,26 +20,9 @@ import {
   Q4_DECLARATION_ID,
   submitDraft,
 } from '../../support/filings';
-import { readObligation } from '../../support/payments';
 import { buildRow, importRows } from '../../support/statements';
-import { payObligations } from '../../support/taxPayments';
 
 const ANNUAL_DECLARATION_ID = 'declaration:2026-01-01:2026-12-31';
-
-const addLateQ2Income = (environment, amountMinor = 10_000_00) =>
-  importRows(environment, [buildRow({ date: '2026-06-01', amountMinor })]);
-const listChanges = ({ dependencies, profile }) => listIncomeChanges(dependencies, profile.id);
-
-const confirmFirstChange = (environment) => recordCorrection(environment.dependencies, listChanges(environment)[0]);
-
-const TAX_PERIODS = ['2026-04-01:2026-06-30', '2026-07-01:2026-09-30', '2026-10-01:2026-12-31'];
-
-/** What is left to pay for Q2, Q3 and Q4. */
-const listRemainders = (environment, kind = 'singleTax') =>
-  TAX_PERIODS.map((period) => readObligation(environment, `${kind}:${period}`).remainingMinor);
-
-const payIncomeTaxes = (environment) =>
-  payObligations(environment, ({ calcTrace }) => calcTrace.formula === 'cumulative');
 
 async function createFiledEnvironment() {
   const environment = await createFilingEnvironment();
