@@ -4,9 +4,9 @@ import type { Database } from './database';
 import { externalTotals } from './schema/externalTotals';
 
 export function selectExternalTotals(database: Database, profileId: string) {
-  const { year, quarter, origin, singleTaxMinor, militaryMinor } = externalTotals;
+  const { year, quarter, origin, singleTaxMinor, militaryMinor, quotedTotals, originalTotals } = externalTotals;
   return database
-    .select({ year, quarter, origin, singleTaxMinor, militaryMinor })
+    .select({ year, quarter, origin, singleTaxMinor, militaryMinor, quotedTotals, originalTotals })
     .from(externalTotals)
     .where(eq(externalTotals.profileId, profileId))
     .all();

@@ -11,6 +11,8 @@ DROP INDEX `transactions_import`;--> statement-breakpoint
 CREATE UNIQUE INDEX `transactions_external_id` ON `transactions` (`source_id`,`external_id`) WHERE external_id NOT GLOB 'file:*';--> statement-breakpoint
 CREATE INDEX `transactions_import` ON `transactions` (`import_id`) WHERE import_id IS NOT NULL;--> statement-breakpoint
 ALTER TABLE `transactions` DROP COLUMN `search_text`;--> statement-breakpoint
+ALTER TABLE `external_totals` ADD `quoted_totals` text;--> statement-breakpoint
+ALTER TABLE `external_totals` ADD `original_totals` text;--> statement-breakpoint
 INSERT INTO `daily_incomes`
 SELECT profile_id, date, coalesce(sum(taxable_minor), 0) FROM `transactions` GROUP BY profile_id, date;--> statement-breakpoint
 CREATE TRIGGER `daily_incomes_on_update` AFTER UPDATE OF date, taxable_minor ON `transactions` BEGIN

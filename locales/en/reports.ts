@@ -149,7 +149,8 @@ export const reports = {
       summary: 'The declaration for {{period}} quotes amounts of the previous one that have since changed.',
       message:
         'The amounts of the previous declaration have changed, but rows 13 and 24 of this one still have the old ones. Correct it in the tax cabinet, or the difference may count twice.',
-      confirmMessage: 'Lichba will take rows 13 and 24 as corrected and recalculate the tax for this period.',
+      confirmMessage:
+        'Lichba will take {{current}} as the filed income and rows 13 and 24 as corrected, and recalculate the tax for this period.',
     },
     laterDeclaration: 'Also correct the later declarations filed for that year, or the difference may count twice.',
     action: 'I have filed the correction',

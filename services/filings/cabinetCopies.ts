@@ -3,7 +3,7 @@ import type { FiledDocument } from '@/domain/cabinet/types';
 import { sortBy } from '@/domain/collections';
 import { getMonth, getYear } from '@/domain/dates';
 import { AppError } from '@/domain/errors';
-import { readTaxTotals } from '@/domain/filings/declaredTotals';
+import { readQuotedTotals, readTaxTotals } from '@/domain/filings/declaredTotals';
 import { getMainFormCode } from '@/domain/filings/formCodes';
 import { parseReturnForm, type ParsedForm } from '@/domain/filings/parseReturnForm';
 import type { Filing, FilingKey } from '@/domain/filings/types';
@@ -93,7 +93,8 @@ async function refreshPreviousTotals(dependencies: AppDependencies, signer: Sign
   // Typed figures may include a correction that the cabinet's copy of the original lacks.
   if (getDeclarationInputs(dependencies, filing).previousOrigin === 'manual') return;
 
-  const totals = { ...previousQuarter, ...readTaxTotals(copy.form.fields) };
+  const { fields } = copy.form;
+  const totals = { ...previousQuarter, ...readTaxTotals(fields), quotedTotals: readQuotedTotals(fields) };
   writeData(dependencies, (database) =>
     upsertExternalTotals(database, { ...totals, profileId: filing.profileId, origin: 'cabinet' }),
   );

@@ -1,10 +1,12 @@
 import { selectExternalTotals } from '@/db/externalTotals';
 import { getYear } from '@/domain/dates';
+import { matchesCalculation, ZERO_TOTALS } from '@/domain/filings/declaredTotals';
 import { includesMissingIncome } from '@/domain/filings/includesMissingIncome';
 import type { TaxTotals, TotalsOrigin } from '@/domain/filings/types';
-import { QUARTER_NUMBERS, type Quarter } from '@/domain/periods';
+import { getQuarterRange, QUARTER_NUMBERS, type Quarter } from '@/domain/periods';
 import { RULE_YEARS, type RuleYear } from '@/domain/tax/ruleYears';
-import type { FiledQuarter } from '@/domain/tax/types';
+import type { FiledQuarter, TaxInput } from '@/domain/tax/types';
+import { calculateYearToDateTotals } from '@/domain/tax/yearToDateTotals';
 import { cacheUntilDataChanges } from '../cacheUntilDataChanges';
 import type { CoreDependencies } from '../dependencies';
 import {
@@ -20,12 +22,11 @@ interface SourcedTotals extends FiledQuarter {
   origin: TotalsOrigin;
   /** False when this app generated the declaration from its own statements. */
   isExternal: boolean;
+  /** Rows 12 and 23 before the first recorded correction. */
+  originalTotals?: TaxTotals;
 }
 
 type KnownTotals = SourcedTotals & { isIncomeMissing: boolean };
-
-/** Rows 13 and 24 of the year's first declaration with a tax on income. */
-const ZERO_TOTALS: TaxTotals = { singleTaxMinor: 0, militaryMinor: 0 };
 
 /**
  * In order of precedence. Typed figures and the cabinet's copy come first, since a declaration can be replaced outside
@@ -41,7 +42,12 @@ function listCandidates(dependencies: CoreDependencies, profileId: string): Sour
   }));
 
   return [
-    ...selectExternalTotals(dependencies.database, profileId).map((totals) => ({ ...totals, isExternal: true })),
+    ...selectExternalTotals(dependencies.database, profileId).map((totals) => ({
+      ...totals,
+      quotedTotals: totals.quotedTotals ?? undefined,
+      originalTotals: totals.originalTotals ?? undefined,
+      isExternal: true,
+    })),
     ...declarations.flatMap<SourcedTotals>(({ current, previous, source }) =>
       current ? { ...current, ...source, origin: 'filing', quotedTotals: previous ?? ZERO_TOTALS } : [],
     ),
@@ -53,6 +59,22 @@ function listCandidates(dependencies: CoreDependencies, profileId: string): Sour
 
 const getCandidates = cacheUntilDataChanges(listCandidates);
 
+/**
+ * Rows 13 and 24 of a declaration that another program filed. They matter only after `previous` was typed or corrected:
+ * figures of another origin can lack a correction that those rows include.
+ */
+function getExternalQuotedTotals(
+  totals: FiledQuarter,
+  previous: KnownTotals | undefined,
+  input: TaxInput,
+): TaxTotals | undefined {
+  if (previous?.origin !== 'manual' || previous.isIncomeMissing) return undefined;
+  if (totals.quotedTotals) return totals.quotedTotals;
+  const { endDate } = getQuarterRange({ year: input.ruleYear.year, quarter: totals.quarter });
+  const includesCorrection = matchesCalculation(totals, calculateYearToDateTotals(input, endDate));
+  return includesCorrection ? undefined : previous.originalTotals;
+}
+
 function listKnownTotals(dependencies: CoreDependencies, profileId: string, ruleYear: RuleYear): KnownTotals[] {
   const candidates = getCandidates(dependencies, profileId).filter(({ year }) => year === ruleYear.year);
   const { regDate, hasEmployees, taxRegimes } = getProfile(dependencies, profileId);
@@ -60,20 +82,22 @@ function listKnownTotals(dependencies: CoreDependencies, profileId: string, rule
   const dailyIncomes = getDailyIncomes(dependencies, profileId);
   const input = { regDate, hasEmployees, taxRegimes, ruleYear, dailyIncomes };
 
-  return QUARTER_NUMBERS.flatMap((quarter) => {
+  const knownTotals: KnownTotals[] = [];
+  for (const quarter of QUARTER_NUMBERS) {
     const quarterCandidates = candidates.filter((candidate) => candidate.quarter === quarter);
     const totals = quarterCandidates.at(0);
-    if (!totals) return [];
+    if (!totals) continue;
     const ownTotals = quarterCandidates.find(
       ({ isExternal, singleTaxMinor }) => !isExternal && singleTaxMinor === totals.singleTaxMinor,
     );
-    return {
+    const previous = knownTotals.find((known) => known.quarter === quarter - 1);
+    knownTotals.push({
       ...totals,
-      // Only an own declaration's correction can be recorded, so another program's rows 13 and 24 could stay outdated.
-      quotedTotals: ownTotals?.quotedTotals,
+      quotedTotals: ownTotals?.quotedTotals ?? getExternalQuotedTotals(totals, previous, input),
       isIncomeMissing: !ownTotals && includesMissingIncome(totals, input, coverage),
-    };
-  });
+    });
+  }
+  return knownTotals;
 }
 
 const getKnownTotalsByYear = cacheUntilDataChanges(
@@ -88,6 +112,16 @@ const getKnownTotalsByYear = cacheUntilDataChanges(
 export function getFiledTotals(dependencies: CoreDependencies, profileId: string, year: number): FiledQuarter[] {
   const knownTotals = getKnownTotalsByYear(dependencies, profileId).get(year) ?? [];
   return knownTotals.filter(({ isIncomeMissing }) => !isIncomeMissing);
+}
+
+/** The filed figures that are known for the quarter, applied or not. */
+export function findKnownTotals(
+  dependencies: CoreDependencies,
+  profileId: string,
+  { year, quarter }: Quarter,
+): KnownTotals | undefined {
+  const knownTotals = getKnownTotalsByYear(dependencies, profileId).get(year);
+  return knownTotals?.find((totals) => totals.quarter === quarter);
 }
 
 /** The latest filed figures that are known for an earlier quarter of the same year, applied or not. */

@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { selectReclassifications } from '@/db/reclassifications';
 import { createNodeEnvironment, openMemoryDatabase } from '@/dev/node/environment';
 import { sumBy } from '@/domain/collections';
+import { findKnownTotals } from '@/services/filings/getFiledTotals';
 import { getObligations } from '@/services/payments/getObligations';
 import { getActiveProfile } from '@/services/profiles/profiles';
 import { getShiftReport, listShifts } from '@/services/register/queries';
@@ -12,8 +13,10 @@ import { readFixture } from '../support/environment';
 
 const selectSchema = ({ database }) => database.values(sql`SELECT sql FROM sqlite_master ORDER BY name`);
 
-async function openFixture(formatVersion) {
+/** `statement` runs before the migrations. */
+async function openFixture(formatVersion, statement?) {
   const database = await openMemoryDatabase(gunzipSync(readFixture(`databases/format-${formatVersion}.db.gz`)));
+  if (statement) database.run(statement);
   const { dependencies } = await createNodeEnvironment({ database });
   return { dependencies, profileId: getActiveProfile(dependencies).id };
 }
@@ -22,6 +25,17 @@ it('queues the rows of format 1 for the current classification rules', async () 
   const { dependencies, profileId } = await openFixture(1);
 
   expect(selectReclassifications(dependencies.database)).toMatchObject([{ profileId, counterpartyKey: null }]);
+});
+
+it('keeps the typed totals of format 1', async () => {
+  const statement = sql`INSERT INTO external_totals SELECT id, 2026, 2, 'manual', 500000, 100000 FROM profiles`;
+  const { dependencies, profileId } = await openFixture(1, statement);
+
+  expect(findKnownTotals(dependencies, profileId, { year: 2026, quarter: 2 })).toMatchObject({
+    origin: 'manual',
+    singleTaxMinor: 5_000_00,
+    militaryMinor: 1_000_00,
+  });
 });
 
 describe.each([1, 2])('a database of format %i', (formatVersion) => {

@@ -1,9 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { DEMO_EMPLOYEES } from '@/dev/reports/demoData';
+import { saveManualTotals } from '@/services/filings/declarationInputs';
+import { markObligation } from '@/services/payments/corrections';
 import { saveEmployee } from '@/services/payroll/employees';
 import { savePayroll } from '@/services/payroll/payrolls';
+import { addLateQ2Income, confirmFirstChange } from '../support/corrections';
 import { createTestEnvironment } from '../support/environment';
-import { createFilingEnvironment, fileReturn, Q3_DECLARATION_ID } from '../support/filings';
+import { createFilingEnvironment, fileReturn, Q2_DECLARATION_ID, Q3_DECLARATION_ID } from '../support/filings';
 import { getHero } from '../support/home';
 import { pressControl, renderApp } from '../support/screens';
 import { buildRow, importRows } from '../support/statements';
@@ -25,6 +28,24 @@ it('leads from Home to a declaration whose income changed, until its correction 
   await renderApp(environment);
 
   await pressControl(/дохід змінився на \+10\s000,00/);
+  await pressControl(/Уже подали уточнення/);
+  await pressControl('Кабінет прийняв');
+
+  expect(screen.queryByText('Потрібна уточнююча декларація')).toBeNull();
+});
+
+it('leads from Home to another program’s declaration that quotes a corrected one', async () => {
+  const environment = await createFilingEnvironment();
+  const { dependencies, profile } = environment;
+  const totals = { singleTaxMinor: 15_000_00, militaryMinor: 3_000_00 };
+  await fileReturn(environment, Q2_DECLARATION_ID);
+  markObligation(dependencies, profile.id, Q3_DECLARATION_ID, '2026-10-12');
+  saveManualTotals(dependencies, profile.id, { year: 2026, quarter: 3 }, totals);
+  await addLateQ2Income(environment);
+  confirmFirstChange(environment);
+  await renderApp(environment);
+
+  await pressControl(/залишилися старі суми/);
   await pressControl(/Уже подали уточнення/);
   await pressControl('Кабінет прийняв');
 

@@ -1,3 +1,4 @@
+import { saveManualTotals } from '@/services/filings/declarationInputs';
 import { saveTaxRegime } from '@/services/profiles/taxRegimes';
 import { getCalculatedObligations } from '@/services/tax/taxInputs';
 import { addLateQ2Income, confirmFirstChange, listRemainders } from '../../support/corrections';
@@ -64,4 +65,15 @@ describe('an excess in Q2 that is found after the first declaration of group 3 w
 
     expect(listRemainders(environment)).toEqual([1_500_00, 0, 0]);
   });
+});
+
+it('leaves a corrected excess in Q2 unpaid after another program filed Q3', async () => {
+  const totals = { singleTaxMinor: 10_000_00, militaryMinor: 2_000_00 };
+  await fileReturn(environment, Q2_DECLARATION_ID);
+  saveManualTotals(environment.dependencies, environment.profile.id, { year: 2026, quarter: 3 }, totals);
+  await payObligations(environment, ({ kind }) => kind === 'singleTax');
+  await addLateQ2Income(environment, LATE_INCOME_MINOR);
+  confirmFirstChange(environment);
+
+  expect(listRemainders(environment).slice(0, 2)).toEqual([1_500_00, 0]);
 });
