@@ -1,4 +1,4 @@
-import { sortBy } from '../collections';
+import { groupBy, sortBy, sumBy } from '../collections';
 import { findUncoveredRanges, intersectRanges } from '../dateRanges';
 import { countDaysBetween, getEarlierDate, shiftDays, shiftMonths, type DateRange, type IsoDate } from '../dates';
 import { isAnnualPeriod } from '../filings/formCodes';
@@ -90,6 +90,17 @@ function allocatePayment(payment: TaxTransfer, balances: readonly PayrollBalance
   }
 }
 
+/** A tax can be paid with one transfer for each employee, and only their sum compares with a month's remainder. */
+function mergeSameDayPayments(payments: readonly TaxTransfer[]): TaxTransfer[] {
+  const groups = groupBy(payments, (payment) =>
+    JSON.stringify([payment.date, getPayrollTaxKind(payment), payment.period, payment.isDebtPayment]),
+  );
+  return [...groups.values()].map((group) => ({
+    ...group[0],
+    amountMinor: sumBy(group, (payment) => payment.amountMinor),
+  }));
+}
+
 function settleTax({ tax, paidMinor }: PayrollBalance): PayrollTax {
   const remainingMinor = tax.remainingMinor - paidMinor;
   return { ...tax, paidMinor, remainingMinor: paidMinor > 0 && remainingMinor <= TOLERANCE_MINOR ? 0 : remainingMinor };
@@ -108,7 +119,9 @@ export function settlePayrolls<Payroll extends EnteredPayroll>(
   const hasWages = (index: number) => Boolean(payrolls.at(index)?.wages.length);
   // Of consecutive months with no entered wages only the last takes payments, so that it receives its final one.
   const balances = balancesByMonth.filter((_, index) => hasWages(index) || hasWages(index + 1)).flat();
-  const payrollPayments = payments.filter(({ kind, linkedObligationId }) => kind === 'payroll' && !linkedObligationId);
+  const payrollPayments = mergeSameDayPayments(
+    payments.filter(({ kind, linkedObligationId }) => kind === 'payroll' && !linkedObligationId),
+  );
 
   for (const payment of sortBy(payrollPayments, (transfer) => Number(!hasOneNamedMonth(transfer)))) {
     allocatePayment(payment, balances);

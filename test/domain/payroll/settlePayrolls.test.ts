@@ -141,6 +141,24 @@ describe('with wages paid out on the 5th of the next month', () => {
     expect(listRemainders(buildPayments(amountsByDate), options)).toEqual([0, 3_600_00]);
   });
 
+  it.each([
+    ['is marked as paid', MARKED],
+    ['has no statement', UNCOVERED],
+  ])('adds up one day’s late transfers for a September that %s', (_name, options) => {
+    const payments = [buildPayment('2026-10-19', 2_000_00, 'ПДФО'), buildPayment('2026-10-19', 1_600_00, 'ПДФО')];
+
+    expect(listRemainders(payments, options)).toEqual([0, 3_600_00]);
+  });
+
+  it('keeps one day’s transfers for different months apart', () => {
+    const payments = [
+      buildPayment('2026-10-19', 2_000_00, 'ПДФО за вересень'),
+      buildPayment('2026-10-19', 1_500_00, 'ПДФО за жовтень'),
+    ];
+
+    expect(listRemainders(payments, COVERED)).toEqual([1_600_00, 2_100_00]);
+  });
+
   it('gives October the tax on its advance when no earlier month is entered', () => {
     const payrolls = [
       buildPayroll(8, { isComplete: false }),
