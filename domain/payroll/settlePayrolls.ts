@@ -60,6 +60,11 @@ const hasOneNamedMonth = ({ period }: TaxTransfer) =>
 /** From the strongest evidence to the weakest. Each chooses among the months that `canSettleTax` allows. */
 const MATCH_RULES: MatchRule[] = [isNearWagePayment, isInPaymentWindow, hasNamedMonths];
 
+/** False for a payment that the user linked to an own obligation. */
+export function isPayrollPayment({ kind, linkedObligationId }: TaxTransfer): boolean {
+  return kind === 'payroll' && !linkedObligationId;
+}
+
 function canSettleTax({ date, period, isDebtPayment }: TaxTransfer, tax: PayrollTax): boolean {
   if (period && !intersectRanges(period, tax.period)) return false;
   return isDebtPayment ? date > tax.dueDate : date >= tax.period.startDate;
@@ -108,7 +113,7 @@ function settleTax({ tax, paidMinor }: PayrollBalance): PayrollTax {
 
 /**
  * Applies statement `payments` to the taxes of `payrolls`; both are in date order. Payments that name their month go
- * first, and one that the user linked to an own obligation is skipped. `coverage` holds the dates with a statement.
+ * first. `coverage` holds the dates with a statement.
  */
 export function settlePayrolls<Payroll extends EnteredPayroll>(
   payrolls: readonly Payroll[],
@@ -119,9 +124,7 @@ export function settlePayrolls<Payroll extends EnteredPayroll>(
   const hasWages = (index: number) => Boolean(payrolls.at(index)?.wages.length);
   // Of consecutive months with no entered wages only the last takes payments, so that it receives its final one.
   const balances = balancesByMonth.filter((_, index) => hasWages(index) || hasWages(index + 1)).flat();
-  const payrollPayments = mergeSameDayPayments(
-    payments.filter(({ kind, linkedObligationId }) => kind === 'payroll' && !linkedObligationId),
-  );
+  const payrollPayments = mergeSameDayPayments(payments.filter(isPayrollPayment));
 
   for (const payment of sortBy(payrollPayments, (transfer) => Number(!hasOneNamedMonth(transfer)))) {
     allocatePayment(payment, balances);

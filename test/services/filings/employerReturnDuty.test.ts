@@ -8,7 +8,7 @@ import { listReminderItems } from '@/services/reminders/listReminderItems';
 import { createTestEnvironment } from '../../support/environment';
 import { findReturn, Q3_DECLARATION_ID, Q3_EMPLOYER_RETURN_ID } from '../../support/filings';
 import { ESV_Q3, readObligation } from '../../support/payments';
-import { saveWages } from '../../support/payroll';
+import { importSeptemberTaxes, saveWages } from '../../support/payroll';
 import { buildRow, importRows } from '../../support/statements';
 
 const Q4_EMPLOYER_RETURN_ID = 'employerReturn:2026-10-01:2026-12-31';
@@ -60,12 +60,28 @@ describe('a return that is marked as not required', () => {
   it.each([
     ['a wage is entered', () => saveWages(environment, '2026-08-01', [5_000_00])],
     ['an employee is added', () => addEmployee(DEMO_EMPLOYEES[1])],
+    ['a statement shows a tax on its wages', () => importSeptemberTaxes(environment, { ПДФО: 3_600_00 })],
     ['the mark is removed', () => unmarkObligation(dependencies, profileId, Q3_EMPLOYER_RETURN_ID)],
-  ])('is due again when %s', (_name, applyChange) => {
-    applyChange();
+  ])('is due again when %s', async (_name, applyChange) => {
+    await applyChange();
 
     expect(getQ3Return().obligation.status).toBe('due');
   });
+
+  it.each(['ПДФО за червень 2026', 'ПДФО за 2026 р.', 'ПДФО'])(
+    'keeps the mark after "%s" is paid in July',
+    async (description) => {
+      const row = buildRow({
+        date: '2026-07-06',
+        amountMinor: -3_600_00,
+        counterparty: 'Казначейство України',
+        description,
+      });
+      await importRows(environment, [row]);
+
+      expect(getQ3Return().obligation.status).toBe('paid');
+    },
+  );
 
   it('leaves its months unreported', () => {
     expect(isMonthReported(dependencies, profileId, '2026-08-01')).toBe(false);
