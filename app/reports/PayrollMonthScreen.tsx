@@ -29,7 +29,8 @@ import { useDataQuery } from '@/hooks/useDataQuery';
 import { useDateFormats } from '@/hooks/useDateFormats';
 import { useDependencies } from '@/hooks/useDependencies';
 import { isMonthReported } from '@/services/filings/returns';
-import { getPayroll, previewPayroll, savePayroll, type Payroll } from '@/services/payroll/payrolls';
+import { previewPayroll, savePayroll } from '@/services/payroll/editPayroll';
+import { getPayroll, type Payroll } from '@/services/payroll/payrolls';
 import { capitalizeText, formatAmountInput, formatMoney, formatNumericDate } from '@/utils/format';
 import type { ScreenProps } from '../navigation/screenRegistry';
 

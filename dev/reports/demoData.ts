@@ -4,7 +4,8 @@ import type { EmployeeDetails } from '@/domain/payroll/types';
 import type { AppDependencies } from '@/services/dependencies';
 import { getToday } from '@/services/getToday';
 import { saveEmployee } from '@/services/payroll/employees';
-import { listPayrolls, savePayroll } from '@/services/payroll/payrolls';
+import { savePayroll } from '@/services/payroll/editPayroll';
+import { listPayrolls } from '@/services/payroll/payrolls';
 
 export const FREELANCER_FILING_DETAILS: FilingDetails = {
   taxOfficeCode: '2650',

@@ -1,21 +1,18 @@
-import type { Database } from '@/db/database';
-import { selectPayrollMonths, upsertPayrollMonth } from '@/db/payrollMonths';
-import { selectWages, upsertWage } from '@/db/wages';
+import { selectPayrollMonths } from '@/db/payrollMonths';
+import { selectWages } from '@/db/wages';
 import { sortBy } from '@/domain/collections';
 import { isDateInRange, type DateRange, type IsoDate } from '@/domain/dates';
 import { calculatePayroll, listUnpaidTaxes } from '@/domain/payroll/calculatePayroll';
-import { areSameTerms, isEmployedIn } from '@/domain/payroll/employment';
-import type { PayrollValues } from '@/domain/payroll/forms';
+import { isEmployedIn } from '@/domain/payroll/employment';
 import { settlePayrolls } from '@/domain/payroll/settlePayrolls';
 import type { CalculatedPayroll, Employee, PayrollTax } from '@/domain/payroll/types';
 import { listMonthRanges } from '@/domain/periods';
 import { RULE_YEARS, type RuleYear } from '@/domain/tax/ruleYears';
 import { cacheUntilDataChanges } from '../cacheUntilDataChanges';
-import type { AppDependencies, CoreDependencies } from '../dependencies';
+import type { CoreDependencies } from '../dependencies';
 import { getPaymentCoverage } from '../payments/getPaymentCoverage';
 import { getTaxTransfers } from '../payments/getTaxTransfers';
 import { getEmployees } from '../profiles/profileFacts';
-import { writeProfileData } from '../profiles/writeProfileData';
 
 export interface Payroll extends CalculatedPayroll {
   ruleYear: RuleYear;
@@ -66,21 +63,6 @@ export function listDuePayrollTaxes(dependencies: CoreDependencies, profileId: s
   return sortBy(listPayrolls(dependencies, profileId).flatMap(listUnpaidTaxes), (tax) => tax.dueDate);
 }
 
-function applyPayrollValues(payroll: Payroll, values: PayrollValues): Payroll {
-  const isMarkRemoved = payroll.areTaxesPaid && !values.areTaxesPaid;
-  const wages = payroll.employees.flatMap((employee) => {
-    const entry = values.wages.find(({ employeeId }) => employeeId === employee.id);
-    const savedWage = payroll.wages.find((wage) => wage.employee.id === employee.id);
-    const terms = savedWage && !isMarkRemoved ? savedWage.terms : employee.terms;
-    return entry ? { employee, grossMinor: entry.grossMinor, terms } : [];
-  });
-  return {
-    ...payroll,
-    ...calculatePayroll({ ...values, period: payroll.period, wages }, payroll.ruleYear),
-    isComplete: wages.length === payroll.employees.length,
-  };
-}
-
 function getMonthPayroll(payrolls: Payroll[], monthStart: IsoDate): Payroll {
   const payroll = payrolls.find(({ period }) => period.startDate === monthStart);
   if (!payroll) throw new Error(`getMonthPayroll: nobody is employed in the month with monthStart=${monthStart}`);
@@ -91,35 +73,15 @@ export function getPayroll(dependencies: CoreDependencies, profileId: string, mo
   return getMonthPayroll(listPayrolls(dependencies, profileId), monthStart);
 }
 
-/** The month as it would be with `values` saved. */
-export function previewPayroll(
+/** Applies statement payments to `changedPayroll` as if it replaced the stored month. */
+export function settleChangedPayroll(
   dependencies: CoreDependencies,
   profileId: string,
-  monthStart: IsoDate,
-  values: PayrollValues,
+  changedPayroll: Payroll,
 ): Payroll {
+  const monthStart = changedPayroll.period.startDate;
   const payrolls = listUnsettledPayrolls(dependencies, profileId).map((payroll) =>
-    payroll.period.startDate === monthStart ? applyPayrollValues(payroll, values) : payroll,
+    payroll.period.startDate === monthStart ? changedPayroll : payroll,
   );
   return getMonthPayroll(applyPayments(dependencies, profileId, payrolls), monthStart);
-}
-
-export function storePayroll(database: Database, profileId: string, payroll: Payroll): void {
-  const { period, paymentDate, areTaxesPaid, wages } = payroll;
-  const monthKey = { profileId, monthStart: period.startDate };
-  upsertPayrollMonth(database, { ...monthKey, paymentDate, areTaxesPaid });
-  for (const { employee, grossMinor, terms } of wages) {
-    const keepsTerms = areTaxesPaid || !areSameTerms(terms, employee.terms);
-    upsertWage(database, { ...monthKey, employeeId: employee.id, grossMinor, terms: keepsTerms ? terms : null });
-  }
-}
-
-export function savePayroll(
-  dependencies: AppDependencies,
-  profileId: string,
-  monthStart: IsoDate,
-  values: PayrollValues,
-): void {
-  const payroll = applyPayrollValues(getPayroll(dependencies, profileId, monthStart), values);
-  writeProfileData(dependencies, profileId, (database) => storePayroll(database, profileId, payroll));
 }

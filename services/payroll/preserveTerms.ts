@@ -4,7 +4,8 @@ import { areSameTerms } from '@/domain/payroll/employment';
 import type { Employee } from '@/domain/payroll/types';
 import type { CoreDependencies } from '../dependencies';
 import { isMonthReported } from '../filings/returns';
-import { listPayrolls, storePayroll } from './payrolls';
+import { storePayroll } from './editPayroll';
+import { listPayrolls } from './payrolls';
 
 /** Stores the present terms in each paid or reported month that the new terms of `employee` would recalculate. */
 export function preserveTerms(dependencies: CoreDependencies, profileId: string, employee: Employee): void {

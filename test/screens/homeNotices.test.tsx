@@ -3,7 +3,7 @@ import { DEMO_EMPLOYEES } from '@/dev/reports/demoData';
 import { saveManualTotals } from '@/services/filings/declarationInputs';
 import { markObligation } from '@/services/payments/corrections';
 import { saveEmployee } from '@/services/payroll/employees';
-import { savePayroll } from '@/services/payroll/payrolls';
+import { savePayroll } from '@/services/payroll/editPayroll';
 import { addLateQ2Income, confirmFirstChange } from '../support/corrections';
 import { createTestEnvironment } from '../support/environment';
 import { createFilingEnvironment, fileReturn, Q2_DECLARATION_ID, Q3_DECLARATION_ID } from '../support/filings';

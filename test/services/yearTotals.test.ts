@@ -11,7 +11,7 @@ import { getFiling, listReturns } from '@/services/filings/returns';
 import { getLedger } from '@/services/insights/getLedger';
 import { getObligations } from '@/services/payments/getObligations';
 import { saveEmployee } from '@/services/payroll/employees';
-import { savePayroll } from '@/services/payroll/payrolls';
+import { savePayroll } from '@/services/payroll/editPayroll';
 import { getLimitUsage } from '@/services/tax/getLimitUsage';
 import { getQuarterSummary } from '@/services/tax/quarters';
 import { addManualEntry } from '@/services/transactions/manualEntries';

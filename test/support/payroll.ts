@@ -1,5 +1,5 @@
 import { listEmployees } from '@/services/payroll/employees';
-import { savePayroll } from '@/services/payroll/payrolls';
+import { savePayroll } from '@/services/payroll/editPayroll';
 import { buildRow, importRows } from './statements';
 
 /** `amounts` are the gross wages, in the order of the employee list. By default nothing is paid. */

@@ -1,7 +1,8 @@
 import { DEMO_EMPLOYEES } from '@/dev/reports/demoData';
 import { markObligation } from '@/services/payments/corrections';
 import { listEmployees, saveEmployee } from '@/services/payroll/employees';
-import { getPayroll, listDuePayrollTaxes, savePayroll } from '@/services/payroll/payrolls';
+import { savePayroll } from '@/services/payroll/editPayroll';
+import { getPayroll, listDuePayrollTaxes } from '@/services/payroll/payrolls';
 import { createTestEnvironment } from '../../support/environment';
 import { Q3_EMPLOYER_RETURN_ID } from '../../support/filings';
 import { importSeptemberTaxes } from '../../support/payroll';
@@ -93,6 +94,15 @@ it('takes the current terms when the mark of a paid month is removed', () => {
   saveSeptember(false);
 
   expect(getPayroll(dependencies, profileId, SEPTEMBER).wages[0].esv.resultMinor).toBe(1_682_00);
+});
+
+it('keeps the declared terms when the mark of a reported month is removed', () => {
+  saveSeptember(true);
+  markObligation(dependencies, profileId, Q3_EMPLOYER_RETURN_ID, '2026-10-12');
+  changeEmployee({ terms: { ...DETAILS.terms, hasDisability: true } });
+  saveSeptember(false);
+
+  expect(getPayroll(dependencies, profileId, SEPTEMBER).wages[0].esv.resultMinor).toBe(4_400_00);
 });
 
 it('keeps wages through a mistyped hire date', () => {
