@@ -51,9 +51,20 @@ export function selectComparableRows(
     limit = -1,
   }: { profileId: string; sourceIds: string[]; range: DateRange; limit?: number },
 ) {
-  const { id, importId, date, amountMinor, currency, counterparty, counterpartyTaxId, description } = transactions;
+  const { id, importId, date, amountMinor, currency, counterparty, counterpartyTaxId, counterpartyIban, description } =
+    transactions;
   return database
-    .select({ id, importId, date, amountMinor, currency, counterparty, counterpartyTaxId, description })
+    .select({
+      id,
+      importId,
+      date,
+      amountMinor,
+      currency,
+      counterparty,
+      counterpartyTaxId,
+      counterpartyIban,
+      description,
+    })
     .from(transactions)
     .where(
       and(

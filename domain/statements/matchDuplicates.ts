@@ -9,8 +9,11 @@ export interface ComparableRow {
   currency: string;
   counterparty: string;
   counterpartyTaxId?: string | null;
+  counterpartyIban?: string | null;
   description: string;
 }
+
+type MatchCondition = (row: ComparableRow, candidate: ComparableRow) => boolean;
 
 /** Bounds the search for a similar description among thousands of otherwise equal rows. */
 const MAX_COMPARED_CANDIDATE_COUNT = 50;
@@ -20,6 +23,10 @@ function normalizeText(text: string): string {
     .replace(/[\s"'«»“”„.,]/g, '')
     .replace(/i/g, 'і');
 }
+
+/** The Treasury and banks have one tax ID for accounts with unrelated names. */
+const haveCompatibleIbans: MatchCondition = ({ counterpartyIban: left }, { counterpartyIban: right }) =>
+  !left || !right || left === right;
 
 /**
  * Returns, for each of `rows`, the candidate that it duplicates. A candidate is used once, so the nth of several equal
@@ -36,7 +43,7 @@ export function matchDuplicates<Candidate extends ComparableRow>(
   const getTextKey = memoize(normalizeText);
 
   /** A bank's API can prefix a purpose, and its file can cut one short. */
-  function haveSimilarDescriptions(row: ComparableRow, candidate: Candidate): boolean {
+  function haveSimilarDescriptions(row: ComparableRow, candidate: ComparableRow): boolean {
     const [left, right] = [getTextKey(row.description), getTextKey(candidate.description)];
     return left !== '' && right !== '' && (left.includes(right) || right.includes(left));
   }
@@ -44,7 +51,7 @@ export function matchDuplicates<Candidate extends ComparableRow>(
   function runPass(
     passCandidates: readonly Candidate[],
     getEvidence: (row: ComparableRow) => string,
-    isMatch: (row: ComparableRow, candidate: Candidate) => boolean = () => true,
+    isMatch: MatchCondition,
   ): void {
     const unusedCandidates = passCandidates.filter((candidate) => !usedCandidates.has(candidate));
     if (unusedCandidates.length === 0) return;
@@ -61,16 +68,25 @@ export function matchDuplicates<Candidate extends ComparableRow>(
   }
 
   /** Equal rows pair by description before order: one of them can be a sale and another a loan. */
-  function matchByEvidence(passCandidates: readonly Candidate[], getEvidence: (row: ComparableRow) => string): void {
-    runPass(passCandidates, (row) => `${getEvidence(row)}|${row.description}`);
-    runPass(passCandidates, getEvidence, haveSimilarDescriptions);
-    runPass(passCandidates, getEvidence);
+  function matchByEvidence(
+    passCandidates: readonly Candidate[],
+    getEvidence: (row: ComparableRow) => string,
+    canMatch: MatchCondition = () => true,
+  ): void {
+    runPass(passCandidates, (row) => `${getEvidence(row)}|${row.description}`, canMatch);
+    runPass(
+      passCandidates,
+      getEvidence,
+      (row, candidate) => canMatch(row, candidate) && haveSimilarDescriptions(row, candidate),
+    );
+    runPass(passCandidates, getEvidence, canMatch);
   }
 
   matchByEvidence(candidates, (row) => getTextKey(row.counterparty));
   matchByEvidence(
     candidates.filter((candidate) => candidate.counterpartyTaxId),
     (row) => row.counterpartyTaxId ?? '',
+    haveCompatibleIbans,
   );
   matchByEvidence(candidates.filter(ignoresCounterparty), () => '');
   return matches;

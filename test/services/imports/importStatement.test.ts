@@ -114,6 +114,16 @@ describe('duplicates', () => {
     expect(summary.newCount).toBe(0);
   });
 
+  it('keeps equal payments to two Treasury accounts, which share a tax ID', async () => {
+    const buildPayment = (counterparty, counterpartyIban) =>
+      buildRow({ amountMinor: -1_000_00, counterparty, counterpartyIban, counterpartyTaxId: '99000001' });
+    await importRows(environment, [buildPayment('ГУК/11011700', 'UA008999980313000137000099001')]);
+
+    const summary = await importRows(environment, [buildPayment('ГУК/18050400', 'UA008999980314000699000099001')]);
+
+    expect(summary.newCount).toBe(1);
+  });
+
   it('keeps equal rows of two named accounts', async () => {
     await importRows(environment, [buildRow({ accountIban: ACCOUNT_IBAN })]);
 
