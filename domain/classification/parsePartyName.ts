@@ -24,8 +24,6 @@ export interface PartyName {
   foldedText: string;
   /** Without the legal form, digits and punctuation. */
   words: string[];
-  /** Equal for spellings that differ only in case, quotes, legal form or word order. Empty for an empty name. */
-  key: string;
   isCompany: boolean;
   isBank: boolean;
   isPaymentProcessor: boolean;
@@ -46,13 +44,9 @@ function removeLegalForms(foldedText: string) {
 export const parsePartyName = memoize((name: string): PartyName => {
   const foldedText = foldText(name);
   const { properName, isCompany } = removeLegalForms(foldedText);
-  const words = splitWords(properName);
-  // `foldText` keeps a Latin `i` that stands alone, as in `Зразок i партнери`.
-  const keyParts = [...words.map((word) => (word === 'i' ? 'і' : word)).sort(), ...(foldedText.match(/\d+/g) ?? [])];
   return {
     foldedText,
-    words,
-    key: keyParts.join(' '),
+    words: splitWords(properName),
     isCompany,
     isBank: BANK_SUFFIX_PATTERN.test(foldedText) || BANK_PATTERN.test(foldedText),
     isPaymentProcessor: SETTLEMENT_PATTERN.test(foldedText),
