@@ -33,7 +33,7 @@ export function FilingStart({ taxReturn }: Props) {
   const dependencies = useDependencies();
   const { profileId, obligationId, type, period } = taxReturn;
   const blocker = useDataQuery(getReturnBlocker, taxReturn);
-  const mayBeUnneeded = useDataQuery(canMarkNotRequired, taxReturn);
+  const showsNotRequiredRow = useDataQuery(canMarkNotRequired, taxReturn);
 
   const generateDraft = useAction(() => {
     createDraft(dependencies, taxReturn);
@@ -57,7 +57,7 @@ export function FilingStart({ taxReturn }: Props) {
       )}
       {type === 'employerReturn' && <ReturnPayrolls period={period} />}
       <RowGroup>
-        {mayBeUnneeded && <NotRequiredRow taxReturn={taxReturn} />}
+        {showsNotRequiredRow && <NotRequiredRow taxReturn={taxReturn} />}
         <FiledElsewhereRow obligationId={obligationId} />
       </RowGroup>
     </FilingLayout>

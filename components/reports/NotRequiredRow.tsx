@@ -23,7 +23,7 @@ export function NotRequiredRow({ taxReturn }: Props) {
       <ListRow
         leading={<IconTile icon="file-minus" />}
         title={t('reports.notRequired.action')}
-        subtitle={t('reports.filing.filedElsewhereNote')}
+        subtitle={t('reports.notRequired.note')}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (

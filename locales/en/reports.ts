@@ -94,6 +94,7 @@ export const reports = {
   },
   notRequired: {
     action: 'Nothing was accrued?',
+    note: 'Then no return is required',
     confirmMessage:
       'Do not skip the return if this period had any wages, leave (even unpaid), sick leave, hire or dismissal, or payments to other proprietors or individuals.',
     confirm: 'There were none',
