@@ -11,12 +11,6 @@ export type StoredRow = typeof transactions.$inferSelect;
 const { id: _idColumn, ...INSERTED_COLUMNS } = getTableColumns(transactions);
 const INSERTED_FIELDS = Object.keys(INSERTED_COLUMNS) as (keyof NewTransaction)[];
 
-function isVariedField(rows: readonly NewTransaction[], field: keyof NewTransaction): boolean {
-  const firstValue = rows[0][field];
-  for (let index = 1; index < rows.length; index++) if (rows[index][field] !== firstValue) return true;
-  return false;
-}
-
 /**
  * Inserts `rows` of one profile. Call it in a transaction. Passing values to the driver costs more than storing them,
  * so a value that all rows share is bound once and the others go as one JSON document.
@@ -24,7 +18,10 @@ function isVariedField(rows: readonly NewTransaction[], field: keyof NewTransact
 export function insertRows(database: Database, rows: readonly Required<NewTransaction>[]): void {
   if (rows.length === 0) return;
   const [firstRow] = rows;
-  const variedFields = INSERTED_FIELDS.filter((field) => isVariedField(rows, field));
+  const variedFields = INSERTED_FIELDS.filter((field) => {
+    const firstValue = firstRow[field];
+    return rows.some((row) => row[field] !== firstValue);
+  });
   const tuples = rows.map((row) => variedFields.map((field) => row[field]));
   const columnNames = INSERTED_FIELDS.map((field) => sql.identifier(INSERTED_COLUMNS[field].name));
   const columnValues = INSERTED_FIELDS.map((field) =>

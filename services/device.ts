@@ -22,7 +22,7 @@ export interface KeyValueStore {
 
 export interface PickedFile {
   name: string;
-  /** Read on demand, so a large CSV is never in memory whole and a file over a limit is not read at all. */
+  /** Read on demand, so a large CSV is never in memory whole. */
   content: ByteSource;
   close(): void;
 }
