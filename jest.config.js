@@ -5,7 +5,9 @@ const babelTransform = ['babel-jest', { presets: ['babel-preset-expo'] }];
 
 const nodeProject = {
   testEnvironment: 'node',
-  transform: { '\\.tsx?$': babelTransform },
+  // saxen is an ES module.
+  transform: { '\\.tsx?$|/node_modules/saxen/': babelTransform },
+  transformIgnorePatterns: ['/node_modules/(?!saxen/)'],
   moduleNameMapper,
 };
 
@@ -24,9 +26,9 @@ module.exports = {
     {
       displayName: 'screens',
       preset: 'jest-expo',
-      // Notifee's Jest mock and the d3 packages are ES modules.
+      // Notifee's Jest mock, saxen and the d3 packages are ES modules.
       transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-        pattern.replace('|expo|', '|expo|@notifee|d3-|internmap|'),
+        pattern.replace('|expo|', '|expo|@notifee|d3-|internmap|saxen|'),
       ),
       transform: { '\\.mjs$': babelTransform },
       setupFilesAfterEnv: ['<rootDir>/test/support/setupScreens.ts'],

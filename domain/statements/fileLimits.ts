@@ -28,6 +28,13 @@ export function assertUnpackedSize(byteCount: number): void {
   assertSize(byteCount, FILE_LIMITS.unpackedWorkbookMegabytes, 'workbookTooLarge');
 }
 
+const BYTES_PER_CELL = 8;
+
+/** The empty cells before a row's last value take memory but no space in the file. */
+export function assertGapCount(gapCount: number): void {
+  assertUnpackedSize(gapCount * BYTES_PER_CELL);
+}
+
 /** Titles, headers and totals, which the stated row limit does not count. */
 const NON_DATA_ROW_ALLOWANCE = 100;
 

@@ -1,4 +1,5 @@
 import type { ByteSource } from '../byteSource';
+import type { Task } from '../task';
 import { detectColumnsByContents } from './detectColumnsByContents';
 import { detectColumnsByHeader } from './detectColumnsByHeader';
 import { findHeader, type TableHeader } from './findHeader';
@@ -16,8 +17,8 @@ export interface Statement extends TableHeader {
   isDetectedByContents: boolean;
 }
 
-export function openStatement(source: ByteSource): Statement {
-  const table = readTable(source);
+export function* openStatement(source: ByteSource): Task<Statement> {
+  const table = yield* readTable(source);
   const header = findHeader(table);
   const namedColumns = detectColumnsByHeader(header);
   const detectedColumns = detectColumnsByContents(header, namedColumns);

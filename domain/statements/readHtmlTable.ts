@@ -1,5 +1,7 @@
 import { Parser } from 'htmlparser2';
 import { AppError } from '../errors';
+import type { Task } from '../task';
+import type { TextChunk } from './decodeChunks';
 import type { Table, TableRow } from './types';
 
 const CELL_TAG_PATTERN = /^t[dh]$/;
@@ -41,7 +43,7 @@ function createGrid() {
 }
 
 /** Reads the tables of an HTML page and the text around them, which often names the account and its currency. */
-export function readHtmlTable(html: string): Table {
+export function* readHtmlTable(html: Iterable<TextChunk>): Task<Table> {
   const grid = createGrid();
   let tableDepth = 0;
   let isInCell = false;
@@ -71,7 +73,10 @@ export function readHtmlTable(html: string): Table {
     onclosetag: (name) => handleTag(name, false),
     ontext: (text) => isHidden || grid.addText(text),
   });
-  parser.write(html);
+  for (const { text, fraction } of html) {
+    parser.write(text);
+    yield fraction;
+  }
   // An interrupted download would otherwise lose its last rows unnoticed.
   if (tableDepth > 0) throw new AppError('imports.errors.corruptFile', 'readHtmlTable: html ends inside a table');
   return { readRows: () => grid.rows, rowCount: grid.rows.length };

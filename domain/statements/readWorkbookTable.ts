@@ -1,13 +1,14 @@
 import * as XLSX from 'xlsx';
 import * as codepages from 'xlsx/dist/cpexcel';
 import { AppError } from '../errors';
-import type { Cell, Table, TableRow } from './types';
+import { ERROR_CELL, type Cell, type Table, type TableRow } from './types';
 
 // Without the code pages, the text of an Excel 95 workbook is garbled.
 XLSX.set_cptable(codepages);
 
 /** Dates stay serials: the library's conversion shifts days. */
 const READ_OPTIONS: XLSX.ParsingOptions = {
+  type: 'array',
   dense: true,
   raw: true,
   cellDates: false,
@@ -16,14 +17,14 @@ const READ_OPTIONS: XLSX.ParsingOptions = {
   cellFormula: false,
 };
 
-function readWorkbook(content: Uint8Array | string): XLSX.WorkBook {
+function readWorkbook(bytes: Uint8Array): XLSX.WorkBook {
   try {
-    return XLSX.read(content, { ...READ_OPTIONS, type: typeof content === 'string' ? 'string' : 'array' });
+    return XLSX.read(bytes, READ_OPTIONS);
   } catch (cause) {
     const isEncrypted = cause instanceof Error && /password|encrypt/i.test(cause.message);
     throw new AppError(
       isEncrypted ? 'imports.errors.encryptedFile' : 'imports.errors.corruptFile',
-      `readWorkbook: cannot read content of length=${content.length}`,
+      `readWorkbook: cannot read byteCount=${bytes.length}`,
       { cause },
     );
   }
@@ -31,19 +32,19 @@ function readWorkbook(content: Uint8Array | string): XLSX.WorkBook {
 
 function toCell(cell: XLSX.CellObject | undefined): Cell {
   // The value of an error cell, such as #N/A, is a numeric code.
-  if (cell?.t === 'e') return '#ERROR';
+  if (cell?.t === 'e') return ERROR_CELL;
   return typeof cell?.v === 'number' ? cell.v : String(cell?.v ?? '').trim();
 }
 
-/** Reads the bytes of an XLS or XLSX workbook, or the text of an XML one. */
-export function readWorkbookTable(content: Uint8Array | string): Table {
-  const workbook = readWorkbook(content);
+/** Reads an XLS, XLSB or ODS workbook. The library does it in one blocking call. */
+export function readWorkbookTable(bytes: Uint8Array): Table {
+  const workbook = readWorkbook(bytes);
   const rows: TableRow[] = [];
   for (const name of workbook.SheetNames) {
     const sheet: XLSX.WorkSheet | undefined = workbook.Sheets[name];
     // The library leaves out a sheet that it cannot parse.
     if (!sheet) throw new AppError('imports.errors.corruptFile', 'readWorkbookTable: a listed sheet is unreadable');
-    const sheetName = workbook.SheetNames.length > 1 && typeof content !== 'string' ? name : undefined;
+    const sheetName = workbook.SheetNames.length > 1 ? name : undefined;
     sheet['!data']?.forEach((cells: XLSX.CellObject[], rowIndex: number) => {
       rows.push({ rowNumber: rowIndex + 1, sheetName, cells: Array.from(cells, toCell) });
     });

@@ -5,6 +5,9 @@ import type { DecimalSeparator } from './parseAmountText';
 /** Text is trimmed, and an empty cell is `''`. Only a workbook has numbers. */
 export type Cell = string | number;
 
+/** Stands for any error value of a workbook, such as `#N/A`. */
+export const ERROR_CELL = '#ERROR';
+
 export interface TableRow {
   /** Counted from 1 within its sheet, as a spreadsheet shows it. */
   rowNumber: number;

@@ -6,19 +6,19 @@ import type { PickedFile } from '../device';
 import { assertProfileWritable } from '../profiles/writeProfileData';
 import { importStatement, type ImportSummary } from './importStatement';
 import type { ImportPreview, StatementFile } from './previewImport';
-import type { ProgressOptions } from './reportProgress';
+import { reportProgress, runTask, type ProgressOptions } from './reportProgress';
 
 export async function openStatementFile(
-  { database, clock }: CoreDependencies,
+  dependencies: CoreDependencies,
   profileId: string,
   { name, content, close }: PickedFile,
+  options: ProgressOptions = {},
 ): Promise<StatementFile> {
-  // A workbook is read in one step, so the progress screen must be drawn first.
-  await clock.sleep(0);
-
   try {
-    const statement = openStatement(content);
-    const rememberedMapping = selectColumnMapping(database, profileId, statement.headers);
+    // An XLS workbook is read in one step, so the progress screen must be drawn first.
+    await reportProgress(dependencies, options, 0);
+    const statement = await runTask(dependencies, options, openStatement(content));
+    const rememberedMapping = selectColumnMapping(dependencies.database, profileId, statement.headers);
     return { profileId, name, statement, rememberedMapping, close };
   } catch (error) {
     close();

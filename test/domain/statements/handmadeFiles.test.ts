@@ -1,4 +1,5 @@
 import { openStatement } from '@/domain/statements/openStatement';
+import { completeTask } from '@/domain/task';
 import { describeStatement, encodeLines, parseLines } from './support';
 
 const listAmounts = (lines) => parseLines(lines).rows.map((row) => row.amountMinor);
@@ -33,7 +34,7 @@ describe('an amount split over columns', () => {
   it('needs a check by the user when no column holds the total', () => {
     const bytes = encodeLines(['Дата;Дохід готівка;Дохід безготівка', '05.03.2026;1500;2000']);
 
-    expect(openStatement(bytes).isDetectedByContents).toBe(true);
+    expect(completeTask(openStatement(bytes)).isDetectedByContents).toBe(true);
   });
 });
 

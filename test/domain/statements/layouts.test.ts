@@ -1,4 +1,5 @@
 import { openStatement } from '@/domain/statements/openStatement';
+import { completeTask } from '@/domain/task';
 import { describeStatement, encodeLines, parseLines } from './support';
 
 const OWN_IBAN = 'UA373052990000026009999000001';
@@ -139,5 +140,5 @@ it('does not take the recipient of every credit for its counterparty', () => {
 });
 
 it('marks columns that only their contents identify', () => {
-  expect(openStatement(encodeLines(LAYOUTS['unknown headers'])).isDetectedByContents).toBe(true);
+  expect(completeTask(openStatement(encodeLines(LAYOUTS['unknown headers']))).isDetectedByContents).toBe(true);
 });
