@@ -2,11 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ReadOnlyNotice } from '@/components/profile/ReadOnlyNotice';
 import { FILE_LIMITS } from '@/domain/statements/fileLimits';
-import { useAction } from '@/hooks/useAction';
-import { useActiveProfile } from '@/hooks/useActiveProfile';
-import { useDependencies } from '@/hooks/useDependencies';
+import { useStatementPicker } from '@/hooks/imports/useStatementPicker';
 import type { StatementFile } from '@/services/imports/previewImport';
-import { openStatementFile } from '@/services/imports/statementFiles';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -15,6 +12,7 @@ import { MessageCard } from '../ui/MessageCard';
 import { NumberedSteps } from '../ui/NumberedSteps';
 import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
+import { ProgressStep } from './ProgressStep';
 
 interface Props {
   onOpened: (file: StatementFile) => void;
@@ -23,20 +21,9 @@ interface Props {
 export function PickFileStep({ onOpened }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dependencies = useDependencies();
-  const profile = useActiveProfile();
+  const { pickFile, cancelOpening, progress, isRunning, errorMessage } = useStatementPicker(onOpened);
 
-  const {
-    run: pickFile,
-    isRunning,
-    errorMessage,
-  } = useAction(
-    async () => {
-      const pickedFile = await dependencies.files.pickFile();
-      if (pickedFile) onOpened(await openStatementFile(dependencies, profile.id, pickedFile));
-    },
-    { errorDisplay: 'inline' },
-  );
+  if (progress) return <ProgressStep {...progress} title={t('imports.progress.opening')} onCancel={cancelOpening} />;
 
   return (
     <Screen

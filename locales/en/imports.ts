@@ -16,7 +16,12 @@ export const imports = {
     pickFile: 'Choose a file',
     pickOtherFile: 'Choose another file',
   },
-  progress: { reading: 'Reading the file', importing: 'Adding transactions', hint: 'Keep the app open.' },
+  progress: {
+    opening: 'Opening the file',
+    reading: 'Reading the file',
+    importing: 'Adding transactions',
+    hint: 'Keep the app open.',
+  },
   preview: {
     credits: 'Money in',
     debits: 'Money out',

@@ -18,7 +18,12 @@ export const imports = {
     pickFile: 'Обрати файл',
     pickOtherFile: 'Обрати інший файл',
   },
-  progress: { reading: 'Читаємо файл', importing: 'Додаємо операції', hint: 'Не закривайте застосунок.' },
+  progress: {
+    opening: 'Відкриваємо файл',
+    reading: 'Читаємо файл',
+    importing: 'Додаємо операції',
+    hint: 'Не закривайте застосунок.',
+  },
   preview: {
     credits: 'Надходження',
     debits: 'Списання',
