@@ -1,12 +1,14 @@
+import type { Task } from '../task';
 import { getCell, parseAmountCell } from './cells';
 import { getAmounts } from './columnSamples';
 import { findCurrency, parseCurrencyCell } from './currencies';
 import type { Statement } from './openStatement';
 import { findDecimalSeparator, type DecimalSeparator } from './parseAmountText';
 import { findDateOrder } from './parseDateCell';
+import { scanRows } from './scanRows';
 import type { Cell, ColumnMapping, DateOrder } from './types';
 
-/** What one row cannot tell about itself but another row of the file can. A getter scans the file on its first call. */
+/** What a row cannot tell about itself but another row can. A getter may throw `MissingEvidenceError`. */
 export interface Conventions {
   getDateOrder(): DateOrder | undefined;
   getDecimalSeparator(): DecimalSeparator | undefined;
@@ -20,25 +22,41 @@ export interface Conventions {
 
 const SUFFICIENT_EVIDENCE_COUNT = 200;
 
+/** Asks `parseStatement` to run `scan`, which is too long for one step, and store its result under `key`. */
+export class MissingEvidenceError extends Error {
+  readonly key: string;
+  readonly scan: Task<string | undefined>;
+
+  constructor(key: string, scan: Task<string | undefined>) {
+    super(`inferConventions: the table has not been scanned for key=${key}`);
+    this.key = key;
+    this.scan = scan;
+  }
+}
+
 /** The one value that the rows give. Rows that disagree prove nothing. */
-function findAgreedValue<Value>(
+function* findAgreedValue<Value>(
   { table }: Statement,
   findValue: (cells: Cell[]) => Value | undefined,
-): Value | undefined {
+): Task<Value | undefined> {
   const values: Value[] = [];
-  for (const { cells } of table.readRows()) {
+  yield* scanRows(table, ({ cells }) => {
     const value = findValue(cells);
-    if (value !== undefined && values.push(value) === SUFFICIENT_EVIDENCE_COUNT) break;
-  }
+    if (value !== undefined && values.push(value) === SUFFICIENT_EVIDENCE_COUNT) return 'stop';
+  });
   return new Set(values).size === 1 ? values[0] : undefined;
 }
 
-function createEvidenceGetter<Value>(
+/** `key` must name the convention and every column that `findValue` reads. */
+function createEvidenceGetter<Value extends string>(
   statement: Statement,
+  key: string,
   findValue: (cells: Cell[]) => Value | undefined,
 ): () => Value | undefined {
-  let result: { value: Value | undefined } | undefined;
-  return () => (result ??= { value: findAgreedValue(statement, findValue) }).value;
+  return () => {
+    if (!statement.evidence.has(key)) throw new MissingEvidenceError(key, findAgreedValue(statement, findValue));
+    return statement.evidence.get(key) as Value | undefined;
+  };
 }
 
 export function inferConventions(
@@ -57,8 +75,10 @@ export function inferConventions(
       : undefined;
   }
 
-  const getProvenDateOrder = createEvidenceGetter(statement, (cells) => findDateOrder(getCell(cells, columns.date)));
-  const getProvenSeparator = createEvidenceGetter(statement, (cells) =>
+  const getProvenDateOrder = createEvidenceGetter(statement, `dateOrder:${columns.date}`, (cells) =>
+    findDateOrder(getCell(cells, columns.date)),
+  );
+  const getProvenSeparator = createEvidenceGetter(statement, `decimalSeparator:${amountIndexes}`, (cells) =>
     amountIndexes
       .map((index) => cells[index])
       .map((cell) => (typeof cell === 'string' ? findDecimalSeparator(cell) : undefined))
@@ -67,7 +87,11 @@ export function inferConventions(
   return {
     getDateOrder: () => getProvenDateOrder() ?? dateOrder,
     getDecimalSeparator: () => getProvenSeparator() ?? decimalSeparator,
-    getUnconvertedCurrency: createEvidenceGetter(statement, findUnconvertedCurrency),
+    getUnconvertedCurrency: createEvidenceGetter(
+      statement,
+      `currency:${columns.operationCurrency}:${columns.operationAmount}:${amountIndexes}`,
+      findUnconvertedCurrency,
+    ),
     headerCurrency: findCurrency(amountIndexes.map((index) => statement.headers[index]).join(' ')),
     debitSign: debits.filter((amount) => amount < 0).length > debits.filter((amount) => amount > 0).length ? -1 : 1,
   };

@@ -15,6 +15,8 @@ export interface Statement extends TableHeader {
   detectedColumns: Columns;
   /** The headers do not settle the date or the amount, so the user should confirm the columns. */
   isDetectedByContents: boolean;
+  /** The results of the scans that `inferConventions` has asked for. Later previews reuse them. */
+  evidence: Map<string, string | undefined>;
 }
 
 export function* openStatement(source: ByteSource): Task<Statement> {
@@ -25,5 +27,5 @@ export function* openStatement(source: ByteSource): Task<Statement> {
   const isAmountUncertain = resolveSplitAmount(header, detectedColumns);
   const isDetectedByContents =
     isAmountUncertain || ESSENTIAL_ROLES.some((role) => detectedColumns[role] !== namedColumns[role]);
-  return { ...header, table, detectedColumns, isDetectedByContents };
+  return { ...header, table, detectedColumns, isDetectedByContents, evidence: new Map() };
 }

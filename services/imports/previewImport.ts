@@ -4,8 +4,8 @@ import { sumBy } from '@/domain/collections';
 import type { DateRange } from '@/domain/dates';
 import { getRowRange } from '@/domain/statements/accounts';
 import { proposeCoverage } from '@/domain/statements/coverage';
-import { createStatementParser } from '@/domain/statements/createStatementParser';
 import type { Statement } from '@/domain/statements/openStatement';
+import { parseStatement } from '@/domain/statements/parseStatement';
 import {
   findQuestion,
   getCurrencyTotals,
@@ -18,9 +18,7 @@ import type { ColumnMapping, ParsedStatement } from '@/domain/statements/types';
 import type { CoreDependencies } from '../dependencies';
 import { getToday } from '../getToday';
 import { planImport } from './planImport';
-import { reportProgress, type ProgressOptions } from './reportProgress';
-
-const BATCH_ROW_COUNT = 2000;
+import { runTask, type ProgressOptions } from './reportProgress';
 
 export interface StatementFile {
   profileId: string;
@@ -51,23 +49,6 @@ export interface ImportPreview extends ParsedStatement, ImportChoices {
   warnings: ImportWarning[];
 }
 
-async function parseInBatches(
-  dependencies: CoreDependencies,
-  statement: Statement,
-  columnMapping: ColumnMapping,
-  options: ProgressOptions,
-): Promise<ParsedStatement> {
-  const parser = createStatementParser(statement, columnMapping);
-  let readCount = 0;
-  for (const row of statement.table.readRows()) {
-    parser.addRow(row);
-    readCount += 1;
-    if (readCount % BATCH_ROW_COUNT === 0)
-      await reportProgress(dependencies, options, readCount / statement.table.rowCount);
-  }
-  return parser.getResult();
-}
-
 /** One layout serves accounts in several currencies, so a remembered currency leads to a question and is not reused. */
 export function getInitialChoices({ statement, rememberedMapping }: StatementFile): ImportChoices {
   return { columnMapping: { columns: statement.detectedColumns, ...rememberedMapping, currency: undefined } };
@@ -83,7 +64,7 @@ export async function previewImport(
   const { profileId, statement, rememberedMapping } = file;
   const { taxId } = selectProfile(dependencies.database, profileId);
   const today = getToday(dependencies);
-  const parsed = await parseInBatches(dependencies, statement, choices.columnMapping, options);
+  const parsed = await runTask(dependencies, options, parseStatement(statement, choices.columnMapping));
   const { rows, rowErrors, titleAccount, isCurrencyAssumed } = parsed;
   const plans = await planImport(dependencies, {
     profileId,
