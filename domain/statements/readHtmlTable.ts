@@ -1,6 +1,6 @@
 import { Parser } from 'htmlparser2';
-import { AppError } from '../errors';
 import type { Task } from '../task';
+import { createCorruptFileError } from './createCorruptFileError';
 import type { TextChunk } from './decodeChunks';
 import type { Table, TableRow } from './types';
 
@@ -65,7 +65,7 @@ export function* readHtmlTable(html: Iterable<TextChunk>): Task<Table> {
     onopentag(name, attributes) {
       // An unclosed quote absorbs the cells that follow it.
       if (Object.values(attributes).some((value) => CELL_MARKUP_PATTERN.test(value))) {
-        throw new AppError('imports.errors.corruptFile', `readHtmlTable: an attribute of <${name}> holds table cells`);
+        throw createCorruptFileError(`readHtmlTable: an attribute of <${name}> holds table cells`);
       }
       handleTag(name, true);
       if (CELL_TAG_PATTERN.test(name)) grid.startCell(attributes);
@@ -78,6 +78,6 @@ export function* readHtmlTable(html: Iterable<TextChunk>): Task<Table> {
     yield fraction;
   }
   // An interrupted download would otherwise lose its last rows unnoticed.
-  if (tableDepth > 0) throw new AppError('imports.errors.corruptFile', 'readHtmlTable: html ends inside a table');
+  if (tableDepth > 0) throw createCorruptFileError('readHtmlTable: html ends inside a table');
   return { readRows: () => grid.rows, rowCount: grid.rows.length };
 }

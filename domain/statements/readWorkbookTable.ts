@@ -1,6 +1,7 @@
 import * as XLSX from 'xlsx';
 import * as codepages from 'xlsx/dist/cpexcel';
 import { AppError } from '../errors';
+import { createCorruptFileError } from './createCorruptFileError';
 import { ERROR_CELL, type Cell, type Table, type TableRow } from './types';
 
 // Without the code pages, the text of an Excel 95 workbook is garbled.
@@ -43,7 +44,7 @@ export function readWorkbookTable(bytes: Uint8Array): Table {
   for (const name of workbook.SheetNames) {
     const sheet: XLSX.WorkSheet | undefined = workbook.Sheets[name];
     // The library leaves out a sheet that it cannot parse.
-    if (!sheet) throw new AppError('imports.errors.corruptFile', 'readWorkbookTable: a listed sheet is unreadable');
+    if (!sheet) throw createCorruptFileError('readWorkbookTable: a listed sheet is unreadable');
     const sheetName = workbook.SheetNames.length > 1 ? name : undefined;
     sheet['!data']?.forEach((cells: XLSX.CellObject[], rowIndex: number) => {
       rows.push({ rowNumber: rowIndex + 1, sheetName, cells: Array.from(cells, toCell) });

@@ -5,6 +5,13 @@ import { isTrueValue, parseDateValue, parseNumberValue } from './cellValues';
 import { createTableBuilder } from './createTableBuilder';
 import { decodeAttributes, parseXml, type Attributes } from './parseXml';
 
+const CUSTOM_PROPERTIES_PATTERN = /<((?:\w+:)?CustomDocumentProperties)[\s>][^]*?<\/\1>/;
+
+/** The properties at the start of a file are elements named by its author, and saxen accepts only ASCII names. */
+function* stripCustomProperties(xml: Iterable<TextChunk>): Generator<TextChunk> {
+  for (const { text, fraction } of xml) yield { text: text.replace(CUSTOM_PROPERTIES_PATTERN, ''), fraction };
+}
+
 function parseData(type: string | undefined, text: string): Cell {
   if (text === '') return '';
   switch (type) {
@@ -48,7 +55,7 @@ export function* readXml2003Table(xml: Iterable<TextChunk>): Task<Table> {
     nextColumnNumber = columnNumber + 1 + Number(extraColumnCount ?? 0);
   }
 
-  yield* parseXml(xml, {
+  yield* parseXml(stripCustomProperties(xml), {
     onOpenTag(name, getRawAttributes) {
       if (name === 'Cell') startCell(decodeAttributes(getRawAttributes()));
       else if (name === 'Data' && !isInComment) data = { type: decodeAttributes(getRawAttributes()).Type, text: '' };
