@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { listAmounts, listCoveredRanges, listVisibleRows } from '../services/imports/support';
 import { createTestEnvironment } from '../support/environment';
 import { pickStatement, submitImport } from '../support/importScreens';
@@ -49,6 +49,28 @@ it('closes a refused file', async () => {
   await screen.findByText(/^Це PDF/);
 
   expect(environment.phone.openFiles.size).toBe(0);
+});
+
+describe('while a file opens', () => {
+  let resumeOpening;
+  beforeEach(async () => {
+    const pause = new Promise((resolve) => (resumeOpening = resolve));
+    environment.clock.sleep = () => pause;
+    environment.phone.fileToPick = { name: 'statement.csv', bytes: Buffer.from(ONE_ROW_FILE.join('\n')) };
+    // `pressControl` would wait for the paused action.
+    await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Обрати файл' })));
+  });
+
+  it('shows progress', async () => {
+    expect(await screen.findByRole('progressbar', { name: 'Відкриваємо файл' })).toBeOnTheScreen();
+  });
+
+  it('returns to the first step without an error when cancelled', async () => {
+    await pressControl('Скасувати');
+    await act(async () => resumeOpening());
+
+    expect(await screen.findByRole('button', { name: 'Обрати файл' })).toBeOnTheScreen();
+  });
 });
 
 it('closes an imported file', async () => {

@@ -57,7 +57,11 @@ export async function runFlow(session: Session): Promise<void> {
   await captureScreen('import-summary-duplicates');
 
   await pressControl(t('imports.summary.importMore'));
+  const resumeOpening = await pauseImport(page);
   await pickFile(path.join(FIXTURE_DIRECTORY, 'privatbank-multi-account.xlsx'));
+  await waitForText(t('imports.progress.opening'));
+  await captureScreen('import-opening');
+  await resumeOpening();
   await waitForText(t('imports.columns.title'));
   await captureScreen('import-preview-accounts');
   await pressControl(t('imports.preview.submit'));

@@ -1,4 +1,4 @@
-import { describeStatement, parseLines } from './support';
+import { describeStatement, encodeLines, parseLines, readCells } from './support';
 
 const HEADER = '<tr><th>Дата</th><th>Сума</th><th>Контрагент</th></tr>';
 const ROW = '<tr><td>05.03.2026</td><td>1000,00</td><td>ТОВ «А»</td></tr>';
@@ -29,4 +29,11 @@ it('refuses a page that ends inside its second table', () => {
   expect(() => describeHtml(`<table>${HEADER}${ROW}</table><table>${HEADER}${ROW}`)).toThrow(
     expect.objectContaining({ code: 'imports.errors.corruptFile' }),
   );
+});
+
+it('reads every cell of a page that spans many chunks', () => {
+  const rowIndexes = [...Array(20_000).keys()];
+  const rows = rowIndexes.map((index) => `<tr><td title="a>b">&laquo;Ї&raquo; <b>${index}</b></td></tr>`);
+
+  expect(readCells(encodeLines(['<table>', ...rows, '</table>']))).toEqual(rowIndexes.map((index) => [`«Ї» ${index}`]));
 });

@@ -1,5 +1,7 @@
 import * as XLSX from 'xlsx';
 import { parseStatementFile } from '@/domain/statements/parseStatementFile';
+import { readTable } from '@/domain/statements/readTable';
+import { completeTask } from '@/domain/task';
 
 export function encodeLines(lines) {
   return new TextEncoder().encode(lines.join('\n'));
@@ -23,4 +25,16 @@ export function describeStatement({ rows, rowErrors }) {
     ...rows.map((row) => `${row.date} ${row.amountMinor} ${row.currency} ${row.counterparty}`),
     ...rowErrors.map((error) => `row ${error.rowNumber}: ${error.cause}`),
   ];
+}
+
+export function readTableRows(bytes) {
+  return [...completeTask(readTable(bytes)).readRows()];
+}
+
+export function readCells(bytes) {
+  return readTableRows(bytes).map((row) => row.cells);
+}
+
+export function matchImportError(code) {
+  return expect.objectContaining({ code: `imports.errors.${code}` });
 }
