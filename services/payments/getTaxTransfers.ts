@@ -5,6 +5,7 @@ import { sortBy } from '@/domain/collections';
 import { cancelReturnedPayments } from '@/domain/payments/cancelReturnedPayments';
 import { getTaxPaymentKind, isTaxRefund } from '@/domain/payments/identifyTaxPayment';
 import { parsePurpose } from '@/domain/payments/parsePurpose';
+import { resolveAdvanceLevies } from '@/domain/payments/resolveAdvanceLevies';
 import type { TaxTransfer } from '@/domain/payments/types';
 import { mayHavePayrollTaxesDue } from '@/domain/payroll/employment';
 import { cacheUntilDataChanges } from '../cacheUntilDataChanges';
@@ -23,7 +24,7 @@ function getEvidence({ counterparty, description, counterpartyIban, counterparty
 /** The profile's tax payments that were not returned, and the refunds of overpayments, in date order. */
 export const getTaxTransfers = cacheUntilDataChanges((dependencies, profileId) => {
   const { database } = dependencies;
-  const { hasEmployees } = getProfile(dependencies, profileId);
+  const { hasEmployees, taxRegimes } = getProfile(dependencies, profileId);
   const employees = getEmployees(dependencies, profileId);
   const savedAccounts = selectRecipientAccounts(database, profileId);
   const links = new Map(selectPaymentLinks(database, profileId).map((link) => [link.transactionId, link.obligationId]));
@@ -50,5 +51,6 @@ export const getTaxTransfers = cacheUntilDataChanges((dependencies, profileId) =
   );
   const debits = rows.filter((row) => row.amountMinor < 0);
   const credits = rows.filter((row) => row.amountMinor > 0);
-  return cancelReturnedPayments(debits.map(buildTransfer), credits.map(buildTransfer));
+  const { payments, refunds } = cancelReturnedPayments(debits.map(buildTransfer), credits.map(buildTransfer));
+  return { payments: resolveAdvanceLevies(payments, taxRegimes), refunds };
 });

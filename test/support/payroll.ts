@@ -9,15 +9,15 @@ export function saveWages({ dependencies, profile }, monthStart, amounts, overri
   savePayroll(dependencies, profile.id, monthStart, { wages, paymentDate: null, areTaxesPaid: false, ...overrides });
 }
 
+/** A payment to the Treasury with no account or budget code, so that only `description` identifies its tax. */
+export function buildTaxDebit(date, amountMinor, description) {
+  return buildRow({ date, amountMinor: -amountMinor, counterparty: 'ГУК у Тестовій обл./Тестова ТГ', description });
+}
+
 /** Imports payments, made on 2026-10-05, of the taxes on September's wages. */
 export function importSeptemberTaxes(environment, amountsByTaxName) {
   const rows = Object.entries(amountsByTaxName).map(([taxName, amountMinor]) =>
-    buildRow({
-      date: '2026-10-05',
-      amountMinor: -amountMinor,
-      counterparty: 'ГУК у Тестовій обл./Тестова ТГ',
-      description: `101 ${taxName} із зарплати за вересень 2026`,
-    }),
+    buildTaxDebit('2026-10-05', amountMinor, `101 ${taxName} із зарплати за вересень 2026`),
   );
   return importRows(environment, rows);
 }
