@@ -19,6 +19,7 @@ import { NotRequiredRow } from './NotRequiredRow';
 import { ReturnBlockerCard } from './ReturnBlockerCard';
 import { ReturnPayrolls } from './ReturnPayrolls';
 import { ReturnStatusBadge } from './ReturnStatusBadge';
+import { UncorrectedDeclarationCard } from './UncorrectedDeclarationCard';
 
 interface Props {
   taxReturn: TaxReturn;
@@ -47,7 +48,10 @@ export function FilingStart({ taxReturn }: Props) {
     >
       <ReturnStatusBadge taxReturn={taxReturn} />
       {blocker === 'missingIncome' && <MissingIncomeCard taxReturn={taxReturn} />}
-      {blocker && blocker !== 'missingIncome' && <ReturnBlockerCard blocker={blocker} period={period} />}
+      {blocker === 'uncorrectedDeclaration' && <UncorrectedDeclarationCard taxReturn={taxReturn} />}
+      {blocker && blocker !== 'missingIncome' && blocker !== 'uncorrectedDeclaration' && (
+        <ReturnBlockerCard blocker={blocker} period={period} />
+      )}
       {!blocker && (
         <Section title={t('reports.filing.stepsTitle')}>
           <Card>

@@ -13,7 +13,7 @@ import { Button } from '../ui/Button';
 import { MessageCard } from '../ui/MessageCard';
 
 interface Props {
-  blocker: Exclude<ReturnBlocker, 'missingIncome'>;
+  blocker: Exclude<ReturnBlocker, 'missingIncome' | 'uncorrectedDeclaration'>;
   period: DateRange;
 }
 

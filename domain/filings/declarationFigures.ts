@@ -3,7 +3,7 @@ import { getQuarter, type Quarter } from '../periods';
 import { getTaxRegime } from '../profiles/getTaxRegime';
 import type { TaxGroup } from '../profiles/types';
 import { calculateAdvances, listEsvMonths } from '../tax/fixedObligations';
-import { calculateIncomeTaxes } from '../tax/incomeObligations';
+import { calculateIncomeTaxes, getOmittedCorrection } from '../tax/incomeObligations';
 import type { CalculatedObligation, TaxInput } from '../tax/types';
 import { calculateYearToDateTotals, type YearToDateTotals } from '../tax/yearToDateTotals';
 import { isAnnualPeriod } from './formCodes';
@@ -19,6 +19,8 @@ export interface DeclarationFigures {
   previousQuarter?: Quarter;
   /** The filed figures of `previousQuarter` where they are known, otherwise its calculated ones. */
   previousTotals: TaxTotals;
+  /** True when `previousTotals` lack an earlier quarter's correction, which rows 14 and 25 would then charge again. */
+  hasOmittedCorrection: boolean;
 }
 
 /** The year-to-date total, filed or else calculated, of the quarter that `tax` is for. */
@@ -29,8 +31,10 @@ function getChargedTotal(tax: CalculatedObligation | undefined): number {
 export function collectDeclarationFigures(input: TaxInput, period: DateRange): DeclarationFigures {
   const { endDate } = period;
   const earlierTaxes = calculateIncomeTaxes(input).filter((tax) => tax.periodEnd < endDate);
-  const previousTax = earlierTaxes.findLast((tax) => tax.kind === 'singleTax');
-  const previousLevy = earlierTaxes.findLast((tax) => tax.kind === 'military');
+  const singleTaxes = earlierTaxes.filter((tax) => tax.kind === 'singleTax');
+  const levies = earlierTaxes.filter((tax) => tax.kind === 'military');
+  const previousTax = singleTaxes.at(-1);
+  const previousLevy = levies.at(-1);
 
   return {
     period,
@@ -41,6 +45,7 @@ export function collectDeclarationFigures(input: TaxInput, period: DateRange): D
     esvMonths: listEsvMonths(input).filter((month) => month.period.endDate <= endDate),
     previousQuarter: previousTax && getQuarter(previousTax.periodEnd),
     previousTotals: { singleTaxMinor: getChargedTotal(previousTax), militaryMinor: getChargedTotal(previousLevy) },
+    hasOmittedCorrection: getOmittedCorrection(singleTaxes) !== 0 || getOmittedCorrection(levies) !== 0,
   };
 }
 

@@ -1,6 +1,7 @@
 import { sumBy } from '../collections';
 import { intersectRanges } from '../dateRanges';
 import { getLaterDate, type DateRange } from '../dates';
+import { isSameAmount } from '../payments/balance';
 import { getQuarterRange, QUARTER_NUMBERS, type QuarterNumber } from '../periods';
 import { getTaxRegime } from '../profiles/getTaxRegime';
 import { buildObligation } from './obligation';
@@ -36,6 +37,21 @@ function getIncomeRange(totals: YearToDateTotals, lines: RateLine[]): DateRange 
   return { startDate: (totals.group3Ranges.at(0) ?? totals.range).startDate, endDate: totals.range.endDate };
 }
 
+/**
+ * The difference that corrections have already charged in `taxes`, the quarters of one tax in date order, but that the
+ * last one's filed total still lacks. It is negative when a correction lowered the tax.
+ */
+export function getOmittedCorrection(taxes: readonly CalculatedObligation[]): number {
+  const trace = taxes.at(-1)?.calcTrace;
+  if (trace?.formula !== 'cumulative' || trace.filedYearToDateMinor === undefined) return 0;
+  const correctionMinor = sumBy(taxes, (tax) => tax.amountMinor) - trace.filedYearToDateMinor;
+  const undeclaredMinor = trace.yearToDateMinor - trace.filedYearToDateMinor;
+  if (Math.sign(correctionMinor) !== Math.sign(undeclaredMinor)) return 0;
+  const omittedMinor = Math.abs(correctionMinor) < Math.abs(undeclaredMinor) ? correctionMinor : undeclaredMinor;
+  // Another program can round converted receipts differently.
+  return isSameAmount(omittedMinor, 0) ? 0 : omittedMinor;
+}
+
 function calculateCumulativeTax(
   kind: 'singleTax' | 'military',
   input: TaxInput,
@@ -51,7 +67,9 @@ function calculateCumulativeTax(
     const yearToDateMinor = sumBy(lines, (line) => line.resultMinor);
     const filedQuarter = filedTotals?.find((filed) => filed.quarter === quarter);
     const filedYearToDateMinor = filedQuarter?.[`${kind}Minor`];
-    const previousMinor = filedQuarter?.quotedTotals?.[`${kind}Minor`] ?? chargedMinor;
+    const previousMinor = filedQuarter
+      ? (filedQuarter.quotedTotals?.[`${kind}Minor`] ?? chargedMinor)
+      : chargedMinor + getOmittedCorrection(obligations);
     const amountMinor = (filedYearToDateMinor ?? yearToDateMinor) - previousMinor;
     if (!isGroup3 && amountMinor <= 0) continue;
 

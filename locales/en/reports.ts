@@ -65,6 +65,11 @@ export const reports = {
       message:
         'Your previous declaration has more income than Lichba can see, and the new one must include it all. Add the statement or cash for {{dates}}.',
     },
+    uncorrectedDeclaration: {
+      title: 'Correct the previous declaration first',
+      message:
+        'It still has the old amounts, so the new one would count the difference again. File the correction in the tax cabinet and record it in Lichba.',
+    },
     yearFiled: {
       title: 'This year is already declared',
       message:

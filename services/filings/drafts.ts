@@ -13,14 +13,21 @@ import { getToday } from '../getToday';
 import { listPeriodPayrolls } from '../payroll/payrolls';
 import { getFilingSummaries, getObligationMarks } from '../profiles/profileFacts';
 import { writeProfileData } from '../profiles/writeProfileData';
-import { getDeclarationInputs } from './declarationInputs';
+import { getDeclarationFigures, getDeclarationInputs } from './declarationInputs';
 import { getFiler } from './filingDetails';
 import { findEarlierTotals } from './getFiledTotals';
 import { getDraftFiling, getFiling, type TaxReturn } from './returns';
 
 /** Why a return cannot be generated. */
 export type ReturnBlocker =
-  'missingIncome' | 'yearFiled' | 'oldForm' | 'staffChange' | 'noEmployees' | 'missingWages' | 'noAccruals';
+  | 'missingIncome'
+  | 'uncorrectedDeclaration'
+  | 'yearFiled'
+  | 'oldForm'
+  | 'staffChange'
+  | 'noEmployees'
+  | 'missingWages'
+  | 'noAccruals';
 
 /** Income over the limit or a change of group swaps the annual and the Q4 declaration, even after one is sent. */
 function isYearFiledOnOtherForm(dependencies: CoreDependencies, { profileId, period }: TaxReturn): boolean {
@@ -39,7 +46,9 @@ export function getReturnBlocker(dependencies: CoreDependencies, taxReturn: TaxR
   if (type === 'declaration') {
     if (isYearFiledOnOtherForm(dependencies, taxReturn)) return 'yearFiled';
     const earlierTotals = findEarlierTotals(dependencies, profileId, getQuarter(period.endDate));
-    return earlierTotals?.isIncomeMissing ? 'missingIncome' : undefined;
+    if (earlierTotals?.isIncomeMissing) return 'missingIncome';
+    const { hasOmittedCorrection } = getDeclarationFigures(dependencies, profileId, period);
+    return hasOmittedCorrection ? 'uncorrectedDeclaration' : undefined;
   }
   if (period.startDate < EMPLOYER_FORM_START_DATE) return 'oldForm';
 

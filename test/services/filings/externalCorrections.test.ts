@@ -85,7 +85,7 @@ describe.each([
     await correctQ2();
     await storeQ3Totals();
 
-    expect(listRemainders(environment).slice(0, 2)).toEqual([500_00, 0]);
+    expect(listRemainders(environment)).toEqual([500_00, 0, 0]);
   });
 
   describe('before Q2 is corrected', () => {
@@ -98,7 +98,7 @@ describe.each([
       ['singleTax', 500_00],
       ['military', 100_00],
     ])('leaves the difference in %s unpaid', (kind, expectedMinor) => {
-      expect(listRemainders(environment, kind).slice(0, 2)).toEqual([expectedMinor, 0]);
+      expect(listRemainders(environment, kind)).toEqual([expectedMinor, 0, 0]);
     });
 
     it('needs a correction too', () => {
@@ -125,14 +125,14 @@ describe('a second correction of Q2 after Q3 totals were typed', () => {
   it('leaves both differences unpaid while Q3 is not corrected', async () => {
     await correctQ2(4_000_00);
 
-    expect(listRemainders(environment).slice(0, 2)).toEqual([700_00, 0]);
+    expect(listRemainders(environment)).toEqual([700_00, 0, 0]);
   });
 
   it('keeps the amount of a Q3 that was corrected in between', async () => {
     confirmFirstChange(environment);
     await correctQ2(4_000_00);
 
-    expect(listRemainders(environment).slice(0, 2)).toEqual([700_00, 0]);
+    expect(listRemainders(environment)).toEqual([700_00, 0, 0]);
   });
 });
 
@@ -141,7 +141,7 @@ it('leaves the difference unpaid when typed Q3 totals include income that the ap
   await payIncomeTaxes(environment);
   await correctQ2();
 
-  expect(listRemainders(environment).slice(0, 2)).toEqual([500_00, 0]);
+  expect(listRemainders(environment)).toEqual([500_00, 0, 0]);
 });
 
 it('leaves the difference unpaid when Q3 is known only from the Q4 declaration', async () => {
@@ -191,5 +191,5 @@ it('leaves the difference unpaid when release 1.0.0 stored Q3 without rows 13 an
   storeCabinetTotals(ORIGINAL_Q3_TOTALS);
   await correctQ2();
 
-  expect(listRemainders(environment).slice(0, 2)).toEqual([500_00, 0]);
+  expect(listRemainders(environment)).toEqual([500_00, 0, 0]);
 });
