@@ -1,14 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { taxTotalsSchema } from '@/domain/filings/declarationForms';
+import { manualTotalsSchema, type ManualTotals } from '@/domain/filings/declarationForms';
+import { ZERO_TOTALS } from '@/domain/filings/declaredTotals';
 import type { TaxTotals } from '@/domain/filings/types';
 import type { Quarter } from '@/domain/periods';
 import { useAction } from '@/hooks/useAction';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
+import { useDataQuery } from '@/hooks/useDataQuery';
 import { useDateFormats } from '@/hooks/useDateFormats';
 import { useDependencies } from '@/hooks/useDependencies';
 import { removeManualTotals, saveManualTotals } from '@/services/filings/declarationInputs';
+import { findManualQuotedTotals } from '@/services/filings/getFiledTotals';
 import { formatAmountInput } from '@/utils/format';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
@@ -22,20 +25,39 @@ interface Props {
   onClose: () => void;
 }
 
+/** In the order of the declaration's rows. */
+const FIELD_NAMES = [
+  'singleTaxMinor',
+  'quotedTotals.singleTaxMinor',
+  'militaryMinor',
+  'quotedTotals.militaryMinor',
+] as const;
+
+function toTotalsInput(totals: TaxTotals | undefined) {
+  return {
+    singleTaxMinor: totals ? formatAmountInput(totals.singleTaxMinor) : '',
+    militaryMinor: totals ? formatAmountInput(totals.militaryMinor) : '',
+  };
+}
+
 export function PreviousTotalsSheet({ quarter, totals, isManual, onClose }: Props) {
   const { t } = useTranslation();
   const dependencies = useDependencies();
   const profileId = useActiveProfile().id;
   const { formatQuarter } = useDateFormats();
+  const quotedTotals = useDataQuery(findManualQuotedTotals, profileId, quarter);
+  const isFirstQuarter = quarter.quarter === 1;
+  const fieldNames = FIELD_NAMES.filter((name) => !isFirstQuarter || !name.startsWith('quotedTotals'));
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(taxTotalsSchema),
+    resolver: zodResolver(manualTotalsSchema),
+    // Rows 13 and 24 get no calculated default: only they show whether the declaration includes a correction.
     defaultValues: {
-      singleTaxMinor: formatAmountInput(totals.singleTaxMinor),
-      militaryMinor: formatAmountInput(totals.militaryMinor),
+      ...toTotalsInput(totals),
+      quotedTotals: toTotalsInput(isFirstQuarter ? ZERO_TOTALS : quotedTotals),
     },
   });
   const saveTotals = useAction(
-    (manualTotals?: TaxTotals) => {
+    (manualTotals?: ManualTotals) => {
       if (manualTotals) saveManualTotals(dependencies, profileId, quarter, manualTotals);
       else removeManualTotals(dependencies, profileId, quarter);
       onClose();
@@ -51,7 +73,7 @@ export function PreviousTotalsSheet({ quarter, totals, isManual, onClose }: Prop
       footer={<Button label={t('common.save')} onPress={handleSubmit((values) => saveTotals.run(values))} />}
     >
       <AppText color="secondary">{t('reports.previous.explanation')}</AppText>
-      {(['singleTaxMinor', 'militaryMinor'] as const).map((name) => (
+      {fieldNames.map((name) => (
         <FormField
           key={name}
           control={control}

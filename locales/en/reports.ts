@@ -131,9 +131,10 @@ export const reports = {
   previous: {
     title: 'Previous declaration',
     explanation:
-      'Copy the amounts from the declaration you filed, including any corrections. They also affect what you have to pay.',
+      'Copy the amounts from the declaration you filed, including any corrections. They also affect what you have to pay. Enter 0 for an empty row.',
     singleTaxMinor: 'Single tax, row 12',
     militaryMinor: 'Military levy, row 23',
+    quotedTotals: { singleTaxMinor: 'Single tax, row 13', militaryMinor: 'Military levy, row 24' },
     reset: 'Clear my amounts',
     origins: {
       calculated: 'Calculated from statements. Compare with what you filed.',

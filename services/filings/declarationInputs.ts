@@ -2,10 +2,10 @@ import { deleteExternalTotals, upsertExternalTotals } from '@/db/externalTotals'
 import { updateFiling } from '@/db/filings';
 import { getYear, type DateRange } from '@/domain/dates';
 import { collectDeclarationFigures, type DeclarationFigures } from '@/domain/filings/declarationFigures';
-import { matchesCalculation } from '@/domain/filings/declaredTotals';
-import type { DeclarationOptions, Filing, FilingKey, TaxTotals, TotalsOrigin } from '@/domain/filings/types';
+import type { ManualTotals } from '@/domain/filings/declarationForms';
+import type { DeclarationOptions, Filing, FilingKey, TotalsOrigin } from '@/domain/filings/types';
 import { getPeakHeadcount } from '@/domain/payroll/employment';
-import { getQuarter, getQuarterRange, type Quarter } from '@/domain/periods';
+import { getQuarter, type Quarter } from '@/domain/periods';
 import { getRuleYear } from '@/domain/tax/ruleYears';
 import type { AppDependencies, CoreDependencies } from '../dependencies';
 import { listEmployees } from '../payroll/employees';
@@ -55,18 +55,15 @@ export function updateDeclarationOptions(
   writeProfileData(dependencies, key.profileId, (database) => updateFiling(database, key, { options }));
 }
 
-/** Records rows 12 and 23 of the declaration that was filed for `quarter`. Home uses them too. */
+/** Records the totals of the declaration that was filed for `quarter`. Home uses them too. */
 export function saveManualTotals(
   dependencies: AppDependencies,
   profileId: string,
   quarter: Quarter,
-  totals: TaxTotals,
+  totals: ManualTotals,
 ): void {
-  const figures = getDeclarationFigures(dependencies, profileId, getQuarterRange(quarter));
-  // A declaration that equals today's calculation is presumed to quote today's previous totals too.
-  const quotedTotals = matchesCalculation(totals, figures.totals) ? figures.previousTotals : null;
   writeProfileData(dependencies, profileId, (database) =>
-    upsertExternalTotals(database, { profileId, ...quarter, ...totals, quotedTotals, origin: 'manual' }),
+    upsertExternalTotals(database, { profileId, ...quarter, ...totals, origin: 'manual' }),
   );
 }
 

@@ -124,6 +124,17 @@ export function findKnownTotals(
   return knownTotals?.find((totals) => totals.quarter === quarter);
 }
 
+/** Rows 13 and 24 of the quarter's declaration, if the user typed them or recorded its correction. */
+export function findManualQuotedTotals(
+  dependencies: CoreDependencies,
+  profileId: string,
+  { year, quarter }: Quarter,
+): TaxTotals | undefined {
+  return getCandidates(dependencies, profileId).find(
+    (totals) => totals.origin === 'manual' && totals.year === year && totals.quarter === quarter,
+  )?.quotedTotals;
+}
+
 /** The latest filed figures that are known for an earlier quarter of the same year, applied or not. */
 export function findEarlierTotals(
   dependencies: CoreDependencies,

@@ -45,10 +45,20 @@ describe('the declaration', () => {
     await openDraft(await createFilingEnvironment({ hasKey: false }));
     await pressControl(/Попередня декларація/);
     await fillField('Єдиний податок, рядок 12', '4 000,50');
+    await fillField('Єдиний податок, рядок 13', '0');
+    await fillField('Військовий збір, рядок 24', '0');
     await pressControl('Зберегти');
     await screen.findByText('Збережено');
 
     expect(getSummary().getByText('10 999,50 ₴')).toBeOnTheScreen();
+  });
+
+  it('requires rows 13 and 24 with typed figures', async () => {
+    await openDraft(await createFilingEnvironment({ hasKey: false }));
+    await pressControl(/Попередня декларація/);
+    await pressControl('Зберегти');
+
+    expect(await screen.findAllByText('Заповніть це поле')).toHaveLength(2);
   });
 
   it('lets the user leave out the ЄСВ annex', async () => {

@@ -28,6 +28,8 @@ async function exportDeclaration({ t, loadDemo, openScreen, pressControl, fillFi
   await captureScreen('reports-draft-without-key');
   await pressControl(t('reports.previous.title'));
   await fillField(t('reports.previous.singleTaxMinor'), '15000');
+  await fillField(t('reports.previous.quotedTotals.singleTaxMinor'), '0');
+  await fillField(t('reports.previous.quotedTotals.militaryMinor'), '0');
   await pressControl(t('common.save'));
   await captureScreen('reports-missing-income');
   await pressControl(t('reports.previous.title'));

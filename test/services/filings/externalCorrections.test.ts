@@ -24,8 +24,10 @@ import {
 import { buildRow, importRows } from '../../support/statements';
 
 const Q3 = { year: 2026, quarter: 3 } as const;
-const ORIGINAL_Q3_TOTALS = { singleTaxMinor: 15_000_00, militaryMinor: 3_000_00 };
-const CORRECTED_Q3_TOTALS = { singleTaxMinor: 15_500_00, militaryMinor: 3_100_00 };
+const ORIGINAL_Q2_TOTALS = { singleTaxMinor: 5_000_00, militaryMinor: 1_000_00 };
+const CORRECTED_Q2_TOTALS = { singleTaxMinor: 5_500_00, militaryMinor: 1_100_00 };
+const ORIGINAL_Q3_TOTALS = { singleTaxMinor: 15_000_00, militaryMinor: 3_000_00, quotedTotals: ORIGINAL_Q2_TOTALS };
+const CORRECTED_Q3_TOTALS = { singleTaxMinor: 15_500_00, militaryMinor: 3_100_00, quotedTotals: CORRECTED_Q2_TOTALS };
 
 let environment;
 
@@ -137,7 +139,7 @@ describe('a second correction of Q2 after Q3 totals were typed', () => {
 });
 
 it('leaves the difference unpaid when typed Q3 totals include income that the app lacks', async () => {
-  typeQ3Totals({ singleTaxMinor: 16_500_00, militaryMinor: 3_300_00 });
+  typeQ3Totals({ singleTaxMinor: 16_500_00, militaryMinor: 3_300_00, quotedTotals: ORIGINAL_Q2_TOTALS });
   await payIncomeTaxes(environment);
   await correctQ2();
 
@@ -152,7 +154,22 @@ it('leaves the difference unpaid when Q3 is known only from the Q4 declaration',
   expect(listRemainders(environment)).toEqual([500_00, 0, 0]);
 });
 
-it('takes typed Q3 totals that equal the transactions as corrected', async () => {
+it('owes the difference once when corrected Q3 totals are typed before the correction of Q2 is recorded', async () => {
+  await addLateQ2Income(environment);
+  typeQ3Totals(CORRECTED_Q3_TOTALS);
+  confirmFirstChange(environment);
+
+  expect(listRemainders(environment)).toEqual([500_00, 0, 0]);
+});
+
+it('owes the difference once when corrected Q3 totals include income that the app lacks', async () => {
+  await correctQ2();
+  typeQ3Totals({ singleTaxMinor: 16_500_00, militaryMinor: 3_300_00, quotedTotals: CORRECTED_Q2_TOTALS });
+
+  expect(listRemainders(environment)).toEqual([500_00, 1_000_00, 0]);
+});
+
+it('takes typed Q3 totals that quote the corrected Q2 as corrected', async () => {
   await fileQ3Elsewhere();
   markQ3Filed();
   await openDraft(Q4_DECLARATION_ID);
@@ -182,13 +199,13 @@ it('keeps the amount of typed Q3 totals that included the correction when Q3 inc
 
 it('charges Q3 with a difference that its cabinet’s copy quotes until the correction of Q2 is recorded', async () => {
   await addLateQ2Income(environment);
-  storeCabinetTotals({ ...CORRECTED_Q3_TOTALS, quotedTotals: { singleTaxMinor: 5_500_00, militaryMinor: 1_100_00 } });
+  storeCabinetTotals(CORRECTED_Q3_TOTALS);
 
   expect(listRemainders(environment)).toEqual([0, 500_00, 0]);
 });
 
 it('leaves the difference unpaid when release 1.0.0 stored Q3 without rows 13 and 24', async () => {
-  storeCabinetTotals(ORIGINAL_Q3_TOTALS);
+  storeCabinetTotals({ ...ORIGINAL_Q3_TOTALS, quotedTotals: null });
   await correctQ2();
 
   expect(listRemainders(environment)).toEqual([500_00, 0, 0]);
