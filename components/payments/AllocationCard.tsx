@@ -9,7 +9,7 @@ import { useDataQuery } from '@/hooks/useDataQuery';
 import { useDependencies } from '@/hooks/useDependencies';
 import { unlinkPayment, unmarkObligation } from '@/services/payments/corrections';
 import { getTaxTransfers } from '@/services/payments/getTaxTransfers';
-import { formatMoney } from '@/utils/format';
+import { formatMoney, formatNumericDate } from '@/utils/format';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
@@ -32,6 +32,20 @@ export function AllocationCard({ obligation, allocation }: Props) {
   const { payments } = useDataQuery(getTaxTransfers, profile.id);
   const payment = payments.find(({ transactionId }) => transactionId === allocation.transactionId);
   const undoKey = payment ? 'unlink' : 'unmark';
+  const undoMessage = isTaxKind(obligation.kind)
+    ? t(`payments.${undoKey}.message`)
+    : t('payments.unmark.returnMessage', { date: formatNumericDate(obligation.dueDate) });
+  // The badge above this card already says that the return is not required.
+  const rowText =
+    allocation.origin === 'notRequired'
+      ? {
+          title: t('payments.settlement.noAccruals'),
+          subtitle: t('payments.settlement.markedOn', { date: formatNumericDate(allocation.date) }),
+        }
+      : {
+          title: describeAllocation(t, obligation.kind, allocation),
+          subtitle: payment && (payment.description || payment.counterparty),
+        };
 
   const undoAllocation = useAction(
     () =>
@@ -45,8 +59,7 @@ export function AllocationCard({ obligation, allocation }: Props) {
     <>
       <RowGroup>
         <ListRow
-          title={describeAllocation(t, obligation.kind, allocation)}
-          subtitle={payment && (payment.description || payment.counterparty)}
+          {...rowText}
           value={isTaxKind(obligation.kind) ? formatMoney(allocation.amountMinor) : undefined}
           onPress={
             payment &&
@@ -72,7 +85,7 @@ export function AllocationCard({ obligation, allocation }: Props) {
         <ConfirmSheet
           isDestructive
           title={t(`payments.${undoKey}.title`)}
-          message={t(`payments.${undoKey}.message`)}
+          message={undoMessage}
           confirmLabel={t(`payments.${undoKey}.action`)}
           onConfirm={undoAllocation.run}
           onClose={() => setIsConfirming(false)}

@@ -93,6 +93,8 @@ export const payments = {
     unverified: 'Not verified',
     partOfPayment: 'Part of a payment of {{amount}}',
     matchedTo: 'Counted towards',
+    noAccruals: 'Nothing was accrued',
+    markedOn: 'You confirmed this on {{date}}',
     openReturn: 'Go to the return',
     uncovered: 'No statement covers the days when this was due, so Lichba does not count it as a debt.',
     unseenPayment: 'If you have paid, add a recent statement or mark the payment yourself.',
@@ -132,6 +134,7 @@ export const payments = {
     action: 'Remove the mark',
     title: 'Remove the mark?',
     message: 'The item will be open again.',
+    returnMessage: 'The return will be due again. Its last day is {{date}}.',
     done: 'Mark removed',
   },
   missing: {
