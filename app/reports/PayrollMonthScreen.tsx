@@ -3,6 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ReadOnlyNotice } from '@/components/profile/ReadOnlyNotice';
 import { FormSwitchRow } from '@/components/reports/FormSwitchRow';
+import { MissingPayrollNotice } from '@/components/reports/MissingPayrollNotice';
 import { PayrollTaxes } from '@/components/reports/PayrollTaxes';
 import { Button } from '@/components/ui/Button';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
@@ -98,6 +99,7 @@ export function PayrollMonthScreen({ route: { params } }: ScreenProps<{ monthSta
           />
         </Stack>
       </Section>
+      <MissingPayrollNotice payroll={editedPayroll} />
       <PayrollTaxes payroll={editedPayroll} ruleYear={payroll.ruleYear}>
         {needsMark && (
           <FormSwitchRow

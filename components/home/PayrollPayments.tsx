@@ -26,21 +26,30 @@ export function PayrollPayments() {
     <Section title={t('reports.payroll.taxesTitle')}>
       <RowGroup>
         {payments.map((payment) => {
-          const isOverdue = payment.dueDate < today;
+          const { amountMinor, missingMonthStart } = payment;
+          const isOverdue = amountMinor > 0 && payment.dueDate < today;
           return (
             <ListRow
               key={payment.monthStart + payment.dueDate}
               leading={<IconTile icon="users" tone={isOverdue ? 'danger' : 'accent'} />}
               title={capitalizeText(formatMonth(payment.monthStart))}
               subtitle={capitalizeText(getDeadlineText(payment))}
-              value={formatMoney(payment.amountMinor)}
+              value={missingMonthStart ? undefined : formatMoney(amountMinor)}
               onPress={() => navigation.navigate('PayrollMonth', { monthStart: payment.monthStart })}
             >
-              <Badge
-                icon={isOverdue ? 'alert-circle' : 'clock'}
-                tone={isOverdue ? 'danger' : 'warning'}
-                label={getCountdownText(payment)}
-              />
+              {amountMinor > 0 && (
+                <Badge
+                  icon={isOverdue ? 'alert-circle' : 'clock'}
+                  tone={isOverdue ? 'danger' : 'warning'}
+                  label={getCountdownText(payment)}
+                />
+              )}
+              {missingMonthStart && (
+                <Badge
+                  icon="help-circle"
+                  label={t('reports.payroll.missingMonth', { month: formatMonth(missingMonthStart) })}
+                />
+              )}
             </ListRow>
           );
         })}

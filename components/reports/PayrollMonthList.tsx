@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sortBy, sumBy } from '@/domain/collections';
-import { listUnpaidTaxes } from '@/domain/payroll/calculatePayroll';
+import { findMissingMonthStart, getMinRemainder, listUnpaidTaxes } from '@/domain/payroll/calculatePayroll';
 import { useDateFormats } from '@/hooks/useDateFormats';
 import { useToday } from '@/hooks/useToday';
 import type { Payroll } from '@/services/payroll/payrolls';
@@ -27,8 +27,16 @@ export function PayrollMonthList({ payrolls }: Props) {
     if (!isComplete) return { icon: 'edit-3', label: t('reports.payroll.notEntered') };
     if (grossMinor === 0) return { icon: 'minus-circle', label: t('tax.status.nothingToPay') };
     if (unpaidTaxes.length === 0) return { icon: 'check', tone: 'success', label: t('tax.status.paid') };
-    const [{ dueDate, safePaymentDate }] = sortBy(unpaidTaxes, (tax) => tax.dueDate);
-    if (dueDate < today) return { icon: 'alert-circle', tone: 'danger', label: t('reports.payroll.notMarkedPaid') };
+    const isOverdue = unpaidTaxes.some((tax) => tax.dueDate < today && getMinRemainder(tax) > 0);
+    if (isOverdue) return { icon: 'alert-circle', tone: 'danger', label: t('reports.payroll.notMarkedPaid') };
+    const missingMonthStart = findMissingMonthStart(unpaidTaxes);
+    if (missingMonthStart) {
+      return {
+        icon: 'help-circle',
+        label: t('reports.payroll.missingMonth', { month: formatMonth(missingMonthStart) }),
+      };
+    }
+    const [{ safePaymentDate }] = sortBy(unpaidTaxes, (tax) => tax.dueDate);
     return {
       icon: 'clock',
       tone: 'warning',

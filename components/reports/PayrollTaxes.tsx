@@ -23,6 +23,7 @@ export function PayrollTaxes({ payroll, ruleYear, children }: Props) {
 
   function getStatusText(tax: PayrollTax): string {
     const deadline = getDeadlineText(tax);
+    if (tax.uncertainty) return t('reports.payroll.unknownRemainderDeadline', { deadline });
     if (tax.paidMinor === 0 || payroll.areTaxesPaid) return t('reports.payroll.deadline', { deadline });
     if (tax.remainingMinor === 0) return t('reports.payroll.paidByStatement');
     return t('reports.payroll.partlyPaid', { amount: formatMoney(tax.remainingMinor), deadline });

@@ -3,6 +3,7 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TAX_CABINET_URL } from '@/constants/links';
 import type { DateRange } from '@/domain/dates';
+import { findMissingMonthStart } from '@/domain/payroll/calculatePayroll';
 import { useActiveProfile } from '@/hooks/useActiveProfile';
 import { useDataQuery } from '@/hooks/useDataQuery';
 import { useDateFormats } from '@/hooks/useDateFormats';
@@ -28,8 +29,10 @@ export function ReturnBlockerCard({ blocker, period }: Props) {
     if (blocker === 'noEmployees') {
       return { label: t('reports.employee.add'), onPress: () => navigation.navigate('Employee', {}) };
     }
-    const monthStart = payrolls.find((payroll) => !payroll.isComplete)?.period.startDate;
-    if (blocker === 'missingWages' && monthStart) {
+    const monthStart =
+      payrolls.find((payroll) => !payroll.isComplete)?.period.startDate ??
+      findMissingMonthStart(payrolls.flatMap((payroll) => payroll.taxes));
+    if ((blocker === 'missingWages' || blocker === 'unknownRemainder') && monthStart) {
       const label = t('reports.payroll.enterMonth', { month: formatMonth(monthStart) });
       return { label, onPress: () => navigation.navigate('PayrollMonth', { monthStart }) };
     }

@@ -1,5 +1,5 @@
 import { sumBy } from '../collections';
-import { getEarlierDate, shiftDays } from '../dates';
+import { getEarlierDate, shiftDays, type IsoDate } from '../dates';
 import { applyPercent } from '../money';
 import { getWorkingDayOnOrAfter, getWorkingDayOnOrBefore } from '../tax/deadlines';
 import type { RuleYear } from '../tax/ruleYears';
@@ -74,6 +74,16 @@ export function calculatePayroll(month: PayrollMonth, ruleYear: RuleYear): Calcu
     grossMinor: sumBy(wages, (wage) => wage.grossMinor),
     taxes: PAYROLL_TAX_KINDS.map((kind) => buildPayrollTax(kind, month, sumPayrollTax(wages, kind))),
   };
+}
+
+/** The month whose wages or payment date must be entered before the remainder of `taxes` is known. */
+export function findMissingMonthStart(taxes: readonly PayrollTax[]): IsoDate | undefined {
+  return taxes.find((tax) => tax.uncertainty)?.uncertainty?.missingMonthStart;
+}
+
+/** The part of the remainder that is owed whichever month an ambiguous payment is for. */
+export function getMinRemainder({ uncertainty, remainingMinor }: PayrollTax): number {
+  return uncertainty?.minRemainingMinor ?? remainingMinor;
 }
 
 export function listUnpaidTaxes({ taxes }: CalculatedPayroll): PayrollTax[] {

@@ -21,17 +21,29 @@ interface PayrollBalance {
   isRemainderKnown: boolean;
   /** The date of the tax payment that came with the month's final wage payment. */
   finalPaymentDate?: IsoDate;
+  /** The next month's payment date, a month earlier. It stands in for a date that is not entered. */
+  presumedPaymentDate: IsoDate | null;
+  /** What months with missing data took of the payments that can be this one's. */
+  ambiguousPayments: { monthStart: IsoDate; amountMinor: number }[];
 }
 
 type MatchRule = (payment: TaxTransfer, balance: PayrollBalance) => boolean;
 
-const isNearWagePayment: MatchRule = ({ date }, { payroll: { paymentDate } }) =>
+/** A payment in this many first days of a month is too early to be the tax on its advance. */
+const PRE_ADVANCE_DAY_COUNT = 10;
+
+const isNearDate = ({ date }: TaxTransfer, paymentDate: IsoDate | null) =>
   paymentDate !== null && Math.abs(countDaysBetween(paymentDate, date)) <= BOOKING_DELAY_DAY_COUNT;
 
-/** Without an entered payment date, the final wage is taken to be paid out after the month's end. */
+const isNearWagePayment: MatchRule = (payment, { payroll }) => isNearDate(payment, payroll.paymentDate);
+
+const precedesNextAdvance: MatchRule = ({ date }, { tax }) =>
+  date <= shiftDays(tax.period.endDate, PRE_ADVANCE_DAY_COUNT);
+
+/** Without an entered payment date, the final wage is taken to be paid out after the month's end, or as presumed. */
 const isFinalPayment: MatchRule = (payment, balance) =>
   balance.payroll.paymentDate === null
-    ? payment.date > balance.tax.period.endDate
+    ? payment.date > balance.tax.period.endDate || isNearDate(payment, balance.presumedPaymentDate)
     : isNearWagePayment(payment, balance);
 
 const isKnownDebt = ({ isRemainderKnown, payroll }: PayrollBalance) => isRemainderKnown && !payroll.areTaxesPaid;
@@ -46,7 +58,8 @@ function canBeLatePayment({ amountMinor }: TaxTransfer, balance: PayrollBalance)
 }
 
 const isInPaymentWindow: MatchRule = (payment, balance) => {
-  const { tax, finalPaymentDate = tax.dueDate } = balance;
+  const { payroll, tax, finalPaymentDate = tax.dueDate } = balance;
+  if (payroll.paymentDate === null && precedesNextAdvance(payment, balance)) return true;
   const endDate = canBeLatePayment(payment, balance) ? tax.latestDate : getEarlierDate(finalPaymentDate, tax.dueDate);
   return payment.date <= shiftDays(endDate, GRACE_DAY_COUNT);
 };
@@ -70,15 +83,38 @@ function canSettleTax({ date, period, isDebtPayment }: TaxTransfer, tax: Payroll
   return isDebtPayment ? date > tax.dueDate : date >= tax.period.startDate;
 }
 
-function createBalance(payroll: EnteredPayroll, tax: PayrollTax, coverage: readonly DateRange[]): PayrollBalance {
+function createBalance(
+  payroll: EnteredPayroll,
+  tax: PayrollTax,
+  coverage: readonly DateRange[],
+  nextPayroll: EnteredPayroll | undefined,
+): PayrollBalance {
   const gaps = findUncoveredRanges({ startDate: tax.period.startDate, endDate: tax.dueDate }, coverage);
-  return { payroll, tax, paidMinor: 0, isRemainderKnown: payroll.isComplete && gaps.length === 0 };
+  return {
+    payroll,
+    tax,
+    paidMinor: 0,
+    isRemainderKnown: payroll.isComplete && gaps.length === 0,
+    presumedPaymentDate: nextPayroll?.paymentDate ? shiftMonths(nextPayroll.paymentDate, -1) : null,
+    ambiguousPayments: [],
+  };
 }
+
+/** Whether only the missing wages or payment date of `balance` could tell `payment` from the next month's. */
+const isAmbiguousPayment: MatchRule = (payment, balance) => {
+  const { payroll, tax, ambiguousPayments } = balance;
+  if (precedesNextAdvance(payment, balance)) return false;
+  if (!payroll.isComplete) return true;
+  const isPartial = payment.amountMinor + TOLERANCE_MINOR < tax.amountMinor;
+  return payroll.paymentDate === null && (isPartial || ambiguousPayments.length > 0);
+};
 
 function allocatePayment(payment: TaxTransfer, balances: readonly PayrollBalance[]): void {
   const kind = getPayrollTaxKind(payment);
   const candidates = balances.filter(({ tax }) => tax.kind === kind && canSettleTax(payment, tax));
-  const targets = MATCH_RULES.flatMap((matchesRule) => candidates.filter((balance) => matchesRule(payment, balance)));
+  const targets = new Set(
+    MATCH_RULES.flatMap((matchesRule) => candidates.filter((balance) => matchesRule(payment, balance))),
+  );
   let availableMinor = payment.amountMinor;
 
   for (const balance of targets) {
@@ -88,7 +124,11 @@ function allocatePayment(payment: TaxTransfer, balances: readonly PayrollBalance
     balance.paidMinor += amountMinor;
     if (isFinalPayment(payment, balance)) balance.finalPaymentDate ??= payment.date;
     if (amountMinor > 0 && !isKnownDebt(balance) && !isNearWagePayment(payment, balance)) {
-      for (const other of targets.filter((target) => target !== balance)) other.isRemainderKnown = false;
+      const isAmbiguous = isAmbiguousPayment(payment, balance);
+      for (const other of [...targets].filter((target) => target !== balance)) {
+        other.isRemainderKnown = false;
+        if (isAmbiguous) other.ambiguousPayments.push({ monthStart: balance.tax.period.startDate, amountMinor });
+      }
     }
     availableMinor -= amountMinor;
     if (availableMinor <= TOLERANCE_MINOR) return;
@@ -106,9 +146,16 @@ function mergeSameDayPayments(payments: readonly TaxTransfer[]): TaxTransfer[] {
   }));
 }
 
-function settleTax({ tax, paidMinor }: PayrollBalance): PayrollTax {
+function getRemainder(tax: PayrollTax, paidMinor: number): number {
   const remainingMinor = tax.remainingMinor - paidMinor;
-  return { ...tax, paidMinor, remainingMinor: paidMinor > 0 && remainingMinor <= TOLERANCE_MINOR ? 0 : remainingMinor };
+  return paidMinor > 0 && remainingMinor <= TOLERANCE_MINOR ? 0 : remainingMinor;
+}
+
+function settleTax({ tax, paidMinor, ambiguousPayments }: PayrollBalance): PayrollTax {
+  const settledTax = { ...tax, paidMinor, remainingMinor: getRemainder(tax, paidMinor) };
+  if (settledTax.remainingMinor === 0 || ambiguousPayments.length === 0) return settledTax;
+  const minRemainingMinor = getRemainder(tax, paidMinor + sumBy(ambiguousPayments, (payment) => payment.amountMinor));
+  return { ...settledTax, uncertainty: { missingMonthStart: ambiguousPayments[0].monthStart, minRemainingMinor } };
 }
 
 /**
@@ -120,7 +167,9 @@ export function settlePayrolls<Payroll extends EnteredPayroll>(
   payments: readonly TaxTransfer[],
   coverage: readonly DateRange[],
 ): Payroll[] {
-  const balancesByMonth = payrolls.map((payroll) => payroll.taxes.map((tax) => createBalance(payroll, tax, coverage)));
+  const balancesByMonth = payrolls.map((payroll, index) =>
+    payroll.taxes.map((tax) => createBalance(payroll, tax, coverage, payrolls.at(index + 1))),
+  );
   const hasWages = (index: number) => Boolean(payrolls.at(index)?.wages.length);
   // Of consecutive months with no entered wages only the last takes payments, so that it receives its final one.
   const balances = balancesByMonth.filter((_, index) => hasWages(index) || hasWages(index + 1)).flat();

@@ -70,6 +70,8 @@ export interface PayrollTax {
   paidMinor: number;
   /** Zero once statement rows pay the tax, or the user marks the month as paid. */
   remainingMinor: number;
+  /** Present while a month with missing data took a payment that can be this tax's. `remainingMinor` is then a maximum. */
+  uncertainty?: { missingMonthStart: IsoDate; minRemainingMinor: number };
   /** The deadline that applies even when wages are not paid out. */
   latestDate: IsoDate;
   /** The day of the wage payment, or `latestDate` when that is earlier. */

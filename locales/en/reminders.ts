@@ -6,6 +6,8 @@ export const reminders = {
     payment: '{{title}}: {{amount}} {{deadline}}',
     minimumPayment: '{{title}}: at least {{amount}} {{deadline}}',
     unknownPayment: '{{title}}: {{deadline}}. Update your statement to see the amount',
+    unknownPayrollPayment:
+      '{{title}}: {{deadline}}. Enter the previous month’s wages and payment date to see the amount',
     uncalculatedPayment: '{{title}}: {{deadline}}, unless you have paid. See the amounts in the tax cabinet',
     unconfirmedPayment:
       '{{title}}: the rates may have risen, but your payment has not. Check the amounts in the tax cabinet {{deadline}}',

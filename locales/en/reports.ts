@@ -69,6 +69,7 @@ export const reports = {
       title: 'Correct the previous declaration first',
       message:
         'It still has the old amounts, so the new one would count the difference again. File the correction in the tax cabinet and record it in Lichba.',
+      action: 'Open the previous one',
     },
     yearFiled: {
       title: 'This year is already declared',
@@ -91,6 +92,11 @@ export const reports = {
     missingWages: {
       title: 'Enter the wages',
       message: 'The return needs each employee’s wage for each month of the quarter.',
+    },
+    unknownRemainder: {
+      title: 'The paid amount is unknown',
+      message:
+        'The statement does not show which month some taxes were paid for. Enter the previous month’s wages and payment date.',
     },
     noAccruals: {
       title: 'No wages accrued',
@@ -321,6 +327,11 @@ export const reports = {
     areTaxesPaidHint: 'Turn on if you paid from an account whose statement is not in Lichba.',
     paidByStatement: 'Paid, as the statement shows',
     partlyPaid: 'The statement shows only a part. {{amount}} is left to pay {{deadline}}',
+    missingMonth: 'Needs data for {{month}}',
+    unknownRemainder: 'The remainder is unknown',
+    unknownRemainderDeadline: 'The remainder is unknown. It is due {{deadline}}',
+    missingMonthNote:
+      'A payment in the statement can be for this month or for {{month}}. Enter that month’s wages and payment date.',
     shortfall: 'Top-up to the minimum base',
     withholdingRule: 'Withheld from the gross wage. Lichba does not apply the social tax allowance.',
     esvRule:

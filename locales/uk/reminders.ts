@@ -6,6 +6,8 @@ export const reminders = {
     payment: '{{title}}: {{amount}} {{deadline}}',
     minimumPayment: '{{title}}: щонайменше {{amount}} {{deadline}}',
     unknownPayment: '{{title}}: {{deadline}}. Оновіть виписку, щоб дізнатися суму',
+    unknownPayrollPayment:
+      '{{title}}: {{deadline}}. Внесіть зарплату й дату виплати за попередній місяць, щоб дізнатися суму',
     uncalculatedPayment: '{{title}}: {{deadline}}, якщо ще не сплатили. Суми — в Електронному кабінеті',
     unconfirmedPayment:
       '{{title}}: ставки могли зрости, а ваш платіж — ні. Звірте суми в Електронному кабінеті {{deadline}}',

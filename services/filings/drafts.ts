@@ -6,6 +6,7 @@ import { canResend, isPending } from '@/domain/filings/filingStatus';
 import { EMPLOYER_FORM_START_DATE, isAnnualPeriod } from '@/domain/filings/formCodes';
 import { DEFAULT_DECLARATION_OPTIONS, type FilingKey, type ReturnFile } from '@/domain/filings/types';
 import { isHiredOrDismissedIn } from '@/domain/payroll/employment';
+import { WITHHELD_TAX_KINDS } from '@/domain/payroll/types';
 import { getQuarter, getQuarterRange, getYearRange } from '@/domain/periods';
 import { getObligationId } from '@/domain/tax/obligation';
 import type { AppDependencies, CoreDependencies } from '../dependencies';
@@ -27,6 +28,7 @@ export type ReturnBlocker =
   | 'staffChange'
   | 'noEmployees'
   | 'missingWages'
+  | 'unknownRemainder'
   | 'noAccruals';
 
 /** Income over the limit or a change of group swaps the annual and the Q4 declaration, even after one is sent. */
@@ -58,6 +60,8 @@ export function getReturnBlocker(dependencies: CoreDependencies, taxReturn: TaxR
   // Such a return needs annex Д5, whose schema is not available.
   if (employees.some((employee) => isHiredOrDismissedIn(employee, period))) return 'staffChange';
   if (payrolls.some((payroll) => !payroll.isComplete)) return 'missingWages';
+  const taxes = payrolls.flatMap((payroll) => payroll.taxes);
+  if (taxes.some((tax) => tax.uncertainty && WITHHELD_TAX_KINDS.includes(tax.kind))) return 'unknownRemainder';
   return payrolls.every((payroll) => payroll.grossMinor === 0) ? 'noAccruals' : undefined;
 }
 

@@ -1,5 +1,6 @@
 import { groupBy, sortBy, sumBy } from '@/domain/collections';
 import type { IsoDate } from '@/domain/dates';
+import { findMissingMonthStart, getMinRemainder } from '@/domain/payroll/calculatePayroll';
 import type { CoreDependencies } from '../dependencies';
 import { listDuePayrollTaxes } from './payrolls';
 
@@ -7,6 +8,8 @@ import { listDuePayrollTaxes } from './payrolls';
 export interface PayrollPayment {
   monthStart: IsoDate;
   amountMinor: number;
+  /** The month that must be entered before the amount is known. `amountMinor` is then a minimum. */
+  missingMonthStart?: IsoDate;
   dueDate: IsoDate;
   safePaymentDate: IsoDate;
 }
@@ -22,7 +25,8 @@ export function listPayrollPayments(dependencies: CoreDependencies, profileId: s
       monthStart: period.startDate,
       dueDate,
       safePaymentDate,
-      amountMinor: sumBy(taxes, (tax) => tax.remainingMinor),
+      amountMinor: sumBy(taxes, getMinRemainder),
+      missingMonthStart: findMissingMonthStart(taxes),
     };
   });
 }

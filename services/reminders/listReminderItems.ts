@@ -18,7 +18,14 @@ import type { NotificationTarget } from './notifier';
 export interface ReminderItem extends ReminderDates {
   title: string;
   amountMinor: number;
-  wording: 'return' | 'payment' | 'minimumPayment' | 'unknownPayment' | 'uncalculatedPayment' | 'unconfirmedPayment';
+  wording:
+    | 'return'
+    | 'payment'
+    | 'minimumPayment'
+    | 'unknownPayment'
+    | 'unknownPayrollPayment'
+    | 'uncalculatedPayment'
+    | 'unconfirmedPayment';
   target: NotificationTarget;
 }
 
@@ -68,9 +75,9 @@ export function listReminderItems(
     }));
   const payrollItems = listPayrollPayments(dependencies, profileId)
     .filter(isAhead)
-    .map(({ monthStart, ...payment }): ReminderItem => ({
+    .map(({ monthStart, missingMonthStart, ...payment }): ReminderItem => ({
       ...payment,
-      wording: 'payment',
+      wording: missingMonthStart ? 'unknownPayrollPayment' : 'payment',
       title: t('tax.titleWithPeriod', { title: t('reports.payroll.taxesTitle'), period: formatMonth(monthStart) }),
       target: { profileId, screen: 'payroll', monthStart },
     }));
