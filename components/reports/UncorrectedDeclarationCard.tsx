@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { getYear } from '@/domain/dates';
 import { getQuarter } from '@/domain/periods';
@@ -34,8 +34,8 @@ export function UncorrectedDeclarationCard({ taxReturn: { profileId, period } }:
       >
         {change && (
           <Button
-            label={t('payments.settlement.openReturn')}
-            onPress={() => navigation.navigate('Filing', { obligationId: change.obligationId })}
+            label={t('reports.blockers.uncorrectedDeclaration.action')}
+            onPress={() => navigation.dispatch(StackActions.push('Filing', { obligationId: change.obligationId }))}
           />
         )}
       </MessageCard>
