@@ -1,6 +1,6 @@
-import { memoize } from '../memoize';
+import { memoizeRecurring } from '../memoize';
 import { foldText } from '../text';
-import { createPhraseFinder, createPhrasePattern } from './phrasePatterns';
+import { createUncachedPhraseFinder } from './phrasePatterns';
 import { BANK_PHRASES } from './vocabulary/banks';
 import { SETTLEMENT_PHRASES } from './vocabulary/income';
 import { LETTERS, splitWords } from './words';
@@ -15,10 +15,10 @@ const COMPANY_FORM_PHRASES = [
   'тов|tob|тзов|ооо|пп|прат|пат|ат|кп|дп|llc|ltd|inc|corp|gmbh|sarl|bv',
 ];
 
-const findLegalForm = createPhraseFinder({ company: COMPANY_FORM_PHRASES, person: PERSON_TITLE_PHRASES });
+const findLegalForm = createUncachedPhraseFinder({ company: COMPANY_FORM_PHRASES, person: PERSON_TITLE_PHRASES });
 const BANK_SUFFIX_PATTERN = new RegExp(`(?:банк[уа]?|bank)(?![${LETTERS}])`);
-const BANK_PATTERN = createPhrasePattern(BANK_PHRASES);
-const SETTLEMENT_PATTERN = createPhrasePattern(SETTLEMENT_PHRASES);
+const findBank = createUncachedPhraseFinder({ bank: BANK_PHRASES });
+const findPaymentProcessor = createUncachedPhraseFinder({ processor: SETTLEMENT_PHRASES });
 
 export interface PartyName {
   foldedText: string;
@@ -41,14 +41,14 @@ function removeLegalForms(foldedText: string) {
   return { properName: properName + foldedText.slice(startIndex), isCompany };
 }
 
-export const parsePartyName = memoize((name: string): PartyName => {
+export const parsePartyName = memoizeRecurring((name: string): PartyName => {
   const foldedText = foldText(name);
   const { properName, isCompany } = removeLegalForms(foldedText);
   return {
     foldedText,
     words: splitWords(properName),
     isCompany,
-    isBank: BANK_SUFFIX_PATTERN.test(foldedText) || BANK_PATTERN.test(foldedText),
-    isPaymentProcessor: SETTLEMENT_PATTERN.test(foldedText),
+    isBank: BANK_SUFFIX_PATTERN.test(foldedText) || findBank(foldedText) !== undefined,
+    isPaymentProcessor: findPaymentProcessor(foldedText) !== undefined,
   };
 });

@@ -15,6 +15,8 @@ interface PhraseMatch<Kind> {
   readonly endIndex: number;
 }
 
+type PhraseFinder<Kind> = (text: string, startIndex?: number) => PhraseMatch<Kind> | undefined;
+
 interface IndexEntry<Kind> {
   kind: Kind;
   stem: Stem;
@@ -28,7 +30,7 @@ type PhraseIndex<Kind> = (IndexEntry<Kind>[] | undefined)[];
 /** A text with each digit replaced by 0. Most purposes in a statement differ only in numbers, and so share matches. */
 interface TextTemplate {
   text: string;
-  matches: Map<PhraseIndex<string>, PhraseMatch<string> | undefined>;
+  matches: Map<PhraseFinder<string>, PhraseMatch<string> | undefined>;
 }
 
 function compilePhrase(phrase: string): RegExp {
@@ -102,16 +104,25 @@ const getTemplate = memoizeLatest((text: string) =>
  * phrase wins. A phrase is regular expression source in which `*` stands for a word's ending and a space for whatever
  * lies between words, numbers included.
  */
-export function createPhraseFinder<Kind extends string>(phrasesByKind: Record<Kind, readonly string[]>) {
+export function createUncachedPhraseFinder<Kind extends string>(
+  phrasesByKind: Record<Kind, readonly string[]>,
+): PhraseFinder<Kind> {
   let phraseIndex: PhraseIndex<Kind> | undefined;
+  return (text, startIndex = 0) => findLeftmostMatch((phraseIndex ??= buildIndex(phrasesByKind)), text, startIndex);
+}
 
-  return (text: string, startIndex = 0): PhraseMatch<Kind> | undefined => {
-    phraseIndex ??= buildIndex(phrasesByKind);
+/** Caches matches by template. For a text that seldom recurs, as one with a payer's name, that costs more than it saves. */
+export function createPhraseFinder<Kind extends string>(
+  phrasesByKind: Record<Kind, readonly string[]>,
+): PhraseFinder<Kind> {
+  const find = createUncachedPhraseFinder(phrasesByKind);
+
+  return (text, startIndex = 0) => {
     const template = getTemplate(text);
-    if (startIndex > 0) return findLeftmostMatch(phraseIndex, template.text, startIndex);
+    if (startIndex > 0) return find(template.text, startIndex);
     const { matches } = template;
-    if (!matches.has(phraseIndex)) matches.set(phraseIndex, findLeftmostMatch(phraseIndex, template.text, 0));
-    return matches.get(phraseIndex) as PhraseMatch<Kind> | undefined;
+    if (!matches.has(find)) matches.set(find, find(template.text));
+    return matches.get(find) as PhraseMatch<Kind> | undefined;
   };
 }
 

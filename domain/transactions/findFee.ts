@@ -1,4 +1,4 @@
-import { createPhrasePattern } from '../classification/phrasePatterns';
+import { createPhraseFinder, createPhrasePattern, createUncachedPhraseFinder } from '../classification/phrasePatterns';
 import type { RowText } from '../classification/readRowText';
 import { SETTLEMENT_PHRASES } from '../classification/vocabulary/income';
 import { sumBy } from '../collections';
@@ -23,18 +23,22 @@ const FEE_AMOUNT_PATTERN = new RegExp(`(?<!т\\. ?ч\\. )${FEE_LABEL}(?:${PERCEN
 const FEE_PERCENT_PATTERN = new RegExp(`${FEE_LABEL}${PERCENT}`);
 const GROSS_PATTERN = new RegExp(`${WORD_START}(?:загалом|всього|сум[ауі]|gross)${PUNCTUATION}${AMOUNT}`);
 
-const SETTLEMENT_PATTERN = createPhrasePattern([
+const NET_PAYMENT_PHRASES = [
   ...SETTLEMENT_PHRASES,
   'утриман[оа]|за (вирахуванням|мінусом)(?! (аванс|передо?плат))|ком(ісі*)? бан*|less (bank )?(fees?|charges)|chgs',
-]);
+];
+const findSettlement = createPhraseFinder({ settlement: NET_PAYMENT_PHRASES });
+const findSettlementUncached = createUncachedPhraseFinder({ settlement: NET_PAYMENT_PHRASES });
 /** A client who pays for work on a payment system names that system too. */
 const INTEGRATION_WORK_PATTERN = createPhrasePattern(['за (налаштуван*|інтеграці*|підключен*|розробк*)']);
 const NO_FEE_PATTERN = createPhrasePattern(['без (коміс*|комисс*)']);
 
 /** Whether the row comes from an intermediary that passes on customers' money less its fee. */
-export function isSettlement({ party, description }: RowText): boolean {
+export function isSettlement({ party, description, purpose }: RowText): boolean {
   if (party.isPaymentProcessor) return true;
-  if (SETTLEMENT_PATTERN.test(description)) return !INTEGRATION_WORK_PATTERN.test(description);
+  // A description that differs from the purpose usually holds the payer's name.
+  const findPhrase = description === purpose ? findSettlement : findSettlementUncached;
+  if (findPhrase(description)) return !INTEGRATION_WORK_PATTERN.test(description);
   const isFinancialInstitution = party.isBank || party.words.includes('фк');
   return isFinancialInstitution && description.search(FEE_AMOUNT_PATTERN) >= 0;
 }
