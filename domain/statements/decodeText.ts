@@ -2,6 +2,7 @@ import { Buffer } from 'buffer';
 import { analyse } from 'chardet';
 import { decode, getDecoder } from 'iconv-lite';
 import { readChunks, type ByteSource } from '../byteSource';
+import { completeTask, type Task } from '../task';
 
 /** chardet scans its input once per encoding that it knows, so it gets a sample. */
 const SAMPLE_BYTE_COUNT = 256;
@@ -11,18 +12,19 @@ function toBuffer(bytes: Uint8Array): Buffer {
   return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
 
-function findNonAsciiOffset(source: ByteSource): number | undefined {
+function* findNonAsciiOffset(source: ByteSource): Task<number | undefined> {
   for (const { chunk, offset } of readChunks(source)) {
     const index = chunk.findIndex((byte) => byte > 0x7f);
     if (index >= 0) return offset + index;
+    yield offset / source.length;
   }
   return undefined;
 }
 
 /** The only non-Unicode encoding that banks use is windows-1251. */
-export function detectEncoding(source: ByteSource): string {
+export function* detectEncoding(source: ByteSource): Task<string> {
   // ASCII is the same in both encodings and would fill the sample with no evidence.
-  const sampleStart = findNonAsciiOffset(source) ?? 0;
+  const sampleStart = (yield* findNonAsciiOffset(source)) ?? 0;
   // The first half is kept whole, because UTF-16 is recognised by the positions of its zero bytes.
   const sample = source
     .slice(sampleStart, sampleStart + SAMPLED_RANGE_BYTE_COUNT)
@@ -32,7 +34,7 @@ export function detectEncoding(source: ByteSource): string {
 }
 
 /** Decodes a bank's file or reply and drops its BOM. */
-export function decodeText(bytes: Uint8Array, encoding = detectEncoding(bytes)): string {
+export function decodeText(bytes: Uint8Array, encoding = completeTask(detectEncoding(bytes))): string {
   return decode(toBuffer(bytes), encoding);
 }
 

@@ -7,6 +7,7 @@ export const FILE_LIMITS = {
   textMegabytes: 100,
   workbookMegabytes: 10,
   unpackedWorkbookMegabytes: 200,
+  unpackedOdsMegabytes: 20,
 };
 
 function assertSize(byteCount: number, megabytes: number, code: 'fileTooLarge' | 'workbookTooLarge'): void {
@@ -26,6 +27,11 @@ export function assertWorkbookSize(byteCount: number): void {
 
 export function assertUnpackedSize(byteCount: number): void {
   assertSize(byteCount, FILE_LIMITS.unpackedWorkbookMegabytes, 'workbookTooLarge');
+}
+
+/** Reading an ODS or XLSB workbook takes about ten times its unpacked `byteCount` in memory. */
+export function assertUnpackedOdsSize(byteCount: number): void {
+  assertSize(byteCount, FILE_LIMITS.unpackedOdsMegabytes, 'workbookTooLarge');
 }
 
 const BYTES_PER_CELL = 8;

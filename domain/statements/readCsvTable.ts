@@ -1,8 +1,10 @@
 import Papa from 'papaparse';
 import { readChunks, type ByteSource } from '../byteSource';
 import { sortBy, sumBy } from '../collections';
+import type { Task } from '../task';
 import { isAmountCell, isDateText } from './cells';
 import { createChunkDecoder } from './decodeText';
+import { assertRowCount } from './fileLimits';
 import { countHeaderRoles } from './headerVocabulary';
 import type { Table, TableRow } from './types';
 
@@ -25,35 +27,25 @@ function hasAbsorbedRows(recordText: string, delimiter: string, cellCount: numbe
   return rows.every((cells) => cells.length >= cellCount && cells.some(isDateText));
 }
 
-/** The parser outlives this call until a full garbage collection, so it is left without its text and its results. */
-function parseRecords(text: string, delimiter: string): Papa.ParseStepResult<string[]>[] {
-  const { length } = text;
-  const results: Papa.ParseStepResult<string[]>[] = [];
-  Papa.parse<string[]>(text, {
-    delimiter,
-    newline: '\n',
-    step(result, parser) {
-      results.push(result);
-      // The empty record after the last line break. Aborting releases the text.
-      if (result.meta.cursor >= length && result.data.length === 1) parser.abort();
-    },
-  });
-  return results.splice(0);
-}
-
 /** Parses the complete records of `text`. `length` is the count of characters that they take. */
 function parseWindow(text: string, delimiter: string, isLastWindow: boolean): { records: string[][]; length: number } {
   const records: string[][] = [];
   let length = 0;
-  for (const { data, errors, meta } of parseRecords(text, delimiter)) {
-    // The last record may continue in the next window, which starts with it.
-    if (!isLastWindow && meta.cursor >= text.length && length > 0) break;
-    const recordText = text.slice(length, meta.cursor - Number(text[meta.cursor - 1] === '\n'));
-    if (errors.length === 0 && !hasAbsorbedRows(recordText, delimiter, data.length)) records.push(data);
-    else for (const line of recordText.split('\n')) records.push(parseLine(line, delimiter));
-    length = meta.cursor;
-  }
-  return { records, length };
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    step({ data, errors, meta: { cursor } }, parser) {
+      // The last record may continue in the next window, which starts with it.
+      if (!isLastWindow && cursor >= text.length && length > 0) return parser.abort();
+      const recordText = text.slice(length, cursor - Number(text[cursor - 1] === '\n'));
+      if (errors.length === 0 && !hasAbsorbedRows(recordText, delimiter, data.length)) records.push(data);
+      else for (const line of recordText.split('\n')) records.push(parseLine(line, delimiter));
+      length = cursor;
+    },
+  });
+  // The parser and its callback outlive this call until a full garbage collection, so they are left with no data.
+  text = '';
+  return { records: records.splice(0), length };
 }
 
 /** Spreadsheets get `="0012"` or `'0012` from exporters that want a cell kept as text. */
@@ -105,17 +97,20 @@ function countByte(bytes: Uint8Array, byte: number): number {
   return count;
 }
 
-function countLines(source: ByteSource): number {
+function* countLines(source: ByteSource): Task<number> {
   let lineFeedCount = 0;
   let carriageReturnCount = 0;
-  for (const { chunk } of readChunks(source)) {
+  for (const { chunk, offset } of readChunks(source)) {
     lineFeedCount += countByte(chunk, LINE_FEED);
     carriageReturnCount += countByte(chunk, CARRIAGE_RETURN);
+    assertRowCount(lineFeedCount);
+    yield offset / source.length;
   }
   return Math.max(lineFeedCount, carriageReturnCount) + 1;
 }
 
-export function readCsvTable(source: ByteSource, encoding: string): Table {
+export function* readCsvTable(source: ByteSource, encoding: string): Task<Table> {
+  const rowCount = yield* countLines(source);
   const delimiter = detectDelimiter(source, encoding);
-  return { readRows: () => readRows(source, encoding, delimiter), rowCount: countLines(source), delimiter };
+  return { readRows: () => readRows(source, encoding, delimiter), rowCount, delimiter };
 }

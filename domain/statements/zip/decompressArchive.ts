@@ -1,5 +1,6 @@
 import { sumBy } from '../../collections';
 import type { Task } from '../../task';
+import { assertUnpackedOdsSize } from '../fileLimits';
 import type { ZipEntry } from './readZipDirectory';
 import { readZipEntry } from './readZipEntry';
 
@@ -10,6 +11,7 @@ import { readZipEntry } from './readZipEntry';
 export function* decompressArchive(entries: ZipEntry[]): Task<Uint8Array> {
   const { zipSync } = require('fflate') as typeof import('fflate');
   const totalByteCount = sumBy(entries, (entry) => entry.unpackedByteCount);
+  assertUnpackedOdsSize(totalByteCount);
   const files: Record<string, Uint8Array> = {};
   let readByteCount = 0;
   for (const entry of entries) {
