@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { groupBy, sumBy } from '@/domain/collections';
+import type { IsoDate } from '@/domain/dates';
 import type { DailyIncome } from '@/domain/tax/types';
 import type { Database } from './database';
 import { toJsonTable } from './jsonTable';
@@ -7,14 +7,12 @@ import { dailyIncomes } from './schema/dailyIncomes';
 import { imports } from './schema/imports';
 import { transactions } from './schema/transactions';
 
-type InsertedRow = Pick<typeof transactions.$inferInsert, 'date' | 'taxableMinor'>;
-
-/** Call it in the transaction that inserted `rows`. */
-export function addDailyIncomes(database: Database, profileId: string, rows: readonly InsertedRow[]): void {
-  const days = [...groupBy(rows, (row) => row.date)].map(([date, dayRows]) => [
-    date,
-    sumBy(dayRows, (row) => row.taxableMinor ?? 0),
-  ]);
+/** Call it in the transaction that inserted the rows whose taxable amounts `days` sums. */
+export function addDailyIncomes(
+  database: Database,
+  profileId: string,
+  days: [date: IsoDate, amountMinor: number][],
+): void {
   // Without a WHERE clause, SQLite reads ON as part of a join.
   database.run(sql`
     insert into ${dailyIncomes} (profile_id, date, amount_minor)

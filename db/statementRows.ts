@@ -1,5 +1,6 @@
 import { and, between, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
-import type { DateRange } from '@/domain/dates';
+import type { DateRange, IsoDate } from '@/domain/dates';
+import { createRowPacker } from './createRowPacker';
 import { addDailyIncomes } from './dailyIncomes';
 import type { Database } from './database';
 import { isInList, toTupleTable } from './jsonTable';
@@ -11,18 +12,14 @@ export type StoredRow = typeof transactions.$inferSelect;
 const { id: _idColumn, ...INSERTED_COLUMNS } = getTableColumns(transactions);
 const INSERTED_FIELDS = Object.keys(INSERTED_COLUMNS) as (keyof NewTransaction)[];
 
+type InsertedRow = Required<NewTransaction>;
+type RowPacker = ReturnType<typeof createRowPacker<InsertedRow>>;
+
 /**
- * Inserts `rows` of one profile. Call it in a transaction. Passing values to the driver costs more than storing them,
- * so a value that all rows share is bound once and the others go as one JSON document.
+ * Passing values to the driver costs more than storing them, so a value that all rows share is bound once and the
+ * others go as one JSON document.
  */
-export function insertRows(database: Database, rows: readonly Required<NewTransaction>[]): void {
-  if (rows.length === 0) return;
-  const [firstRow] = rows;
-  const variedFields = INSERTED_FIELDS.filter((field) => {
-    const firstValue = firstRow[field];
-    return rows.some((row) => row[field] !== firstValue);
-  });
-  const tuples = rows.map((row) => variedFields.map((field) => row[field]));
+function insertPackedRows(database: Database, { firstRow, variedFields, tuples }: RowPacker): void {
   const columnNames = INSERTED_FIELDS.map((field) => sql.identifier(INSERTED_COLUMNS[field].name));
   const columnValues = INSERTED_FIELDS.map((field) =>
     variedFields.includes(field)
@@ -35,7 +32,20 @@ export function insertRows(database: Database, rows: readonly Required<NewTransa
     select null, ${sql.join(columnValues, sql`, `)}
     from ${toTupleTable(tuples)}
   `);
-  addDailyIncomes(database, firstRow.profileId, rows);
+}
+
+/** Inserts `rows` of one profile. Call it in a transaction. It reads each row once, so `rows` can be computed on demand. */
+export function insertRows(database: Database, rows: Iterable<InsertedRow>): void {
+  const incomesByDate = new Map<IsoDate, number>();
+  let packer: RowPacker | undefined;
+  for (const row of rows) {
+    packer ??= createRowPacker(row, INSERTED_FIELDS);
+    packer.addRow(row);
+    incomesByDate.set(row.date, (incomesByDate.get(row.date) ?? 0) + (row.taxableMinor ?? 0));
+  }
+  if (!packer) return;
+  insertPackedRows(database, packer);
+  addDailyIncomes(database, packer.firstRow.profileId, [...incomesByDate]);
 }
 
 /** The fields that duplicate detection compares, in order of insertion. `importId` is null for a bank's row. */

@@ -89,7 +89,7 @@ export function hasCashIncome(database: Database, cashSourceIds: string[]): bool
 
 /** Returns the row's id. Call it in a transaction. */
 export function insertTransaction(database: Database, transaction: NewTransaction): number {
-  addDailyIncomes(database, transaction.profileId, [transaction]);
+  addDailyIncomes(database, transaction.profileId, [[transaction.date, transaction.taxableMinor ?? 0]]);
   return database.insert(transactions).values(transaction).returning({ id: transactions.id }).all()[0].id;
 }
 

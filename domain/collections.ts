@@ -30,3 +30,8 @@ export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number
   const batchCount = Math.ceil(items.length / batchSize);
   return Array.from({ length: batchCount }, (_, index) => items.slice(index * batchSize, (index + 1) * batchSize));
 }
+
+/** Replaces the iterator helper `map`, which Hermes lacks. */
+export function* mapLazily<Item, Result>(items: Iterable<Item>, convert: (item: Item) => Result): Generator<Result> {
+  for (const item of items) yield convert(item);
+}

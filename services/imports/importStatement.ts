@@ -3,7 +3,7 @@ import { activateImport, insertDuplicateLinks, insertPendingImport } from '@/db/
 import { insertSource, mergeSources } from '@/db/sources';
 import { insertRows } from '@/db/statementRows';
 import { selectLastTransactionId } from '@/db/transactions';
-import { splitIntoBatches, sumBy } from '@/domain/collections';
+import { mapLazily, splitIntoBatches, sumBy } from '@/domain/collections';
 import type { DateRange } from '@/domain/dates';
 import type { AppDependencies } from '../dependencies';
 import { assertProfileWritable, writeData } from '../profiles/writeProfileData';
@@ -60,14 +60,21 @@ async function writeBatches(
   const prepareRow = await createRowPreparer(dependencies, request.profileId, allNewRows);
   let storedCount = 0;
 
+  function reportBatch(rowCount: number): Promise<void> {
+    storedCount += rowCount;
+    return reportProgress(dependencies, request, storedCount / request.rows.length);
+  }
+
   for (const { source, newRows, duplicateIds } of plans) {
-    insertDuplicateLinks(database, importId, duplicateIds);
+    for (const batch of splitIntoBatches(duplicateIds, BATCH_ROW_COUNT)) {
+      insertDuplicateLinks(database, importId, batch);
+      await reportBatch(batch.length);
+    }
     const origin = { sourceId: source.id, importId, externalId: `file:${importId}` };
     for (const batch of splitIntoBatches(newRows, BATCH_ROW_COUNT)) {
-      const preparedRows = batch.map((row) => prepareRow(row, origin));
+      const preparedRows = mapLazily(batch, (row) => prepareRow(row, origin));
       runTransaction(database, (transaction) => insertRows(transaction, preparedRows));
-      storedCount += batch.length;
-      await reportProgress(dependencies, request, storedCount / allNewRows.length);
+      await reportBatch(batch.length);
     }
   }
 }

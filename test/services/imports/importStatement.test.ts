@@ -180,6 +180,15 @@ describe('all or nothing', () => {
     ]);
   });
 
+  it('reports progress while it stores only duplicates', async () => {
+    await importRows(environment, MANY_ROWS);
+    const fractions = [];
+
+    await importRows(environment, MANY_ROWS, { onProgress: (fraction) => fractions.push(fraction) });
+
+    expect(fractions).toEqual([0.8, 1]);
+  });
+
   it('leaves nothing when it is cancelled', async () => {
     const controller = new AbortController();
 
