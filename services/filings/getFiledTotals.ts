@@ -1,12 +1,13 @@
 import { selectExternalTotals } from '@/db/externalTotals';
 import { getYear } from '@/domain/dates';
+import { sumSingleTax } from '@/domain/filings/declarationFigures';
 import { matchesCalculation, ZERO_TOTALS } from '@/domain/filings/declaredTotals';
 import { includesMissingIncome } from '@/domain/filings/includesMissingIncome';
 import type { TaxTotals, TotalsOrigin } from '@/domain/filings/types';
 import { getQuarterRange, QUARTER_NUMBERS, type Quarter } from '@/domain/periods';
 import { RULE_YEARS, type RuleYear } from '@/domain/tax/ruleYears';
 import type { FiledQuarter, TaxInput } from '@/domain/tax/types';
-import { calculateYearToDateTotals } from '@/domain/tax/yearToDateTotals';
+import { calculateYearToDateTotals, type YearToDateTotals } from '@/domain/tax/yearToDateTotals';
 import { cacheUntilDataChanges } from '../cacheUntilDataChanges';
 import type { CoreDependencies } from '../dependencies';
 import {
@@ -59,6 +60,17 @@ function listCandidates(dependencies: CoreDependencies, profileId: string): Sour
 
 const getCandidates = cacheUntilDataChanges(listCandidates);
 
+function calculateQuarterTotals(input: TaxInput, { quarter }: FiledQuarter): YearToDateTotals {
+  return calculateYearToDateTotals(input, getQuarterRange({ year: input.ruleYear.year, quarter }).endDate);
+}
+
+/** Whether `quotedTotals` include a correction that `previous` lacks, judged by which is closer to the calculation. */
+function hasUnrecordedCorrection(quotedTotals: TaxTotals, previous: KnownTotals, input: TaxInput): boolean {
+  if (quotedTotals.singleTaxMinor === previous.originalTotals?.singleTaxMinor) return false;
+  const calculatedMinor = sumSingleTax(calculateQuarterTotals(input, previous));
+  return Math.abs(quotedTotals.singleTaxMinor - calculatedMinor) < Math.abs(previous.singleTaxMinor - calculatedMinor);
+}
+
 /**
  * Rows 13 and 24 of a declaration that another program filed. They matter only after `previous` was typed or corrected:
  * figures of another origin can lack a correction that those rows include.
@@ -69,9 +81,10 @@ function getExternalQuotedTotals(
   input: TaxInput,
 ): TaxTotals | undefined {
   if (previous?.origin !== 'manual' || previous.isIncomeMissing) return undefined;
-  if (totals.quotedTotals) return totals.quotedTotals;
-  const { endDate } = getQuarterRange({ year: input.ruleYear.year, quarter: totals.quarter });
-  const includesCorrection = matchesCalculation(totals, calculateYearToDateTotals(input, endDate));
+  const { quotedTotals } = totals;
+  // Subtracting a correction that `previous` lacks would leave its difference charged in neither quarter.
+  if (quotedTotals) return hasUnrecordedCorrection(quotedTotals, previous, input) ? undefined : quotedTotals;
+  const includesCorrection = matchesCalculation(totals, calculateQuarterTotals(input, totals));
   return includesCorrection ? undefined : previous.originalTotals;
 }
 
