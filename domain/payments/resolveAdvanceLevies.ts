@@ -14,11 +14,12 @@ import type { TaxTransfer } from './types';
 
 const ADVANCE_PATTERN = /(?:із|з|с) аванс[уа]/;
 
+const hasAdvanceWording = ({ description }: TaxTransfer) => ADVANCE_PATTERN.test(foldText(description));
+
 /** True for a levy that only the words «з авансу» identify as a payroll tax. */
 function isAdvanceLevy(payment: TaxTransfer): boolean {
-  const purpose = foldText(payment.description);
-  if (payment.kind !== 'payroll' || !ADVANCE_PATTERN.test(purpose)) return false;
-  const description = purpose.replace(ADVANCE_PATTERN, '');
+  if (payment.kind !== 'payroll' || !hasAdvanceWording(payment)) return false;
+  const description = foldText(payment.description).replace(ADVANCE_PATTERN, '');
   return getTaxPaymentKind({ ...payment, description }, { savedAccounts: [], hasEmployees: true }) === 'military';
 }
 
@@ -27,14 +28,14 @@ function isOwnLevyMultiple(amountMinor: number, { militaryFixed }: RuleYear): bo
   return monthCount > 0 && isSameAmount(amountMinor, monthCount * militaryFixed);
 }
 
-/** The payroll levy that the income tax paid around the date of `payment` implies, less the other levy payments. */
-function getUnpaidPayrollLevy(payment: TaxTransfer, payments: readonly TaxTransfer[], { wages }: RuleYear): number {
-  const nearbyPayments = payments
+function listNearbyPayrollPayments(payment: TaxTransfer, payments: readonly TaxTransfer[]): TaxTransfer[] {
+  return payments
     .filter((other) => other !== payment && isPayrollPayment(other))
     .filter(({ date }) => Math.abs(countDaysBetween(date, payment.date)) <= BOOKING_DELAY_DAY_COUNT);
-  const sumPayments = (kind: PayrollTaxKind) =>
-    sumBy(nearbyPayments, (other) => (getPayrollTaxKind(other) === kind ? other.amountMinor : 0));
-  return multiplyAmount(sumPayments('incomeTax'), wages.militaryPct, wages.incomeTaxPct) - sumPayments('military');
+}
+
+function sumPayments(payments: readonly TaxTransfer[], kind: PayrollTaxKind): number {
+  return sumBy(payments, (payment) => (getPayrollTaxKind(payment) === kind ? payment.amountMinor : 0));
 }
 
 function getAdvanceLevyKind(
@@ -47,8 +48,17 @@ function getAdvanceLevyKind(
   if (!ruleYear || getTaxRegime(taxRegimes, date).group === 3) return 'payroll';
   if (!isOwnLevyMultiple(payment.amountMinor, ruleYear)) return 'payroll';
 
-  const unpaidLevyMinor = getUnpaidPayrollLevy(payment, payments, ruleYear);
-  if (unpaidLevyMinor <= TOLERANCE_MINOR) return 'military';
+  const { militaryPct, incomeTaxPct } = ruleYear.wages;
+  const nearbyPayments = listNearbyPayrollPayments(payment, payments);
+  const impliedLevyMinor = multiplyAmount(sumPayments(nearbyPayments, 'incomeTax'), militaryPct, incomeTaxPct);
+  const paidLevyMinor = sumPayments(nearbyPayments, 'military');
+  // Another tax on an advance shows that wages were paid out, but implies no levy amount.
+  if (impliedLevyMinor + paidLevyMinor === 0 && nearbyPayments.some(hasAdvanceWording)) return 'unknown';
+
+  if (isSameAmount(paidLevyMinor, impliedLevyMinor)) return 'military';
+  if (isSameAmount(payment.amountMinor, impliedLevyMinor)) return 'payroll';
+  const unpaidLevyMinor = impliedLevyMinor - paidLevyMinor;
+  if (unpaidLevyMinor < 0) return 'military';
   return payment.amountMinor <= unpaidLevyMinor + TOLERANCE_MINOR ? 'payroll' : 'unknown';
 }
 

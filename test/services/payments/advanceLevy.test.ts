@@ -63,6 +63,21 @@ it.each([
     [buildLevy(864_70), buildLevy(864_70), buildIncomeTax(3_112_92)],
     { own: 0, payroll: 1_135_30 },
   ],
+  [
+    'one levy each when the income tax accounts for the first and larger of two debits',
+    [buildLevy(1_729_40), buildLevy(864_70), buildIncomeTax(6_225_84)],
+    { own: 0, payroll: 270_60 },
+  ],
+  [
+    'one levy each when the income tax accounts for the first and smaller of two debits',
+    [buildLevy(864_70), buildLevy(1_729_40), buildIncomeTax(3_112_92)],
+    { own: 0, payroll: 1_135_30 },
+  ],
+  [
+    'the payroll levy that the income tax implies when an earlier month’s levy is paid that day',
+    [buildLevy(864_70), buildLevy(1_000_00, 'ВЗ із зарплати за вересень 2026'), buildIncomeTax(3_112_92)],
+    { own: 864_70, payroll: 1_135_30 },
+  ],
 ])('«ВЗ з авансу» pays %s', async (_name, rows, expectedRemainders) => {
   expect(readRemainders(await createEmployerEnvironment(rows))).toEqual(expectedRemainders);
 });
@@ -77,6 +92,15 @@ it('pays neither levy and is offered for linking when the income tax accounts fo
   expect(readRemainders(environment)).toEqual({ own: 864_70, payroll: 2_000_00 });
   expect(findPossiblePayment(environment.dependencies, environment.profile.id, OWN_LEVY_ID)).toBeDefined();
 });
+
+it.each(['ЄСВ з авансу', 'ПДФО та ЄСВ з авансу', 'Податок з авансу'])(
+  'pays neither levy beside «%s», which implies no levy amount',
+  async (description) => {
+    const rows = [buildLevy(864_70), buildTaxDebit('2026-10-15', 3_804_68, description)];
+
+    expect(readRemainders(await createEmployerEnvironment(rows))).toEqual({ own: 864_70, payroll: 2_000_00 });
+  },
+);
 
 it('pays the payroll levy once the user unlinks it from the own one', async () => {
   const environment = await createEmployerEnvironment([buildLevy(864_70)]);
