@@ -96,7 +96,7 @@ export const reports = {
     unknownRemainder: {
       title: 'The paid amount is unknown',
       message:
-        'The statement does not show which month some taxes were paid for. Enter the previous month’s wages and payment date.',
+        'The statement does not show which month some taxes were paid for. Enter both the wages and the payment date of the month below.',
     },
     noAccruals: {
       title: 'No wages accrued',
