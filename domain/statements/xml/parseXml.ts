@@ -3,6 +3,10 @@ import { Parser } from 'saxen';
 import type { Task } from '../../task';
 import { createCorruptFileError } from '../createCorruptFileError';
 import type { TextChunk } from '../decodeChunks';
+import { normalizeXml } from './normalizeXml';
+
+/** Padding or a server's stray output around the root element holds no cells. */
+const IGNORED_WARNING = 'non-whitespace outside of root node';
 
 export type Attributes = Partial<Record<string, string>>;
 
@@ -39,21 +43,12 @@ export function* parseXml(xml: Iterable<TextChunk>, { onOpenTag, onCloseTag, onT
     .on('openTag', (name, getRawAttributes) => onOpenTag(stripPrefix(name), getRawAttributes))
     .on('closeTag', (name) => onCloseTag?.(stripPrefix(name)))
     .on('text', (text) => onText?.(decodeEntities(text)))
-    .on('cdata', (text) => onText?.(text))
     .on('error', throwSyntaxError)
-    .on('warn', throwSyntaxError);
+    .on('warn', (warning) => warning.message === IGNORED_WARNING || throwSyntaxError(warning));
 
-  // saxen ends a tag at a `>` inside an incomplete attribute value, so each write stops before the chunk's last tag.
-  let pendingText = '';
-  for (const { text, fraction } of xml) {
-    const lastTagIndex = text.lastIndexOf('<');
-    if (lastTagIndex < 0) {
-      pendingText += text;
-    } else {
-      parser.write(pendingText + text.slice(0, lastTagIndex));
-      pendingText = text.slice(lastTagIndex);
-    }
+  for (const { text, fraction } of normalizeXml(xml)) {
+    parser.write(text);
     yield fraction;
   }
-  parser.write(pendingText).end();
+  parser.end();
 }

@@ -5,13 +5,6 @@ import { isTrueValue, parseDateValue, parseNumberValue } from './cellValues';
 import { createTableBuilder } from './createTableBuilder';
 import { decodeAttributes, parseXml, type Attributes } from './parseXml';
 
-const CUSTOM_PROPERTIES_PATTERN = /<((?:\w+:)?CustomDocumentProperties)[\s>][^]*?<\/\1>/;
-
-/** The properties at the start of a file are elements named by its author, and saxen accepts only ASCII names. */
-function* stripCustomProperties(xml: Iterable<TextChunk>): Generator<TextChunk> {
-  for (const { text, fraction } of xml) yield { text: text.replace(CUSTOM_PROPERTIES_PATTERN, ''), fraction };
-}
-
 function parseData(type: string | undefined, text: string): Cell {
   if (text === '') return '';
   switch (type) {
@@ -36,6 +29,8 @@ export function* readXml2003Table(xml: Iterable<TextChunk>): Task<Table> {
   let columnNumber = 0;
   let nextColumnNumber = 1;
   let data: { type?: string; text: string } | undefined;
+  /** A comment, a custom property and a sheet's options can have a `Data` element too. */
+  let isInRow = false;
   let isInComment = false;
   let isDate1904 = false;
 
@@ -48,6 +43,7 @@ export function* readXml2003Table(xml: Iterable<TextChunk>): Task<Table> {
     rowNumber = Number(index || nextRowNumber);
     nextRowNumber = rowNumber + 1 + Number(extraRowCount ?? 0);
     nextColumnNumber = 1;
+    isInRow = true;
   }
 
   function startCell({ Index: index, MergeAcross: extraColumnCount }: Attributes): void {
@@ -55,10 +51,14 @@ export function* readXml2003Table(xml: Iterable<TextChunk>): Task<Table> {
     nextColumnNumber = columnNumber + 1 + Number(extraColumnCount ?? 0);
   }
 
-  yield* parseXml(stripCustomProperties(xml), {
+  function startData({ Type: type }: Attributes): void {
+    data = { type, text: '' };
+  }
+
+  yield* parseXml(xml, {
     onOpenTag(name, getRawAttributes) {
       if (name === 'Cell') startCell(decodeAttributes(getRawAttributes()));
-      else if (name === 'Data' && !isInComment) data = { type: decodeAttributes(getRawAttributes()).Type, text: '' };
+      else if (name === 'Data' && isInRow && !isInComment) startData(decodeAttributes(getRawAttributes()));
       else if (name === 'Row') startRow(decodeAttributes(getRawAttributes()));
       else if (name === 'Worksheet') startSheet(decodeAttributes(getRawAttributes()));
       else if (name === 'Comment') isInComment = true;
@@ -68,6 +68,7 @@ export function* readXml2003Table(xml: Iterable<TextChunk>): Task<Table> {
       if (data) data.text += text;
     },
     onCloseTag(name) {
+      if (name === 'Row') isInRow = false;
       if (name === 'Comment') isInComment = false;
       if (name !== 'Data' || !data) return;
       builder.setCell(rowNumber, columnNumber, parseData(data.type, data.text.trim()));

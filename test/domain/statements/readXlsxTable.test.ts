@@ -16,6 +16,7 @@ describe.each([
   ['an escaped escape', '<t>_x005F_x0041_</t>', '_x0041_'],
   ['entities', '<t>&lt;&#1031;&#x1F600;&amp;amp;</t>', '<Ї😀&amp;'],
   ['CDATA', '<t>а<![CDATA[<б>&amp;]]></t>', 'а<б>&amp;'],
+  ['an unescaped `<`', '<t>вага < 5 <без ПДВ></t>', 'вага < 5 <без ПДВ>'],
   ['no text', '', ''],
 ])('a string with %s', (_name, stringXml, expected) => {
   it('is read inline', () => {
@@ -43,6 +44,7 @@ describe('cells', () => {
     ['a trailing cell with only a style', '<c><v>7</v></c><c r="XFD1" s="1"/>', [7]],
     ['a cell without an address after a gap', '<c r="C1"><v>1</v></c><c><v>2</v></c>', ['', '', 1, 2]],
     ['a two-letter column', '<c r="AB1"><v>1</v></c>', [...Array(27).fill(''), 1]],
+    ['spaces around `=`', `<c r = "B1" t\n=\n'str'><v>a = "b"</v></c>`, ['', 'a = "b"']],
     ['cells out of order', '<c r="B1"><v>2</v></c><c r="A1"><v>1</v></c>', [1, 2]],
   ])('reads %s', (_name, cellsXml, expected) => {
     expect(readCells(buildXlsx(`<row>${cellsXml}</row>`))).toEqual([expected]);
@@ -83,6 +85,7 @@ describe('parts', () => {
   it.each([
     ['namespace prefixes', buildSheetXml(ROW).replace(/<(\/?)(?=\w)/g, '<$1x:')],
     ['a BOM', `\ufeff${buildSheetXml(ROW)}`],
+    ['zero padding', `${buildSheetXml(ROW)}\0\0\0`],
     ['UTF-16 text', Buffer.from(`\ufeff${buildSheetXml(ROW)}`, 'utf16le')],
     ['a wrong dimension', `<worksheet><dimension ref="C5:D6"/><sheetData>${ROW}</sheetData></worksheet>`],
   ])('reads a sheet with %s', (_name, sheetXml) => {

@@ -2,6 +2,7 @@ import { encodeLines, matchImportError, readCells, readTableRows } from './suppo
 
 const CELL = '<Cell><Data ss:Type="Number">19.99</Data></Cell>';
 
+const buildTextCell = (text) => `<Cell><Data ss:Type="String">${text}</Data></Cell>`;
 const buildSheet = (rowsXml, name = 'Виписка') => `<Worksheet ss:Name="${name}"><Table>${rowsXml}</Table></Worksheet>`;
 const buildFile = (...elements) => encodeLines(['<?xml version="1.0"?>', '<Workbook>', ...elements, '</Workbook>']);
 
@@ -31,10 +32,35 @@ it('numbers the rows within each sheet', () => {
   ]);
 });
 
-it('reads a workbook with a property named in Cyrillic', () => {
-  const properties = '<CustomDocumentProperties><Відділ dt:dt="string">1</Відділ></CustomDocumentProperties>';
+it.each(['А & Б', 'вага < 5 кг', 'a<b', '<без ПДВ>', 'ТОВ <<Альфа>>', '<a@example.com>', '<? <! </ <>', 'код = "5"'])(
+  'keeps the unescaped text %s',
+  (text) => {
+    expect(readCells(buildFile(buildSheet(`<Row>${buildTextCell(text)}${CELL}</Row>`)))).toEqual([[text, 19.99]]);
+  },
+);
 
-  expect(readCells(buildFile(properties, buildSheet(`<Row>${CELL}</Row>`)))).toEqual([[19.99]]);
+it.each(['Відділ', 'Data'])('reads a workbook with a property named %s wherever a chunk ends in it', (name) => {
+  const properties = `<CustomDocumentProperties><${name} dt:dt="string">1</${name}></CustomDocumentProperties>`;
+  const results = Array.from({ length: 150 }, (_, index) =>
+    readCells(buildFile(' '.repeat(32_768 - index), properties, buildSheet(`<Row>${CELL}</Row>`))),
+  );
+
+  expect(results).toEqual(Array(150).fill([[19.99]]));
+});
+
+it.each(['\0', '\x1a', '1'])('ignores %j after the workbook', (padding) => {
+  const bytes = Buffer.concat([buildFile(buildSheet(`<Row>${CELL}</Row>`)), Buffer.from(padding)]);
+
+  expect(readCells(bytes)).toEqual([[19.99]]);
+});
+
+it.each([
+  ['an unclosed CDATA section', buildTextCell('<![CDATA[А')],
+  ['an unclosed attribute value', '<Cell ss:Index="3/>'],
+])('refuses %s', (_name, cellXml) => {
+  expect(() => readCells(buildFile(buildSheet(`<Row>${cellXml}${CELL}</Row>`)))).toThrow(
+    matchImportError('corruptFile'),
+  );
 });
 
 it('refuses a workbook that ends after its first sheet', () => {
