@@ -23,7 +23,7 @@ function stripPrefix(name: string): string {
 }
 
 /** The decoder of saxen truncates a character above U+FFFF. */
-function decodeEntities(text: string): string {
+export function decodeEntities(text: string): string {
   return text.includes('&') ? decodeXML(text) : text;
 }
 

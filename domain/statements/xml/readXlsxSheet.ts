@@ -5,7 +5,7 @@ import { ERROR_CELL, type Cell } from '../types';
 import type { ZipEntry } from '../zip/readZipDirectory';
 import { isTrueValue, parseDateValue, parseNumberValue } from './cellValues';
 import type { TableBuilder } from './createTableBuilder';
-import type { Attributes } from './parseXml';
+import { decodeEntities, type Attributes } from './parseXml';
 import { parsePart } from './xlsxParts';
 import { createStringHandler, decodeXlsxString } from './xlsxStrings';
 
@@ -68,7 +68,9 @@ export function readXlsxSheet(part: ZipEntry, sharedStrings: string[], builder: 
 
   /** Undefined for a cell that has only a style, or a formula without a cached result. */
   function readCell(): Cell | undefined {
-    if (type === 'inlineStr' || type === 'str' || inlineText) return decodeString(inlineText ?? valueText);
+    if (type === 'inlineStr' || inlineText) return decodeString(inlineText ?? valueText);
+    // Stored rows have a twice-escaped `&amp;quot;` decoded, and another spelling would not match them as a duplicate.
+    if (type === 'str') return decodeString(decodeEntities(valueText));
     const text = valueText.trim();
     return text === '' ? undefined : parseValue(type, text, sharedStrings);
   }

@@ -3,7 +3,11 @@ import type { TextChunk } from '../decodeChunks';
 import { ERROR_CELL, type Cell, type Table } from '../types';
 import { isTrueValue, parseDateValue, parseNumberValue } from './cellValues';
 import { createTableBuilder } from './createTableBuilder';
-import { decodeAttributes, parseXml, type Attributes } from './parseXml';
+import { decodeAttributes, decodeEntities, parseXml, type Attributes } from './parseXml';
+import { decodeXlsxString } from './xlsxStrings';
+
+/** What remains of a twice-escaped character, as of the line break `&amp;#10;`. */
+const CHARACTER_REFERENCE_PATTERN = /&#\d+;/g;
 
 function parseData(type: string | undefined, text: string): Cell {
   if (text === '') return '';
@@ -17,7 +21,7 @@ function parseData(type: string | undefined, text: string): Cell {
     case 'Error':
       return ERROR_CELL;
     default:
-      return text;
+      return decodeXlsxString(text.replace(CHARACTER_REFERENCE_PATTERN, decodeEntities));
   }
 }
 

@@ -35,10 +35,12 @@ describe('cells', () => {
     ['a number', '<c t="n"><v>-1.999E+1</v></c>', [-19.99]],
     ['a zero', '<c><v>0</v></c>', [0]],
     ['a number with a decimal comma', '<c><v>1,50</v></c>', ['1,50']],
+    ['hexadecimal text as text', '<c><v>0x10</v></c>', ['0x10']],
     ['booleans', '<c t="b"><v>1</v></c><c t="b"><v>0</v></c>', ['true', 'false']],
     ['an error', '<c t="e"><v>#N/A</v></c>', ['#ERROR']],
     ['a cached number', '<c><f>1+2</f><v>3</v></c>', [3]],
     ['a cached string', '<c t="str"><f>A2</f><v>0012</v></c>', ['0012']],
+    ['a twice-escaped string', '<c t="str"><v>ТОВ &amp;quot;А&amp;quot;</v></c>', ['ТОВ "А"']],
     ['a formula without a result', '<c><f>1+2</f><v/></c><c><v>7</v></c>', ['', 7]],
     ['an inline string that also has a value', '<c t="inlineStr"><v>А</v><is><t>А</t></is></c>', ['А']],
     ['a trailing cell with only a style', '<c><v>7</v></c><c r="XFD1" s="1"/>', [7]],
@@ -50,8 +52,8 @@ describe('cells', () => {
     expect(readCells(buildXlsx(`<row>${cellsXml}</row>`))).toEqual([expected]);
   });
 
-  it('keeps the day of an ISO date shortly before midnight', () => {
-    const bytes = buildXlsx('<row><c t="d"><v>2026-03-31T23:30:00.000Z</v></c><c><v>19.99</v></c></row>');
+  it.each(['Z', '+00:00', '+03:00'])('keeps the day of an ISO date shortly before midnight in zone %s', (zone) => {
+    const bytes = buildXlsx(`<row><c t="d"><v>2026-03-31T23:30:00.000${zone}</v></c><c><v>19.99</v></c></row>`);
 
     expect(parseStatementFile(bytes, { columns: { date: 0, amount: 1 } }).rows).toMatchObject([{ date: '2026-03-31' }]);
   });

@@ -10,6 +10,8 @@ it.each([
   ['a number', CELL, [19.99]],
   ['digits as text', '<Cell><Data ss:Type="String">0012</Data></Cell>', ['0012']],
   ['a date', '<Cell><Data ss:Type="DateTime">2026-03-31T23:30:00.000</Data></Cell>', ['2026-03-31T23:30:00']],
+  ['twice-escaped characters', buildTextCell('Лук&amp;#39;янов&amp;#10;Іван'), ["Лук'янов\nІван"]],
+  ['an XLSX escape', buildTextCell('а_x000D_&#10;б'), ['а\nб']],
   ['a boolean', '<Cell><Data ss:Type="Boolean">1</Data></Cell>', ['true']],
   ['an error', '<Cell><Data ss:Type="Error">#N/A</Data></Cell>', ['#ERROR']],
   ['rich text', '<Cell><ss:Data ss:Type="String">ТОВ <B>А&amp;Б</B></ss:Data></Cell>', ['ТОВ А&Б']],
