@@ -3,7 +3,7 @@ import { createCorruptFileError } from '../createCorruptFileError';
 import type { ZipEntry } from '../zip/readZipDirectory';
 import { isTrueValue } from './cellValues';
 import { decodeAttributes } from './parseXml';
-import { parsePart, readRelationships } from './xlsxParts';
+import { createPartFinder, parsePart, readRelationships } from './xlsxParts';
 
 interface XlsxWorkbook {
   /** In the order of their tabs. */
@@ -12,13 +12,17 @@ interface XlsxWorkbook {
   isDate1904: boolean;
 }
 
-/** Finds the parts that hold the cells. Returns undefined for an archive in another format. */
+/**
+ * Finds the parts that hold the cells, by their relationships or else by their conventional names. Returns undefined
+ * for an archive in another format.
+ */
 export function* readXlsxWorkbook(entries: ZipEntry[]): Task<XlsxWorkbook | undefined> {
   const packageRelationships = yield* readRelationships(entries, '');
   const workbookPart = packageRelationships.find(({ type }) => type === 'officeDocument')?.part;
   if (!workbookPart || !/\.xml$/i.test(workbookPart.name)) return undefined;
 
   const relationships = yield* readRelationships(entries, workbookPart.name);
+  const findPart = createPartFinder(entries, workbookPart.name);
   const sheets: XlsxWorkbook['sheets'] = [];
   let isDate1904 = false;
   yield* parsePart(workbookPart, {
@@ -27,12 +31,16 @@ export function* readXlsxWorkbook(entries: ZipEntry[]): Task<XlsxWorkbook | unde
       if (tagName === 'workbookPr') isDate1904 ||= isTrueValue(getRawAttributes().date1904 ?? '');
       if (tagName !== 'sheet') return;
       const { name, id } = decodeAttributes(getRawAttributes());
-      const part = relationships.find((relationship) => relationship.id === id)?.part;
+      const part =
+        relationships.find((relationship) => relationship.id === id)?.part ??
+        findPart(`worksheets/sheet${sheets.length + 1}.xml`);
       if (!part || sheets.some((sheet) => sheet.part === part))
         throw createCorruptFileError(`readXlsxWorkbook: the sheet with id=${id} has no part of its own`);
       sheets.push({ name, part });
     },
   });
   if (sheets.length === 0) throw createCorruptFileError(`readXlsxWorkbook: name=${workbookPart.name} lists no sheet`);
-  return { sheets, sharedStringsPart: relationships.find(({ type }) => type === 'sharedStrings')?.part, isDate1904 };
+  const sharedStringsPart =
+    relationships.find(({ type }) => type === 'sharedStrings')?.part ?? findPart('sharedStrings.xml');
+  return { sheets, sharedStringsPart, isDate1904 };
 }

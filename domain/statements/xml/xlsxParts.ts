@@ -11,7 +11,7 @@ export interface Relationship {
   id?: string;
   /** The last segment of the type's URI, which is the same in strict and transitional OOXML. */
   type: string;
-  /** Absent when the archive lacks the target. */
+  /** Absent when the target is missing or empty. */
   part?: ZipEntry;
 }
 
@@ -31,18 +31,18 @@ export function* parsePart(part: ZipEntry, handler: XmlHandler): Task {
   yield* parseXml(decodeChunks(readZipEntry(part), part.unpackedByteCount, encoding), handler);
 }
 
+/** Returns the function that finds a part by its `target`, a path relative to the part named `sourceName`. */
+export function createPartFinder(entries: ZipEntry[], sourceName: string): (target: string) => ZipEntry | undefined {
+  const parts = new Map(
+    entries.filter((entry) => entry.unpackedByteCount > 0).map((entry) => [splitPath(entry.name).join('/'), entry]),
+  );
+  return (target) => parts.get(splitPath(/^[\\/]/.test(target) ? target : `${sourceName}/../${target}`).join('/'));
+}
+
 /** Reads the relationships of the part named `sourceName`, or those of the whole package for `''`. */
 export function* readRelationships(entries: ZipEntry[], sourceName: string): Task<Relationship[]> {
-  const parts = new Map(entries.map((entry) => [splitPath(entry.name).join('/'), entry]));
-  const directorySegments = splitPath(sourceName);
-  const fileName = directorySegments.pop() ?? '';
-
-  function findPart(target: string): ZipEntry | undefined {
-    const path = /^[\\/]/.test(target) ? target : [...directorySegments, target].join('/');
-    return parts.get(splitPath(path).join('/'));
-  }
-
-  const listPart = findPart(`_rels/${fileName}.rels`);
+  const findPart = createPartFinder(entries, sourceName);
+  const listPart = findPart(`_rels/${splitPath(sourceName).pop() ?? ''}.rels`);
   if (!listPart) return [];
   const relationships: Relationship[] = [];
   yield* parsePart(listPart, {

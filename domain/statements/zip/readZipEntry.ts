@@ -36,6 +36,7 @@ export function* readZipEntry(entry: ZipEntry): Generator<{ chunk: Uint8Array }>
     crc32 = CRC32.buf(chunk, crc32);
     yield { chunk };
   }
-  if (byteCount !== entry.unpackedByteCount || crc32 !== entry.crc32)
+  // A CRC-32 of 0 is one that the writer did not compute.
+  if (byteCount !== entry.unpackedByteCount || (entry.crc32 !== 0 && crc32 !== entry.crc32))
     throw createCorruptFileError(`readZipEntry: name=${entry.name} differs from its stated size or CRC-32`);
 }

@@ -66,6 +66,10 @@ describe('rows', () => {
     expect(rows.map((row) => row.rowNumber)).toEqual([1, 7]);
   });
 
+  it('keeps a row numbered 0', () => {
+    expect(readCells(buildXlsx(`<row r="0"><c r="A0"><v>1</v></c></row>${ROW}`))).toEqual([[1], [7]]);
+  });
+
   it('orders rows by their numbers', () => {
     expect(readCells(buildXlsx('<row r="2"><c><v>2</v></c></row><row r="1"><c><v>1</v></c></row>'))).toEqual([
       [1],
@@ -109,6 +113,25 @@ describe('parts', () => {
     const parts = { 'xl\\SharedStrings.xml': '<sst><si><t>А</t></si></sst>' };
 
     expect(readCells(buildXlsx('<row><c t="s"><v>0</v></c></row>', parts))).toEqual([['А']]);
+  });
+
+  it.each([
+    ['no relationships', ''],
+    [
+      'relationships to missing parts',
+      buildRelationshipsXml([
+        ['worksheet', SHEET_PATH],
+        ['sharedStrings', 'absent.xml'],
+      ]),
+    ],
+  ])('finds the parts by their conventional names in a workbook with %s', (_name, relationshipsXml) => {
+    const parts = { [RELATIONSHIPS_PATH]: relationshipsXml, 'xl/sharedStrings.xml': '<sst><si><t>А</t></si></sst>' };
+
+    expect(readCells(buildXlsx('<row><c t="s"><v>0</v></c></row>', parts))).toEqual([['А']]);
+  });
+
+  it('reads a workbook whose shared strings part is empty', () => {
+    expect(readCells(buildXlsx(ROW, { 'xl/sharedStrings.xml': '' }))).toEqual([[7]]);
   });
 
   it('follows the relationships of strict OOXML', () => {
@@ -163,7 +186,7 @@ describe('refusals', () => {
     ['an unknown shared string', '<row><c t="s"><v>0</v></c></row>', {}],
     ['an invalid address', '<row><c r="1A"><v>1</v></c></row>', {}],
     ['two values at one address', '<row><c r="A1"><v>1</v></c></row><row><c r="A1"><v>2</v></c></row>', {}],
-    ['a missing sheet', ROW, { [RELATIONSHIPS_PATH]: buildRelationshipsXml([['worksheet', 'absent.xml']]) }],
+    ['a missing sheet', ROW, { 'xl/workbook.xml': '<workbook><sheet r:id="rId1"/><sheet r:id="rId3"/></workbook>' }],
     ['a sheet listed twice', ROW, { 'xl/workbook.xml': `<workbook>${'<sheet r:id="rId1"/>'.repeat(2)}</workbook>` }],
     ['a document without sheets', ROW, { 'xl/workbook.xml': '<document/>' }],
   ])('refuses %s', (_name, rowsXml, parts) => {

@@ -57,12 +57,19 @@ function buildCommentedXlsx() {
   return Buffer.concat([buildXlsx(ROW).subarray(0, -2), Buffer.from('\x07\0comment')]);
 }
 
+function buildXlsxWithoutCrc() {
+  const bytes = buildXlsx(ROW);
+  bytes.writeUInt32LE(0, bytes.lastIndexOf(CENTRAL_HEADER_SIGNATURE) + 16);
+  return bytes;
+}
+
 it.each([
   ['stored entries', () => buildXlsx(ROW, {}, { level: 0 })],
   ['compressed entries with data descriptors', () => buildStreamedXlsx(ZipDeflate)],
   ['stored entries with data descriptors', () => buildStreamedXlsx(ZipPassThrough)],
   ['ZIP64 records', buildZip64Xlsx],
   ['an archive with a comment', buildCommentedXlsx],
+  ['an entry without a CRC-32', buildXlsxWithoutCrc],
 ])('reads %s', (_name, buildBytes) => {
   expect(readCells(buildBytes())).toEqual(CELLS);
 });
