@@ -28,13 +28,14 @@ function parseData(type: string | undefined, text: string): Cell {
 /** Reads an XML Spreadsheet 2003 workbook, which banks name `.xls`. */
 export function* readXml2003Table(xml: Iterable<TextChunk>): Task<Table> {
   const builder = createTableBuilder();
-  let rowNumber = 0;
+  /** NaN outside a row, where `setCell` refuses a cell. */
+  let rowNumber = NaN;
   let nextRowNumber = 1;
   let columnNumber = 0;
   let nextColumnNumber = 1;
   let data: { type?: string; text: string } | undefined;
   /** A comment, a custom property and a sheet's options can have a `Data` element too. */
-  let isInRow = false;
+  let isInCell = false;
   let isInComment = false;
   let isDate1904 = false;
 
@@ -47,12 +48,12 @@ export function* readXml2003Table(xml: Iterable<TextChunk>): Task<Table> {
     rowNumber = Number(index || nextRowNumber);
     nextRowNumber = rowNumber + 1 + Number(extraRowCount ?? 0);
     nextColumnNumber = 1;
-    isInRow = true;
   }
 
   function startCell({ Index: index, MergeAcross: extraColumnCount }: Attributes): void {
     columnNumber = Number(index || nextColumnNumber);
     nextColumnNumber = columnNumber + 1 + Number(extraColumnCount ?? 0);
+    isInCell = true;
   }
 
   function startData({ Type: type }: Attributes): void {
@@ -62,7 +63,7 @@ export function* readXml2003Table(xml: Iterable<TextChunk>): Task<Table> {
   yield* parseXml(xml, {
     onOpenTag(name, getRawAttributes) {
       if (name === 'Cell') startCell(decodeAttributes(getRawAttributes()));
-      else if (name === 'Data' && isInRow && !isInComment) startData(decodeAttributes(getRawAttributes()));
+      else if (name === 'Data' && isInCell && !isInComment) startData(decodeAttributes(getRawAttributes()));
       else if (name === 'Row') startRow(decodeAttributes(getRawAttributes()));
       else if (name === 'Worksheet') startSheet(decodeAttributes(getRawAttributes()));
       else if (name === 'Comment') isInComment = true;
@@ -72,7 +73,8 @@ export function* readXml2003Table(xml: Iterable<TextChunk>): Task<Table> {
       if (data) data.text += text;
     },
     onCloseTag(name) {
-      if (name === 'Row') isInRow = false;
+      if (name === 'Row') rowNumber = NaN;
+      if (name === 'Cell') isInCell = false;
       if (name === 'Comment') isInComment = false;
       if (name !== 'Data' || !data) return;
       builder.setCell(rowNumber, columnNumber, parseData(data.type, data.text.trim()));

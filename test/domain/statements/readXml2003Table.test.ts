@@ -59,6 +59,7 @@ it.each(['\0', '\x1a', '1'])('ignores %j after the workbook', (padding) => {
 it.each([
   ['an unclosed CDATA section', buildTextCell('<![CDATA[А')],
   ['an unclosed attribute value', '<Cell ss:Index="3/>'],
+  ['a cell between rows', `</Row>${CELL}<Row>`],
 ])('refuses %s', (_name, cellXml) => {
   expect(() => readCells(buildFile(buildSheet(`<Row>${cellXml}${CELL}</Row>`)))).toThrow(
     matchImportError('corruptFile'),
