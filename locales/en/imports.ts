@@ -161,7 +161,7 @@ export const imports = {
     pdfFile: 'This is a PDF, and amounts cannot be read from it reliably. Ask the bank for a CSV or Excel statement.',
     emptyFile: 'The file is empty. Download the statement from the bank again.',
     corruptFile:
-      'The file is damaged or is not a table. If it is an archive, unpack it; otherwise download the statement again.',
+      'The file is damaged or is not a table. If it is an archive, unpack it; otherwise download the statement again, preferably as CSV.',
     encryptedFile: 'The file has a password. Save a copy without one and choose that.',
     unsupportedFile: 'This does not look like a table. A CSV, XLS or XLSX statement will work.',
     noTable: 'The file has no table of dates and amounts. Check that it is a statement.',
