@@ -32,6 +32,9 @@ export async function runFlow(session: Session): Promise<void> {
   await pickFile(buildFile('statement.pdf', ['%PDF-1.7']));
   await waitForText(t('imports.errors.pdfFile'));
   await captureScreen('import-refused');
+  await pickFile(buildFile('statement.xlsx', ['PK\x03\x04']), t('imports.intro.pickOtherFile'));
+  await waitForText(t('imports.errors.corruptFile'));
+  await captureScreen('import-corrupt');
 
   await pickFile(path.join(FIXTURE_DIRECTORY, 'privatbank-cp1251.csv'), t('imports.intro.pickOtherFile'));
   await waitForText(t('imports.columns.title'));
