@@ -29,7 +29,7 @@ export function assertUnpackedSize(byteCount: number): void {
   assertSize(byteCount, FILE_LIMITS.unpackedWorkbookMegabytes, 'workbookTooLarge');
 }
 
-/** Reading an ODS or XLSB workbook takes about ten times its unpacked `byteCount` in memory. */
+/** Reading an ODS or XLSB workbook takes 10 to 14 times its unpacked `byteCount` in memory. */
 export function assertUnpackedOdsSize(byteCount: number): void {
   assertSize(byteCount, FILE_LIMITS.unpackedOdsMegabytes, 'workbookTooLarge');
 }
